@@ -1,0 +1,25 @@
+import { commonErrorStatuses } from './errors/common.ts';
+
+/** Every error code of the API, with its HTTP status. The app translates the code. */
+export const errorStatuses = {
+  ...commonErrorStatuses,
+} as const;
+
+export type ErrorCode = keyof typeof errorStatuses;
+
+/** Values that the app interpolates into the translated message or acts on. */
+export type ErrorDetails = Record<string, string | number | string[]>;
+
+export interface FieldError {
+  /** Dot-separated path within the body, query or parameters, such as `lines.0.qty`. */
+  path: string;
+  message: string;
+}
+
+export interface ErrorBody {
+  code: ErrorCode;
+  /** Technical English for developers and logs; never shown to shoppers. */
+  message: string;
+  details?: ErrorDetails;
+  fieldErrors?: FieldError[];
+}
