@@ -1,0 +1,45 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { i18n } from './instance';
+
+interface StringTable {
+  [key: string]: string | StringTable;
+}
+
+type StringKey<Table> = {
+  [Key in keyof Table & string]: Table[Key] extends string ? Key : `${Key}.${StringKey<Table[Key]>}`;
+}[keyof Table & string];
+
+/** The keys of the Korean table, each with an optional `_one` form that applies when `count` is 1. */
+type EnglishTable<Table> = {
+  [Key in keyof Table]: Table[Key] extends string ? string : EnglishTable<Table[Key]>;
+} & { [Key in keyof Table & string as `${Key}_one`]?: string };
+
+export type Translate<Key extends string> = (key: Key, values?: Record<string, unknown>) => string;
+
+// `replace` keeps a value named like an i18next option (`context`, `lng`) from acting as that option.
+function toOptions(values: Record<string, unknown> = {}) {
+  return { replace: values, count: typeof values.count === 'number' ? values.count : undefined };
+}
+
+/**
+ * Registers a namespace and returns its hook: `const t = useCartStrings()`.
+ * Outside React, call `useCartStrings.translate(key, values)`.
+ */
+export function defineStrings<Table extends StringTable>(
+  namespace: string,
+  tables: { ko: Table; en: NoInfer<EnglishTable<Table>> },
+) {
+  i18n.addResourceBundle('ko', namespace, tables.ko);
+  i18n.addResourceBundle('en', namespace, tables.en);
+
+  function useStrings(): Translate<StringKey<Table>> {
+    const { t } = useTranslation(namespace);
+    return useCallback<Translate<string>>((key, values) => t(key, toOptions(values)), [t]);
+  }
+
+  const translate: Translate<StringKey<Table>> = (key: string, values) =>
+    i18n.t(key, { ...toOptions(values), ns: namespace });
+
+  return Object.assign(useStrings, { translate });
+}
