@@ -33,10 +33,12 @@ function applyCoupon(
   const coupon = coupons.find(({ id }) => id === couponId);
   if (!coupon) return 'unavailable';
   if (!isValidAt(coupon, now)) return 'outsideValidity';
-  if (earlierCoupons.some((earlier) => earlier.couponId === couponId || earlier.skuId === skuId)) return 'conflict';
+  if (earlierCoupons.some((earlier) => earlier.couponId === couponId || earlier.skuId === skuId))
+    return 'conflict';
 
   const scopeLines = lines.filter(
-    (line) => skuId === (coupon.appliesTo === 'line' ? line.skuId : null) && isInScope(coupon, line.productId),
+    (line) =>
+      skuId === (coupon.appliesTo === 'line' ? line.skuId : null) && isInScope(coupon, line.productId),
   );
   if (scopeLines.length === 0) return 'outOfScope';
 
@@ -48,7 +50,13 @@ function applyCoupon(
 
   const discount = getCouponDiscount(coupon, amount);
   if (discount === 0) return 'noDiscount';
-  return { couponId, skuId, discount, minOrder: coupon.minOrder, scopeSkuIds: scopeLines.map((line) => line.skuId) };
+  return {
+    couponId,
+    skuId,
+    discount,
+    minOrder: coupon.minOrder,
+    scopeSkuIds: scopeLines.map((line) => line.skuId),
+  };
 }
 
 export function getLineCouponDiscount(coupons: readonly AppliedCoupon[], skuId: string): number {

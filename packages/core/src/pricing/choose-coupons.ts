@@ -68,7 +68,8 @@ export function chooseCoupons(input: PricingInput): { choices: CouponChoice[]; s
   // However many cart coupons share the budget, each search reaches its first leaf: the greedy combination.
   const stepLimit = Math.max(Math.floor(MAX_SEARCH_STEPS / (cartCoupons.length + 1)), lines.length + 1);
   searchLineCoupons(search, null, 0, stepLimit);
-  for (const coupon of cartCoupons) searchLineCoupons(search, coupon, getScopeSubtotal(coupon, lines), stepLimit);
+  for (const coupon of cartCoupons)
+    searchLineCoupons(search, coupon, getScopeSubtotal(coupon, lines), stepLimit);
 
   return { choices: search.best.choices, stepCount: search.stepCount };
 }
@@ -104,7 +105,9 @@ function createLevels(lines: readonly PricingLine[], lineCoupons: readonly Prici
   }
   for (const { line } of allCandidates) orderedLines.add(line);
 
-  const candidatesByLine = Array.from(orderedLines, (line) => allCandidates.filter((candidate) => candidate.line === line));
+  const candidatesByLine = Array.from(orderedLines, (line) =>
+    allCandidates.filter((candidate) => candidate.line === line),
+  );
   return candidatesByLine.map((candidates, depth) => ({
     candidates,
     maxRemainingDiscount: sumAmounts(candidatesByLine.slice(depth), ([largest]) => largest?.discount ?? 0),
@@ -112,7 +115,12 @@ function createLevels(lines: readonly PricingLine[], lineCoupons: readonly Prici
 }
 
 /** Updates `search.best` with the combinations that include `cartCoupon`, visiting at most `stepLimit` nodes. */
-function searchLineCoupons(search: Search, cartCoupon: PricingCoupon | null, scopeSubtotal: number, stepLimit: number): void {
+function searchLineCoupons(
+  search: Search,
+  cartCoupon: PricingCoupon | null,
+  scopeSubtotal: number,
+  stepLimit: number,
+): void {
   const lastStep = search.stepCount + stepLimit;
   const path = new Map<PricingCoupon, Candidate>();
 
@@ -125,7 +133,9 @@ function searchLineCoupons(search: Search, cartCoupon: PricingCoupon | null, sco
     if (cartCoupon && cartDiscount === 0) return;
 
     const level = search.levels[depth];
-    const lowerBound = search.applyBenefit(Math.max(0, amount - cartDiscount - (level?.maxRemainingDiscount ?? 0)));
+    const lowerBound = search.applyBenefit(
+      Math.max(0, amount - cartDiscount - (level?.maxRemainingDiscount ?? 0)),
+    );
     if (lowerBound > search.best.goodsTotal) return;
 
     if (!level) {
@@ -148,8 +158,15 @@ function searchLineCoupons(search: Search, cartCoupon: PricingCoupon | null, sco
   visitNode(0, search.subtotal, scopeSubtotal);
 }
 
-function createCombination(goodsTotal: number, candidates: Candidate[], cartCoupon: PricingCoupon | null): Combination {
-  const choices: CouponChoice[] = candidates.map(({ line, coupon }) => ({ couponId: coupon.id, skuId: line.skuId }));
+function createCombination(
+  goodsTotal: number,
+  candidates: Candidate[],
+  cartCoupon: PricingCoupon | null,
+): Combination {
+  const choices: CouponChoice[] = candidates.map(({ line, coupon }) => ({
+    couponId: coupon.id,
+    skuId: line.skuId,
+  }));
   const expiryTimes = candidates.map(({ coupon }) => coupon.validTo.getTime());
   if (cartCoupon) {
     choices.push({ couponId: cartCoupon.id, skuId: null });

@@ -36,7 +36,9 @@ export interface Holding {
 export const NO_HOLDING: Holding = { claimCount: 0, unusedValidTo: null };
 
 export function meetsLevel(level: Level, levelRequired: Level | null): boolean {
-  return levelRequired === null || levelSchema.options.indexOf(level) >= levelSchema.options.indexOf(levelRequired);
+  return (
+    levelRequired === null || levelSchema.options.indexOf(level) >= levelSchema.options.indexOf(levelRequired)
+  );
 }
 
 export function getClaimState(coupon: ClaimTerms, level: Level, holding: Holding, now: Date): ClaimState {

@@ -39,7 +39,9 @@ export function filterApplicableBenefits(
   subtotal: number,
   now: Date,
 ): CardBenefit[] {
-  return benefits.filter((benefit) => benefit.paymentMethod === method && isBenefitApplicable(benefit, subtotal, now));
+  return benefits.filter(
+    (benefit) => benefit.paymentMethod === method && isBenefitApplicable(benefit, subtotal, now),
+  );
 }
 
 export function isBenefitApplicable(benefit: CardBenefit, subtotal: number, now: Date): boolean {

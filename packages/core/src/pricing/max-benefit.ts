@@ -1,5 +1,11 @@
 import type { PaymentMethod } from '../contract/fields.ts';
-import { findBestBenefit, getCouponDiscount, isBenefitApplicable, isInScope, isValidAt } from './discounts.ts';
+import {
+  findBestBenefit,
+  getCouponDiscount,
+  isBenefitApplicable,
+  isInScope,
+  isValidAt,
+} from './discounts.ts';
 import { quoteOrder } from './quote.ts';
 import type { CardBenefit, PricingCoupon, PricingLine } from './types.ts';
 
@@ -33,10 +39,13 @@ export function getMaxBenefit(
       bestDiscount = discount;
     }
   }
-  const choices = bestCoupon ? [{ couponId: bestCoupon.id, skuId: bestCoupon.appliesTo === 'line' ? unit.skuId : null }] : [];
+  const choices = bestCoupon
+    ? [{ couponId: bestCoupon.id, skuId: bestCoupon.appliesTo === 'line' ? unit.skuId : null }]
+    : [];
 
   const applicableBenefits = benefits.filter((benefit) => isBenefitApplicable(benefit, unit.unitPrice, now));
-  const method = findBestBenefit(applicableBenefits, unit.unitPrice - bestDiscount)?.benefit.paymentMethod ?? null;
+  const method =
+    findBestBenefit(applicableBenefits, unit.unitPrice - bestDiscount)?.benefit.paymentMethod ?? null;
 
   const quote = quoteOrder({ lines: [{ ...unit, qty: 1 }], coupons, benefits, method, now }, choices);
   return {

@@ -31,7 +31,10 @@ export function quoteOrder<Line extends PricingLine>(
   const { coupons, refusals } = applyCoupons(input, choices);
   const couponDiscount = sumAmounts(coupons, (coupon) => coupon.discount);
 
-  const best = findBestBenefit(filterApplicableBenefits(benefits, method, subtotal, now), subtotal - couponDiscount);
+  const best = findBestBenefit(
+    filterApplicableBenefits(benefits, method, subtotal, now),
+    subtotal - couponDiscount,
+  );
   const cardDiscount = best?.discount ?? 0;
 
   return {

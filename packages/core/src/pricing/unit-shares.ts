@@ -26,7 +26,11 @@ export function getUnitShares(quote: Quote): UnitShare[] {
 
   for (const coupon of quote.coupons) {
     const scopeUnits = units.filter((unit) => coupon.scopeSkuIds.includes(unit.skuId));
-    allocateDiscount(scopeUnits, coupon.skuId === null ? 'cartCouponDiscount' : 'lineCouponDiscount', coupon.discount);
+    allocateDiscount(
+      scopeUnits,
+      coupon.skuId === null ? 'cartCouponDiscount' : 'lineCouponDiscount',
+      coupon.discount,
+    );
   }
   allocateDiscount(units, 'cardDiscount', quote.cardDiscount);
   return units;
