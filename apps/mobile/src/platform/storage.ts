@@ -8,3 +8,13 @@ export const storage = AsyncStorage;
 export function createStoreStorage<State>() {
   return createJSONStorage<State>(() => storage);
 }
+
+/** Keys with this prefix belong to the signed-in account and are removed at sign-out. */
+export const ACCOUNT_KEY_PREFIX = 'account:';
+
+export async function removeAccountKeys() {
+  const keys = await storage.getAllKeys();
+  await Promise.all(
+    keys.filter((key) => key.startsWith(ACCOUNT_KEY_PREFIX)).map((key) => storage.removeItem(key)),
+  );
+}

@@ -1,0 +1,3 @@
+import type { Feature } from '../../platform/navigation';
+
+export const catalogFeature: Feature = {};

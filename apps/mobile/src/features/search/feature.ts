@@ -1,0 +1,9 @@
+import type { Feature } from '../../platform/navigation';
+
+declare module '../../platform/navigation/routes' {
+  interface TabParams {
+    Search: undefined;
+  }
+}
+
+export const searchFeature: Feature = {};

@@ -1,0 +1,74 @@
+import type { ErrorBody } from '@mall/core/contract/errors';
+import { onlineManager } from '@tanstack/react-query';
+import { createEmitter } from '../create-emitter';
+import { ApiError } from './api-error';
+import { getAuthorizationHeaders } from './connection';
+import { probeServer } from './online-state';
+import { syncServerClock } from './server-clock';
+
+const READ_TIMEOUT_MS = 15_000;
+/** Writes include photo uploads and payments that wait for a gateway. */
+const WRITE_TIMEOUT_MS = 60_000;
+const MAX_OVERLOAD_RETRIES = 3;
+const MAX_RETRY_AFTER_SECONDS = 5;
+
+const unauthenticatedReplies = createEmitter();
+export const onUnauthenticated = unauthenticatedReplies.subscribe;
+
+export function createNetworkError(cause: unknown) {
+  return new ApiError({ code: 'networkError', message: 'No reply from the server' }, { cause });
+}
+
+async function fetchOnce(request: Request): Promise<Response> {
+  const timeoutMs = request.method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
+  const signal = AbortSignal.any([request.signal, AbortSignal.timeout(timeoutMs)]);
+  try {
+    return await fetch(request.clone(), { signal });
+  } catch (error) {
+    if (!request.signal.aborted) void probeServer();
+    throw createNetworkError(error);
+  }
+}
+
+function isOverloaded(response: Response): boolean {
+  return response.status === 503 && response.headers.has('retry-after');
+}
+
+function waitForRetry(response: Response): Promise<void> {
+  const seconds = Math.min(Number(response.headers.get('retry-after')) || 1, MAX_RETRY_AFTER_SECONDS);
+  // Jitter keeps the clients that were refused together from returning together.
+  return new Promise((resolve) => setTimeout(resolve, seconds * 1000 * (1 + Math.random() / 2)));
+}
+
+function isErrorBody(body: unknown): body is ErrorBody {
+  return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
+}
+
+async function readError(response: Response): Promise<ApiError> {
+  const body: unknown = await response.json().catch(() => null);
+  if (isErrorBody(body)) return new ApiError(body);
+
+  // Any other body comes from a proxy that could not reach the server.
+  void probeServer();
+  return createNetworkError(new Error(`HTTP ${response.status} without an error body`));
+}
+
+/** Resolves to a successful response or throws an ApiError. Retries keep the idempotency key. */
+export async function sendRequest(request: Request): Promise<Response> {
+  for (const [name, value] of Object.entries(getAuthorizationHeaders())) request.headers.set(name, value);
+
+  let response = await fetchOnce(request);
+  for (let retryCount = 0; retryCount < MAX_OVERLOAD_RETRIES && isOverloaded(response); retryCount++) {
+    await waitForRetry(response);
+    response = await fetchOnce(request);
+  }
+  syncServerClock(response.headers);
+
+  if (response.ok) {
+    if (!onlineManager.isOnline()) void probeServer();
+    return response;
+  }
+  const error = await readError(response);
+  if (error.code === 'unauthenticated') unauthenticatedReplies.emit();
+  throw error;
+}

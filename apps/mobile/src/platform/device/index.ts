@@ -1,0 +1,3 @@
+export { getDeviceServices } from './current-services';
+export type * from './services';
+export { usePermission } from './use-permission';

@@ -1,0 +1,2 @@
+export { cursorPaging } from './cursor-paging';
+export { persistedQuery } from './persistence';

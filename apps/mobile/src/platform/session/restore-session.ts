@@ -1,0 +1,48 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { setBearerToken } from '../api/connection';
+import { onUnauthenticated } from '../api/send-request';
+import { getDeviceServices, type TokenStorage } from '../device';
+import { clearAccountData } from './account-data';
+import { unlockToken } from './biometric-login';
+import { refreshSession } from './session';
+import { useSession } from './session-store';
+
+async function readStoredToken(tokenStorage: TokenStorage): Promise<string | null> {
+  if (!useSession.getState().hasBiometricLogin) return tokenStorage.readToken();
+  const result = await unlockToken();
+  return result.status === 'unlocked' ? result.token : null;
+}
+
+/** Resolves once the stored session is loaded. The server confirms it in the background. */
+export async function restoreSession() {
+  await useSession.persist.rehydrate();
+  const { tokenStorage } = getDeviceServices();
+
+  // The iOS keychain outlives an uninstall, so a token without a stored user is ignored.
+  if (tokenStorage && useSession.getState().user) {
+    const token = await readStoredToken(tokenStorage);
+    setBearerToken(token);
+    if (token === null) {
+      useSession.setState({ user: null });
+      await clearAccountData();
+    }
+  }
+  useSession.setState({ isRestoring: !tokenStorage && !useSession.getState().user });
+  void refreshSession();
+}
+
+/** Rechecks the session whenever it may have changed. Returns the function that stops watching. */
+export function watchSession() {
+  const unsubscribers = [
+    onUnauthenticated(() => {
+      if (useSession.getState().user) void refreshSession();
+    }),
+    focusManager.subscribe((isFocused) => {
+      if (isFocused) void refreshSession();
+    }),
+    onlineManager.subscribe((isOnline) => {
+      if (isOnline) void refreshSession();
+    }),
+  ];
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+}

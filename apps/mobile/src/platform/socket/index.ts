@@ -1,0 +1,2 @@
+export { sendSignal } from './subscriptions';
+export { useTopic } from './use-topic';
