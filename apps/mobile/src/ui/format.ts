@@ -1,0 +1,93 @@
+import { useMemo } from 'react';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@mall/core/time/durations';
+import { countDaysBetween, getKstDay, getKstParts } from '@mall/core/time/kst';
+import { getServerNow } from '../platform/api';
+import { useFormatStrings } from './format-strings';
+
+/** A Date, an ISO 8601 instant or a KST day. A day parses as 00:00 UTC, which is 09:00 of that day in KST. */
+type DateInput = Date | string;
+
+const RELATIVE_TIME_LIMIT_MS = 7 * DAY_MS;
+const relativeDayKeys = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
+  [-1, 'yesterday'],
+  [0, 'today'],
+  [1, 'tomorrow'],
+]);
+
+export function formatNumber(value: number): string {
+  return String(value).replace(/\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
+function padTwoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+function formatCountdown(durationMs: number): string {
+  const totalSeconds = Math.max(0, Math.ceil(durationMs / SECOND_MS));
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutesAndSeconds = `${padTwoDigits(Math.floor(totalSeconds / 60) % 60)}:${padTwoDigits(totalSeconds % 60)}`;
+  return hours > 0 ? `${hours}:${minutesAndSeconds}` : minutesAndSeconds;
+}
+
+function formatPhone(phone: string): string {
+  return phone
+    .replace(/^(?:\+82)?(1\d{3})(\d{4})$/, '$1-$2')
+    .replace(/^(?:\+82|0)(2|\d{2})(\d{3,4})(\d{4})$/, '0$1-$2-$3');
+}
+
+function createFormatters(t: ReturnType<typeof useFormatStrings>) {
+  const weekdayNames = t('weekdayNames').split(' ');
+  const monthNames = t('monthNames').split(' ');
+
+  function getDateValues(input: DateInput) {
+    const { year, month, day, weekday, hour, minute } = getKstParts(new Date(input));
+    return {
+      year,
+      month: monthNames[month - 1],
+      day,
+      weekday: weekdayNames[weekday] ?? '',
+      period: t(hour < 12 ? 'am' : 'pm'),
+      hour: hour % 12 || 12,
+      hour24: padTwoDigits(hour),
+      minute: padTwoDigits(minute),
+    };
+  }
+
+  function formatRelativeDay(input: DateInput, now = getServerNow()) {
+    const dayOffset = countDaysBetween(getKstDay(now), getKstDay(new Date(input)));
+    return t(relativeDayKeys.get(dayOffset) ?? 'day', getDateValues(input));
+  }
+
+  function formatRelativeTime(input: DateInput, now = getServerNow()) {
+    const elapsedMs = now.getTime() - new Date(input).getTime();
+    if (elapsedMs < MINUTE_MS) return t('justNow');
+    if (elapsedMs < HOUR_MS) return t('minutesAgo', { count: Math.floor(elapsedMs / MINUTE_MS) });
+    if (elapsedMs < DAY_MS) return t('hoursAgo', { count: Math.floor(elapsedMs / HOUR_MS) });
+    if (elapsedMs < RELATIVE_TIME_LIMIT_MS) return t('daysAgo', { count: Math.floor(elapsedMs / DAY_MS) });
+    return t('date', getDateValues(input));
+  }
+
+  return {
+    number: formatNumber,
+    won: (amountWon: number) => t('won', { amount: formatNumber(amountWon) }),
+    phone: formatPhone,
+    countdown: formatCountdown,
+    month: (input: DateInput) => t('month', getDateValues(input)),
+    date: (input: DateInput) => t('date', getDateValues(input)),
+    day: (input: DateInput) => t('day', getDateValues(input)),
+    weekday: (input: DateInput) => getDateValues(input).weekday,
+    time: (input: DateInput) => t('time', getDateValues(input)),
+    time24: (input: DateInput) => t('time24', getDateValues(input)),
+    dateTime: (input: DateInput) => t('dateTime', getDateValues(input)),
+    relativeDay: formatRelativeDay,
+    relativeTime: formatRelativeTime,
+  };
+}
+
+export type Formatters = ReturnType<typeof createFormatters>;
+
+/** Formatters for the current language. Dates are in KST whatever the device's time zone. */
+export function useFormat(): Formatters {
+  const t = useFormatStrings();
+  return useMemo(() => createFormatters(t), [t]);
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { Row } from './layout';
+import { Text } from './text';
+import type { ColorName } from './theme';
+
+interface KeyValueProps {
+  label: string;
+  value: string;
+  color?: ColorName;
+  /** Emphasises the row, as the total of a breakdown. */
+  strong?: boolean;
+  /** A control after the value, such as a CopyButton. */
+  trailing?: ReactNode;
+}
+
+export function KeyValue({ label, value, color, strong, trailing }: KeyValueProps) {
+  return (
+    <Row gap={8}>
+      <Row flex accessible align="baseline" gap={16}>
+        <Text bold={strong} color={strong ? 'text' : 'textMuted'} style={{ maxWidth: '55%' }}>
+          {label}
+        </Text>
+        <Text flex variant={strong ? 'title' : 'body'} color={color} align="right">
+          {value}
+        </Text>
+      </Row>
+      {trailing}
+    </Row>
+  );
+}

@@ -1,0 +1,61 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { Icon, type IconComponent } from './icon';
+import { Stack } from './layout';
+import { Pressable } from './pressable';
+import { Text } from './text';
+import type { ColorName } from './theme';
+
+const rowLayout = { direction: 'row', gap: 12, paddingY: 8, style: { minHeight: 56 } } as const;
+
+interface ListRowProps {
+  title: string;
+  description?: string;
+  /** Muted text before the chevron, such as the current setting. */
+  value?: string;
+  icon?: IconComponent;
+  color?: ColorName;
+  leading?: ReactNode;
+  /** Must not be interactive when the row has `onPress`. */
+  trailing?: ReactNode;
+  onPress?: () => unknown;
+}
+
+export function ListRow({
+  title,
+  description,
+  value,
+  icon,
+  color,
+  leading,
+  trailing,
+  onPress,
+}: ListRowProps) {
+  const content = (
+    <>
+      {icon && <Icon icon={icon} size={22} color={color ?? 'textMuted'} />}
+      {leading}
+      <Stack flex gap={2}>
+        <Text color={color}>{title}</Text>
+        {description !== undefined && (
+          <Text variant="caption" color="textMuted">
+            {description}
+          </Text>
+        )}
+      </Stack>
+      {value !== undefined && (
+        <Text color="textMuted" align="right" style={{ maxWidth: '50%' }}>
+          {value}
+        </Text>
+      )}
+      {trailing}
+    </>
+  );
+  if (!onPress) return <Stack {...rowLayout}>{content}</Stack>;
+  return (
+    <Pressable {...rowLayout} onPress={() => void onPress()}>
+      {content}
+      <Icon icon={ChevronRight} size={20} color="outline" />
+    </Pressable>
+  );
+}

@@ -1,0 +1,136 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { use, useLayoutEffect, type ReactNode, type Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  type ScrollViewInstance,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './icon-button';
+import { Divider, Row, Stack } from './layout';
+import { useUiStrings } from './strings';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { COLUMN_WIDTH, GUTTER, HEADER_HEIGHT } from './tokens';
+import { useGoBack } from './use-go-back';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+interface ScreenProps {
+  /** Shown in the header and as the browser's document title. */
+  title: string;
+  /** Replaces the title in the header, as a logo or a search field does. */
+  headerContent?: ReactNode;
+  actions?: ReactNode;
+  hideHeader?: boolean;
+  hideBack?: boolean;
+  onBack?: () => void;
+  /** Pass false when `children` scroll by themselves, as a PagedList does. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollViewInstance>;
+  /** Adds gutters and a gap between `children`. Sections and PagedList have their own. */
+  padded?: boolean;
+  /** Fixed above the home bar and the keyboard. */
+  bottomBar?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  /** Uses the whole window instead of the centred column. */
+  wide?: boolean;
+  children?: ReactNode;
+}
+
+export function Screen({
+  title,
+  headerContent,
+  actions,
+  hideHeader,
+  hideBack,
+  onBack,
+  scroll = true,
+  scrollRef,
+  padded,
+  bottomBar,
+  onRefresh,
+  wide,
+  children,
+}: ScreenProps) {
+  const t = useUiStrings();
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const insets = useSafeAreaInsets();
+  const refreshProps = usePullToRefresh(onRefresh);
+  const isTabScreen = use(BottomTabBarHeightContext) !== undefined;
+  const hasBack = !hideBack && (!isTabScreen || onBack !== undefined);
+  const bottomInset = isTabScreen ? 0 : insets.bottom;
+
+  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+
+  return (
+    // Edge-to-edge Android does not resize the window for the keyboard, so both platforms need padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={{
+        flex: 1,
+        backgroundColor: colors.background,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
+    >
+      <Stack
+        flex
+        role="main"
+        style={[!wide && styles.column, { paddingTop: insets.top, paddingBottom: bottomInset }]}
+      >
+        {!hideHeader && (
+          <Row paddingX={4} style={styles.header}>
+            {hasBack && (
+              <IconButton icon={ChevronLeft} size={28} label={t('back')} onPress={onBack ?? goBack} />
+            )}
+            <Stack flex style={{ paddingLeft: hasBack ? 0 : 12, paddingRight: actions ? 4 : 12 }}>
+              {headerContent ?? (
+                <Text variant={hasBack ? 'subtitle' : 'title'} heading={1} numberOfLines={1}>
+                  {title}
+                </Text>
+              )}
+            </Stack>
+            {actions}
+          </Row>
+        )}
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.scrollContent, padded && styles.padded]}
+            refreshControl={refreshProps && <RefreshControl {...refreshProps} tintColor={colors.textMuted} />}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <Stack flex style={padded && styles.padded}>
+            {children}
+          </Stack>
+        )}
+        {Boolean(bottomBar) && (
+          <>
+            <Divider />
+            <Stack paddingX={GUTTER} paddingY={12} gap={8}>
+              {bottomBar}
+            </Stack>
+          </>
+        )}
+      </Stack>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  header: { minHeight: HEADER_HEIGHT },
+  scrollContent: { flexGrow: 1, paddingBottom: 24 },
+  padded: { paddingHorizontal: GUTTER, paddingTop: 12, gap: 16 },
+});

@@ -1,0 +1,50 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, useColorScheme } from 'react-native';
+import { usePreferences } from '../platform/preferences';
+import { fontSources } from './fonts';
+import { Stack } from './layout';
+import { OverlayHost } from './overlay-host';
+import { palettes, ThemeContext, type Theme } from './theme';
+import { LARGE_TEXT_SCALE } from './tokens';
+
+function useIsMotionReduced(): boolean {
+  const [isMotionReduced, setIsMotionReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsMotionReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsMotionReduced);
+    return () => subscription.remove();
+  }, []);
+  return isMotionReduced;
+}
+
+export function UiProvider({ children }: { children: ReactNode }) {
+  const themePreference = usePreferences((preferences) => preferences.theme);
+  const isLargeText = usePreferences((preferences) => preferences.largeText);
+  const systemScheme = useColorScheme();
+  const isMotionReduced = useIsMotionReduced();
+  const [areFontsLoaded] = useFonts(fontSources);
+  const isDark = (themePreference === 'system' ? systemScheme : themePreference) === 'dark';
+
+  const theme = useMemo<Theme>(
+    () => ({
+      colors: isDark ? palettes.dark : palettes.light,
+      isDark,
+      textScale: isLargeText ? LARGE_TEXT_SCALE : 1,
+      isMotionReduced,
+      areFontsLoaded,
+    }),
+    [isDark, isLargeText, isMotionReduced, areFontsLoaded],
+  );
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Stack flex background="background">
+        {children}
+        <OverlayHost />
+      </Stack>
+    </ThemeContext>
+  );
+}
