@@ -38,3 +38,13 @@ create unlogged table rate_limits (
   points integer not null default 0,
   expire bigint
 );
+
+create table idempotency_keys (
+  user_id uuid not null,
+  key uuid not null,
+  request_hash text not null,
+  result_id uuid not null,
+  created_at timestamptz not null,
+  primary key (user_id, key)
+);
+create index idempotency_keys_by_age on idempotency_keys using brin (created_at);

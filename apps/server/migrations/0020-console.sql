@@ -6,6 +6,8 @@ create table staff_log_entries (
   target_id text,
   -- The request's parameters and body, without personal fields.
   input jsonb not null,
+  -- Null until the request is answered: the entry is written first, so that no action escapes the log.
+  status_code integer,
   created_at timestamptz not null
 );
 create index staff_log_entries_by_staff on staff_log_entries (staff_id, id);

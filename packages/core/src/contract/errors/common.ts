@@ -1,5 +1,6 @@
 export const commonErrorStatuses = {
   invalidInput: 400,
+  invalidImage: 400,
   unauthenticated: 401,
   forbidden: 403,
   notFound: 404,

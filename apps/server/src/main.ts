@@ -1,0 +1,35 @@
+import path from 'node:path';
+import { systemClock } from './platform/clock.ts';
+import { createLogger } from './platform/logger.ts';
+import { createSmtpMailSender } from './platform/mail.ts';
+import { createDiskMediaStore } from './platform/media/media-store.ts';
+import { parseProductionSettings, SettingsError } from './platform/settings.ts';
+import { createSolapiSmsSender } from './platform/sms.ts';
+import { buildServer } from './server.ts';
+
+const WEB_DIRECTORY = path.join(import.meta.dirname, '../../mobile/dist');
+
+async function startServer() {
+  const settings = parseProductionSettings(process.env);
+  const { app } = await buildServer(
+    {
+      settings,
+      logger: createLogger(settings),
+      clock: systemClock,
+      sms: createSolapiSmsSender(settings.SOLAPI_API_KEY, settings.SOLAPI_API_SECRET, settings.SMS_FROM),
+      mail: createSmtpMailSender(settings.SMTP_URL, settings.MAIL_FROM),
+      media: createDiskMediaStore(settings.MEDIA_DIRECTORY),
+    },
+    { webDirectory: WEB_DIRECTORY },
+  );
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+  await app.listen({ host: settings.HOST, port: settings.PORT });
+}
+
+try {
+  await startServer();
+} catch (error) {
+  if (!(error instanceof SettingsError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

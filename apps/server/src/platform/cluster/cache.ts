@@ -1,0 +1,98 @@
+import { chunk } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+import { z } from 'zod';
+import type { Context } from '../context.ts';
+import { defineServerState } from './server-state.ts';
+
+const KEYS_PER_MESSAGE = 100;
+
+interface CacheOptions<Value> {
+  name: string;
+  /** Bounds staleness when a process dies between a commit and its invalidation. */
+  ttlMs: number;
+  maxEntries: number;
+  load: (context: Context, keys: string[]) => Promise<Map<string, Value>>;
+}
+
+/**
+ * An in-memory cache that all processes invalidate together. Concurrent misses share one load.
+ * A transaction bypasses it, so nothing is charged from a cached value and nothing uncommitted is cached.
+ */
+export function defineCache<Value>({ name, ttlMs, maxEntries, load }: CacheOptions<Value>) {
+  const channel = { name: `cache:${name}`, schema: z.array(z.string()).or(z.literal('all')) };
+
+  const getEntries = defineServerState((bus) => {
+    const entries = new LRUCache<string, Promise<Value | undefined>>({ max: maxEntries, ttl: ttlMs });
+    bus.subscribe(channel, (keys) => {
+      if (keys === 'all') entries.clear();
+      else for (const key of keys) entries.delete(key);
+    });
+    bus.onReconnect(() => {
+      entries.clear();
+    });
+    return entries;
+  });
+
+  /** Returns the values in the order of `keys`, leaving out those that do not exist. */
+  async function getMany(context: Context, keys: string[]): Promise<Value[]> {
+    if (context.db.isTransaction) {
+      const loaded = await load(context, keys);
+      return keys.map((key) => loaded.get(key)).filter((value) => value !== undefined);
+    }
+
+    const entries = getEntries(context);
+    const promises = new Map(keys.map((key) => [key, entries.get(key)]));
+    const missingKeys = [...promises.keys()].filter((key) => !promises.get(key));
+    if (missingKeys.length > 0) {
+      const loading = load(context, missingKeys).catch((error: unknown) => {
+        for (const key of missingKeys) entries.delete(key);
+        throw error;
+      });
+      for (const key of missingKeys) {
+        const promise = loading.then((loaded) => loaded.get(key));
+        promises.set(key, promise);
+        entries.set(key, promise);
+      }
+    }
+    const values = await Promise.all(keys.map((key) => Promise.resolve(promises.get(key))));
+    return values.filter((value) => value !== undefined);
+  }
+
+  async function get(context: Context, key: string): Promise<Value | undefined> {
+    const [value] = await getMany(context, [key]);
+    return value;
+  }
+
+  /** Takes effect when the open transaction commits. */
+  function invalidate(context: Context, keys: string[] | 'all'): void {
+    const messages = keys === 'all' ? [keys] : chunk(keys, KEYS_PER_MESSAGE);
+    context.afterCommit(() => {
+      for (const message of messages) context.bus.publish(channel, message);
+    });
+  }
+
+  return { get, getMany, invalidate };
+}
+
+/** A cache of a single value, such as a whole small table. */
+export function defineCachedValue<Value extends object>(options: {
+  name: string;
+  ttlMs: number;
+  load: (context: Context) => Promise<Value>;
+}) {
+  const { name, ttlMs } = options;
+  const load = async (context: Context) => new Map([[name, await options.load(context)]]);
+  const cache = defineCache<Value>({ name, ttlMs, maxEntries: 1, load });
+
+  async function get(context: Context): Promise<Value> {
+    const value = await cache.get(context, name);
+    if (value === undefined) throw new Error(`Cache ${name} loaded no value`);
+    return value;
+  }
+
+  function invalidate(context: Context): void {
+    cache.invalidate(context, 'all');
+  }
+
+  return { get, invalidate };
+}

@@ -1,0 +1,37 @@
+import type { Kysely, Transaction } from 'kysely';
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Clock } from './clock.ts';
+import type { Bus } from './cluster/bus.ts';
+import type { DB } from './database/tables.generated.ts';
+import type { MailSender } from './mail.ts';
+import type { MediaStore } from './media/media-store.ts';
+import type { Settings } from './settings.ts';
+import type { SmsSender } from './sms.ts';
+import type { PgBoss } from 'pg-boss';
+
+/** What an entry point hands to the server: real services in production, stand-ins elsewhere. */
+export interface Services {
+  settings: Settings;
+  logger: Logger;
+  clock: Clock;
+  sms: SmsSender;
+  mail: MailSender;
+  media: MediaStore;
+}
+
+/** The first parameter of every use case. */
+export interface Context extends Services {
+  db: Kysely<DB>;
+  /** For libraries that need the driver itself. Features query through `db`. */
+  pool: Pool;
+  bus: Bus;
+  boss: PgBoss;
+  /** Runs `effect` once the open transaction commits, or immediately outside one. */
+  afterCommit: (effect: () => void) => void;
+}
+
+/** Taken by functions that are only correct inside their caller's transaction. */
+export interface TransactionContext extends Context {
+  db: Transaction<DB>;
+}

@@ -1,0 +1,16 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { DatabaseError } from 'pg';
+
+/** `= any($1)`. Unlike `in`, it accepts an empty list and has the same SQL text for every length. */
+export function anyOf<Value>(values: readonly Value[]): Expression<Value> {
+  return sql<Value>`any(${values})`;
+}
+
+/** A case-insensitive substring test in which `%`, `_` and `\` are plain text. */
+export function containsText(column: Expression<string | null>, text: string): Expression<SqlBool> {
+  return sql<SqlBool>`${column} ilike ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`;
+}
+
+export function isConstraintViolation(error: unknown, constraintName: string): boolean {
+  return error instanceof DatabaseError && error.constraint === constraintName;
+}

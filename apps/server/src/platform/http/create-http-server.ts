@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import cookie from '@fastify/cookie';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import websocket from '@fastify/websocket';
+import { MAX_IMAGE_BYTES } from '@mall/core/contract/images';
+import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import type { Context } from '../context.ts';
+import { listAllowedOrigins } from './access.ts';
+import { handleError } from './error-handler.ts';
+import { registerOpenApi } from './openapi.ts';
+
+const MAX_JSON_BODY_BYTES = 256 * 1024;
+const MAX_SOCKET_FRAME_BYTES = 1024;
+
+/** A Fastify instance with the plugins that every route relies on. */
+export async function createHttpServer(context: Context): Promise<FastifyInstance> {
+  const { settings } = context;
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = fastify({
+    loggerInstance,
+    // URLs can hold gift codes and search terms.
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+
+  // Staff may point a stream at any CDN, and hls.js fetches it and plays it from a blob.
+  const videoSources = ["'self'", 'blob:', new URL(settings.PUBLIC_URL).protocol];
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        connectSrc: [...videoSources, 'data:'],
+        mediaSrc: videoSources,
+        imgSrc: ["'self'", 'blob:', 'data:'],
+        workerSrc: ["'self'", 'blob:'],
+        upgradeInsecureRequests: null,
+      },
+    },
+    crossOriginResourcePolicy: { policy: 'same-site' },
+  });
+  await app.register(cors, {
+    origin: listAllowedOrigins(settings),
+    credentials: true,
+    methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+    exposedHeaders: ['x-server-time', 'retry-after', 'content-disposition'],
+    maxAge: 7200,
+  });
+  await app.register(cookie);
+  await app.register(multipart, {
+    limits: { files: 1, fields: 10, fieldSize: 1024, fileSize: MAX_IMAGE_BYTES },
+  });
+  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
+  await registerOpenApi(app);
+
+  app.get('/health', () => ({ status: 'ok' }));
+  return app;
+}

@@ -1,0 +1,53 @@
+import { createHmac } from 'node:crypto';
+import type { FastifyInstance } from 'fastify';
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { ApiError } from '../api-error.ts';
+import type { Context } from '../context.ts';
+import { deriveKey } from '../secret-keys.ts';
+
+/** Routes that share a name share the allowance. */
+export interface RateLimit {
+  name: string;
+  maxRequests: number;
+  windowSeconds: number;
+}
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Counted per member, and per address for guests. Carriers share addresses, so be generous with guests. */
+    rateLimit?: RateLimit;
+  }
+}
+
+/** Counts one request of `subject` (a member, phone number or address) across all processes. Call it outside transactions. */
+export async function consumeRateLimit(context: Context, limit: RateLimit, subject: string): Promise<void> {
+  const limiter = new RateLimiterPostgres({
+    storeClient: context.pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    clearExpiredByTimeout: false,
+    keyPrefix: limit.name,
+    points: limit.maxRequests,
+    duration: limit.windowSeconds,
+  });
+  // Subjects are personal data, so only a keyed hash is stored.
+  const key = createHmac('sha256', deriveKey(context.settings, 'rate-limit'))
+    .update(subject)
+    .digest('base64url');
+  try {
+    await limiter.consume(key);
+  } catch (error) {
+    if (!(error instanceof RateLimiterRes)) throw error;
+    throw new ApiError('rateLimited', `Rate limit ${limit.name} exceeded`, {
+      details: { retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000) },
+    });
+  }
+}
+
+export function enforceRateLimits(app: FastifyInstance, context: Context): void {
+  app.addHook('onRequest', async (request) => {
+    const { rateLimit } = request.routeOptions.config;
+    if (rateLimit) await consumeRateLimit(context, rateLimit, request.viewer?.id ?? request.ip);
+  });
+}

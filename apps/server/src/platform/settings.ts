@@ -1,0 +1,50 @@
+import { z } from 'zod';
+
+const requiredText = z.string({ error: 'is required' }).trim().min(1, 'is required');
+
+const commaSeparatedList = z
+  .string()
+  .default('')
+  .transform((text) => text.split(/[\s,]+/).filter(Boolean));
+
+const settingsSchema = z.object({
+  DATABASE_URL: requiredText.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(20),
+  HOST: requiredText.default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PUBLIC_URL: requiredText.pipe(z.url({ protocol: /^https?$/ })).transform((url) => new URL(url).origin),
+  EXTRA_ORIGINS: commaSeparatedList,
+  TRUSTED_PROXIES: commaSeparatedList,
+  SECRET_KEY: requiredText.min(32, 'must have at least 32 characters'),
+  MEDIA_DIRECTORY: requiredText,
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Adds the outside services, which only the production entry connects to. */
+const productionSettingsSchema = settingsSchema.extend({
+  SMTP_URL: requiredText.pipe(z.url({ protocol: /^smtps?$/ })),
+  MAIL_FROM: requiredText,
+  SOLAPI_API_KEY: requiredText,
+  SOLAPI_API_SECRET: requiredText,
+  SMS_FROM: requiredText,
+});
+
+type Environment = Record<string, string | undefined>;
+
+export class SettingsError extends Error {}
+
+function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: Environment): Output {
+  const result = schema.safeParse(environment);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
+  throw new SettingsError(['Invalid settings:', ...problems].join('\n'));
+}
+
+export function parseSettings(environment: Environment) {
+  return parseEnvironment(settingsSchema, environment);
+}
+
+export function parseProductionSettings(environment: Environment) {
+  return parseEnvironment(productionSettingsSchema, environment);
+}
