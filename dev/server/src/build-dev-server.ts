@@ -1,0 +1,46 @@
+import type { Services } from '@mall/server/platform/context';
+import { createLogger } from '@mall/server/platform/logger';
+import { createDiskMediaStore } from '@mall/server/platform/media/media-store';
+import { parseSettings } from '@mall/server/platform/settings';
+import { buildServer, type ServerOptions } from '@mall/server/server';
+import { registerDevRoutes } from './dev-routes.ts';
+import { createOutbox } from './stand-ins/outbox.ts';
+import { createSettableClock, type SettableClock } from './stand-ins/settable-clock.ts';
+
+const DEV_ENVIRONMENT = {
+  PUBLIC_URL: 'http://localhost:8081',
+  SECRET_KEY: 'development-only-secret-key-0123456789',
+};
+
+export interface DevServerOptions extends ServerOptions {
+  /** Settings, over the development defaults. DATABASE_URL and MEDIA_DIRECTORY have none. */
+  environment: Record<string, string | undefined>;
+  clock?: SettableClock;
+  /** Replaces stand-ins, for example with one that fails. */
+  services?: Partial<Services>;
+}
+
+/** The real server with stand-ins handed in. Development, tests and benchmarks all start from here. */
+export async function buildDevServer({
+  environment,
+  clock = createSettableClock(),
+  services,
+  ...options
+}: DevServerOptions) {
+  const settings = parseSettings({ ...DEV_ENVIRONMENT, ...environment });
+  const outbox = createOutbox(clock);
+  const server = await buildServer(
+    {
+      settings,
+      logger: createLogger(settings),
+      clock,
+      sms: outbox.sms,
+      mail: outbox.mail,
+      media: createDiskMediaStore(settings.MEDIA_DIRECTORY),
+      ...services,
+    },
+    options,
+  );
+  registerDevRoutes(server, { clock, outbox });
+  return { ...server, clock, outbox };
+}
