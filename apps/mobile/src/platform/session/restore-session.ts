@@ -13,7 +13,7 @@ async function readStoredToken(tokenStorage: TokenStorage): Promise<string | nul
   return result.status === 'unlocked' ? result.token : null;
 }
 
-/** Resolves once the stored session is loaded. The server confirms it in the background. */
+/** Resolves once the stored session is loaded. */
 export async function restoreSession() {
   await useSession.persist.rehydrate();
   const { tokenStorage } = getDeviceServices();
@@ -28,7 +28,6 @@ export async function restoreSession() {
     }
   }
   useSession.setState({ isRestoring: !tokenStorage && !useSession.getState().user });
-  void refreshSession();
 }
 
 /** Rechecks the session whenever it may have changed. Returns the function that stops watching. */

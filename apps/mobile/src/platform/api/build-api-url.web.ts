@@ -1,0 +1,4 @@
+/** The server also serves the web app. */
+export function getBuildApiUrl(): string {
+  return window.location.origin;
+}
