@@ -1,0 +1,52 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { DeviceServices } from '../platform/device';
+import { useLanguage } from '../platform/i18n';
+import { queryClient } from '../platform/query/query-client';
+import { UiProvider } from '../ui/ui-provider';
+import { Navigation } from './navigation';
+import { OfflineBanner } from './offline-banner';
+import { startApp } from './start-app';
+
+void SplashScreen.preventAutoHideAsync();
+
+interface AppProps {
+  services: DeviceServices;
+  apiUrl: string;
+  /** Rendered above the screens, for services that have views of their own. */
+  children?: ReactNode;
+}
+
+export function App({ services, apiUrl, children }: AppProps) {
+  const language = useLanguage();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    const { ready, stop } = startApp(services, apiUrl);
+    void ready.then(() => setIsReady(true));
+    return stop;
+  }, [services, apiUrl]);
+
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
+
+  if (!isReady) return null;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <SafeAreaProvider onLayout={SplashScreen.hide}>
+        <UiProvider>
+          <OfflineBanner />
+          {/* Measures again below the banner, so that screens do not add the top inset twice. */}
+          <SafeAreaProvider>
+            <Navigation />
+          </SafeAreaProvider>
+          {children}
+        </UiProvider>
+      </SafeAreaProvider>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,12 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+/** Removes a covered screen from the tab order and the accessibility tree. */
+export function FocusScope({ children }: { children: ReactNode }) {
+  const isFocused = useIsFocused();
+  return (
+    <div inert={!isFocused} style={{ display: 'contents' }}>
+      {children}
+    </div>
+  );
+}

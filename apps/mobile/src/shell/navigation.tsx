@@ -1,0 +1,84 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { useEffect, useMemo, useState } from 'react';
+import { enableScreens } from 'react-native-screens';
+import { navigationRef } from '../platform/navigation';
+import { useTheme } from '../ui/theme';
+import { createLinking } from './linking';
+import { Overlays } from './overlays';
+import { stackRoutes, tabRoutes } from './routes';
+import { useShellStrings } from './strings';
+import { TabBar } from './tab-bar';
+
+const PRELOAD_DELAY_MS = 2000;
+
+// The default on phones. In browsers it takes inactive tabs out of the layout.
+enableScreens();
+
+const RootStack = createNativeStackNavigator();
+const BottomTabs = createBottomTabNavigator();
+
+// On iOS a "contained" modal stays inside the app's root view, so toasts remain visible above it.
+const transparentModalOptions: NativeStackNavigationOptions = {
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+};
+
+function TabNavigator() {
+  return (
+    <BottomTabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      {tabRoutes.map(({ name, component }) => (
+        <BottomTabs.Screen key={name} name={name} component={component} />
+      ))}
+    </BottomTabs.Navigator>
+  );
+}
+
+function useNavigationTheme() {
+  const { colors, isDark } = useTheme();
+  return useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+  }, [colors, isDark]);
+}
+
+function preloadScreens() {
+  // A screen that fails to load here is downloaded again when it opens.
+  void Promise.allSettled(stackRoutes.filter((route) => route.preload).map((route) => route.load()));
+}
+
+export function Navigation() {
+  const t = useShellStrings();
+  const theme = useNavigationTheme();
+  const [linking] = useState(createLinking);
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  function formatDocumentTitle(options?: { title?: string }) {
+    const appName = t('appName');
+    return options?.title && options.title !== appName ? `${options.title} | ${appName}` : appName;
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={{ formatter: formatDocumentTitle }}
+      onReady={() => setIsReady(true)}
+    >
+      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+        <RootStack.Screen name="Tabs" component={TabNavigator} />
+        {stackRoutes.map(({ name, component, presentation }) => (
+          <RootStack.Screen key={name} name={name} component={component} options={presentation && transparentModalOptions} />
+        ))}
+      </RootStack.Navigator>
+      {isReady && <Overlays />}
+    </NavigationContainer>
+  );
+}
