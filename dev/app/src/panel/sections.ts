@@ -1,0 +1,20 @@
+import type { ComponentType } from 'react';
+import { isBrowser } from '../dev-services';
+import { useDevStrings } from '../strings';
+import { ClockSection } from './clock-section';
+import { OutboxSection } from './outbox-section';
+import { PermissionsSection } from './permissions-section';
+
+interface PanelSection {
+  getTitle: () => string;
+  Content: ComponentType;
+}
+
+const { translate } = useDevStrings;
+
+export const sections: PanelSection[] = [
+  { getTitle: () => translate('outbox.title'), Content: OutboxSection },
+  { getTitle: () => translate('clock.title'), Content: ClockSection },
+  // A phone uses its real permissions.
+  ...(isBrowser ? [{ getTitle: () => translate('permissions.title'), Content: PermissionsSection }] : []),
+];
