@@ -2,7 +2,10 @@ import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import type { ComponentLoader } from '../platform/navigation/feature';
 
 /** Unlike React.lazy, which caches a failed import for good, this downloads again on the next mount. */
-export function createLazyComponent<Props extends object>(load: ComponentLoader<Props>, placeholder?: ReactNode) {
+export function createLazyComponent<Props extends object>(
+  load: ComponentLoader<Props>,
+  placeholder?: ReactNode,
+) {
   let cachedModule: { default: ComponentType<Props> } | undefined;
 
   return function LazyComponent(props: Props) {

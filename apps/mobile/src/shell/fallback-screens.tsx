@@ -41,7 +41,9 @@ export function ForbiddenScreen() {
 
 export function FailedScreen({ onRetry }: { onRetry: () => void }) {
   const t = useShellStrings();
-  return <MessageScreen reason="failed" icon={CircleAlert} action={{ label: t('retry'), onPress: onRetry }} />;
+  return (
+    <MessageScreen reason="failed" icon={CircleAlert} action={{ label: t('retry'), onPress: onRetry }} />
+  );
 }
 
 export function LoadingScreen() {

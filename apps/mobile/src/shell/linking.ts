@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { resolveServerUrl } from '../platform/api';
-import type { StackParamList } from "../platform/navigation/routes";
+import type { StackParamList } from '../platform/navigation/routes';
 import { stackRoutes, tabRoutes } from './routes';
 
 export function createLinking(): LinkingOptions<StackParamList> {

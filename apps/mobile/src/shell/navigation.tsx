@@ -1,6 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { navigationRef } from '../platform/navigation';
@@ -75,7 +78,12 @@ export function Navigation() {
       <RootStack.Navigator screenOptions={{ headerShown: false }}>
         <RootStack.Screen name="Tabs" component={TabNavigator} />
         {stackRoutes.map(({ name, component, presentation }) => (
-          <RootStack.Screen key={name} name={name} component={component} options={presentation && transparentModalOptions} />
+          <RootStack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={presentation && transparentModalOptions}
+          />
         ))}
       </RootStack.Navigator>
       {isReady && <Overlays />}

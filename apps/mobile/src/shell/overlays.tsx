@@ -2,7 +2,9 @@ import { createLazyComponent } from './create-lazy-component';
 import { ErrorBoundary } from './error-boundary';
 import { features } from './features';
 
-const overlays = features.flatMap((feature) => feature.overlays ?? []).map((load) => createLazyComponent(load));
+const overlays = features
+  .flatMap((feature) => feature.overlays ?? [])
+  .map((load) => createLazyComponent(load));
 
 export function Overlays() {
   return overlays.map((Overlay, index) => (

@@ -15,7 +15,9 @@ import { features } from './features';
 
 function watchAppFocus() {
   // iOS reports "inactive" under system prompts, which should not cause a refetch.
-  const subscription = AppState.addEventListener('change', (state) => focusManager.setFocused(state !== 'background'));
+  const subscription = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state !== 'background'),
+  );
   return () => subscription.remove();
 }
 

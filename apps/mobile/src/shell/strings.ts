@@ -20,7 +20,10 @@ export const useShellStrings = defineStrings('shell', {
     goHome: 'Go to Home',
     retry: 'Try again',
     notFound: { title: 'Page not found', message: 'The link may have changed or been mistyped.' },
-    forbidden: { title: "You don't have access", message: 'This screen is only for the staff in charge of it.' },
+    forbidden: {
+      title: "You don't have access",
+      message: 'This screen is only for the staff in charge of it.',
+    },
     failed: { title: "We couldn't open this screen", message: 'Check your connection and try again.' },
   },
 });

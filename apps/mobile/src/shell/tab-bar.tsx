@@ -29,9 +29,24 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
           const isSelected = index === state.index;
           const color = isSelected ? 'brand' : 'textMuted';
           return (
-            <Pressable key={name} role="tab" aria-selected={isSelected} onPress={() => selectTab(name, index)} flex align="center" gap={2} paddingY={6}>
+            <Pressable
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => selectTab(name, index)}
+              flex
+              align="center"
+              gap={2}
+              paddingY={6}
+            >
               <Icon icon={icon} color={color} strokeWidth={isSelected ? 2.2 : undefined} />
-              <Text variant="small" color={color} bold={isSelected} numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+              <Text
+                variant="small"
+                color={color}
+                bold={isSelected}
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              >
                 {t(`tabs.${name}`)}
               </Text>
             </Pressable>

@@ -20,7 +20,11 @@ export function ClockSection() {
 
   return (
     <>
-      <DateTimeField label={t('clock.now')} value={now.toISOString()} onChange={(instant) => setClock(new Date(instant))} />
+      <DateTimeField
+        label={t('clock.now')}
+        value={now.toISOString()}
+        onChange={(instant) => setClock(new Date(instant))}
+      />
       <Row wrap style={{ columnGap: 8 }}>
         <Chip label={t('clock.addTenMinutes')} onPress={() => setClock(addDuration(now, 10 * MINUTE_MS))} />
         <Chip label={t('clock.addHour')} onPress={() => setClock(addDuration(now, HOUR_MS))} />

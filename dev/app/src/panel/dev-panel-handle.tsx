@@ -17,7 +17,14 @@ function VisibleHandle({ onHide }: { onHide: () => void }) {
 
   return (
     <>
-      <Pressable aria-label={t('title')} background="scrim" align="center" justify="center" style={styles.handle} onPress={() => setIsOpen(true)}>
+      <Pressable
+        aria-label={t('title')}
+        background="scrim"
+        align="center"
+        justify="center"
+        style={styles.handle}
+        onPress={() => setIsOpen(true)}
+      >
         <Icon icon={Wrench} size={12} color="onScrim" />
       </Pressable>
       <Suspense>{isOpen && <DevPanel onClose={() => setIsOpen(false)} onHide={onHide} />}</Suspense>
@@ -34,5 +41,13 @@ export function DevPanelHandle() {
 
 const styles = StyleSheet.create({
   // As narrow as the gutter, so that it covers no control.
-  handle: { position: 'absolute', top: '40%', right: 0, width: GUTTER, height: TOUCH_TARGET, borderTopLeftRadius: 8, borderBottomLeftRadius: 8 },
+  handle: {
+    position: 'absolute',
+    top: '40%',
+    right: 0,
+    width: GUTTER,
+    height: TOUCH_TARGET,
+    borderTopLeftRadius: 8,
+    borderBottomLeftRadius: 8,
+  },
 });

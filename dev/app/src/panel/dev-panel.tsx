@@ -12,7 +12,12 @@ export default function DevPanel({ onClose, onHide }: { onClose: () => void; onH
   const options = sections.map(({ getTitle }, index) => ({ value: index, label: getTitle() }));
 
   return (
-    <Sheet visible title={t('title')} onClose={onClose} footer={<Button variant="text" size="small" label={t('hide')} onPress={onHide} />}>
+    <Sheet
+      visible
+      title={t('title')}
+      onClose={onClose}
+      footer={<Button variant="text" size="small" label={t('hide')} onPress={onHide} />}
+    >
       <ChipGroup wrap label={t('title')} options={options} value={sectionIndex} onChange={setSectionIndex} />
       {section && <section.Content />}
     </Sheet>

@@ -13,11 +13,18 @@ function MessageCard({ message }: { message: OutboxMessage }) {
   const code = findCode(message);
   return (
     <Card>
-      <Text variant="caption" color="textMuted">{formatRecipient(message)}</Text>
+      <Text variant="caption" color="textMuted">
+        {formatRecipient(message)}
+      </Text>
       {message.subject !== undefined && <Text bold>{message.subject}</Text>}
       <Text selectable>{message.text}</Text>
       {code !== undefined && (
-        <Button variant="secondary" size="small" label={t('outbox.copyCode', { code })} onPress={() => copyCodeOrText(message)} />
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('outbox.copyCode', { code })}
+          onPress={() => copyCodeOrText(message)}
+        />
       )}
     </Card>
   );
@@ -28,7 +35,11 @@ export function OutboxSection() {
   const outbox = useOutbox();
   return (
     <QueryView query={outbox} empty={<EmptyState title={t('outbox.empty')} />}>
-      {(messages) => messages.slice(0, MAX_MESSAGE_COUNT).map((message) => <MessageCard key={message.id} message={message} />)}
+      {(messages) =>
+        messages
+          .slice(0, MAX_MESSAGE_COUNT)
+          .map((message) => <MessageCard key={message.id} message={message} />)
+      }
     </QueryView>
   );
 }

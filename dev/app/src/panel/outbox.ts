@@ -47,7 +47,11 @@ export function useNewMessageBanner() {
   useEffect(() => {
     const newest = messages?.[0];
     if (newest && previousMessages.current && newest.id !== previousMessages.current[0]?.id) {
-      showBanner({ title: formatRecipient(newest), body: newest.text, onPress: () => void copyCodeOrText(newest) });
+      showBanner({
+        title: formatRecipient(newest),
+        body: newest.text,
+        onPress: () => void copyCodeOrText(newest),
+      });
     }
     previousMessages.current = messages;
   }, [messages]);

@@ -31,7 +31,9 @@ export function PermissionsSection() {
           />
         </Stack>
       ))}
-      <Text variant="caption" color="textMuted">{t('permissions.note')}</Text>
+      <Text variant="caption" color="textMuted">
+        {t('permissions.note')}
+      </Text>
     </>
   );
 }

@@ -15,7 +15,11 @@ const contacts: PickedContact[] = [
 export const addressBook: ContactsService = {
   ...createSwitchedPermission('contacts'),
   pickContact: async () => {
-    const choices = contacts.map((contact) => ({ contact, title: contact.name, description: contact.phoneNumbers.join(', ') }));
+    const choices = contacts.map((contact) => ({
+      contact,
+      title: contact.name,
+      description: contact.phoneNumbers.join(', '),
+    }));
     const choice = await promptChoice(useDevStrings.translate('addressBook'), choices);
     return choice?.contact ?? null;
   },

@@ -49,8 +49,12 @@ export function Banner() {
           banner.onPress();
         }}
       >
-        <Text variant="caption" color="background" bold>{banner.title}</Text>
-        <Text variant="caption" color="background" numberOfLines={3}>{banner.body}</Text>
+        <Text variant="caption" color="background" bold>
+          {banner.title}
+        </Text>
+        <Text variant="caption" color="background" numberOfLines={3}>
+          {banner.body}
+        </Text>
       </Pressable>
     </Stack>
   );

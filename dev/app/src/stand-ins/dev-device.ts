@@ -1,4 +1,9 @@
-import type { LocalNotification, PermissionedService, PermissionName, PermissionState } from '@mall/mobile/src/platform/device';
+import type {
+  LocalNotification,
+  PermissionedService,
+  PermissionName,
+  PermissionState,
+} from '@mall/mobile/src/platform/device';
 import { createStoreStorage } from '@mall/mobile/src/platform/storage';
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
@@ -14,7 +19,13 @@ interface DevDevice {
 /** The simulated phone. Browser tests preset any part of it in localStorage: `dev-device` = `{"state":{…}}`. */
 export const useDevDevice = create<DevDevice>()(
   persist(
-    (): DevDevice => ({ isPanelHidden: false, permissions: {}, scheduledNotifications: [], token: null, protectedToken: null }),
+    (): DevDevice => ({
+      isPanelHidden: false,
+      permissions: {},
+      scheduledNotifications: [],
+      token: null,
+      protectedToken: null,
+    }),
     { name: 'dev-device', storage: createStoreStorage() },
   ),
 );

@@ -8,6 +8,7 @@ export const commonErrorStrings: ErrorStrings<typeof commonErrorStatuses & { net
   ko: {
     networkError: '연결이 원활하지 않아요. 인터넷을 확인하고 다시 시도해 주세요.',
     invalidInput: '입력한 내용을 다시 확인해 주세요.',
+    invalidImage: 'JPEG, PNG, WebP 사진만 올릴 수 있어요.',
     unauthenticated: '로그인이 필요해요.',
     forbidden: '이 계정으로는 이용할 수 없어요.',
     notFound: '찾을 수 없어요. 삭제되었거나 주소가 바뀌었을 수 있어요.',
@@ -21,6 +22,7 @@ export const commonErrorStrings: ErrorStrings<typeof commonErrorStatuses & { net
   en: {
     networkError: "We couldn't connect. Check your internet and try again.",
     invalidInput: 'Please check what you entered.',
+    invalidImage: 'Only JPEG, PNG and WebP pictures can be uploaded.',
     unauthenticated: 'Please sign in.',
     forbidden: "This isn't available to your account.",
     notFound: "We couldn't find that. It may have been removed or moved.",

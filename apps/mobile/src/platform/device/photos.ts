@@ -16,7 +16,9 @@ async function convertToJpeg(sourceUri: string) {
   });
   try {
     const image = await context.renderAsync();
-    return await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY }).finally(() => image.release());
+    return await image
+      .saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
+      .finally(() => image.release());
   } finally {
     context.release();
   }
@@ -54,7 +56,8 @@ export function createPhotoLibrary(readBlob: ReadBlob): PhotoLibraryService {
       });
       // Browsers ignore selectionLimit. Converting in sequence keeps one bitmap in memory at a time.
       const photos: Photo[] = [];
-      for (const asset of (assets ?? []).slice(0, maxCount)) photos.push(await preparePhoto(asset.uri, readBlob));
+      for (const asset of (assets ?? []).slice(0, maxCount))
+        photos.push(await preparePhoto(asset.uri, readBlob));
       return photos;
     },
   };

@@ -20,6 +20,11 @@ export const realServices: DeviceServices = {
   tokenStorage: null,
   documents,
   system,
-  deviceInfo: { platform: 'web', osVersion: null, model: null, appVersion: Constants.expoConfig?.version ?? 'unknown' },
+  deviceInfo: {
+    platform: 'web',
+    osVersion: null,
+    model: null,
+    appVersion: Constants.expoConfig?.version ?? 'unknown',
+  },
   paymentStep: bankTransferPaymentStep,
 };

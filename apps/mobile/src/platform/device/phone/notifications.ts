@@ -13,7 +13,12 @@ const { translate } = defineStrings('notification-channel', {
 // Without a handler, nothing is shown while the app is in the foreground.
 Notifications.setNotificationHandler({
   handleNotification: () =>
-    Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+    Promise.resolve({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
 });
 
 /** Android needs a channel before it prompts for permission. The call does nothing on iOS. */
@@ -31,7 +36,11 @@ async function scheduleIfPermitted(
   const { granted } = await Notifications.getPermissionsAsync();
   if (!granted) return;
   await createChannel();
-  await Notifications.scheduleNotificationAsync({ identifier: id, content: { ...content, sound: true }, trigger });
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { ...content, sound: true },
+    trigger,
+  });
 }
 
 function subscribeToTaps(listener: (data: LocalNotification['data']) => void) {
