@@ -1,0 +1,27 @@
+import type { Context } from '@mall/server/platform/context';
+import { markSeedComplete, markSeedStarted, readSeedState } from './seed-state.ts';
+
+type SeedStep = (context: Context) => Promise<unknown>;
+
+/** Run once, in this order, on an empty mall. A step queries for the rows of earlier steps. */
+const initialSteps: SeedStep[] = [];
+
+/** Run at every start, because their data follows the present. Each must be safe to repeat. */
+const refreshSteps: SeedStep[] = [];
+
+async function isMallEmpty({ db }: Context): Promise<boolean> {
+  const rows = await db.selectFrom('users').select('id').unionAll(db.selectFrom('products').select('id')).limit(1).execute();
+  return rows.length === 0;
+}
+
+/** Returns whether the database holds the demo mall. One that has other users or products is left untouched. */
+export async function seedDemoMall(context: Context): Promise<boolean> {
+  if ((await readSeedState(context.pool)) !== 'complete') {
+    if (!(await isMallEmpty(context))) return false;
+    await markSeedStarted(context.pool);
+    for (const runStep of initialSteps) await runStep(context);
+    await markSeedComplete(context.pool);
+  }
+  for (const runStep of refreshSteps) await runStep(context);
+  return true;
+}
