@@ -5,9 +5,8 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { generate, PostgresDialect } from 'kysely-codegen';
 import openapiTypeScript, { astToString } from 'openapi-typescript';
+import { ROOT_DIRECTORY } from './root-directory.ts';
 import { startTestServer, type TestServer } from './testing/test-server.ts';
-
-const ROOT_DIRECTORY = path.join(import.meta.dirname, '../../..');
 
 function generateTableTypes({ db }: TestServer): Promise<string> {
   return generate({

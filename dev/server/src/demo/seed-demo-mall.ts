@@ -10,7 +10,12 @@ const initialSteps: SeedStep[] = [];
 const refreshSteps: SeedStep[] = [];
 
 async function isMallEmpty({ db }: Context): Promise<boolean> {
-  const rows = await db.selectFrom('users').select('id').unionAll(db.selectFrom('products').select('id')).limit(1).execute();
+  const rows = await db
+    .selectFrom('users')
+    .select('id')
+    .unionAll(db.selectFrom('products').select('id'))
+    .limit(1)
+    .execute();
   return rows.length === 0;
 }
 

@@ -4,7 +4,9 @@ import type { Client, Pool } from 'pg';
 type SeedState = 'started' | 'complete';
 
 export async function readSeedState(connection: Pool | Client): Promise<SeedState | undefined> {
-  const table = await connection.query("select from pg_tables where schemaname = 'demo' and tablename = 'seed'");
+  const table = await connection.query(
+    "select from pg_tables where schemaname = 'demo' and tablename = 'seed'",
+  );
   if (table.rowCount === 0) return undefined;
   const { rows } = await connection.query<{ state: SeedState }>('select state from demo.seed');
   return rows[0]?.state;

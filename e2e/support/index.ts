@@ -1,0 +1,5 @@
+export { expect } from '@playwright/test';
+export { expectAccessible } from './accessibility.ts';
+export { setPermissions, setPreferences, showDevPanel } from './device.ts';
+export { signIn } from './sign-in.ts';
+export { test } from './test.ts';
