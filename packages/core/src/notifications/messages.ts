@@ -1,0 +1,35 @@
+import { alertMessages } from './messages/alerts.ts';
+import { couponMessages } from './messages/coupons.ts';
+import { orderMessages } from './messages/orders.ts';
+
+/** Every message that the server can send. Inboxes store the keys, so a released key is never renamed or removed. */
+export const notificationMessages = {
+  ...alertMessages,
+  ...couponMessages,
+  ...orderMessages,
+};
+
+type Messages = typeof notificationMessages;
+export type MessageKey = keyof Messages;
+
+type ParamName<Text> = Text extends `${string}{{${infer Name}}}${infer Rest}`
+  ? Name | ParamName<Rest>
+  : never;
+type ParamValue<Name> = Name extends `${string}Won`
+  ? number
+  : Name extends `${string}At`
+    ? Date
+    : string | number;
+
+/** A message, the id of the record that a tap opens, and a value for each `{{name}}` of its text. */
+export type Notice = {
+  [Key in MessageKey]: {
+    message: Key;
+    id: string;
+    params: { [Name in ParamName<Messages[Key]['ko']['title' | 'body']>]: ParamValue<Name> };
+  };
+}[MessageKey];
+
+export function isMessageKey(key: string): key is MessageKey {
+  return Object.hasOwn(notificationMessages, key);
+}

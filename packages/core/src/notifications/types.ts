@@ -1,0 +1,58 @@
+/** What a member can mute. A muted notification still reaches the inbox. */
+export const notificationKinds = [
+  'orders',
+  'broadcasts',
+  'restocks',
+  'support',
+  'benefits',
+  'activity',
+] as const;
+export type NotificationKind = (typeof notificationKinds)[number];
+
+/** The `type` of a payload. It decides what the payload's `id` names, and so which screen a tap opens. */
+export const notificationTypes = [
+  'broadcastStart', // broadcast id
+  'orderStatus', // order id
+  'chatReply', // thread id
+  'coupon', // coupon id
+  'restock', // product id
+  'liveStart', // live stream id
+  'gift', // gift id
+  'inquiryAnswer', // inquiry id
+  'eventResult', // event id
+  'membership', // KST month
+  'reviewModeration', // review id
+  'postModeration', // post id
+] as const;
+export type NotificationType = (typeof notificationTypes)[number];
+
+export const kindsByType: Record<NotificationType, NotificationKind> = {
+  broadcastStart: 'broadcasts',
+  orderStatus: 'orders',
+  chatReply: 'support',
+  coupon: 'benefits',
+  restock: 'restocks',
+  liveStart: 'broadcasts',
+  gift: 'orders',
+  inquiryAnswer: 'support',
+  eventResult: 'activity',
+  membership: 'benefits',
+  reviewModeration: 'activity',
+  postModeration: 'activity',
+};
+
+export interface MessageText {
+  title: string;
+  body: string;
+}
+
+/** `{{name}}` in a text is a parameter. A name that ends in `Won` is an amount, and one in `At` an instant. */
+export interface MessageDefinition {
+  type: NotificationType;
+  /** Needs the marketing consent, is labelled as an advertisement, and is held at night. */
+  isMarketing?: true;
+  ko: MessageText;
+  en: MessageText;
+}
+
+export type MessageCatalog = Record<string, MessageDefinition>;
