@@ -8,7 +8,7 @@ import { catalogFeature } from './features/catalog/feature.ts';
 import { chatFeature } from './features/chat/feature.ts';
 import { checkoutFeature } from './features/checkout/feature.ts';
 import { communityFeature } from './features/community/feature.ts';
-import { consoleFeature } from './features/console/feature.ts';
+import { createConsoleFeature } from './features/console/feature.ts';
 import { couponsFeature } from './features/coupons/feature.ts';
 import { dashboardFeature } from './features/dashboard/feature.ts';
 import { deliveryFeature } from './features/delivery/feature.ts';
@@ -34,8 +34,7 @@ import { storefrontFeature } from './features/storefront/feature.ts';
 import { wishlistFeature } from './features/wishlist/feature.ts';
 import type { Feature } from './platform/feature.ts';
 
-export const features: Feature[] = [
-  consoleFeature,
+const mallFeatures: Feature[] = [
   policiesFeature,
   diagnosticsFeature,
   notificationsFeature,
@@ -70,3 +69,5 @@ export const features: Feature[] = [
   dashboardFeature,
   myFeature,
 ];
+
+export const features = [createConsoleFeature(mallFeatures), ...mallFeatures];

@@ -8,7 +8,7 @@ import { catalogFeature } from '../features/catalog/feature';
 import { chatFeature } from '../features/chat/feature';
 import { checkoutFeature } from '../features/checkout/feature';
 import { communityFeature } from '../features/community/feature';
-import { consoleFeature } from '../features/console/feature';
+import { createConsoleFeature } from '../features/console/feature';
 import { couponsFeature } from '../features/coupons/feature';
 import { dashboardFeature } from '../features/dashboard/feature';
 import { deliveryFeature } from '../features/delivery/feature';
@@ -35,7 +35,7 @@ import { storefrontFeature } from '../features/storefront/feature';
 import { wishlistFeature } from '../features/wishlist/feature';
 import type { Feature } from '../platform/navigation';
 
-export const features: Feature[] = [
+const mallFeatures: Feature[] = [
   accountsFeature,
   addressesFeature,
   afterSalesFeature,
@@ -46,7 +46,6 @@ export const features: Feature[] = [
   chatFeature,
   checkoutFeature,
   communityFeature,
-  consoleFeature,
   couponsFeature,
   dashboardFeature,
   deliveryFeature,
@@ -72,3 +71,5 @@ export const features: Feature[] = [
   storefrontFeature,
   wishlistFeature,
 ];
+
+export const features = [createConsoleFeature(mallFeatures), ...mallFeatures];

@@ -75,8 +75,12 @@ export function Card(props: BoxProps) {
 }
 
 /** A hairline, or with `band` the 8-point gap between sections. */
-export function Divider({ band }: { band?: boolean }) {
+export function Divider({ band, vertical }: { band?: boolean; vertical?: boolean }) {
+  const thickness = band ? 8 : StyleSheet.hairlineWidth;
   return (
-    <Stack background={band ? 'surface' : 'border'} style={{ height: band ? 8 : StyleSheet.hairlineWidth }} />
+    <Stack
+      background={band ? 'surface' : 'border'}
+      style={vertical ? { width: thickness } : { height: thickness }}
+    />
   );
 }

@@ -1,6 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { use, useLayoutEffect, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
@@ -10,12 +9,10 @@ import {
   type ScrollViewInstance,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconButton } from './icon-button';
-import { Divider, Row, Stack } from './layout';
-import { useUiStrings } from './strings';
-import { Text } from './text';
+import { Header } from './header';
+import { Divider, Stack } from './layout';
 import { useTheme } from './theme';
-import { COLUMN_WIDTH, GUTTER, HEADER_HEIGHT } from './tokens';
+import { COLUMN_WIDTH, GUTTER } from './tokens';
 import { useGoBack } from './use-go-back';
 import { usePullToRefresh } from './use-pull-to-refresh';
 
@@ -56,7 +53,6 @@ export function Screen({
   wide,
   children,
 }: ScreenProps) {
-  const t = useUiStrings();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -86,19 +82,9 @@ export function Screen({
         style={[!wide && styles.column, { paddingTop: insets.top, paddingBottom: bottomInset }]}
       >
         {!hideHeader && (
-          <Row paddingX={4} style={styles.header}>
-            {hasBack && (
-              <IconButton icon={ChevronLeft} size={28} label={t('back')} onPress={onBack ?? goBack} />
-            )}
-            <Stack flex style={{ paddingLeft: hasBack ? 0 : 12, paddingRight: actions ? 4 : 12 }}>
-              {headerContent ?? (
-                <Text variant={hasBack ? 'subtitle' : 'title'} heading={1} numberOfLines={1}>
-                  {title}
-                </Text>
-              )}
-            </Stack>
-            {actions}
-          </Row>
+          <Header title={title} actions={actions} onBack={hasBack ? (onBack ?? goBack) : undefined}>
+            {headerContent}
+          </Header>
         )}
         {scroll ? (
           <ScrollView
@@ -130,7 +116,6 @@ export function Screen({
 
 const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
-  header: { minHeight: HEADER_HEIGHT },
   scrollContent: { flexGrow: 1, paddingBottom: 24 },
   padded: { paddingHorizontal: GUTTER, paddingTop: 12, gap: 16 },
 });

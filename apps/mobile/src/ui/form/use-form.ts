@@ -29,11 +29,11 @@ export interface Form<Values> {
   error: string | undefined;
 }
 
-interface FormOptions<Values, Output> {
-  schema: z.ZodType<Output>;
+interface FormOptions<Values, Output, Input> {
+  schema: z.ZodType<Output, Input>;
   initialValues: Values;
-  /** Receives the schema's output and the raw values. A rejection is shown in the form. */
-  onSubmit: (output: Output, values: Values) => unknown;
+  /** Receives the schema's output and the validated values, whose instants are still ISO strings. A rejection is shown in the form. */
+  onSubmit: (output: Output, values: Values & Input) => unknown;
   /** By field path: replaces the general "check this entry" of a pattern, refinement or server refusal. */
   messages?: Record<string, string>;
   /** API error codes that belong beside a field, such as `{ emailTaken: 'email' }`. */
@@ -42,13 +42,13 @@ interface FormOptions<Values, Output> {
 
 type MessagesByPath = Record<string, string>;
 
-export function useForm<Values extends object, Output>({
+export function useForm<Values extends object, Output, Input>({
   schema,
   initialValues,
   onSubmit,
   messages = {},
   errorFields = {},
-}: FormOptions<Values, Output>): Form<Values> {
+}: FormOptions<Values, Output, Input>): Form<Values> {
   const t = useFormStrings();
   const [failure, setFailure] = useState<{ error: unknown; values: Values } | null>(null);
   const [savedValues, setSavedValues] = useState<Values | null>(null);
@@ -60,7 +60,7 @@ export function useForm<Values extends object, Output>({
       const result = schema.safeParse(values);
       if (!result.success) return;
       try {
-        await onSubmit(result.data, values);
+        await onSubmit(result.data, values as Values & Input);
         setSavedValues(values);
         setFormikState((state) => ({ ...state, touched: {}, submitCount: 0 }));
       } catch (error) {
