@@ -19,6 +19,7 @@ async function startServer() {
       sms: createSolapiSmsSender(settings.SOLAPI_API_KEY, settings.SOLAPI_API_SECRET, settings.SMS_FROM),
       mail: createSmtpMailSender(settings.SMTP_URL, settings.MAIL_FROM),
       media: createDiskMediaStore(settings.MEDIA_DIRECTORY),
+      payments: {},
     },
     { webDirectory: WEB_DIRECTORY },
   );

@@ -6,6 +6,8 @@ import { buildServer, type ServerOptions } from '@mall/server/server';
 import { registerDevRoutes } from './dev-routes.ts';
 import { createOutbox } from './stand-ins/outbox.ts';
 import { createSettableClock, type SettableClock } from './stand-ins/settable-clock.ts';
+import { createTestGateway } from './stand-ins/test-gateway.ts';
+import { registerTestGatewayRoutes } from './stand-ins/test-gateway-routes.ts';
 
 const DEV_ENVIRONMENT = {
   PUBLIC_URL: 'http://localhost:8081',
@@ -28,19 +30,24 @@ export async function buildDevServer({
   ...options
 }: DevServerOptions) {
   const settings = parseSettings({ ...DEV_ENVIRONMENT, ...environment });
+  const logger = createLogger(settings);
   const outbox = createOutbox(clock);
+  const gateway = await createTestGateway({ settings, logger });
   const server = await buildServer(
     {
       settings,
-      logger: createLogger(settings),
+      logger,
       clock,
       sms: outbox.sms,
       mail: outbox.mail,
       media: createDiskMediaStore(settings.MEDIA_DIRECTORY),
+      payments: { applePay: gateway, card: gateway },
       ...services,
     },
     options,
   );
   registerDevRoutes(server, { clock, outbox });
-  return { ...server, clock, outbox };
+  registerTestGatewayRoutes(server.app.withTypeProvider(), gateway);
+  server.app.addHook('onClose', gateway.close);
+  return { ...server, clock, outbox, gateway };
 }

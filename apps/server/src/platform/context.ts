@@ -1,3 +1,4 @@
+import type { PaymentMethod } from '@mall/core/contract/fields';
 import type { Kysely, Transaction } from 'kysely';
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
@@ -6,9 +7,12 @@ import type { Bus } from './cluster/bus.ts';
 import type { DB } from './database/tables.generated.ts';
 import type { MailSender } from './mail.ts';
 import type { MediaStore } from './media/media-store.ts';
+import type { Gateway } from './payment-gateway.ts';
 import type { Settings } from './settings.ts';
 import type { SmsSender } from './sms.ts';
 import type { PgBoss } from 'pg-boss';
+
+export type PaymentGateway = Gateway<Context, TransactionContext>;
 
 /** What an entry point hands to the server: real services in production, stand-ins elsewhere. */
 export interface Services {
@@ -18,6 +22,8 @@ export interface Services {
   sms: SmsSender;
   mail: MailSender;
   media: MediaStore;
+  /** The mall offers exactly the methods that have a gateway. */
+  payments: Partial<Record<PaymentMethod, PaymentGateway>>;
 }
 
 /** The first parameter of every use case. */

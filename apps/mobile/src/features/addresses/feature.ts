@@ -1,3 +1,9 @@
 import type { Feature } from '../../platform/navigation';
 
+declare module '../../platform/navigation/routes' {
+  interface RouteParams {
+    Addresses: undefined;
+  }
+}
+
 export const addressesFeature: Feature = {};
