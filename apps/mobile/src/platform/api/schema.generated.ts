@@ -69,6 +69,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/categories": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the categories in display order */
+        get: operations["listCategories"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/pictures/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download a public picture as WebP */
+        get: operations["getPicture"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/session": {
         parameters: {
             query?: never;
@@ -99,6 +133,12 @@ export interface components {
             /** @enum {string} */
             level: "welcome" | "silver" | "gold" | "vip";
         };
+        CategoryInput: {
+            id: string;
+            name: string;
+            englishName: string;
+            image: string | null;
+        };
         SessionUser: {
             /** Format: uuid */
             id: string;
@@ -107,6 +147,12 @@ export interface components {
             role: "member" | "consultant" | "merchandiser";
             /** @enum {string} */
             level: "welcome" | "silver" | "gold" | "vip";
+        };
+        Category: {
+            id: string;
+            name: string;
+            englishName: string;
+            image: string | null;
         };
     };
     responses: never;
@@ -258,6 +304,48 @@ export interface operations {
                         createdAt: string;
                     };
                 };
+            };
+        };
+    };
+    listCategories: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Category"][];
+                };
+            };
+        };
+    };
+    getPicture: {
+        parameters: {
+            query?: {
+                size?: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
         };
     };
