@@ -1,8 +1,14 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+
+// A test file holds up to about 25 connections (two servers), and PostgreSQL allows 100 by default.
+const MAX_WORKERS = 3;
 
 export default defineConfig({
   test: {
-    include: ['{packages,apps/server,dev/server}/**/*.test.ts'],
+    include: ['{packages,apps/server,dev/server,bench,scripts}/**/*.test.ts'],
+    setupFiles: ['vitest.setup.ts'],
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKERS),
     // Generous, so that a loaded machine is slow rather than flaky.
     testTimeout: 120_000,
     hookTimeout: 120_000,
