@@ -1,4 +1,5 @@
 import { IMAGE_SIZES_PX, MAX_IMAGE_SIZE_PX, type ImageSizePx } from '@mall/core/contract/images';
+import { memoize } from 'es-toolkit';
 import sharp from 'sharp';
 import { z } from 'zod';
 import { ApiError, requireFound } from '../api-error.ts';
@@ -20,13 +21,15 @@ function getRenditionKey(key: string, sizePx: ImageSizePx): string {
 async function encodeRenditions(input: Buffer) {
   try {
     const image = sharp(input, { limitInputPixels: MAX_INPUT_PIXELS, autoOrient: true });
-    const { format } = await image.metadata();
+    const { format, width, height } = await image.metadata();
     if (!['jpeg', 'png', 'webp'].includes(format)) throw new Error(`Unsupported format ${format}`);
+    // Images are never enlarged, so the sizes beyond the original share one encoding.
+    const encode = memoize((longSidePx: number) =>
+      image.clone().resize(longSidePx, longSidePx, { fit: 'inside' }).webp({ effort: 2 }).toBuffer(),
+    );
+    const originalSizePx = Math.max(width, height);
     return await Promise.all(
-      IMAGE_SIZES_PX.map(async (sizePx) => {
-        const resized = image.clone().resize(sizePx, sizePx, { fit: 'inside', withoutEnlargement: true });
-        return { sizePx, data: await resized.webp({ effort: 2 }).toBuffer() };
-      }),
+      IMAGE_SIZES_PX.map(async (sizePx) => ({ sizePx, data: await encode(Math.min(sizePx, originalSizePx)) })),
     );
   } catch {
     throw new ApiError('invalidImage', 'The file is not a JPEG, PNG or WebP image of at most 50 megapixels');
