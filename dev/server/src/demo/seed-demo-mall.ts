@@ -1,11 +1,12 @@
 import type { Context } from '@mall/server/platform/context';
 import { seedAccounts } from './accounts.ts';
+import { seedCatalog } from './catalog.ts';
 import { markSeedComplete, markSeedStarted, readSeedState } from './seed-state.ts';
 
 type SeedStep = (context: Context) => Promise<unknown>;
 
 /** Run once, in this order, on an empty mall. A step queries for the rows of earlier steps. */
-const initialSteps: SeedStep[] = [seedAccounts];
+const initialSteps: SeedStep[] = [seedAccounts, seedCatalog];
 
 /** Run at every start, because their data follows the present. Each must be safe to repeat. */
 const refreshSteps: SeedStep[] = [];

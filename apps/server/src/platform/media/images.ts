@@ -29,7 +29,10 @@ async function encodeRenditions(input: Buffer) {
     );
     const originalSizePx = Math.max(width, height);
     return await Promise.all(
-      IMAGE_SIZES_PX.map(async (sizePx) => ({ sizePx, data: await encode(Math.min(sizePx, originalSizePx)) })),
+      IMAGE_SIZES_PX.map(async (sizePx) => ({
+        sizePx,
+        data: await encode(Math.min(sizePx, originalSizePx)),
+      })),
     );
   } catch {
     throw new ApiError('invalidImage', 'The file is not a JPEG, PNG or WebP image of at most 50 megapixels');
