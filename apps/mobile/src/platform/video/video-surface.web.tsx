@@ -1,0 +1,72 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import type { VideoSurfaceProps } from './surface-props';
+
+// Playing slightly fast after a stall returns a live stream to its target latency.
+const HLS_CONFIG = { lowLatencyMode: true, maxLiveSyncPlaybackRate: 1.5, backBufferLength: 30 };
+
+async function attachHls(video: HTMLVideoElement, url: string, signal: AbortSignal, onError: () => void) {
+  const { default: Hls } = await import('hls.js');
+  if (signal.aborted) return;
+  // Older iPhones have no Media Source Extensions, and play HLS natively.
+  if (!Hls.isSupported()) {
+    video.src = url;
+    return;
+  }
+  const hls = new Hls(HLS_CONFIG);
+  signal.addEventListener('abort', () => hls.destroy());
+  hls.on(Hls.Events.ERROR, (_event, { fatal }) => {
+    if (fatal) onError();
+  });
+  hls.loadSource(url);
+  hls.attachMedia(video);
+}
+
+export function VideoSurface({ ref, url, isHls, startSeconds, isPlaying, isMuted, fit, onStatusChange, onProgress, onAutoplayBlocked }: VideoSurfaceProps) {
+  const videoRef = useRef<HTMLVideoElement>(null);
+  const [hasLoaded, setHasLoaded] = useState(false);
+  const reportError = useEffectEvent(() => onStatusChange('error'));
+  // play() also rejects when pause() interrupts it, or with an error that the element reports by itself.
+  const handlePlayRejection = useEffectEvent((error: unknown) => {
+    if (error instanceof DOMException && error.name === 'NotAllowedError') onAutoplayBlocked();
+  });
+
+  function seekTo(positionSeconds: number) {
+    if (videoRef.current) videoRef.current.currentTime = positionSeconds;
+  }
+  useImperativeHandle(ref, () => ({ seekTo }));
+
+  useEffect(() => {
+    if (!isHls || !videoRef.current) return;
+    const controller = new AbortController();
+    attachHls(videoRef.current, url, controller.signal, () => reportError()).catch(() => reportError());
+    return () => controller.abort();
+  }, [url, isHls]);
+
+  useEffect(() => {
+    if (hasLoaded && isPlaying) videoRef.current?.play().catch((error: unknown) => handlePlayRejection(error));
+    else videoRef.current?.pause();
+  }, [hasLoaded, isPlaying]);
+
+  return (
+    <video
+      ref={videoRef}
+      src={isHls ? undefined : url}
+      muted={isMuted}
+      playsInline
+      aria-hidden
+      onLoadedMetadata={() => {
+        if (startSeconds !== null) seekTo(startSeconds);
+        setHasLoaded(true);
+      }}
+      onCanPlay={() => onStatusChange('ready')}
+      onPlaying={() => onStatusChange('ready')}
+      onWaiting={() => onStatusChange('loading')}
+      onEnded={() => onStatusChange('ended')}
+      onError={() => onStatusChange('error')}
+      onTimeUpdate={({ currentTarget: { currentTime, duration } }) => {
+        if (hasLoaded) onProgress({ positionSeconds: currentTime, durationSeconds: Number.isFinite(duration) ? duration : 0 });
+      }}
+      style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: fit }}
+    />
+  );
+}
