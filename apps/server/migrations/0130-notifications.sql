@@ -40,7 +40,7 @@ create table muted_notification_kinds (
 -- A device has a token while it is signed in and permits notifications.
 create table device_tokens (
   session_id uuid primary key references sessions on delete cascade,
-  token uuid not null,
+  token uuid not null default gen_random_uuid(),
   user_id uuid not null references users,
   -- The last notification that the device acknowledged.
   delivered_sequence integer not null

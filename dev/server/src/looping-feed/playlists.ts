@@ -22,7 +22,9 @@ function listSegments(firstNumber: number, count: number): string[] {
 }
 
 export function buildLivePlaylist(elapsedSeconds: number): string {
-  return [...listSegments(Math.floor(elapsedSeconds / SEGMENT_SECONDS), LIVE_WINDOW_SEGMENT_COUNT), ''].join('\n');
+  return [...listSegments(Math.floor(elapsedSeconds / SEGMENT_SECONDS), LIVE_WINDOW_SEGMENT_COUNT), ''].join(
+    '\n',
+  );
 }
 
 export function buildReplayPlaylist(): string {

@@ -72,7 +72,10 @@ function buildFilterGraph({ stageY }: Layout): string {
 async function renderClip(clip: ClipName) {
   const layout = layouts[clip];
   await using imageDirectory = await mkdtempDisposable(path.join(tmpdir(), 'onshop-clip-'));
-  const drawings = [drawStudio(layout), ...PRODUCT_ICONS.map((name) => drawProduct(name, layout.productSize))];
+  const drawings = [
+    drawStudio(layout),
+    ...PRODUCT_ICONS.map((name) => drawProduct(name, layout.productSize)),
+  ];
   const inputArguments = [];
   for (const [index, svg] of drawings.entries()) {
     const imagePath = path.join(imageDirectory.path, `${index}.png`);
@@ -95,7 +98,10 @@ async function renderClip(clip: ClipName) {
     hls_segment_filename: '%d.m4s',
     loglevel: 'error',
   };
-  const outputArguments = Object.entries(outputOptions).flatMap(([name, value]) => [`-${name}`, String(value)]);
+  const outputArguments = Object.entries(outputOptions).flatMap(([name, value]) => [
+    `-${name}`,
+    String(value),
+  ]);
   const outputDirectory = getClipDirectory(clip);
   await rm(outputDirectory, { recursive: true, force: true });
   await mkdir(outputDirectory, { recursive: true });

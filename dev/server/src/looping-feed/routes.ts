@@ -39,6 +39,7 @@ export function registerFeedRoutes(api: Api): void {
   api.get(
     '/dev/feed/:clip/:number.m4s',
     { schema: { params: params.extend({ number: z.coerce.number().int().min(0) }) } },
-    (request, reply) => sendClipFile(reply, request.params.clip, `${request.params.number % SEGMENT_COUNT}.m4s`),
+    (request, reply) =>
+      sendClipFile(reply, request.params.clip, `${request.params.number % SEGMENT_COUNT}.m4s`),
   );
 }

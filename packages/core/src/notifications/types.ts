@@ -16,13 +16,6 @@ export const notificationTypes = [
   'chatReply', // thread id
   'coupon', // coupon id
   'restock', // product id
-  'liveStart', // live stream id
-  'gift', // gift id
-  'inquiryAnswer', // inquiry id
-  'eventResult', // event id
-  'membership', // KST month
-  'reviewModeration', // review id
-  'postModeration', // post id
 ] as const;
 export type NotificationType = (typeof notificationTypes)[number];
 
@@ -32,13 +25,6 @@ export const kindsByType: Record<NotificationType, NotificationKind> = {
   chatReply: 'support',
   coupon: 'benefits',
   restock: 'restocks',
-  liveStart: 'broadcasts',
-  gift: 'orders',
-  inquiryAnswer: 'support',
-  eventResult: 'activity',
-  membership: 'benefits',
-  reviewModeration: 'activity',
-  postModeration: 'activity',
 };
 
 export interface MessageText {

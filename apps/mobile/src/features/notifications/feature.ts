@@ -1,3 +1,20 @@
 import type { Feature } from '../../platform/navigation';
 
-export const notificationsFeature: Feature = {};
+declare module '../../platform/navigation/routes' {
+  interface RouteParams {
+    Inbox: undefined;
+    NotificationSettings: undefined;
+  }
+}
+
+export const notificationsFeature: Feature = {
+  screens: {
+    Inbox: { path: 'inbox', access: 'member', load: () => import('./inbox-screen') },
+    NotificationSettings: {
+      path: 'settings/notifications',
+      access: 'member',
+      load: () => import('./settings-screen'),
+    },
+  },
+  overlays: [() => import('./notification-listener')],
+};

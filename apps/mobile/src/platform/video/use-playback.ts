@@ -23,9 +23,18 @@ function subscribeToAppState(onChange: () => void) {
 }
 
 /** The state and controls of one video, which `<Video>` draws. It starts muted and reloads by itself after a failure. */
-export function usePlayback({ url, isLive, isVisible, startSeconds = 0, startsPaused = false }: PlaybackOptions) {
+export function usePlayback({
+  url,
+  isLive,
+  isVisible,
+  startSeconds = 0,
+  startsPaused = false,
+}: PlaybackOptions) {
   const surfaceRef = useRef<VideoSurfaceHandle>(null);
-  const isInForeground = useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+  const isInForeground = useSyncExternalStore(
+    subscribeToAppState,
+    () => AppState.currentState !== 'background',
+  );
   const [isMuted, setIsMuted] = useState(true);
   const [isPaused, setIsPaused] = useState(startsPaused);
   const [status, setStatus] = useState<PlaybackStatus>('loading');

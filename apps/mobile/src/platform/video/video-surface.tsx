@@ -20,7 +20,17 @@ function applyControls(player: VideoPlayer, isPlaying: boolean, isMuted: boolean
 }
 
 /** The hook releases the player on unmount, after which any call throws, so no effect here has a clean-up. */
-export function VideoSurface({ ref, url, isHls, startSeconds, isPlaying, isMuted, fit, onStatusChange, onProgress }: VideoSurfaceProps) {
+export function VideoSurface({
+  ref,
+  url,
+  isHls,
+  startSeconds,
+  isPlaying,
+  isMuted,
+  fit,
+  onStatusChange,
+  onProgress,
+}: VideoSurfaceProps) {
   const hasLoaded = useRef(false);
   const player = useVideoPlayer({ uri: url, contentType: isHls ? 'hls' : 'progressive' }, (newPlayer) => {
     newPlayer.timeUpdateEventInterval = PROGRESS_INTERVAL_SECONDS;

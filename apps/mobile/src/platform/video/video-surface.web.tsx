@@ -21,7 +21,18 @@ async function attachHls(video: HTMLVideoElement, url: string, signal: AbortSign
   hls.attachMedia(video);
 }
 
-export function VideoSurface({ ref, url, isHls, startSeconds, isPlaying, isMuted, fit, onStatusChange, onProgress, onAutoplayBlocked }: VideoSurfaceProps) {
+export function VideoSurface({
+  ref,
+  url,
+  isHls,
+  startSeconds,
+  isPlaying,
+  isMuted,
+  fit,
+  onStatusChange,
+  onProgress,
+  onAutoplayBlocked,
+}: VideoSurfaceProps) {
   const videoRef = useRef<HTMLVideoElement>(null);
   const [hasLoaded, setHasLoaded] = useState(false);
   const reportError = useEffectEvent(() => onStatusChange('error'));
@@ -43,7 +54,8 @@ export function VideoSurface({ ref, url, isHls, startSeconds, isPlaying, isMuted
   }, [url, isHls]);
 
   useEffect(() => {
-    if (hasLoaded && isPlaying) videoRef.current?.play().catch((error: unknown) => handlePlayRejection(error));
+    if (hasLoaded && isPlaying)
+      videoRef.current?.play().catch((error: unknown) => handlePlayRejection(error));
     else videoRef.current?.pause();
   }, [hasLoaded, isPlaying]);
 
@@ -64,7 +76,11 @@ export function VideoSurface({ ref, url, isHls, startSeconds, isPlaying, isMuted
       onEnded={() => onStatusChange('ended')}
       onError={() => onStatusChange('error')}
       onTimeUpdate={({ currentTarget: { currentTime, duration } }) => {
-        if (hasLoaded) onProgress({ positionSeconds: currentTime, durationSeconds: Number.isFinite(duration) ? duration : 0 });
+        if (hasLoaded)
+          onProgress({
+            positionSeconds: currentTime,
+            durationSeconds: Number.isFinite(duration) ? duration : 0,
+          });
       }}
       style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: fit }}
     />

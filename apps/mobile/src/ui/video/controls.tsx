@@ -26,13 +26,23 @@ function OverlayButton({ icon, label, onPress }: Action & { icon: IconComponent 
 export function MuteButton({ playback: { isMuted, setIsMuted } }: { playback: Playback }) {
   const t = useVideoStrings();
   return (
-    <OverlayButton icon={isMuted ? VolumeX : Volume2} label={t(isMuted ? 'unmute' : 'mute')} onPress={() => setIsMuted(!isMuted)} />
+    <OverlayButton
+      icon={isMuted ? VolumeX : Volume2}
+      label={t(isMuted ? 'unmute' : 'mute')}
+      onPress={() => setIsMuted(!isMuted)}
+    />
   );
 }
 
 export function PlayButton({ playback: { isPaused, play, pause } }: { playback: Playback }) {
   const t = useVideoStrings();
-  return <OverlayButton icon={isPaused ? Play : Pause} label={t(isPaused ? 'play' : 'pause')} onPress={isPaused ? play : pause} />;
+  return (
+    <OverlayButton
+      icon={isPaused ? Play : Pause}
+      label={t(isPaused ? 'play' : 'pause')}
+      onPress={isPaused ? play : pause}
+    />
+  );
 }
 
 /** Centred over the video while it buffers or reconnects. */
@@ -41,7 +51,12 @@ export function BufferingIndicator({ playback: { isBuffering, isReconnecting } }
   const { colors } = useTheme();
   if (!isBuffering && !isReconnecting) return null;
   return (
-    <Stack align="center" justify="center" padding={16} style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
+    <Stack
+      align="center"
+      justify="center"
+      padding={16}
+      style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}
+    >
       <Row gap={8} padding={12} radius="full" background="scrim">
         <ActivityIndicator aria-label={t('buffering')} color={colors.onScrim} />
         {isReconnecting && (

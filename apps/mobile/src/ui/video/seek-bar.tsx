@@ -11,7 +11,12 @@ import { useVideoStrings } from './strings';
 const THUMB_SIZE = 14;
 
 /** By screen-reader action and by key. */
-const stepSecondsByInput: Partial<Record<string, number>> = { increment: 10, ArrowRight: 10, decrement: -10, ArrowLeft: -10 };
+const stepSecondsByInput: Partial<Record<string, number>> = {
+  increment: 10,
+  ArrowRight: 10,
+  decrement: -10,
+  ArrowLeft: -10,
+};
 
 /** The position of a replay, drawn over the video. Dragging seeks once, on release. */
 export function SeekBar({ playback }: { playback: Playback }) {
@@ -63,7 +68,10 @@ export function SeekBar({ playback }: { playback: Playback }) {
         <Row style={{ pointerEvents: 'none' }}>
           <Stack background="onScrim" style={{ flexGrow: shownSeconds, height: 3 }} />
           <Stack background="onScrim" radius="full" style={{ width: THUMB_SIZE, height: THUMB_SIZE }} />
-          <Stack background="onScrim" style={{ flexGrow: Math.max(durationSeconds, 1) - shownSeconds, height: 3, opacity: 0.4 }} />
+          <Stack
+            background="onScrim"
+            style={{ flexGrow: Math.max(durationSeconds, 1) - shownSeconds, height: 3, opacity: 0.4 }}
+          />
         </Row>
       </View>
       <Text aria-hidden variant="small" color="onScrim" tabular>

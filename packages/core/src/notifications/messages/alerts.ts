@@ -12,10 +12,10 @@ export const alertMessages = {
     ko: { title: '방송 시간이 바뀌었어요', body: '{{title}} · {{startsAt}} 시작' },
     en: { title: 'Your broadcast has moved', body: '{{title}} · starts {{startsAt}}' },
   },
-  liveStarted: {
-    type: 'liveStart',
-    ko: { title: '라이브가 시작됐어요', body: '{{title}}' },
-    en: { title: 'Your live stream has started', body: '{{title}}' },
+  broadcastCancelled: {
+    type: 'broadcastStart',
+    ko: { title: '알림 신청한 방송이 취소됐어요', body: '{{title}}' },
+    en: { title: 'Your broadcast was cancelled', body: '{{title}}' },
   },
   productRestocked: {
     type: 'restock',

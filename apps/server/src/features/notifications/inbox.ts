@@ -1,0 +1,88 @@
+import { sequenceSchema, type Notification, type SequenceRange } from '@mall/core/contract/notifications';
+import type { Page, PageQuery } from '@mall/core/contract/pagination';
+import { kindsByType } from '@mall/core/notifications/types';
+import { addDuration, DAY_MS } from '@mall/core/time/durations';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../../platform/context.ts';
+import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import type { RecurringJob } from '../../platform/jobs/define-job.ts';
+import { publishTransientEvent } from '../../platform/realtime/publish.ts';
+
+const RETENTION_MS = 90 * DAY_MS;
+const CATCH_UP_PAGE_SIZE = 100;
+
+function selectNotifications({ db }: Context, userId: string) {
+  const kind = sql<string>`${JSON.stringify(kindsByType)}::jsonb ->> notifications.type`;
+  const mutedKind = db
+    .selectFrom('mutedNotificationKinds')
+    .select('kind')
+    .where('userId', '=', userId)
+    .where('kind', '=', kind);
+  return db
+    .selectFrom('notifications')
+    .select(['type', 'targetId as id', 'sequence', 'message', 'params', 'isRead', 'createdAt'])
+    .select((eb) => eb.exists(mutedKind).as('isMuted'))
+    .where('userId', '=', userId)
+    .$narrowType<Pick<Notification, 'type' | 'params' | 'isMuted'>>();
+}
+
+export async function listNotifications(
+  context: Context,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Notification>> {
+  const lastKey = decodeCursor(z.tuple([sequenceSchema]), cursor);
+  let query = selectNotifications(context, userId)
+    .orderBy('sequence', 'desc')
+    .limit(limit + 1);
+  if (lastKey) query = query.where('sequence', '<', lastKey[0]);
+  return buildPage(await query.execute(), limit, (row) => [row.sequence]);
+}
+
+export function listNotificationsAfter(
+  context: Context,
+  userId: string,
+  afterSequence: number,
+): Promise<Notification[]> {
+  return selectNotifications(context, userId)
+    .where('sequence', '>', afterSequence)
+    .orderBy('sequence')
+    .limit(CATCH_UP_PAGE_SIZE)
+    .execute();
+}
+
+export function countUnread({ db }: Context, userId: string): Promise<{ unreadCount: number }> {
+  return db
+    .selectFrom('notifications')
+    .select((eb) => eb.fn.countAll<number>().as('unreadCount'))
+    .where('userId', '=', userId)
+    .where('isRead', '=', false)
+    .executeTakeFirstOrThrow();
+}
+
+export async function markRead(
+  context: Context,
+  userId: string,
+  { firstSequence, lastSequence }: SequenceRange,
+): Promise<void> {
+  await context.db
+    .updateTable('notifications')
+    .set({ isRead: true })
+    .where('userId', '=', userId)
+    .where((eb) => eb.between('sequence', firstSequence, lastSequence))
+    .where('isRead', '=', false)
+    .execute();
+  publishTransientEvent(context, `user:${userId}`, { type: 'inboxRead' });
+}
+
+export const purgeOldNotificationsJob: RecurringJob = {
+  name: 'purge-old-notifications',
+  cron: '20 4 * * *',
+  async run({ db, clock }) {
+    await db
+      .deleteFrom('notifications')
+      .where('createdAt', '<', addDuration(clock.now(), -RETENTION_MS))
+      .execute();
+  },
+};
