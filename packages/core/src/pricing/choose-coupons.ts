@@ -74,7 +74,7 @@ export function chooseCoupons(input: PricingInput): { choices: CouponChoice[]; s
   return { choices: search.best.choices, stepCount: search.stepCount };
 }
 
-function compareByExpiry(a: PricingCoupon, b: PricingCoupon): number {
+export function compareByExpiry(a: PricingCoupon, b: PricingCoupon): number {
   return a.validTo.getTime() - b.validTo.getTime() || (a.id < b.id ? -1 : 1);
 }
 
