@@ -51,7 +51,7 @@ create table user_coupons (
   expires_at timestamptz,
   -- Set from the moment that Pay holds the copy.
   used_order_id uuid,
-  unique (user_id, coupon_id, issue_key)
+  constraint user_coupons_issued_once unique (user_id, coupon_id, issue_key)
 );
 create index user_coupons_by_coupon on user_coupons (coupon_id);
 create index user_coupons_by_order on user_coupons (used_order_id) where used_order_id is not null;

@@ -1,8 +1,12 @@
+import { cartErrorStatuses } from './errors/cart.ts';
 import { commonErrorStatuses } from './errors/common.ts';
+import { couponErrorStatuses } from './errors/coupons.ts';
 
 /** Every error code of the API, with its HTTP status. The app translates the code. */
 export const errorStatuses = {
   ...commonErrorStatuses,
+  ...couponErrorStatuses,
+  ...cartErrorStatuses,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

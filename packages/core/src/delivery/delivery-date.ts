@@ -1,5 +1,6 @@
 import type { ShippingType } from '../contract/fields.ts';
-import { addDays, getDayParts, getKstDay, getKstParts, type Day } from '../time/kst.ts';
+import { addDuration, DAY_MS } from '../time/durations.ts';
+import { getKstDay, getKstInstant, getKstParts, type Day } from '../time/kst.ts';
 
 export const FAST_SHIP_CUTOFF_HOUR = 15;
 
@@ -11,19 +12,19 @@ export interface ShippingTerms {
   leadDays: number;
 }
 
-function isBusinessDay(day: Day, holidays: ReadonlySet<Day>): boolean {
-  const { weekday } = getDayParts(day);
-  return weekday !== SUNDAY && weekday !== SATURDAY && !holidays.has(day);
+function isBusinessDay(instant: Date, holidays: ReadonlySet<Day>): boolean {
+  const { weekday } = getKstParts(instant);
+  return weekday !== SUNDAY && weekday !== SATURDAY && !holidays.has(getKstDay(instant));
 }
 
 export function addBusinessDays(start: Day, businessDayCount: number, holidays: ReadonlySet<Day>): Day {
-  let day = start;
+  let instant = getKstInstant(start);
   let remainingCount = businessDayCount;
   while (remainingCount > 0) {
-    day = addDays(day, 1);
-    if (isBusinessDay(day, holidays)) remainingCount -= 1;
+    instant = addDuration(instant, DAY_MS);
+    if (isBusinessDay(instant, holidays)) remainingCount -= 1;
   }
-  return day;
+  return getKstDay(instant);
 }
 
 /**

@@ -19,7 +19,9 @@ function listExtensions(input: PricingInput, choices: CouponChoice[], skuIds: (s
 function findCheapest(input: PricingInput, combinations: CouponChoice[][]) {
   return combinations
     .map((choices) => ({ choices, total: quoteOrder(input, choices).total }))
-    .reduce((best, next) => ((next.total - best.total || next.choices.length - best.choices.length) < 0 ? next : best));
+    .reduce((best, next) =>
+      (next.total - best.total || next.choices.length - best.choices.length) < 0 ? next : best,
+    );
 }
 
 function chooseByBruteForce(input: PricingInput) {
@@ -58,7 +60,10 @@ function buildDenseInput(lineCount: number, couponCount: number, cartCouponCount
 test('a line coupon is left out where it would cost the better cart coupon', () => {
   const input = buildInput({
     lines: [buildLine('A', 52_000)],
-    coupons: [buildCoupon({ value: 3000 }), buildCoupon({ id: 'cart', appliesTo: 'cart', value: 10_000, minOrder: 50_000 })],
+    coupons: [
+      buildCoupon({ value: 3000 }),
+      buildCoupon({ id: 'cart', appliesTo: 'cart', value: 10_000, minOrder: 50_000 }),
+    ],
   });
   expect(quoteBestChoices(input)).toMatchObject({ total: 42_000, coupons: [{ couponId: 'cart' }] });
 });
@@ -66,11 +71,17 @@ test('a line coupon is left out where it would cost the better cart coupon', () 
 test('the largest discount gives way where that frees a line for another coupon', () => {
   const input = buildInput({
     lines: [buildLine('A', 50_000), buildLine('B', 40_000)],
-    coupons: [buildCoupon({ id: 'X', kind: 'percent', value: 10 }), buildCoupon({ id: 'Y', value: 4500, productScope: ['A'] })],
+    coupons: [
+      buildCoupon({ id: 'X', kind: 'percent', value: 10 }),
+      buildCoupon({ id: 'Y', value: 4500, productScope: ['A'] }),
+    ],
   });
   expect(quoteBestChoices(input)).toMatchObject({
     total: 81_500,
-    coupons: [{ couponId: 'Y', skuId: 'A' }, { couponId: 'X', skuId: 'B' }],
+    coupons: [
+      { couponId: 'Y', skuId: 'A' },
+      { couponId: 'X', skuId: 'B' },
+    ],
   });
 });
 
@@ -84,7 +95,9 @@ test('a tie uses fewer coupons', () => {
 
 test('a tie between equal coupons uses the one that expires first', () => {
   const expiring = buildCoupon({ id: 'expiring', validTo: new Date('2027-01-12T00:00:00+09:00') });
-  expect(chooseCoupons(buildInput({ coupons: [buildCoupon(), expiring] })).choices).toEqual([{ couponId: 'expiring', skuId: 'A' }]);
+  expect(chooseCoupons(buildInput({ coupons: [buildCoupon(), expiring] })).choices).toEqual([
+    { couponId: 'expiring', skuId: 'A' },
+  ]);
 });
 
 test('the choice equals brute force up to 6 lines and 8 coupons', () => {

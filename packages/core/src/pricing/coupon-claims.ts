@@ -26,14 +26,34 @@ export interface ClaimTerms {
   validDays: number | null;
 }
 
+/** A UserCoupon: one copy of a coupon in a member's wallet. */
+export interface CouponCopy {
+  id: number;
+  /** Null where the copy follows the coupon's dates. */
+  expiresAt: Date | null;
+  usedOrderId: string | null;
+}
+
 /** One member's copies of one coupon. */
 export interface Holding {
   claimCount: number;
-  /** When the first unused, unexpired copy expires; null if there is none. */
-  unusedValidTo: Date | null;
+  /** The unused, unexpired copy that expires first. */
+  unusedCopy: { id: number; validTo: Date } | null;
 }
 
-export const NO_HOLDING: Holding = { claimCount: 0, unusedValidTo: null };
+export function getHolding(
+  coupon: Pick<ClaimTerms, 'validTo'>,
+  copies: readonly CouponCopy[],
+  now: Date,
+): Holding {
+  let unusedCopy: Holding['unusedCopy'] = null;
+  for (const { id, expiresAt, usedOrderId } of copies) {
+    const validTo = expiresAt ?? coupon.validTo;
+    if (usedOrderId !== null || validTo === null || validTo <= now) continue;
+    if (unusedCopy === null || validTo < unusedCopy.validTo) unusedCopy = { id, validTo };
+  }
+  return { claimCount: copies.length, unusedCopy };
+}
 
 export function meetsLevel(level: Level, levelRequired: Level | null): boolean {
   return (
@@ -42,7 +62,7 @@ export function meetsLevel(level: Level, levelRequired: Level | null): boolean {
 }
 
 export function getClaimState(coupon: ClaimTerms, level: Level, holding: Holding, now: Date): ClaimState {
-  if (holding.unusedValidTo) return 'held';
+  if (holding.unusedCopy) return 'held';
   if (holding.claimCount >= coupon.perUserLimit) return 'limitReached';
   if (!isIssuableAt(coupon, now)) return 'outsideValidity';
   if (!meetsLevel(level, coupon.levelRequired)) return 'levelTooLow';
@@ -64,7 +84,7 @@ export function getCopyExpiry({ validDays }: Pick<ClaimTerms, 'validDays'>, issu
  * A first-come coupon counts only once held, since it may run out before Pay.
  */
 export function getUsableUntil(coupon: ClaimTerms, level: Level, holding: Holding, now: Date): Date | null {
-  if (holding.unusedValidTo) return holding.unusedValidTo;
+  if (holding.unusedCopy) return holding.unusedCopy.validTo;
   if (coupon.totalLimit !== null || getClaimState(coupon, level, holding, now) !== 'claimable') return null;
   return getCopyExpiry(coupon, now) ?? coupon.validTo;
 }

@@ -19,7 +19,9 @@ test('50,000 with a 5,000 coupon and 10% up to 3,000 by card is 42,000', () => {
 });
 
 test('the card benefit is a percent of what the coupon leaves', () => {
-  expect(getMaxBenefit(unit, [buildCoupon()], [buildBenefit({ maxDiscount: 10_000 })], NOW).price).toBe(40_500);
+  expect(getMaxBenefit(unit, [buildCoupon()], [buildBenefit({ maxDiscount: 10_000 })], NOW).price).toBe(
+    40_500,
+  );
 });
 
 test.for([

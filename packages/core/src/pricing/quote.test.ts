@@ -8,7 +8,10 @@ const onCart = { couponId: 'cart', skuId: null };
 
 describe('discounts', () => {
   test('a percent discount is rounded down to the won', () => {
-    const input = buildInput({ lines: [buildLine('A', 19_990)], coupons: [buildCoupon({ kind: 'percent', value: 15 })] });
+    const input = buildInput({
+      lines: [buildLine('A', 19_990)],
+      coupons: [buildCoupon({ kind: 'percent', value: 15 })],
+    });
     const quote = quoteOrder(input, [onLineA]);
     expect(quote.total - quote.shippingFee).toBe(16_992);
   });
@@ -31,9 +34,13 @@ describe('discounts', () => {
   test('a cart coupon counts only the lines in its scope', () => {
     const input = buildInput({
       lines: [buildLine('A', 50_000), buildLine('B', 40_000)],
-      coupons: [buildCoupon({ id: 'cart', appliesTo: 'cart', kind: 'percent', value: 10, productScope: ['B'] })],
+      coupons: [
+        buildCoupon({ id: 'cart', appliesTo: 'cart', kind: 'percent', value: 10, productScope: ['B'] }),
+      ],
     });
-    expect(quoteOrder(input, [onCart]).coupons).toEqual([{ ...onCart, discount: 4000, minOrder: 0, scopeSkuIds: ['B'] }]);
+    expect(quoteOrder(input, [onCart]).coupons).toEqual([
+      { ...onCart, discount: 4000, minOrder: 0, scopeSkuIds: ['B'] },
+    ]);
   });
 
   test('the benefit of another method does not apply', () => {
@@ -69,7 +76,9 @@ describe('shipping', () => {
       buildLine('C', 20_000, { shippingType: 'standard' }),
       buildLine('D', 10_000),
     ];
-    expect(quoteOrder(buildInput({ lines }), []).groups.map((group) => group.shippingFee)).toEqual([0, 3000, 3000]);
+    expect(quoteOrder(buildInput({ lines }), []).groups.map((group) => group.shippingFee)).toEqual([
+      0, 3000, 3000,
+    ]);
   });
 });
 
@@ -81,7 +90,10 @@ describe('refusals', () => {
 
   test('a coupon valid to 31 January is refused at 00:00:00 KST', () => {
     const input = buildInput({ coupons: [buildCoupon()], now: new Date('2027-02-01T00:00:00+09:00') });
-    expect(quoteOrder(input, [onLineA])).toMatchObject({ total: 50_000, refusals: [{ reason: 'outsideValidity' }] });
+    expect(quoteOrder(input, [onLineA])).toMatchObject({
+      total: 50_000,
+      refusals: [{ reason: 'outsideValidity' }],
+    });
   });
 
   test.for([
@@ -89,7 +101,9 @@ describe('refusals', () => {
     { reason: 'outOfScope', coupon: buildCoupon({ productScope: ['B'] }) },
     { reason: 'belowMinimum', coupon: buildCoupon({ minOrder: 50_001 }) },
   ])('a line coupon is refused as $reason', ({ reason, coupon }) => {
-    expect(quoteOrder(buildInput({ coupons: [coupon] }), [onLineA]).refusals).toEqual([{ ...onLineA, reason }]);
+    expect(quoteOrder(buildInput({ coupons: [coupon] }), [onLineA]).refusals).toEqual([
+      { ...onLineA, reason },
+    ]);
   });
 
   test('a cart coupon cannot be put on a line', () => {
@@ -99,17 +113,26 @@ describe('refusals', () => {
 
   test("a cart coupon's minimum tests the lines after line coupons", () => {
     const coupons = [buildCoupon(), buildCoupon({ id: 'cart', appliesTo: 'cart', minOrder: 50_000 })];
-    expect(quoteOrder(buildInput({ coupons }), [onCart, onLineA]).refusals).toEqual([{ ...onCart, reason: 'belowMinimum' }]);
+    expect(quoteOrder(buildInput({ coupons }), [onCart, onLineA]).refusals).toEqual([
+      { ...onCart, reason: 'belowMinimum' },
+    ]);
   });
 
   test('one coupon cannot be put on two lines', () => {
-    const input = buildInput({ lines: [buildLine('A', 50_000), buildLine('B', 50_000)], coupons: [buildCoupon()] });
-    expect(quoteOrder(input, [onLineA, { ...onLineA, skuId: 'B' }]).refusals).toMatchObject([{ skuId: 'B', reason: 'conflict' }]);
+    const input = buildInput({
+      lines: [buildLine('A', 50_000), buildLine('B', 50_000)],
+      coupons: [buildCoupon()],
+    });
+    expect(quoteOrder(input, [onLineA, { ...onLineA, skuId: 'B' }]).refusals).toMatchObject([
+      { skuId: 'B', reason: 'conflict' },
+    ]);
   });
 
   test('one line cannot take two coupons', () => {
     const input = buildInput({ coupons: [buildCoupon(), buildCoupon({ id: 'second' })] });
-    expect(quoteOrder(input, [onLineA, { ...onLineA, couponId: 'second' }]).refusals).toMatchObject([{ couponId: 'second', reason: 'conflict' }]);
+    expect(quoteOrder(input, [onLineA, { ...onLineA, couponId: 'second' }]).refusals).toMatchObject([
+      { couponId: 'second', reason: 'conflict' },
+    ]);
   });
 
   test('a coupon is not used up on goods that are already free', () => {

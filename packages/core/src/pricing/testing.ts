@@ -6,7 +6,15 @@ export const NOW = new Date('2027-01-11T14:00:00+09:00');
 const END_OF_JANUARY = new Date('2027-02-01T00:00:00+09:00');
 
 export function buildLine(id: string, unitPrice: number, overrides: Partial<PricingLine> = {}): PricingLine {
-  return { skuId: id, productId: id, sellerId: 'seller', shippingType: 'fast', unitPrice, qty: 1, ...overrides };
+  return {
+    skuId: id,
+    productId: id,
+    sellerId: 'seller',
+    shippingType: 'fast',
+    unitPrice,
+    qty: 1,
+    ...overrides,
+  };
 }
 
 export function buildCoupon(overrides: Partial<PricingCoupon> = {}): PricingCoupon {
@@ -25,16 +33,34 @@ export function buildCoupon(overrides: Partial<PricingCoupon> = {}): PricingCoup
 }
 
 export function buildBenefit(overrides: Partial<CardBenefit> = {}): CardBenefit {
-  return { id: 'benefit', paymentMethod: 'card', discountPercent: 10, maxDiscount: 3000, minOrder: 0, validTo: END_OF_JANUARY, ...overrides };
+  return {
+    id: 'benefit',
+    paymentMethod: 'card',
+    discountPercent: 10,
+    maxDiscount: 3000,
+    minOrder: 0,
+    validTo: END_OF_JANUARY,
+    ...overrides,
+  };
 }
 
 export function buildInput(overrides: Partial<PricingInput>): PricingInput {
-  return { lines: [buildLine('A', 50_000)], coupons: [], benefits: [], method: 'card', now: NOW, ...overrides };
+  return {
+    lines: [buildLine('A', 50_000)],
+    coupons: [],
+    benefits: [],
+    method: 'card',
+    now: NOW,
+    ...overrides,
+  };
 }
 
 /** Round amounts are frequent, because ties and exact minimums arise from them. */
 function createAmountArbitrary(max: number) {
-  return fc.oneof(fc.integer({ min: 1, max }), fc.integer({ min: 1, max: max / 5000 }).map((count) => count * 5000));
+  return fc.oneof(
+    fc.integer({ min: 1, max }),
+    fc.integer({ min: 1, max: max / 5000 }).map((count) => count * 5000),
+  );
 }
 
 function createCouponArbitrary(productIds: string[]) {
@@ -52,7 +78,10 @@ function createCouponArbitrary(productIds: string[]) {
   return fc.tuple(discount, terms).map(([first, second]) => ({ ...first, ...second }));
 }
 
-export function createInputArbitrary(maxLineCount: number, maxCouponCount: number): fc.Arbitrary<PricingInput> {
+export function createInputArbitrary(
+  maxLineCount: number,
+  maxCouponCount: number,
+): fc.Arbitrary<PricingInput> {
   const productIds = Array.from({ length: maxLineCount }, (_, index) => `product${index}`);
   const line = fc.record({
     unitPrice: createAmountArbitrary(60_000),

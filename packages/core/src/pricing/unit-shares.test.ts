@@ -6,7 +6,9 @@ import { quoteOrder } from './quote.ts';
 import { buildCoupon, buildInput, buildLine, createInputArbitrary } from './testing.ts';
 import { getUnitShares } from './unit-shares.ts';
 
-const quoteArbitrary = createInputArbitrary(5, 5).map((input) => quoteOrder(input, chooseCoupons(input).choices));
+const quoteArbitrary = createInputArbitrary(5, 5).map((input) =>
+  quoteOrder(input, chooseCoupons(input).choices),
+);
 
 test('a cart coupon is split in proportion to the prices', () => {
   const input = buildInput({
@@ -18,7 +20,10 @@ test('a cart coupon is split in proportion to the prices', () => {
 });
 
 test('the won that does not divide goes to one unit', () => {
-  const input = buildInput({ lines: [buildLine('A', 40_000, { qty: 3 })], coupons: [buildCoupon({ value: 1000 })] });
+  const input = buildInput({
+    lines: [buildLine('A', 40_000, { qty: 3 })],
+    coupons: [buildCoupon({ value: 1000 })],
+  });
   const units = getUnitShares(quoteOrder(input, [{ couponId: 'coupon', skuId: 'A' }]));
   expect(units.map((unit) => unit.total)).toEqual([39_666, 39_667, 39_667]);
 });

@@ -206,6 +206,57 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/coupons/{id}/claim": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Claim one of a product's coupons */
+        post: operations["claimCoupon"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/coupon-wallet": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the member's available, used or expired coupons */
+        get: operations["listWallet"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/coupon-wallet/counts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Count the member's coupons by status */
+        get: operations["countWallet"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/session": {
         parameters: {
             query?: never;
@@ -217,6 +268,159 @@ export interface paths {
         get: operations["getSession"];
         put?: never;
         post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/products/{id}/offer": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a product's prices, options and coupons for the viewer */
+        get: operations["getProductOffer"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/coupons/{id}/products": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the products that a coupon in the wallet applies to */
+        get: operations["listCouponProducts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/cart": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the cart by delivery group */
+        get: operations["getCart"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/cart/lines": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Add units to the cart */
+        post: operations["addToCart"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/cart/lines/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Change a line's quantity */
+        patch: operations["setCartLineQty"];
+        trace?: never;
+    };
+    "/api/cart/select": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Select or deselect lines for checkout */
+        post: operations["setCartSelection"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/cart/remove": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Remove lines from the cart */
+        post: operations["removeCartLines"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/cart/merge": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Merge the device's guest cart after sign-in; safe to repeat */
+        post: operations["mergeGuestCart"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/guest-cart/quote": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Price a guest's cart, optionally with a line added; nothing is stored */
+        post: operations["quoteGuestCart"];
         delete?: never;
         options?: never;
         head?: never;
@@ -235,6 +439,185 @@ export interface components {
             role: "member" | "consultant" | "merchandiser";
             /** @enum {string} */
             level: "welcome" | "silver" | "gold" | "vip";
+        };
+        CartLineInput: {
+            /** @description The option's id, or the product's where it has no options */
+            id: string;
+            productId: string;
+            optionId: string | null;
+            qty: number;
+            deliveryGroupKey: string;
+            isSelected: boolean;
+            broadcastId: string | null;
+            liveStreamId: string | null;
+            title: string;
+            image: string | null;
+            optionLabel: string | null;
+            listSubtotal: number;
+            subtotal: number;
+            maxQty: number;
+            perMemberLimit: number | null;
+            deliveryDate: string;
+            isPreorder: boolean;
+            /** @description Why the line cannot be ordered. The totals leave it out, selected or not */
+            problem: ("unavailable" | "soldOut" | "stockExceeded" | "memberLimitExceeded") | null;
+        };
+        CartGroupInput: {
+            key: string;
+            sellerName: string;
+            /** @enum {string} */
+            shippingType: "fast" | "standard";
+            lines: components["schemas"]["CartLineInput"][];
+            subtotal: number;
+            shippingFee: number;
+            amountToFreeShipping: number;
+        };
+        CartInput: {
+            groups: components["schemas"]["CartGroupInput"][];
+            lineCount: number;
+            listSubtotal: number;
+            subtotal: number;
+            shippingFee: number;
+            /** @description Of the selected lines, before coupons and card benefits */
+            total: number;
+        };
+        CouponInput: {
+            id: string;
+            name: string;
+            /** @enum {string} */
+            source: "welcome" | "monthly" | "product" | "event";
+            /** @enum {string} */
+            appliesTo: "line" | "cart";
+            /** @enum {string} */
+            kind: "amount" | "percent";
+            value: number;
+            maxDiscount: number | null;
+            minOrder: number;
+            /** @description Null for all products */
+            scopeProductCount: number | null;
+            levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+            /** Format: date-time */
+            validFrom: string;
+            /** @description Exclusive */
+            validTo: string | null;
+            /** @description How many days a copy lasts from its issue */
+            validDays: number | null;
+            /** @description Set for a first-come coupon */
+            totalLimit: number | null;
+        };
+        ClaimableCouponInput: {
+            id: string;
+            name: string;
+            /** @enum {string} */
+            source: "welcome" | "monthly" | "product" | "event";
+            /** @enum {string} */
+            appliesTo: "line" | "cart";
+            /** @enum {string} */
+            kind: "amount" | "percent";
+            value: number;
+            maxDiscount: number | null;
+            minOrder: number;
+            /** @description Null for all products */
+            scopeProductCount: number | null;
+            levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+            /** Format: date-time */
+            validFrom: string;
+            /** @description Exclusive */
+            validTo: string | null;
+            /** @description How many days a copy lasts from its issue */
+            validDays: number | null;
+            /** @description Set for a first-come coupon */
+            totalLimit: number | null;
+            /** @enum {string} */
+            claimState: "claimable" | "held" | "limitReached" | "outsideValidity" | "levelTooLow" | "exhausted";
+        };
+        UserCouponInput: {
+            id: number;
+            coupon: components["schemas"]["CouponInput"];
+            /** @enum {string} */
+            status: "available" | "used" | "expired";
+            /** Format: date-time */
+            claimedAt: string;
+            /**
+             * Format: date-time
+             * @description When this copy expires; exclusive
+             */
+            validTo: string;
+            usedOrderId: string | null;
+        };
+        ProductCardInput: {
+            id: string;
+            title: string;
+            image: string | null;
+            listPrice: number;
+            salePrice: number;
+            discountPercent: number;
+            /** @description For one unit of the cheapest option in stock: salePrice + extraPrice - couponDiscount - cardDiscount */
+            maxBenefit: {
+                price: number;
+                extraPrice: number;
+                couponId: string | null;
+                couponDiscount: number;
+                paymentMethod: ("applePay" | "card" | "bankTransfer") | null;
+                cardDiscount: number;
+            };
+            /** @enum {string} */
+            shippingType: "fast" | "standard";
+            /** @description The KST day on which an order placed now arrives */
+            deliveryDate: string;
+            /** @description For one unit */
+            shippingFee: number;
+            isSoldOut: boolean;
+            /** @description The units left, when there are few */
+            lowStock: number | null;
+            hasOptions: boolean;
+            rating: number | null;
+            reviewCount: number;
+        };
+        OfferOptionInput: {
+            id: string;
+            label: string;
+            extraPrice: number;
+            isSoldOut: boolean;
+            /** @description The units left, when there are few */
+            lowStock: number | null;
+            /** @description The most units that one line may have */
+            maxQty: number;
+        };
+        ProductOfferInput: {
+            id: string;
+            title: string;
+            image: string | null;
+            listPrice: number;
+            salePrice: number;
+            discountPercent: number;
+            /** @description For one unit of the cheapest option in stock: salePrice + extraPrice - couponDiscount - cardDiscount */
+            maxBenefit: {
+                price: number;
+                extraPrice: number;
+                couponId: string | null;
+                couponDiscount: number;
+                paymentMethod: ("applePay" | "card" | "bankTransfer") | null;
+                cardDiscount: number;
+            };
+            /** @enum {string} */
+            shippingType: "fast" | "standard";
+            /** @description The KST day on which an order placed now arrives */
+            deliveryDate: string;
+            /** @description For one unit */
+            shippingFee: number;
+            isSoldOut: boolean;
+            /** @description The units left, when there are few */
+            lowStock: number | null;
+            hasOptions: boolean;
+            rating: number | null;
+            reviewCount: number;
+            options: components["schemas"]["OfferOptionInput"][];
+            /** @description The most units that one line may have */
+            maxQty: number;
+            perMemberLimit: number | null;
+            isPreorder: boolean;
+            coupons: components["schemas"]["ClaimableCouponInput"][];
         };
         CategoryInput: {
             id: string;
@@ -264,6 +647,185 @@ export interface components {
             role: "member" | "consultant" | "merchandiser";
             /** @enum {string} */
             level: "welcome" | "silver" | "gold" | "vip";
+        };
+        CartLine: {
+            /** @description The option's id, or the product's where it has no options */
+            id: string;
+            productId: string;
+            optionId: string | null;
+            qty: number;
+            deliveryGroupKey: string;
+            isSelected: boolean;
+            broadcastId: string | null;
+            liveStreamId: string | null;
+            title: string;
+            image: string | null;
+            optionLabel: string | null;
+            listSubtotal: number;
+            subtotal: number;
+            maxQty: number;
+            perMemberLimit: number | null;
+            deliveryDate: string;
+            isPreorder: boolean;
+            /** @description Why the line cannot be ordered. The totals leave it out, selected or not */
+            problem: ("unavailable" | "soldOut" | "stockExceeded" | "memberLimitExceeded") | null;
+        };
+        CartGroup: {
+            key: string;
+            sellerName: string;
+            /** @enum {string} */
+            shippingType: "fast" | "standard";
+            lines: components["schemas"]["CartLine"][];
+            subtotal: number;
+            shippingFee: number;
+            amountToFreeShipping: number;
+        };
+        Cart: {
+            groups: components["schemas"]["CartGroup"][];
+            lineCount: number;
+            listSubtotal: number;
+            subtotal: number;
+            shippingFee: number;
+            /** @description Of the selected lines, before coupons and card benefits */
+            total: number;
+        };
+        Coupon: {
+            id: string;
+            name: string;
+            /** @enum {string} */
+            source: "welcome" | "monthly" | "product" | "event";
+            /** @enum {string} */
+            appliesTo: "line" | "cart";
+            /** @enum {string} */
+            kind: "amount" | "percent";
+            value: number;
+            maxDiscount: number | null;
+            minOrder: number;
+            /** @description Null for all products */
+            scopeProductCount: number | null;
+            levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+            /** Format: date-time */
+            validFrom: string;
+            /** @description Exclusive */
+            validTo: string | null;
+            /** @description How many days a copy lasts from its issue */
+            validDays: number | null;
+            /** @description Set for a first-come coupon */
+            totalLimit: number | null;
+        };
+        ClaimableCoupon: {
+            id: string;
+            name: string;
+            /** @enum {string} */
+            source: "welcome" | "monthly" | "product" | "event";
+            /** @enum {string} */
+            appliesTo: "line" | "cart";
+            /** @enum {string} */
+            kind: "amount" | "percent";
+            value: number;
+            maxDiscount: number | null;
+            minOrder: number;
+            /** @description Null for all products */
+            scopeProductCount: number | null;
+            levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+            /** Format: date-time */
+            validFrom: string;
+            /** @description Exclusive */
+            validTo: string | null;
+            /** @description How many days a copy lasts from its issue */
+            validDays: number | null;
+            /** @description Set for a first-come coupon */
+            totalLimit: number | null;
+            /** @enum {string} */
+            claimState: "claimable" | "held" | "limitReached" | "outsideValidity" | "levelTooLow" | "exhausted";
+        };
+        UserCoupon: {
+            id: number;
+            coupon: components["schemas"]["Coupon"];
+            /** @enum {string} */
+            status: "available" | "used" | "expired";
+            /** Format: date-time */
+            claimedAt: string;
+            /**
+             * Format: date-time
+             * @description When this copy expires; exclusive
+             */
+            validTo: string;
+            usedOrderId: string | null;
+        };
+        ProductCard: {
+            id: string;
+            title: string;
+            image: string | null;
+            listPrice: number;
+            salePrice: number;
+            discountPercent: number;
+            /** @description For one unit of the cheapest option in stock: salePrice + extraPrice - couponDiscount - cardDiscount */
+            maxBenefit: {
+                price: number;
+                extraPrice: number;
+                couponId: string | null;
+                couponDiscount: number;
+                paymentMethod: ("applePay" | "card" | "bankTransfer") | null;
+                cardDiscount: number;
+            };
+            /** @enum {string} */
+            shippingType: "fast" | "standard";
+            /** @description The KST day on which an order placed now arrives */
+            deliveryDate: string;
+            /** @description For one unit */
+            shippingFee: number;
+            isSoldOut: boolean;
+            /** @description The units left, when there are few */
+            lowStock: number | null;
+            hasOptions: boolean;
+            rating: number | null;
+            reviewCount: number;
+        };
+        OfferOption: {
+            id: string;
+            label: string;
+            extraPrice: number;
+            isSoldOut: boolean;
+            /** @description The units left, when there are few */
+            lowStock: number | null;
+            /** @description The most units that one line may have */
+            maxQty: number;
+        };
+        ProductOffer: {
+            id: string;
+            title: string;
+            image: string | null;
+            listPrice: number;
+            salePrice: number;
+            discountPercent: number;
+            /** @description For one unit of the cheapest option in stock: salePrice + extraPrice - couponDiscount - cardDiscount */
+            maxBenefit: {
+                price: number;
+                extraPrice: number;
+                couponId: string | null;
+                couponDiscount: number;
+                paymentMethod: ("applePay" | "card" | "bankTransfer") | null;
+                cardDiscount: number;
+            };
+            /** @enum {string} */
+            shippingType: "fast" | "standard";
+            /** @description The KST day on which an order placed now arrives */
+            deliveryDate: string;
+            /** @description For one unit */
+            shippingFee: number;
+            isSoldOut: boolean;
+            /** @description The units left, when there are few */
+            lowStock: number | null;
+            hasOptions: boolean;
+            rating: number | null;
+            reviewCount: number;
+            options: components["schemas"]["OfferOption"][];
+            /** @description The most units that one line may have */
+            maxQty: number;
+            perMemberLimit: number | null;
+            isPreorder: boolean;
+            coupons: components["schemas"]["ClaimableCoupon"][];
         };
         Category: {
             id: string;
@@ -651,6 +1213,79 @@ export interface operations {
             };
         };
     };
+    claimCoupon: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ClaimableCoupon"];
+                };
+            };
+        };
+    };
+    listWallet: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                status?: "available" | "used" | "expired";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["UserCoupon"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    countWallet: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        available: number;
+                        used: number;
+                        expired: number;
+                    };
+                };
+            };
+        };
+    };
     getSession: {
         parameters: {
             query?: never;
@@ -669,6 +1304,285 @@ export interface operations {
                     "application/json": {
                         user: components["schemas"]["SessionUser"] | null;
                     };
+                };
+            };
+        };
+    };
+    getProductOffer: {
+        parameters: {
+            query?: {
+                /** @description An upcoming broadcast of the product makes the offer a pre-order */
+                broadcastId?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProductOffer"];
+                };
+            };
+        };
+    };
+    listCouponProducts: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["ProductCard"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    getCart: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Cart"];
+                };
+            };
+        };
+    };
+    addToCart: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** Format: uuid */
+                    productId: string;
+                    /** @default null */
+                    optionId?: string | null;
+                    qty: number;
+                    /** @default null */
+                    broadcastId?: string | null;
+                    /** @default null */
+                    liveStreamId?: string | null;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Cart"];
+                };
+            };
+        };
+    };
+    setCartLineQty: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    qty: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Cart"];
+                };
+            };
+        };
+    };
+    setCartSelection: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    lineIds: string[];
+                    isSelected: boolean;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Cart"];
+                };
+            };
+        };
+    };
+    removeCartLines: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    lineIds: string[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Cart"];
+                };
+            };
+        };
+    };
+    mergeGuestCart: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    lines: {
+                        /** Format: uuid */
+                        productId: string;
+                        /** @default null */
+                        optionId?: string | null;
+                        qty: number;
+                        /** @default null */
+                        broadcastId?: string | null;
+                        /** @default null */
+                        liveStreamId?: string | null;
+                        /** @default true */
+                        isSelected?: boolean;
+                    }[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        cart: components["schemas"]["Cart"];
+                        /** @description The guest's lines that did not fit */
+                        overflowLineCount: number;
+                    };
+                };
+            };
+        };
+    };
+    quoteGuestCart: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    lines: {
+                        /** Format: uuid */
+                        productId: string;
+                        /** @default null */
+                        optionId?: string | null;
+                        qty: number;
+                        /** @default null */
+                        broadcastId?: string | null;
+                        /** @default null */
+                        liveStreamId?: string | null;
+                        /** @default true */
+                        isSelected?: boolean;
+                    }[];
+                    addedLine?: {
+                        /** Format: uuid */
+                        productId: string;
+                        /** @default null */
+                        optionId?: string | null;
+                        qty: number;
+                        /** @default null */
+                        broadcastId?: string | null;
+                        /** @default null */
+                        liveStreamId?: string | null;
+                    };
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Cart"];
                 };
             };
         };

@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature.ts';
+import { registerCartRoutes } from './routes.ts';
 
-export const cartFeature: Feature = {};
+export const cartFeature: Feature = { routes: [registerCartRoutes] };

@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature.ts';
+import { registerCouponRoutes } from './routes.ts';
 
-export const couponsFeature: Feature = {};
+export const couponsFeature: Feature = { routes: [registerCouponRoutes] };

@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature.ts';
+import { importHolidays } from './holidays.ts';
 
-export const deliveryFeature: Feature = {};
+export const deliveryFeature: Feature = { onStart: importHolidays };

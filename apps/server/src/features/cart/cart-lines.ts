@@ -1,0 +1,78 @@
+import type { StoredCartLine } from '@mall/core/contract/cart';
+import { requireFound } from '../../platform/api-error.ts';
+import type { Context } from '../../platform/context.ts';
+import { anyOf } from '../../platform/database/expressions.ts';
+
+/** Newest first. */
+export function loadCartLines({ db }: Context, userId: string): Promise<StoredCartLine[]> {
+  return db
+    .selectFrom('cartLines')
+    .select(['productId', 'optionId', 'qty', 'isSelected', 'broadcastId', 'liveStreamId'])
+    .where('userId', '=', userId)
+    .orderBy('position', 'desc')
+    .execute();
+}
+
+/** Builds the values of an insert. A source is stored only if it features the product. */
+export function buildCartLineValues({ db }: Context, userId: string, line: StoredCartLine) {
+  const { productId, optionId, qty, isSelected, broadcastId, liveStreamId } = line;
+  return {
+    userId,
+    productId,
+    optionId,
+    qty,
+    isSelected,
+    broadcastId:
+      broadcastId &&
+      db
+        .selectFrom('broadcastProducts')
+        .select('broadcastId')
+        .where('broadcastId', '=', broadcastId)
+        .where('productId', '=', productId),
+    liveStreamId:
+      liveStreamId &&
+      db
+        .selectFrom('liveStreamProducts')
+        .select('liveStreamId')
+        .where('liveStreamId', '=', liveStreamId)
+        .where('productId', '=', productId),
+  };
+}
+
+export async function setCartSelection(
+  { db }: Context,
+  userId: string,
+  skuIds: readonly string[],
+  isSelected: boolean,
+): Promise<void> {
+  await db
+    .updateTable('cartLines')
+    .set({ isSelected })
+    .where('userId', '=', userId)
+    .where('skuId', '=', anyOf(skuIds))
+    .execute();
+}
+
+export async function setCartLineQty(
+  { db }: Context,
+  userId: string,
+  skuId: string,
+  qty: number,
+): Promise<void> {
+  const line = await db
+    .updateTable('cartLines')
+    .set({ qty })
+    .where('userId', '=', userId)
+    .where('skuId', '=', skuId)
+    .returning('skuId')
+    .executeTakeFirst();
+  requireFound(line, 'Cart line');
+}
+
+export async function removeCartLines(
+  { db }: Context,
+  userId: string,
+  skuIds: readonly string[],
+): Promise<void> {
+  await db.deleteFrom('cartLines').where('userId', '=', userId).where('skuId', '=', anyOf(skuIds)).execute();
+}

@@ -1,0 +1,32 @@
+import { getUsableUntil, type Holding } from '@mall/core/pricing/coupon-claims';
+import { sql } from 'kysely';
+import type { Context } from '../../platform/context.ts';
+import { loadCouponsWithHoldings, selectCoupons, type Coupon } from './coupon-queries.ts';
+import type { Shopper } from './viewer-coupons.ts';
+
+/** A PricingCoupon whose `validTo` is that of the member's copy. */
+export interface UsableCoupon extends Coupon {
+  validTo: Date;
+  holding: Holding;
+}
+
+/** Reads, in one uncached query, the coupons that `member` holds and those of `productIds` that Pay can claim. */
+export async function loadUsableCoupons(
+  context: Context,
+  member: NonNullable<Shopper>,
+  productIds: readonly string[],
+): Promise<UsableCoupon[]> {
+  const now = context.clock.now();
+  const query = selectCoupons(context).where(sql<boolean>`coupons.id = any(array(
+    select coupon_id from user_coupons where user_id = ${member.id} and used_order_id is null
+    union all
+    select id from coupons where source = 'product' and (product_scope is null or product_scope && ${productIds})
+  ))`);
+
+  const entries = await loadCouponsWithHoldings(query, member.id, now);
+  return entries.flatMap(({ coupon, holding }) => {
+    if (coupon.source !== 'product' && !holding.unusedCopy) return [];
+    const validTo = getUsableUntil(coupon, member.level, holding, now);
+    return validTo ? [{ ...coupon, validTo, holding }] : [];
+  });
+}

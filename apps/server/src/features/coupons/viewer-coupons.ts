@@ -1,0 +1,62 @@
+import type { ClaimableCoupon } from '@mall/core/contract/coupons';
+import { getClaimState, getHolding, getUsableUntil, type ClaimState } from '@mall/core/pricing/coupon-claims';
+import type { PricingCoupon } from '@mall/core/pricing/types';
+import type { Context } from '../../platform/context.ts';
+import { anyOf } from '../../platform/database/expressions.ts';
+import type { Viewer } from '../../platform/sessions/sessions.ts';
+import { selectCoupons, toCouponView, type Coupon } from './coupon-queries.ts';
+
+/** Null for a guest. */
+export type Shopper = Pick<Viewer, 'id' | 'level'> | null;
+
+export interface ViewerCoupon {
+  coupon: Coupon;
+  claimState: ClaimState;
+  /** The coupon as the viewer can pay with it; null if they cannot. */
+  usableCoupon: PricingCoupon | null;
+}
+
+async function loadCopies({ db }: Context, viewer: Shopper, coupons: Coupon[]) {
+  if (!viewer || coupons.length === 0) return [];
+  return db
+    .selectFrom('userCoupons')
+    .select(['id', 'couponId', 'expiresAt', 'usedOrderId'])
+    .where('userId', '=', viewer.id)
+    .where('couponId', '=', anyOf(coupons.map((coupon) => coupon.id)))
+    .execute();
+}
+
+/** Takes one query for a member and none for a guest, who is treated as a new member. */
+export async function loadViewerCoupons(
+  context: Context,
+  viewer: Shopper,
+  coupons: Coupon[],
+): Promise<ViewerCoupon[]> {
+  const now = context.clock.now();
+  const level = viewer?.level ?? 'welcome';
+  const copiesByCoupon = Map.groupBy(await loadCopies(context, viewer, coupons), (copy) => copy.couponId);
+
+  return coupons.map((coupon) => {
+    const holding = getHolding(coupon, copiesByCoupon.get(coupon.id) ?? [], now);
+    const validTo = getUsableUntil(coupon, level, holding, now);
+    return {
+      coupon,
+      claimState: getClaimState(coupon, level, holding, now),
+      usableCoupon: validTo && { ...coupon, validTo },
+    };
+  });
+}
+
+export function toClaimableCoupon({ coupon, claimState }: ViewerCoupon): ClaimableCoupon {
+  return { ...toCouponView(coupon), claimState };
+}
+
+/** Describes any coupons, such as a live stream's drops, with the viewer's claim state. */
+export async function getClaimableCoupons(
+  context: Context,
+  viewer: Shopper,
+  couponIds: string[],
+): Promise<ClaimableCoupon[]> {
+  const coupons = await selectCoupons(context).where('coupons.id', '=', anyOf(couponIds)).execute();
+  return (await loadViewerCoupons(context, viewer, coupons)).map(toClaimableCoupon);
+}

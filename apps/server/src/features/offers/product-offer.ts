@@ -1,0 +1,56 @@
+import type { ProductOffer } from '@mall/core/contract/offers';
+import { getDeliveryDate } from '@mall/core/delivery/delivery-date';
+import { ApiError } from '../../platform/api-error.ts';
+import type { Context } from '../../platform/context.ts';
+import { productSummariesCache, type ProductSummary } from './product-summaries.ts';
+import { toClaimableCoupon, type Shopper } from '../coupons/viewer-coupons.ts';
+import { getHolidays } from '../delivery/holidays.ts';
+import { loadPreorderStarts } from './preorders.ts';
+import { buildProductCard, loadOfferTerms } from './product-cards.ts';
+import { getLowStock, getMaxQty } from './stock-display.ts';
+
+function listOptions(product: ProductSummary): ProductOffer['options'] {
+  return product.skus.flatMap((sku) => {
+    const { id, label, extraPrice, stock } = sku;
+    if (label === null) return [];
+    return {
+      id,
+      label,
+      extraPrice,
+      isSoldOut: stock === 0,
+      lowStock: getLowStock(stock),
+      maxQty: getMaxQty(product, sku),
+    };
+  });
+}
+
+/** The product's card with its options and coupons. An upcoming `broadcastId` makes it a pre-order. */
+export async function getProductOffer(
+  context: Context,
+  viewer: Shopper,
+  productId: string,
+  broadcastId: string | null = null,
+): Promise<ProductOffer> {
+  const product = await productSummariesCache.get(context, productId);
+  if (!product?.isListed) throw new ApiError('notFound', 'Product not found');
+
+  const terms = await loadOfferTerms(context, viewer, [product]);
+  const card = buildProductCard(product, terms);
+  const findPreorderStart = await loadPreorderStarts(context, [{ productId, broadcastId }]);
+  const preorderStart = findPreorderStart({ productId, broadcastId });
+
+  return {
+    ...card,
+    deliveryDate: preorderStart
+      ? getDeliveryDate(product, preorderStart, await getHolidays(context))
+      : card.deliveryDate,
+    isPreorder: preorderStart !== null,
+    options: listOptions(product),
+    maxQty: Math.max(...product.skus.map((sku) => getMaxQty(product, sku))),
+    perMemberLimit: product.perMemberLimit,
+    coupons: terms
+      .listViewerCoupons(productId)
+      .filter(({ claimState }) => claimState !== 'outsideValidity')
+      .map(toClaimableCoupon),
+  };
+}

@@ -1,0 +1,78 @@
+import { MINUTE_MS } from '@mall/core/time/durations';
+import type { InferResult } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { defineCache } from '../../platform/cluster/cache.ts';
+import type { Context } from '../../platform/context.ts';
+import { anyOf } from '../../platform/database/expressions.ts';
+
+function selectSummaries({ db }: Context, productIds: string[]) {
+  return db
+    .selectFrom('products')
+    .innerJoin('sellers', 'sellers.id', 'products.sellerId')
+    .leftJoin('productRatings', 'productRatings.productId', 'products.id')
+    .leftJoin('stockLevels', 'stockLevels.skuId', 'products.id')
+    .select((eb) => [
+      'products.id',
+      'title',
+      'images',
+      'listPrice',
+      'salePrice',
+      'sellerId',
+      'sellers.name as sellerName',
+      'shippingType',
+      'leadDays',
+      'status',
+      'perMemberLimit',
+      'reviewCount',
+      'ratingSum',
+      'stock',
+      jsonArrayFrom(
+        eb
+          .selectFrom('productOptions')
+          .leftJoin('stockLevels as optionStock', 'optionStock.skuId', 'productOptions.id')
+          .select(['productOptions.id', 'label', 'extraPrice', 'optionStock.stock'])
+          .whereRef('productOptions.productId', '=', 'products.id')
+          .where('isRemoved', '=', false)
+          .orderBy('position'),
+      ).as('options'),
+    ])
+    .where('products.id', '=', anyOf(productIds));
+}
+
+/** What can be bought: an option, or a product that has none. */
+export interface Sku {
+  id: string;
+  /** Null where the product has no options. */
+  label: string | null;
+  extraPrice: number;
+  /** 0 unless the product is on sale. */
+  stock: number;
+}
+
+function toSummary(row: InferResult<ReturnType<typeof selectSummaries>>[number]) {
+  const { images, options, stock, reviewCount, ratingSum, ...product } = row;
+  const hasOptions = options.length > 0;
+  const skus = hasOptions ? options : [{ id: product.id, label: null, extraPrice: 0, stock }];
+  return {
+    ...product,
+    image: images[0] ?? null,
+    isListed: product.status === 'onSale' || product.status === 'soldOut',
+    hasOptions,
+    skus: skus.map((sku): Sku => ({ ...sku, stock: product.status === 'onSale' ? (sku.stock ?? 0) : 0 })),
+    reviewCount: reviewCount ?? 0,
+    rating: reviewCount && ratingSum ? Math.round((ratingSum * 10) / reviewCount) / 10 : null,
+  };
+}
+
+export type ProductSummary = ReturnType<typeof toSummary>;
+
+/** Products of every status, for display only. `announceCatalogChange` invalidates it. */
+export const productSummariesCache = defineCache<ProductSummary>({
+  name: 'product-summaries',
+  ttlMs: MINUTE_MS,
+  maxEntries: 20_000,
+  async load(context, productIds) {
+    const rows = await selectSummaries(context, productIds).execute();
+    return new Map(rows.map((row) => [row.id, toSummary(row)]));
+  },
+});

@@ -1,0 +1,6 @@
+export const couponErrorStatuses = {
+  couponAlreadyClaimed: 409,
+  couponOutsideValidity: 409,
+  couponLevelTooLow: 409,
+  couponExhausted: 409,
+} as const;
