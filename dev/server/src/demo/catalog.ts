@@ -1,25 +1,22 @@
 import { addDuration, DAY_MS } from '@mall/core/time/durations';
-import { storePicture } from '@mall/server/features/catalog/pictures';
 import type { Context } from '@mall/server/platform/context';
 import { forEachAsync } from 'es-toolkit';
 import { createCategory, createProduct, createSeller } from '../fixtures/catalog.ts';
 import { readDemoProducts } from './catalog/read-products.ts';
 import { demoSellers } from './catalog/sellers.ts';
-import { createIconRenderer, drawCloseUpPicture, drawStudioPicture } from './pictures.ts';
+import { createPictureSeeder, type PictureSeeder } from './pictures.ts';
 
 const DEMO_NOTICE = '※ 시연을 위해 지어낸 상품과 판매자예요. 실제로 판매하지 않아요.';
 // Gives twelve background colours, with distant ones on neighbouring products.
 const HUE_STEP_DEGREES = 150;
 
-type IconRenderer = Awaited<ReturnType<typeof createIconRenderer>>;
-
 /** Returns each category's id and its seller's id, by category name. */
-async function seedSellersAndCategories(context: Context, renderIcon: IconRenderer) {
+async function seedSellersAndCategories(context: Context, seedPicture: PictureSeeder) {
   const idsByCategoryName = new Map<string, { categoryId: string; sellerId: string }>();
   for (const { categories, ...sellerColumns } of demoSellers) {
     const seller = await createSeller(context, sellerColumns);
     for (const { icon, ...categoryColumns } of categories) {
-      const image = await storePicture(context, await renderIcon(icon));
+      const image = await seedPicture(icon, 'transparent');
       const category = await createCategory(context, { ...categoryColumns, image });
       idsByCategoryName.set(category.name, { categoryId: category.id, sellerId: seller.id });
     }
@@ -28,19 +25,15 @@ async function seedSellersAndCategories(context: Context, renderIcon: IconRender
 }
 
 export async function seedCatalog(context: Context): Promise<void> {
-  const renderIcon = await createIconRenderer();
-  const idsByCategoryName = await seedSellersAndCategories(context, renderIcon);
-  const parcelImage = await storePicture(context, await drawStudioPicture(await renderIcon('package'), 165));
+  const seedPicture = createPictureSeeder(context);
+  const idsByCategoryName = await seedSellersAndCategories(context, seedPicture);
+  const parcelImage = await seedPicture('package', 'studio', 165);
 
   await forEachAsync(
     await readDemoProducts(),
-    async ({ category, icon: iconName, description, ...columns }, index) => {
-      const icon = await renderIcon(iconName);
+    async ({ category, icon, description, ...columns }, index) => {
       const hue = (250 + index * HUE_STEP_DEGREES) % 360;
-      const images = [
-        await storePicture(context, await drawStudioPicture(icon, hue)),
-        await storePicture(context, await drawCloseUpPicture(icon, hue)),
-      ];
+      const images = [await seedPicture(icon, 'studio', hue), await seedPicture(icon, 'closeUp', hue)];
       const isFast = columns.shippingType === 'fast';
       await createProduct(context, {
         ...columns,

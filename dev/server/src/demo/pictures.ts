@@ -1,8 +1,10 @@
 // Pictures are drawn from Microsoft's Fluent Emoji (MIT licence), or from drawings/ for appliances that it lacks.
-import { readdir, readFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { IconifyJSON } from '@iconify-json/fluent-emoji';
-import { memoize } from 'es-toolkit';
+import { storePicture } from '@mall/server/features/catalog/pictures';
+import type { Context } from '@mall/server/platform/context';
+import { memoize, once } from 'es-toolkit';
 import sharp from 'sharp';
 
 const DRAWINGS_DIRECTORY = path.join(import.meta.dirname, 'drawings');
@@ -10,25 +12,16 @@ const PICTURE_SIZE_PX = 520;
 const ICON_SIZE_PX = 320;
 const JPEG_OPTIONS = { quality: 95, optimiseCoding: false };
 
-/** Returns a function that renders an icon to a PNG. The emoji set is 100 MB, so it is read and not imported. */
-export async function createIconRenderer() {
-  const emojiUrl = new URL(import.meta.resolve('@iconify-json/fluent-emoji/icons.json'));
-  const { icons } = JSON.parse(await readFile(emojiUrl, 'utf8')) as IconifyJSON;
-  const drawingFileNames = await readdir(DRAWINGS_DIRECTORY);
+// The file is 100 MB. Reading it, unlike importing it, lets the memory be freed after seeding.
+async function readEmojiSet(): Promise<IconifyJSON> {
+  const url = new URL(import.meta.resolve('@iconify-json/fluent-emoji/icons.json'));
+  return JSON.parse(await readFile(url, 'utf8')) as IconifyJSON;
+}
 
-  async function readSvg(iconName: string): Promise<Buffer> {
-    const fileName = `${iconName}.svg`;
-    if (drawingFileNames.includes(fileName)) return readFile(path.join(DRAWINGS_DIRECTORY, fileName));
-    const icon = icons[iconName];
-    if (!icon) throw new Error(`No emoji or drawing is named ${iconName}`);
-    return Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32">${icon.body}</svg>`);
-  }
-
-  return async (iconName: string) =>
-    sharp(await readSvg(iconName))
-      .resize(ICON_SIZE_PX)
-      .png({ compressionLevel: 0 })
-      .toBuffer();
+async function readIconSvg(emojiSet: IconifyJSON, iconName: string): Promise<Buffer> {
+  const emoji = emojiSet.icons[iconName];
+  if (!emoji) return readFile(path.join(DRAWINGS_DIRECTORY, `${iconName}.svg`));
+  return Buffer.from(`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 32 32">${emoji.body}</svg>`);
 }
 
 function formatPastel(hue: number, lightnessPercent: number): string {
@@ -45,7 +38,7 @@ const renderStudio = memoize((hue: number) => {
 });
 
 /** The icon standing on a studio floor. */
-export async function drawStudioPicture(icon: Buffer, hue: number): Promise<Buffer> {
+async function drawStudioPicture(icon: Buffer, hue: number): Promise<Buffer> {
   const { data, info } = await renderStudio(hue);
   return sharp(data, { raw: info })
     .composite([{ input: icon }])
@@ -53,7 +46,7 @@ export async function drawStudioPicture(icon: Buffer, hue: number): Promise<Buff
     .toBuffer();
 }
 
-export function drawCloseUpPicture(icon: Buffer, hue: number): Promise<Buffer> {
+function drawCloseUpPicture(icon: Buffer, hue: number): Promise<Buffer> {
   const background = formatPastel(hue, 88);
   return sharp(icon)
     .flatten({ background })
@@ -61,3 +54,36 @@ export function drawCloseUpPicture(icon: Buffer, hue: number): Promise<Buffer> {
     .jpeg(JPEG_OPTIONS)
     .toBuffer();
 }
+
+const pictureStyles = {
+  transparent: (icon: Buffer) => Promise.resolve(icon),
+  studio: drawStudioPicture,
+  closeUp: drawCloseUpPicture,
+};
+
+/**
+ * Returns a function that draws and stores a picture, and resolves to its path. The media store records the path,
+ * so seeding a new database beside the same media directory draws nothing again.
+ */
+export function createPictureSeeder(context: Context) {
+  const getEmojiSet = once(readEmojiSet);
+  const renderIcon = memoize(async (iconName: string) => {
+    const svg = await readIconSvg(await getEmojiSet(), iconName);
+    return sharp(svg).resize(ICON_SIZE_PX).png({ compressionLevel: 0 }).toBuffer();
+  });
+
+  return async (iconName: string, style: keyof typeof pictureStyles, hue = 0): Promise<string> => {
+    const recordKey = `demo/${iconName}-${style}-${String(hue)}.txt`;
+    const record = await context.media.read(recordKey);
+    if (record) return record.toString();
+
+    const picturePath = await storePicture(
+      context,
+      await pictureStyles[style](await renderIcon(iconName), hue),
+    );
+    await context.media.write(recordKey, Buffer.from(picturePath));
+    return picturePath;
+  };
+}
+
+export type PictureSeeder = ReturnType<typeof createPictureSeeder>;
