@@ -1,5 +1,7 @@
 create type payment_method as enum ('applePay', 'card', 'bankTransfer');
-create type attempt_status as enum ('unknown', 'awaitingDeposit', 'paid', 'declined', 'cancelled', 'expired');
+create type attempt_status as enum (
+  'unknown', 'awaitingDeposit', 'paid', 'declined', 'cancelled', 'expired', 'reversed'
+);
 create type ledger_entry_kind as enum ('charge', 'deposit', 'deduction', 'refund');
 
 create table card_benefits (

@@ -1,12 +1,18 @@
+import { addressErrorStatuses } from './errors/addresses.ts';
 import { cartErrorStatuses } from './errors/cart.ts';
+import { checkoutErrorStatuses } from './errors/checkout.ts';
 import { commonErrorStatuses } from './errors/common.ts';
 import { couponErrorStatuses } from './errors/coupons.ts';
+import { orderErrorStatuses } from './errors/orders.ts';
 
 /** Every error code of the API, with its HTTP status. The app translates the code. */
 export const errorStatuses = {
   ...commonErrorStatuses,
   ...couponErrorStatuses,
   ...cartErrorStatuses,
+  ...addressErrorStatuses,
+  ...orderErrorStatuses,
+  ...checkoutErrorStatuses,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

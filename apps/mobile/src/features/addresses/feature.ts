@@ -1,4 +1,5 @@
 import type { Feature } from '../../platform/navigation';
+import { addressErrorStrings } from './error-strings';
 
 declare module '../../platform/navigation/routes' {
   interface RouteParams {
@@ -6,4 +7,4 @@ declare module '../../platform/navigation/routes' {
   }
 }
 
-export const addressesFeature: Feature = {};
+export const addressesFeature: Feature = { errorStrings: addressErrorStrings };

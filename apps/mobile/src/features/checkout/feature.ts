@@ -1,4 +1,5 @@
 import type { Feature } from '../../platform/navigation';
+import { checkoutErrorStrings } from './error-strings';
 
 interface CheckoutParams {
   /** From `encodeCheckoutLines`. */
@@ -19,4 +20,4 @@ declare module '../../platform/navigation/routes' {
   }
 }
 
-export const checkoutFeature: Feature = {};
+export const checkoutFeature: Feature = { errorStrings: checkoutErrorStrings };

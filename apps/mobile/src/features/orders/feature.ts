@@ -1,4 +1,5 @@
 import type { Feature } from '../../platform/navigation';
+import { orderErrorStrings } from './error-strings';
 
 declare module '../../platform/navigation/routes' {
   interface RouteParams {
@@ -7,4 +8,4 @@ declare module '../../platform/navigation/routes' {
   }
 }
 
-export const ordersFeature: Feature = {};
+export const ordersFeature: Feature = { errorStrings: orderErrorStrings };

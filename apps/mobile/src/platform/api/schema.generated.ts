@@ -274,6 +274,42 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/addresses": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** My addresses, the last used first */
+        get: operations["listAddresses"];
+        put?: never;
+        /** Add an address */
+        post: operations["addAddress"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/addresses/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Edit an address; orders keep their own copy */
+        put: operations["updateAddress"];
+        post?: never;
+        /** Delete an address */
+        delete: operations["deleteAddress"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/products/{id}/offer": {
         parameters: {
             query?: never;
@@ -427,6 +463,75 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/orders": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** My orders, newest first */
+        get: operations["listOrders"];
+        put?: never;
+        /** Write a pending order, hold its stock and coupons, and open a payment session */
+        post: operations["placeOrder"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/orders/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** One of my orders */
+        get: operations["getOrder"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/checkout/quote": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Price some lines, with the best or the given coupons */
+        post: operations["quoteCheckout"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/payment-attempts/{id}/confirm": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Confirm or cancel a payment; repeat it while the status is unknown */
+        post: operations["confirmPayment"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -439,6 +544,19 @@ export interface components {
             role: "member" | "consultant" | "merchandiser";
             /** @enum {string} */
             level: "welcome" | "silver" | "gold" | "vip";
+        };
+        SavedAddressInput: {
+            recipientName: string;
+            recipientPhone: string;
+            address: string;
+            /** @default  */
+            addressDetail?: string;
+            /** @default  */
+            postcode?: string;
+            /** @default  */
+            deliveryNote?: string;
+            /** Format: uuid */
+            id: string;
         };
         CartLineInput: {
             /** @description The option's id, or the product's where it has no options */
@@ -625,6 +743,183 @@ export interface components {
             englishName: string;
             image: string | null;
         };
+        OrderSummaryInput: {
+            /** Format: uuid */
+            id: string;
+            number: string;
+            /** @enum {string} */
+            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+            /** @enum {string} */
+            paymentStatus: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
+            total: number;
+            isPreorder: boolean;
+            giftId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            firstLine: {
+                /** Format: uuid */
+                productId: string;
+                title: string;
+                optionLabel: string | null;
+                image: string | null;
+                unitPrice: number;
+                qty: number;
+            };
+            lineCount: number;
+        };
+        OrderInput: {
+            /** Format: uuid */
+            id: string;
+            number: string;
+            /** @enum {string} */
+            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+            /** @enum {string} */
+            paymentStatus: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
+            total: number;
+            isPreorder: boolean;
+            giftId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            subtotal: number;
+            couponDiscount: number;
+            cardDiscount: number;
+            shippingFee: number;
+            paymentMethod: ("applePay" | "card" | "bankTransfer") | null;
+            /** Format: uuid */
+            attemptId: string;
+            broadcastId: string | null;
+            liveStreamId: string | null;
+            address: {
+                recipientName: string;
+                recipientPhone: string;
+                address: string;
+                /** @default  */
+                addressDetail?: string;
+                /** @default  */
+                postcode?: string;
+                /** @default  */
+                deliveryNote?: string;
+            } | null;
+            isFromCart: boolean;
+            paidAt: string | null;
+            deleteAt: string | null;
+            shipments: {
+                /** Format: uuid */
+                id: string;
+                /** @enum {string} */
+                status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+                /** Format: uuid */
+                sellerId: string;
+                sellerName: string;
+                /** @enum {string} */
+                shippingType: "fast" | "standard";
+                shippingFee: number;
+                /** Format: date */
+                deliveryDate: string & (unknown & unknown);
+                lines: {
+                    /** Format: uuid */
+                    productId: string;
+                    title: string;
+                    optionLabel: string | null;
+                    image: string | null;
+                    unitPrice: number;
+                    qty: number;
+                    /** Format: uuid */
+                    id: string;
+                    optionId: string | null;
+                    broadcastId: string | null;
+                    liveStreamId: string | null;
+                }[];
+            }[];
+        };
+        CheckoutQuoteInput: {
+            subtotal: number;
+            couponDiscount: number;
+            cardDiscount: number;
+            shippingFee: number;
+            total: number;
+            groups: {
+                key: string;
+                /** Format: uuid */
+                sellerId: string;
+                sellerName: string;
+                /** @enum {string} */
+                shippingType: "fast" | "standard";
+                shippingFee: number;
+                /** Format: date */
+                deliveryDate: string & (unknown & unknown);
+                lines: {
+                    /** Format: uuid */
+                    productId: string;
+                    title: string;
+                    optionLabel: string | null;
+                    image: string | null;
+                    unitPrice: number;
+                    qty: number;
+                    /** Format: uuid */
+                    skuId: string;
+                    preorderStartsAt: string | null;
+                }[];
+            }[];
+            shortLines: {
+                /** Format: uuid */
+                productId: string;
+                title: string;
+                optionLabel: string | null;
+                image: string | null;
+                unitPrice: number;
+                qty: number;
+                /** Format: uuid */
+                skuId: string;
+                preorderStartsAt: string | null;
+                /** @enum {string} */
+                shortage: "soldOut" | "memberLimit";
+                availableQty: number;
+            }[];
+            coupons: {
+                /** Format: uuid */
+                couponId: string;
+                skuId: string | null;
+                discount: number;
+            }[];
+            usableCoupons: {
+                /** Format: uuid */
+                id: string;
+                name: string;
+                /** @enum {string} */
+                appliesTo: "line" | "cart";
+                /** @enum {string} */
+                kind: "amount" | "percent";
+                value: number;
+                maxDiscount: number | null;
+                minOrder: number;
+                productScope: string[] | null;
+                /** Format: date-time */
+                validFrom: string;
+                /** Format: date-time */
+                validTo: string;
+            }[];
+            paymentMethod: ("applePay" | "card" | "bankTransfer") | null;
+            methods: {
+                /** @enum {string} */
+                method: "applePay" | "card" | "bankTransfer";
+                cardDiscount: number;
+                benefits: {
+                    discountPercent: number;
+                    maxDiscount: number;
+                    minOrder: number;
+                }[];
+            }[];
+            unknownAttemptId: string | null;
+        };
+        PaymentAttemptInput: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orderId: string;
+            /** @enum {string} */
+            status: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
+        };
         NotificationInput: {
             /** @enum {string} */
             type: "broadcastStart" | "orderStatus" | "chatReply" | "coupon" | "restock";
@@ -647,6 +942,19 @@ export interface components {
             role: "member" | "consultant" | "merchandiser";
             /** @enum {string} */
             level: "welcome" | "silver" | "gold" | "vip";
+        };
+        SavedAddress: {
+            recipientName: string;
+            recipientPhone: string;
+            address: string;
+            /** @default  */
+            addressDetail: string;
+            /** @default  */
+            postcode: string;
+            /** @default  */
+            deliveryNote: string;
+            /** Format: uuid */
+            id: string;
         };
         CartLine: {
             /** @description The option's id, or the product's where it has no options */
@@ -832,6 +1140,183 @@ export interface components {
             name: string;
             englishName: string;
             image: string | null;
+        };
+        OrderSummary: {
+            /** Format: uuid */
+            id: string;
+            number: string;
+            /** @enum {string} */
+            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+            /** @enum {string} */
+            paymentStatus: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
+            total: number;
+            isPreorder: boolean;
+            giftId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            firstLine: {
+                /** Format: uuid */
+                productId: string;
+                title: string;
+                optionLabel: string | null;
+                image: string | null;
+                unitPrice: number;
+                qty: number;
+            };
+            lineCount: number;
+        };
+        Order: {
+            /** Format: uuid */
+            id: string;
+            number: string;
+            /** @enum {string} */
+            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+            /** @enum {string} */
+            paymentStatus: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
+            total: number;
+            isPreorder: boolean;
+            giftId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            subtotal: number;
+            couponDiscount: number;
+            cardDiscount: number;
+            shippingFee: number;
+            paymentMethod: ("applePay" | "card" | "bankTransfer") | null;
+            /** Format: uuid */
+            attemptId: string;
+            broadcastId: string | null;
+            liveStreamId: string | null;
+            address: {
+                recipientName: string;
+                recipientPhone: string;
+                address: string;
+                /** @default  */
+                addressDetail: string;
+                /** @default  */
+                postcode: string;
+                /** @default  */
+                deliveryNote: string;
+            } | null;
+            isFromCart: boolean;
+            paidAt: string | null;
+            deleteAt: string | null;
+            shipments: {
+                /** Format: uuid */
+                id: string;
+                /** @enum {string} */
+                status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+                /** Format: uuid */
+                sellerId: string;
+                sellerName: string;
+                /** @enum {string} */
+                shippingType: "fast" | "standard";
+                shippingFee: number;
+                /** Format: date */
+                deliveryDate: string & (unknown & unknown);
+                lines: {
+                    /** Format: uuid */
+                    productId: string;
+                    title: string;
+                    optionLabel: string | null;
+                    image: string | null;
+                    unitPrice: number;
+                    qty: number;
+                    /** Format: uuid */
+                    id: string;
+                    optionId: string | null;
+                    broadcastId: string | null;
+                    liveStreamId: string | null;
+                }[];
+            }[];
+        };
+        CheckoutQuote: {
+            subtotal: number;
+            couponDiscount: number;
+            cardDiscount: number;
+            shippingFee: number;
+            total: number;
+            groups: {
+                key: string;
+                /** Format: uuid */
+                sellerId: string;
+                sellerName: string;
+                /** @enum {string} */
+                shippingType: "fast" | "standard";
+                shippingFee: number;
+                /** Format: date */
+                deliveryDate: string & (unknown & unknown);
+                lines: {
+                    /** Format: uuid */
+                    productId: string;
+                    title: string;
+                    optionLabel: string | null;
+                    image: string | null;
+                    unitPrice: number;
+                    qty: number;
+                    /** Format: uuid */
+                    skuId: string;
+                    preorderStartsAt: string | null;
+                }[];
+            }[];
+            shortLines: {
+                /** Format: uuid */
+                productId: string;
+                title: string;
+                optionLabel: string | null;
+                image: string | null;
+                unitPrice: number;
+                qty: number;
+                /** Format: uuid */
+                skuId: string;
+                preorderStartsAt: string | null;
+                /** @enum {string} */
+                shortage: "soldOut" | "memberLimit";
+                availableQty: number;
+            }[];
+            coupons: {
+                /** Format: uuid */
+                couponId: string;
+                skuId: string | null;
+                discount: number;
+            }[];
+            usableCoupons: {
+                /** Format: uuid */
+                id: string;
+                name: string;
+                /** @enum {string} */
+                appliesTo: "line" | "cart";
+                /** @enum {string} */
+                kind: "amount" | "percent";
+                value: number;
+                maxDiscount: number | null;
+                minOrder: number;
+                productScope: string[] | null;
+                /** Format: date-time */
+                validFrom: string;
+                /** Format: date-time */
+                validTo: string;
+            }[];
+            paymentMethod: ("applePay" | "card" | "bankTransfer") | null;
+            methods: {
+                /** @enum {string} */
+                method: "applePay" | "card" | "bankTransfer";
+                cardDiscount: number;
+                benefits: {
+                    discountPercent: number;
+                    maxDiscount: number;
+                    minOrder: number;
+                }[];
+            }[];
+            unknownAttemptId: string | null;
+        };
+        PaymentAttempt: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            orderId: string;
+            /** @enum {string} */
+            status: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
         };
         Notification: {
             /** @enum {string} */
@@ -1308,6 +1793,124 @@ export interface operations {
             };
         };
     };
+    listAddresses: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        addresses: components["schemas"]["SavedAddress"][];
+                    };
+                };
+            };
+        };
+    };
+    addAddress: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    recipientName: string;
+                    recipientPhone: string;
+                    address: string;
+                    /** @default  */
+                    addressDetail?: string;
+                    /** @default  */
+                    postcode?: string;
+                    /** @default  */
+                    deliveryNote?: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SavedAddress"];
+                };
+            };
+        };
+    };
+    updateAddress: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    recipientName: string;
+                    recipientPhone: string;
+                    address: string;
+                    /** @default  */
+                    addressDetail?: string;
+                    /** @default  */
+                    postcode?: string;
+                    /** @default  */
+                    deliveryNote?: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SavedAddress"];
+                };
+            };
+        };
+    };
+    deleteAddress: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        addresses: components["schemas"]["SavedAddress"][];
+                    };
+                };
+            };
+        };
+    };
     getProductOffer: {
         parameters: {
             query?: {
@@ -1583,6 +2186,193 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Cart"];
+                };
+            };
+        };
+    };
+    listOrders: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["OrderSummary"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    placeOrder: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    lines: {
+                        /** Format: uuid */
+                        productId: string;
+                        /** @default null */
+                        optionId?: string | null;
+                        qty: number;
+                        /** @default null */
+                        broadcastId?: string | null;
+                        /** @default null */
+                        liveStreamId?: string | null;
+                    }[];
+                    /** @default [] */
+                    coupons?: {
+                        /** Format: uuid */
+                        couponId: string;
+                        skuId: string | null;
+                    }[];
+                    paymentMethod: ("applePay" | "card" | "bankTransfer") | null;
+                    expectedTotal: number;
+                    /** Format: uuid */
+                    addressId: string;
+                    /** @default false */
+                    isFromCart?: boolean;
+                    /** Format: uuid */
+                    orderId?: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        attempt: components["schemas"]["PaymentAttempt"];
+                        session: {
+                            id: string;
+                            /** @enum {string} */
+                            method: "applePay" | "card" | "bankTransfer";
+                            amountWon: number;
+                        } | null;
+                    };
+                };
+            };
+        };
+    };
+    getOrder: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Order"];
+                };
+            };
+        };
+    };
+    quoteCheckout: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    lines: {
+                        /** Format: uuid */
+                        productId: string;
+                        /** @default null */
+                        optionId?: string | null;
+                        qty: number;
+                        /** @default null */
+                        broadcastId?: string | null;
+                        /** @default null */
+                        liveStreamId?: string | null;
+                    }[];
+                    coupons?: {
+                        /** Format: uuid */
+                        couponId: string;
+                        skuId: string | null;
+                    }[];
+                    /** @enum {string} */
+                    paymentMethod?: "applePay" | "card" | "bankTransfer";
+                    /**
+                     * @default [
+                     *       "applePay",
+                     *       "card",
+                     *       "bankTransfer"
+                     *     ]
+                     */
+                    deviceMethods?: ("applePay" | "card" | "bankTransfer")[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CheckoutQuote"];
+                };
+            };
+        };
+    };
+    confirmPayment: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    authorization: string | null;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PaymentAttempt"];
                 };
             };
         };

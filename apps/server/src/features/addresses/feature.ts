@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature.ts';
+import { registerAddressRoutes } from './routes.ts';
 
-export const addressesFeature: Feature = {};
+export const addressesFeature: Feature = { routes: [registerAddressRoutes] };

@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/feature.ts';
+import { sendRefundJob } from './refunds.ts';
 
-export const paymentsFeature: Feature = {};
+export const paymentsFeature: Feature = { jobs: [sendRefundJob] };

@@ -1,0 +1,59 @@
+import { getSkuId } from '@mall/core/cart/cart-lines';
+import type { PlacedOrder, PlaceOrderInput } from '@mall/core/contract/checkout';
+import { difference } from 'es-toolkit';
+import { ApiError } from '../../platform/api-error.ts';
+import type { Context } from '../../platform/context.ts';
+import { lockMember } from '../../platform/database/lock-member.ts';
+import { runTransaction } from '../../platform/database/transaction.ts';
+import { claimIntent, findIntentResultId, type Intent } from '../../platform/http/idempotency.ts';
+import { createSoldOutError } from '../catalog/move-stock.ts';
+import { getHolidays } from '../delivery/holidays.ts';
+import { getAttempt, type Attempt } from '../payments/attempts.ts';
+import { createPaymentSession } from '../payments/gateway-calls.ts';
+import { loadCheckoutLines } from './checkout-lines.ts';
+import { holdOrder } from './hold-order.ts';
+import { settleAttempt } from './settle-attempt.ts';
+
+async function findOrOpenAttempt(context: Context, intent: Intent, input: PlaceOrderInput): Promise<Attempt> {
+  const { userId } = intent;
+
+  // In a rush most buyers are too late. This plain read turns them away before any lock or write.
+  const lines = await loadCheckoutLines(context, input.lines);
+  const soldOutSkuIds = difference(
+    input.lines.map(getSkuId),
+    lines.filter((line) => line.stock >= line.qty).map((line) => line.skuId),
+  );
+  if (soldOutSkuIds.length > 0) {
+    // The last unit may have gone to an earlier copy of this very request.
+    const attemptId = await findIntentResultId(context, intent);
+    if (attemptId === undefined) throw createSoldOutError(soldOutSkuIds);
+    return getAttempt(context, attemptId);
+  }
+
+  const holidays = await getHolidays(context);
+  return runTransaction(context, async (tx) => {
+    const { level, deletionRequestedAt } = await lockMember(tx, userId);
+    if (deletionRequestedAt) throw new ApiError('unauthenticated', 'The account is being deleted');
+    const { id: attemptId, isNew } = await claimIntent(tx, intent);
+    return isNew
+      ? holdOrder(tx, { ...input, userId, level, attemptId, lines, holidays })
+      : getAttempt(tx, attemptId);
+  });
+}
+
+/** Holds the order and opens a session at the gateway. A repeat of `intent` gets the same attempt, as it is by now. */
+export async function placeOrder(
+  context: Context,
+  intent: Intent,
+  input: PlaceOrderInput,
+): Promise<PlacedOrder> {
+  const attempt = await findOrOpenAttempt(context, intent, input);
+  if (attempt.status !== 'unknown') return { attempt, session: null };
+
+  const session = await createPaymentSession(context, attempt);
+  if (session) return { attempt, session };
+
+  // Without a session nothing can be approved, so the attempt expires now instead of holding its stock.
+  const endedAttempt = { ...attempt, expiresAt: context.clock.now() };
+  return { attempt: await settleAttempt(context, endedAttempt, { status: 'notFound' }), session: null };
+}

@@ -1,0 +1,120 @@
+import type { CheckoutQuote, QuoteInput } from '@mall/core/contract/checkout';
+import type { PaymentMethod } from '@mall/core/contract/fields';
+import { getShipmentDeliveryDate } from '@mall/core/orders/shipment-date';
+import { chooseCoupons } from '@mall/core/pricing/choose-coupons';
+import { quoteOrder } from '@mall/core/pricing/quote';
+import type { CouponChoice, PricingInput } from '@mall/core/pricing/types';
+import { orderBy } from 'es-toolkit';
+import { ApiError } from '../../platform/api-error.ts';
+import type { Context } from '../../platform/context.ts';
+import type { Viewer } from '../../platform/sessions/sessions.ts';
+import { loadUsableCoupons } from '../coupons/usable-coupons.ts';
+import { getHolidays } from '../delivery/holidays.ts';
+import { cardBenefitsCache } from '../payments/card-benefits.ts';
+import { listOfferedMethods } from '../payments/offered-methods.ts';
+import { findLinesOverLimit, loadCheckoutLines, type CheckoutLine } from './checkout-lines.ts';
+import { assertOrderSize } from './order-size.ts';
+
+type Basket = Omit<PricingInput<CheckoutLine>, 'method'>;
+
+function loadPaymentHistory({ db }: Context, userId: string) {
+  return db
+    .selectNoFrom(({ selectFrom }) => [
+      selectFrom('orders')
+        .select('paymentMethod')
+        .where('userId', '=', userId)
+        .where('paidAt', 'is not', null)
+        .where('total', '>', 0)
+        .orderBy('createdAt', 'desc')
+        .limit(1)
+        .as('lastMethod'),
+      selectFrom('paymentAttempts')
+        .select('id')
+        .where('userId', '=', userId)
+        .where('status', '=', 'unknown')
+        .limit(1)
+        .as('unknownAttemptId'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+async function separateShortLines(context: Context, userId: string, requestedLines: CheckoutLine[]) {
+  const stockedLines = requestedLines.filter((line) => line.stock >= line.qty);
+  const allowedQuantities = await findLinesOverLimit(context, userId, stockedLines);
+
+  const lines: CheckoutLine[] = [];
+  const shortLines: CheckoutQuote['shortLines'] = [];
+  for (const line of requestedLines) {
+    const allowedQty = allowedQuantities.get(line.skuId);
+    if (line.stock < line.qty) shortLines.push({ ...line, shortage: 'soldOut', availableQty: line.stock });
+    else if (allowedQty !== undefined)
+      shortLines.push({ ...line, shortage: 'memberLimit', availableQty: allowedQty });
+    else lines.push(line);
+  }
+  return { lines, shortLines };
+}
+
+function getCardDiscount(basket: Basket, method: PaymentMethod, choices: readonly CouponChoice[]): number {
+  return quoteOrder({ ...basket, method }, choices).cardDiscount;
+}
+
+/** The method with the largest benefit, so that a first purchase meets the maximum-benefit price. A card wins ties. */
+function findBestMethod(basket: Basket, methods: PaymentMethod[]): PaymentMethod | null {
+  const candidates = methods.map((method) => ({
+    method,
+    discount: getCardDiscount(basket, method, []),
+    isCard: method === 'card',
+  }));
+  return orderBy(candidates, ['discount', 'isCard'], ['desc', 'desc'])[0]?.method ?? null;
+}
+
+/** Everything that the checkout screen shows except the address. It holds nothing and writes nothing. */
+export async function quoteCheckout(
+  context: Context,
+  member: Pick<Viewer, 'id' | 'level'>,
+  input: QuoteInput,
+): Promise<CheckoutQuote> {
+  const now = context.clock.now();
+  const productIds = input.lines.map((line) => line.productId);
+  const [requestedLines, coupons, history, benefits, holidays] = await Promise.all([
+    loadCheckoutLines(context, input.lines),
+    loadUsableCoupons(context, member, productIds),
+    loadPaymentHistory(context, member.id),
+    cardBenefitsCache.get(context),
+    getHolidays(context),
+  ]);
+  if (requestedLines.length < input.lines.length) {
+    throw new ApiError('notFound', 'A line names an unknown product or option, or lacks its optionId');
+  }
+  const { lines, shortLines } = await separateShortLines(context, member.id, requestedLines);
+  const basket = { lines, coupons, benefits, now };
+
+  const methods = listOfferedMethods(context).filter((method) => input.deviceMethods.includes(method));
+  const preferredMethod = input.paymentMethod ?? history.lastMethod;
+  const paymentMethod =
+    methods.find((method) => method === preferredMethod) ?? findBestMethod(basket, methods);
+  const pricingInput = { ...basket, method: paymentMethod };
+  const quote = quoteOrder(pricingInput, input.coupons ?? chooseCoupons(pricingInput).choices);
+  assertOrderSize(quote);
+
+  return {
+    ...quote,
+    groups: quote.groups.map((group) => ({
+      ...group,
+      sellerName: group.lines[0].sellerName,
+      deliveryDate: getShipmentDeliveryDate(group.lines, now, holidays),
+    })),
+    shortLines,
+    usableCoupons: coupons.map((coupon) => ({
+      ...coupon,
+      productScope: coupon.productScope?.filter((productId) => productIds.includes(productId)) ?? null,
+    })),
+    paymentMethod,
+    methods: methods.map((method) => ({
+      method,
+      cardDiscount: getCardDiscount(basket, method, quote.coupons),
+      benefits: benefits.filter((benefit) => benefit.paymentMethod === method && now < benefit.validTo),
+    })),
+    unknownAttemptId: history.unknownAttemptId,
+  };
+}

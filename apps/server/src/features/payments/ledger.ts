@@ -1,0 +1,29 @@
+import type { Insertable } from 'kysely';
+import type { TransactionContext } from '../../platform/context.ts';
+import type { LedgerEntries } from '../../platform/database/tables.generated.ts';
+import type { Attempt } from './attempts.ts';
+
+/** Returns false, having recorded nothing, where `entry.causeKey` is already in the ledger. */
+export async function appendLedgerEntry(
+  tx: TransactionContext,
+  entry: Omit<Insertable<LedgerEntries>, 'id' | 'createdAt'>,
+): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await tx.db
+    .insertInto('ledgerEntries')
+    .values({ ...entry, createdAt: tx.clock.now() })
+    .onConflict((conflict) => conflict.column('causeKey').doNothing())
+    .executeTakeFirstOrThrow();
+  return numInsertedOrUpdatedRows === 1n;
+}
+
+/** Records the money that `attempt` brought in. */
+export async function recordPayment(tx: TransactionContext, attempt: Attempt): Promise<void> {
+  if (attempt.amountWon === 0) return;
+  await appendLedgerEntry(tx, {
+    causeKey: `payment:${attempt.id}`,
+    kind: attempt.method === 'bankTransfer' ? 'deposit' : 'charge',
+    amountWon: attempt.amountWon,
+    orderId: attempt.orderId,
+    attemptId: attempt.id,
+  });
+}

@@ -1,0 +1,3 @@
+export const addressErrorStatuses = {
+  addressBookFull: 409,
+} as const;

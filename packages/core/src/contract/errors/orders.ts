@@ -1,0 +1,3 @@
+export const orderErrorStatuses = {
+  shipmentMoveNotAllowed: 409,
+} as const;
