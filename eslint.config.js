@@ -30,6 +30,8 @@ export default defineConfig(
       '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
       // Slow, and it rejects library classes that implement an abstract class without extending it.
       '@typescript-eslint/no-unsafe-class-instance-assignment': 'off',
+      // Slow, and erasableSyntaxOnly already forbids declaring enums.
+      '@typescript-eslint/no-unsafe-enum-assignment': 'off',
       '@typescript-eslint/restrict-template-expressions': [
         'error',
         { allowAny: false, allowBoolean: false, allowNullish: false, allowNumber: true, allowRegExp: false },
@@ -46,9 +48,14 @@ export default defineConfig(
   {
     name: 'app',
     files: ['{apps/mobile,dev/app}/**/*.{js,ts,tsx}'],
-    extends: [reactHooks.configs.flat.recommended],
-    // Metro bundles assets through require(), and Expo and Jest load their configuration as CommonJS.
-    rules: { '@typescript-eslint/no-require-imports': 'off' },
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      // The plugin's other rules run React Compiler, which the app does not use.
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      // Metro bundles assets through require(), and Expo and Jest load their configuration as CommonJS.
+      '@typescript-eslint/no-require-imports': 'off',
+    },
   },
   {
     files: ['{apps/mobile,dev/app}/**/*.js'],
