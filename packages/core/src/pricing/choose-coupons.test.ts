@@ -106,21 +106,21 @@ test('the choice equals brute force up to 6 lines and 8 coupons', () => {
     expect(quoteBestChoices(input)).toMatchObject({ total: expected.total, refusals: [] });
     expect(chooseCoupons(input).choices).toHaveLength(expected.choices.length);
   });
-  fc.assert(property, { seed: 1, numRuns: 100, endOnFailure: true });
+  fc.assert(property, { numRuns: 100, endOnFailure: true });
 });
 
 test('the choice is never worse than greedy on larger carts', () => {
   const property = fc.property(createInputArbitrary(12, 24), (input) => {
     expect(quoteBestChoices(input).total).toBeLessThanOrEqual(chooseGreedily(input).total);
   });
-  fc.assert(property, { seed: 1, numRuns: 20, endOnFailure: true });
+  fc.assert(property, { numRuns: 20, endOnFailure: true });
 });
 
 test('the order of the coupons does not change the choice', () => {
   const property = fc.property(createInputArbitrary(12, 24), (input) => {
     expect(chooseCoupons({ ...input, coupons: input.coupons.toReversed() })).toEqual(chooseCoupons(input));
   });
-  fc.assert(property, { seed: 2, numRuns: 20, endOnFailure: true });
+  fc.assert(property, { numRuns: 20, endOnFailure: true });
 });
 
 test('the search of 6 lines and 8 coupons ends before the step limit', () => {

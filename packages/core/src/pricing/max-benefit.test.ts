@@ -50,5 +50,5 @@ test('checkout for one unit is never above its maximum-benefit price', () => {
       expect(quote.total - quote.shippingFee).toBeLessThanOrEqual(price);
     }
   });
-  fc.assert(property, { seed: 1, numRuns: 500 });
+  fc.assert(property, { numRuns: 500 });
 });

@@ -32,12 +32,12 @@ test('unit shares and shipping sum to the total', () => {
   const property = fc.property(quoteArbitrary, (quote) => {
     expect(sumAmounts(getUnitShares(quote), (unit) => unit.total) + quote.shippingFee).toBe(quote.total);
   });
-  fc.assert(property, { seed: 1, numRuns: 300 });
+  fc.assert(property, { numRuns: 300 });
 });
 
 test('no unit costs less than 0', () => {
   const property = fc.property(quoteArbitrary, (quote) => {
     expect(Math.min(...getUnitShares(quote).map((unit) => unit.total))).toBeGreaterThanOrEqual(0);
   });
-  fc.assert(property, { seed: 2, numRuns: 300 });
+  fc.assert(property, { numRuns: 300 });
 });

@@ -1,3 +1,14 @@
 import type { Feature } from '../../platform/navigation';
+import { cartErrorStrings } from './error-strings';
 
-export const cartFeature: Feature = {};
+declare module '../../platform/navigation/routes' {
+  interface RouteParams {
+    Cart: undefined;
+  }
+}
+
+export const cartFeature: Feature = {
+  screens: { Cart: { path: 'cart', access: 'guest', preload: true, load: () => import('./cart-screen') } },
+  overlays: [() => import('./cart-loader')],
+  errorStrings: cartErrorStrings,
+};

@@ -1,3 +1,13 @@
 import type { Feature } from '../../platform/navigation';
+import { couponErrorStrings } from './error-strings';
 
-export const couponsFeature: Feature = {};
+declare module '../../platform/navigation/routes' {
+  interface RouteParams {
+    CouponWallet: undefined;
+  }
+}
+
+export const couponsFeature: Feature = {
+  screens: { CouponWallet: { path: 'coupons', access: 'member', load: () => import('./wallet-screen') } },
+  errorStrings: couponErrorStrings,
+};

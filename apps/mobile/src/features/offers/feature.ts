@@ -1,3 +1,17 @@
 import type { Feature } from '../../platform/navigation';
 
-export const offersFeature: Feature = {};
+declare module '../../platform/navigation/routes' {
+  interface RouteParams {
+    CouponProducts: { couponId: string };
+  }
+}
+
+export const offersFeature: Feature = {
+  screens: {
+    CouponProducts: {
+      path: 'coupons/:couponId/products',
+      access: 'member',
+      load: () => import('./coupon-products-screen'),
+    },
+  },
+};

@@ -1,0 +1,113 @@
+import type { CartLine } from '@mall/core/contract/cart';
+import { encodeCheckoutLines } from '@mall/core/orders/checkout-params';
+import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import { useIsOnline } from '../../platform/api';
+import { openTab, type ScreenProps } from '../../platform/navigation';
+import { useRequireSignIn } from '../../platform/session';
+import { Button } from '../../ui/button';
+import { askConfirmation } from '../../ui/confirm';
+import { EmptyState } from '../../ui/empty-state';
+import { useFormat } from '../../ui/format';
+import { Divider, Row } from '../../ui/layout';
+import { QueryView } from '../../ui/query-view';
+import { Screen } from '../../ui/screen';
+import { showToast } from '../../ui/toast';
+import { GUTTER } from '../../ui/tokens';
+import { previewEdits } from './cart-edits';
+import { CartGroup } from './cart-group';
+import { CartSummary } from './cart-summary';
+import { useAddToCart, useCart, useCartEdits } from './queries';
+import { SelectAllCheckbox } from './select-all-checkbox';
+import { useCartStrings } from './strings';
+
+export default function CartScreen({ navigation }: ScreenProps<'Cart'>) {
+  const t = useCartStrings();
+  const format = useFormat();
+  const isOnline = useIsOnline();
+  const requireSignIn = useRequireSignIn();
+  const cartQuery = useCart();
+  const addToCart = useAddToCart();
+  const { editCart, pendingEdits } = useCartEdits();
+
+  const cart = cartQuery.data && previewEdits(cartQuery.data, pendingEdits);
+  const lines = cart?.groups.flatMap((group) => group.lines) ?? [];
+  const orderableLines = lines.filter((line) => line.problem === null);
+  const selectedLines = orderableLines.filter((line) => line.isSelected);
+
+  function removeLine(line: CartLine) {
+    const undo =
+      line.problem === null ? { label: t('undo'), onPress: () => addToCart.mutate(line) } : undefined;
+    editCart(
+      { type: 'removal', lineIds: [line.id] },
+      { onSuccess: () => showToast(t('removed'), { action: undo }) },
+    );
+  }
+
+  async function removeSelectedLines() {
+    const title = t('confirmRemoval', { count: selectedLines.length });
+    if (await askConfirmation({ title, confirmLabel: t('remove'), destructive: true })) {
+      editCart({ type: 'removal', lineIds: selectedLines.map((line) => line.id) });
+    }
+  }
+
+  function openCheckout() {
+    requireSignIn(() =>
+      navigation.navigate('Checkout', { lines: encodeCheckoutLines(selectedLines), fromCart: true }),
+    );
+  }
+
+  const checkoutButton = cart && lines.length > 0 && (
+    <Button
+      label={
+        selectedLines.length > 0 ? t('checkOut', { amount: format.won(cart.total) }) : t('nothingSelected')
+      }
+      disabled={selectedLines.length === 0}
+      requiresNetwork
+      onPress={openCheckout}
+    />
+  );
+
+  return (
+    <Screen title={t('title')} onRefresh={cartQuery.refetch} bottomBar={checkoutButton}>
+      <QueryView
+        query={{ data: cart, error: cartQuery.error, refetch: cartQuery.refetch }}
+        isEmpty={({ groups }) => groups.length === 0}
+        empty={
+          <EmptyState
+            icon={ShoppingCart}
+            title={t('empty')}
+            message={t('emptyHint')}
+            action={{ label: t('browse'), onPress: () => openTab('Home') }}
+          />
+        }
+      >
+        {(loadedCart) => (
+          <>
+            <Row wrap justify="space-between" style={{ paddingLeft: GUTTER, paddingRight: 8 }}>
+              <SelectAllCheckbox
+                label={t('selectAll', {
+                  selectedCount: selectedLines.length,
+                  lineCount: orderableLines.length,
+                })}
+                lines={lines}
+                onEdit={editCart}
+              />
+              <Button
+                variant="text"
+                size="small"
+                label={t('removeSelected')}
+                disabled={!isOnline || selectedLines.length === 0}
+                onPress={removeSelectedLines}
+              />
+            </Row>
+            {loadedCart.groups.map((group) => (
+              <CartGroup key={group.key} group={group} onEdit={editCart} onRemove={removeLine} />
+            ))}
+            <Divider band />
+            <CartSummary cart={loadedCart} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useFormat } from '../../ui/format';
+import type { ProductCardData } from './queries';
+import { useOfferStrings } from './strings';
+
+export function hasMaxBenefit({ maxBenefit }: ProductCardData): boolean {
+  return maxBenefit.couponDiscount + maxBenefit.cardDiscount > 0;
+}
+
+/** Puts a product's prices and delivery into words, for labels and for screen readers. */
+export function useOfferText() {
+  const t = useOfferStrings();
+  const format = useFormat();
+
+  function describeConditions({ maxBenefit }: ProductCardData): string {
+    if (maxBenefit.paymentMethod === null) return t('conditions.coupon');
+    const method = t(`method.${maxBenefit.paymentMethod}`);
+    return t(maxBenefit.couponDiscount > 0 ? 'conditions.both' : 'conditions.method', { method });
+  }
+
+  function describeSalePrice({ listPrice, salePrice, discountPercent }: ProductCardData): string {
+    if (discountPercent === 0) return format.won(salePrice);
+    return t('spokenDiscount', {
+      listPrice: format.won(listPrice),
+      salePrice: format.won(salePrice),
+      percent: discountPercent,
+    });
+  }
+
+  function describeMaxBenefit(product: ProductCardData): string {
+    return `${t('maxBenefitPrice')} ${format.won(product.maxBenefit.price)}, ${describeConditions(product)}`;
+  }
+
+  function describeArrival(deliveryDate: string): string {
+    return t('arrives', { day: format.relativeDay(deliveryDate) });
+  }
+
+  function describeShippingFee(shippingFee: number): string {
+    return shippingFee === 0 ? t('freeShipping') : t('shippingFee', { amount: format.won(shippingFee) });
+  }
+
+  function describeProduct(product: ProductCardData): string {
+    const phrases = [
+      product.title,
+      product.isSoldOut && t('soldOut'),
+      describeSalePrice(product),
+      hasMaxBenefit(product) && describeMaxBenefit(product),
+      product.lowStock !== null && t('lowStock', { count: product.lowStock }),
+      !product.isSoldOut && product.shippingType === 'fast' && t('fastShip'),
+      !product.isSoldOut && describeArrival(product.deliveryDate),
+      describeShippingFee(product.shippingFee),
+      product.rating !== null && t('spokenRating', { rating: product.rating, count: product.reviewCount }),
+    ];
+    return phrases.filter(Boolean).join('. ');
+  }
+
+  return {
+    describeConditions,
+    describeSalePrice,
+    describeMaxBenefit,
+    describeArrival,
+    describeShippingFee,
+    describeProduct,
+  };
+}
