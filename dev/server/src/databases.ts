@@ -1,36 +1,75 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import { Client, escapeIdentifier } from 'pg';
+import { explainDatabaseError } from './startup/database-errors.ts';
 
-/** The address of `databaseName` on the server of DATABASE_URL, or else on the local one, as psql would log in. */
-export function resolveDatabaseUrl(databaseName: string): string {
-  const { DATABASE_URL, PGHOST = '127.0.0.1', PGPORT = '5432', PGUSER = userInfo().username } = process.env;
-  const localUrl = `postgres://${encodeURIComponent(PGUSER)}@${encodeURIComponent(PGHOST)}:${PGPORT}`;
-  const url = new URL(DATABASE_URL ?? localUrl);
+/** Linux packages listen here, and admit the system user without the password that TCP asks for. */
+const SOCKET_DIRECTORY = '/var/run/postgresql';
+const CONNECT_TIMEOUT_MS = 15_000;
+
+function getLocalServerUrl(): string {
+  const { PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
+  const defaultHost = existsSync(`${SOCKET_DIRECTORY}/.s.PGSQL.${PGPORT}`) ? SOCKET_DIRECTORY : '127.0.0.1';
+  return `postgres://${encodeURIComponent(PGUSER)}@${encodeURIComponent(PGHOST ?? defaultHost)}:${PGPORT}`;
+}
+
+function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+  const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;
 }
 
-async function runAdminStatements(...statements: string[]): Promise<void> {
-  const client = new Client(resolveDatabaseUrl('postgres'));
-  await client.connect();
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURI(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** The address of `databaseName` on the server of DATABASE_URL, or else on the local one, as psql would log in. */
+export function resolveDatabaseUrl(databaseName: string): string {
+  return replaceDatabaseName(process.env.DATABASE_URL ?? getLocalServerUrl(), databaseName);
+}
+
+export async function runWithClient(
+  databaseUrl: string,
+  work: (client: Client) => Promise<unknown>,
+): Promise<void> {
+  const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
   try {
-    for (const statement of statements) await client.query(statement);
+    await client.connect();
+    await work(client);
+  } catch (error) {
+    throw explainDatabaseError(error, client);
   } finally {
     await client.end();
   }
 }
 
+/** Runs a statement about a database from its server's maintenance database. */
+function runAdminStatement(
+  databaseUrl: string,
+  buildStatement: (identifier: string) => string,
+): Promise<void> {
+  const statement = buildStatement(escapeIdentifier(getDatabaseName(databaseUrl)));
+  return runWithClient(replaceDatabaseName(databaseUrl, 'postgres'), (client) => client.query(statement));
+}
+
+export function createDatabase(databaseUrl: string): Promise<void> {
+  return runAdminStatement(
+    databaseUrl,
+    (name) => `create database ${name} encoding 'UTF8' template template0`,
+  );
+}
+
 /** Creates an empty database with a unique name. Commits skip the disk flush unless `isDurable`. */
 export async function createTemporaryDatabase({ isDurable = false } = {}) {
-  const name = `onshop_temp_${randomUUID().replaceAll('-', '')}`;
-  const identifier = escapeIdentifier(name);
-  await runAdminStatements(
-    `create database ${identifier} encoding 'UTF8' template template0`,
-    `alter database ${identifier} set synchronous_commit = ${isDurable ? 'on' : 'off'}`,
+  const url = resolveDatabaseUrl(`onshop_temp_${randomUUID().replaceAll('-', '')}`);
+  await createDatabase(url);
+  await runAdminStatement(
+    url,
+    (name) => `alter database ${name} set synchronous_commit = ${isDurable ? 'on' : 'off'}`,
   );
   return {
-    url: resolveDatabaseUrl(name),
-    drop: () => runAdminStatements(`drop database if exists ${identifier} with (force)`),
+    url,
+    drop: () => runAdminStatement(url, (name) => `drop database if exists ${name} with (force)`),
   };
 }
