@@ -1,5 +1,6 @@
 import { addDuration, DAY_MS, HOUR_MS, MINUTE_MS } from '@mall/core/time/durations';
 import { useServerNow } from '@mall/mobile/src/platform/api';
+import { refreshSession } from '@mall/mobile/src/platform/session';
 import { Chip } from '@mall/mobile/src/ui/chip';
 import { DateTimeField } from '@mall/mobile/src/ui/form/date-field';
 import { Row } from '@mall/mobile/src/ui/layout';
@@ -14,7 +15,8 @@ export function ClockSection() {
   const queryClient = useQueryClient();
   const { mutate: setClock } = useMutation({
     mutationFn: (instant: Date) => sendToDevRoute('PUT', '/dev/clock', { now: instant.toISOString() }),
-    onSuccess: () => queryClient.invalidateQueries(),
+    // The session reply carries the new server time even when no query is active.
+    onSuccess: () => Promise.all([refreshSession(), queryClient.invalidateQueries()]),
     onError: showErrorToast,
   });
 

@@ -1,14 +1,16 @@
+import { createLazyComponent } from '@mall/mobile/src/shell/create-lazy-component';
+import { ErrorBoundary } from '@mall/mobile/src/shell/error-boundary';
 import { Icon } from '@mall/mobile/src/ui/icon';
 import { Pressable } from '@mall/mobile/src/ui/pressable';
 import { GUTTER, TOUCH_TARGET } from '@mall/mobile/src/ui/tokens';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDevDevice } from '../stand-ins/dev-device';
 import { useDevStrings } from '../strings';
 import { useNewMessageBanner } from './outbox';
 
-const DevPanel = lazy(() => import('./dev-panel'));
+const DevPanel = createLazyComponent(() => import('./dev-panel'));
 
 function VisibleHandle({ onHide }: { onHide: () => void }) {
   const t = useDevStrings();
@@ -27,7 +29,7 @@ function VisibleHandle({ onHide }: { onHide: () => void }) {
       >
         <Icon icon={Wrench} size={12} color="onScrim" />
       </Pressable>
-      <Suspense>{isOpen && <DevPanel onClose={() => setIsOpen(false)} onHide={onHide} />}</Suspense>
+      {isOpen && <ErrorBoundary source="DevPanel"><DevPanel onClose={() => setIsOpen(false)} onHide={onHide} /></ErrorBoundary>}
     </>
   );
 }
