@@ -1,4 +1,4 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { useCallback, useRef } from 'react';
 import { isTransientError } from './api-error';
 
@@ -6,7 +6,10 @@ type IdempotencyHeader = Record<'idempotency-key', string>;
 
 /** For an intent that is stored and sent later. Screens use `useIdempotencyKey`. */
 export function createIdempotencyKey(): string {
-  return randomUUID();
+  // A version 4 UUID. Browsers lack randomUUID on plain HTTP, such as a server on the local network.
+  const bytes = getRandomValues(new Uint8Array(15));
+  const hex = Array.from(bytes, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  return hex.replace(/(.{8})(.{4})(.{3})(.{3})(.{12})/, '$1-$2-4$3-8$4-$5');
 }
 
 /**
