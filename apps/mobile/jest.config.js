@@ -14,7 +14,7 @@ function createProject(platform, preset, testDirectories) {
     setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
     transform: { [SOURCE_PATTERN]: transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|lucide-react-native))',
+      '/node_modules/(?!(@?react-native|@?expo|@react-navigation|standard-navigation|lucide-react-native|pretendard))',
       '/node_modules/@react-native/babel-preset/',
     ],
     clearMocks: true,

@@ -5,7 +5,6 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
-import { enableScreens } from 'react-native-screens';
 import { navigationRef } from '../platform/navigation';
 import { useTheme } from '../ui/theme';
 import { createLinking } from './linking';
@@ -15,9 +14,6 @@ import { useShellStrings } from './strings';
 import { TabBar } from './tab-bar';
 
 const PRELOAD_DELAY_MS = 2000;
-
-// The default on phones. In browsers it takes inactive tabs out of the layout.
-enableScreens();
 
 const RootStack = createNativeStackNavigator();
 const BottomTabs = createBottomTabNavigator();

@@ -29,7 +29,11 @@ function VisibleHandle({ onHide }: { onHide: () => void }) {
       >
         <Icon icon={Wrench} size={12} color="onScrim" />
       </Pressable>
-      {isOpen && <ErrorBoundary source="DevPanel"><DevPanel onClose={() => setIsOpen(false)} onHide={onHide} /></ErrorBoundary>}
+      {isOpen && (
+        <ErrorBoundary source="DevPanel">
+          <DevPanel onClose={() => setIsOpen(false)} onHide={onHide} />
+        </ErrorBoundary>
+      )}
     </>
   );
 }

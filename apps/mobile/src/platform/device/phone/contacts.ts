@@ -4,6 +4,7 @@ import {
   getPermissionsAsync,
   presentContactPickerAsync,
   requestPermissionsAsync,
+  type Contact,
 } from 'expo-contacts/legacy';
 import { toPermissionState, toPromptResult } from '../permission-state';
 import type { ContactsService } from '../services';
@@ -12,11 +13,11 @@ export const contacts: ContactsService = {
   getPermission: async () => toPermissionState(await getPermissionsAsync()),
   requestPermission: async () => toPromptResult(await requestPermissionsAsync()),
   pickContact: async () => {
-    const contact = await presentContactPickerAsync();
+    // Partial, because iOS omits every empty field, including `name`.
+    const contact: Partial<Contact> | null = await presentContactPickerAsync();
     if (!contact) return null;
-    // Despite its type, `name` is absent for a contact saved without one.
     return {
-      name: contact.name || '',
+      name: contact.name ?? '',
       phoneNumbers: contact.phoneNumbers?.flatMap((phone) => phone.number ?? []) ?? [],
     };
   },

@@ -1,0 +1,35 @@
+import { expect, expectAccessible, showDevPanel, test } from './support/index.ts';
+
+test('an unknown link leads back to the tabs, which have links of their own', async ({ page }) => {
+  await page.goto('/no/such/page');
+  await expect(page.getByText('Page not found')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.getByRole('button', { name: 'Go to Home' }).click();
+  await page.getByRole('tab', { name: 'My', exact: true }).click();
+  await expect(page).toHaveURL('/my');
+});
+
+test('the offline banner follows the connection', async ({ page, context }) => {
+  const banner = page.getByText("You're offline. Showing saved content.");
+  await page.goto('/');
+  await expect(page.getByRole('tab', { name: 'Home', exact: true })).toBeVisible();
+
+  await context.setOffline(true);
+  await expect(banner).toBeVisible();
+  await context.setOffline(false);
+  await expect(banner).toBeHidden();
+});
+
+test('the dev panel shows the outbox and moves the clock', async ({ page, server }) => {
+  await server.outbox.sms.send({ to: '01055500101', text: 'Your code is 482913' });
+  await showDevPanel(page);
+  await page.goto('/');
+
+  await page.getByRole('button', { name: 'Dev tools' }).click();
+  await expect(page.getByRole('button', { name: 'Copy 482913' })).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Clock' }).click();
+  await page.getByRole('button', { name: '+1 day' }).click();
+  await expect(page.getByRole('dialog')).toContainText(/Jan\w* 12/);
+});
