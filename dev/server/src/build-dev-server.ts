@@ -12,6 +12,15 @@ import { registerTestGatewayRoutes } from './stand-ins/test-gateway-routes.ts';
 const DEV_ENVIRONMENT = {
   PUBLIC_URL: 'http://localhost:8081',
   SECRET_KEY: 'development-only-secret-key-0123456789',
+  // A made-up business.
+  MALL_COMPANY_NAME: '(주)온샵 (가상의 회사)',
+  MALL_REPRESENTATIVE: '홍길동',
+  MALL_REGISTRATION_NUMBER: '000-00-00000',
+  MALL_MAIL_ORDER_NUMBER: '제0000-서울예시-0000호',
+  MALL_ADDRESS: '서울특별시 예시구 예시로 1',
+  MALL_EMAIL: 'help@example.com',
+  MALL_PHONE: '02-0000-0000',
+  MALL_SERVICE_HOURS: '09:00–18:00',
 };
 
 export interface DevServerOptions extends ServerOptions {

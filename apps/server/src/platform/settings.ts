@@ -18,6 +18,15 @@ const settingsSchema = z.object({
   SECRET_KEY: requiredText.min(32, 'must have at least 32 characters'),
   MEDIA_DIRECTORY: requiredText,
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  MALL_COMPANY_NAME: requiredText,
+  MALL_REPRESENTATIVE: requiredText,
+  MALL_REGISTRATION_NUMBER: requiredText,
+  MALL_MAIL_ORDER_NUMBER: requiredText,
+  MALL_ADDRESS: requiredText,
+  MALL_EMAIL: requiredText.pipe(z.email()),
+  MALL_PHONE: requiredText.regex(/^\+?\d[\d -]+$/, 'must be a phone number, such as 1588-0000'),
+  MALL_SERVICE_HOURS: requiredText.optional(),
+  MALL_PRIVACY_OFFICER: requiredText.optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -47,4 +56,10 @@ export function parseSettings(environment: Environment) {
 
 export function parseProductionSettings(environment: Environment) {
   return parseEnvironment(productionSettingsSchema, environment);
+}
+
+/** For commands that only open the database. */
+export function parseDatabaseSettings(environment: Environment) {
+  const schema = settingsSchema.pick({ DATABASE_URL: true, DATABASE_POOL_SIZE: true, LOG_LEVEL: true });
+  return parseEnvironment(schema, environment);
 }

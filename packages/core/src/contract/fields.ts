@@ -34,3 +34,6 @@ export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
 export const shippingTypeSchema = z.enum(['fast', 'standard']);
 export type ShippingType = z.infer<typeof shippingTypeSchema>;
+
+export const languageSchema = z.enum(['ko', 'en']);
+export type Language = z.infer<typeof languageSchema>;
