@@ -7,6 +7,6 @@ function serializeError(error: unknown) {
   return { type: error.name, code: 'code' in error ? error.code : undefined, stack: error.stack };
 }
 
-export function createLogger(settings: Settings): Logger {
+export function createLogger(settings: Pick<Settings, 'LOG_LEVEL'>): Logger {
   return pino({ level: settings.LOG_LEVEL, serializers: { err: serializeError } });
 }

@@ -1,3 +1,4 @@
+import { accountErrorStatuses } from './errors/accounts.ts';
 import { addressErrorStatuses } from './errors/addresses.ts';
 import { cartErrorStatuses } from './errors/cart.ts';
 import { checkoutErrorStatuses } from './errors/checkout.ts';
@@ -8,6 +9,7 @@ import { orderErrorStatuses } from './errors/orders.ts';
 /** Every error code of the API, with its HTTP status. The app translates the code. */
 export const errorStatuses = {
   ...commonErrorStatuses,
+  ...accountErrorStatuses,
   ...couponErrorStatuses,
   ...cartErrorStatuses,
   ...addressErrorStatuses,

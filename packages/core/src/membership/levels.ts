@@ -3,7 +3,12 @@ import { getKstMonthStart } from '../time/kst.ts';
 
 const REVIEWED_MONTH_COUNT = 6;
 
-export const LEVEL_MINIMUMS_WON: Record<Level, number> = { welcome: 0, silver: 200_000, gold: 500_000, vip: 1_000_000 };
+export const LEVEL_MINIMUMS_WON: Record<Level, number> = {
+  welcome: 0,
+  silver: 200_000,
+  gold: 500_000,
+  vip: 1_000_000,
+};
 
 /** Half-open. The review takes place at `endsAt`. */
 export interface ReviewPeriod {

@@ -1,5 +1,10 @@
 import { levelSchema } from '@mall/core/contract/fields';
-import { getEarnedLevel, getNextGoal, getReviewPeriod, LEVEL_MINIMUMS_WON } from '@mall/core/membership/levels';
+import {
+  getEarnedLevel,
+  getNextGoal,
+  getReviewPeriod,
+  LEVEL_MINIMUMS_WON,
+} from '@mall/core/membership/levels';
 import { getKstMonthStart } from '@mall/core/time/kst';
 import type { Context } from '../../platform/context.ts';
 import { toCouponView } from '../coupons/coupon-queries.ts';
@@ -8,7 +13,9 @@ import { selectPaidTotals } from './paid-total.ts';
 
 export async function getMembership(context: Context, userId: string) {
   const period = getReviewPeriod(getKstMonthStart(context.clock.now(), 1));
-  const { level, paidWon } = await selectPaidTotals(context, period).where('id', '=', userId).executeTakeFirstOrThrow();
+  const { level, paidWon } = await selectPaidTotals(context, period)
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
   return { level, period, paidWon, expectedLevel: getEarnedLevel(paidWon), nextGoal: getNextGoal(paidWon) };
 }
 

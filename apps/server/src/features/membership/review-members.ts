@@ -23,7 +23,12 @@ async function lockReview({ db }: TransactionContext, month: string) {
     .values({ month })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  return db.selectFrom('membershipReviews').selectAll().where('month', '=', month).forUpdate().executeTakeFirstOrThrow();
+  return db
+    .selectFrom('membershipReviews')
+    .selectAll()
+    .where('month', '=', month)
+    .forUpdate()
+    .executeTakeFirstOrThrow();
 }
 
 async function updateLevels({ db }: TransactionContext, members: ReviewedMember[]): Promise<void> {

@@ -4,7 +4,12 @@ import type { Context } from '../../platform/context.ts';
 
 /** The latest version, unless `version` names an earlier one. */
 export async function getPolicy({ db }: Context, kind: PolicyKind, version?: number) {
-  let query = db.selectFrom('policyVersions').selectAll().where('kind', '=', kind).orderBy('version', 'desc').limit(1);
+  let query = db
+    .selectFrom('policyVersions')
+    .selectAll()
+    .where('kind', '=', kind)
+    .orderBy('version', 'desc')
+    .limit(1);
   if (version !== undefined) query = query.where('version', '=', version);
   return requireFound(await query.executeTakeFirst(), 'Policy');
 }

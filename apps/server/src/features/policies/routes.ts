@@ -1,4 +1,10 @@
-import { mallDetailsSchema, policyInputSchema, policyParamsSchema, policyQuerySchema, policySchema } from '@mall/core/contract/policies';
+import {
+  mallDetailsSchema,
+  policyInputSchema,
+  policyParamsSchema,
+  policyQuerySchema,
+  policySchema,
+} from '@mall/core/contract/policies';
 import type { Context } from '../../platform/context.ts';
 import type { Api } from '../../platform/http/api.ts';
 import { getMallDetails } from './mall-details.ts';

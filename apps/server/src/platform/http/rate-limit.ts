@@ -1,9 +1,8 @@
-import { createHmac } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '../api-error.ts';
 import type { Context } from '../context.ts';
-import { deriveKey } from '../secret-keys.ts';
+import { computeKeyedHash } from '../secret-keys.ts';
 
 /** Routes that share a name share the allowance. */
 export interface RateLimit {
@@ -19,9 +18,8 @@ declare module 'fastify' {
   }
 }
 
-/** Counts one request of `subject` (a member, phone number or address) across all processes. Call it outside transactions. */
-export async function consumeRateLimit(context: Context, limit: RateLimit, subject: string): Promise<void> {
-  const limiter = new RateLimiterPostgres({
+function createLimiter(context: Context, limit: RateLimit): RateLimiterPostgres {
+  return new RateLimiterPostgres({
     storeClient: context.pool,
     storeType: 'pool',
     tableName: 'rate_limits',
@@ -31,18 +29,27 @@ export async function consumeRateLimit(context: Context, limit: RateLimit, subje
     points: limit.maxRequests,
     duration: limit.windowSeconds,
   });
-  // Subjects are personal data, so only a keyed hash is stored.
-  const key = createHmac('sha256', deriveKey(context.settings, 'rate-limit'))
-    .update(subject)
-    .digest('base64url');
+}
+
+// Subjects are personal data, so only a keyed hash is stored.
+function hashSubject({ settings }: Context, subject: string): string {
+  return computeKeyedHash(settings, 'rate-limit', subject);
+}
+
+/** Counts one request of `subject` (a member, phone number or address) across all processes. Call it outside transactions. */
+export async function consumeRateLimit(context: Context, limit: RateLimit, subject: string): Promise<void> {
   try {
-    await limiter.consume(key);
+    await createLimiter(context, limit).consume(hashSubject(context, subject));
   } catch (error) {
     if (!(error instanceof RateLimiterRes)) throw error;
     throw new ApiError('rateLimited', `Rate limit ${limit.name} exceeded`, {
       details: { retryAfterSeconds: Math.ceil(error.msBeforeNext / 1000) },
     });
   }
+}
+
+export async function resetRateLimit(context: Context, limit: RateLimit, subject: string): Promise<void> {
+  await createLimiter(context, limit).delete(hashSubject(context, subject));
 }
 
 export function enforceRateLimits(app: FastifyInstance, context: Context): void {

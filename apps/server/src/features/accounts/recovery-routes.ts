@@ -1,0 +1,66 @@
+import {
+  foundEmailSchema,
+  newSessionSchema,
+  passwordResetSchema,
+  phoneProofSchema,
+  resetRequestSchema,
+  sessionTransportHeadersSchema,
+} from '@mall/core/contract/accounts';
+import { z } from 'zod';
+import type { Context } from '../../platform/context.ts';
+import type { Api } from '../../platform/http/api.ts';
+import { deliverSessionToken } from '../../platform/sessions/session-transport.ts';
+import { findEmail } from './find-email.ts';
+import { rateLimits } from './rate-limits.ts';
+import { requestPasswordReset, resetPassword } from './reset-password.ts';
+
+export function registerRecoveryRoutes(api: Api, context: Context): void {
+  api.post(
+    '/email-lookups',
+    {
+      config: { access: 'public', rateLimit: rateLimits.credentialsPerAddress },
+      schema: {
+        operationId: 'findEmail',
+        summary: 'Find the email of the account that has a verified number',
+        body: phoneProofSchema,
+        response: { 200: foundEmailSchema },
+      },
+    },
+    async (request) => ({ email: await findEmail(context, request.body.verificationId) }),
+  );
+
+  api.post(
+    '/password-resets',
+    {
+      config: { access: 'public', rateLimit: rateLimits.messagesPerAddress },
+      schema: {
+        operationId: 'requestPasswordReset',
+        summary: 'Mail a reset link, if the email has an account',
+        body: resetRequestSchema,
+        response: { 204: z.undefined() },
+      },
+    },
+    async (request, reply) => {
+      await requestPasswordReset(context, request.body);
+      return reply.code(204).send();
+    },
+  );
+
+  api.post(
+    '/password-resets/confirm',
+    {
+      config: { access: 'public', rateLimit: rateLimits.credentialsPerAddress },
+      schema: {
+        operationId: 'resetPassword',
+        summary: "Set a new password with a reset link's token, and sign in",
+        headers: sessionTransportHeadersSchema,
+        body: passwordResetSchema,
+        response: { 200: newSessionSchema },
+      },
+    },
+    async (request, reply) => {
+      const { user, token } = await resetPassword(context, request.body);
+      return { user, token: deliverSessionToken(reply, context.settings, token) };
+    },
+  );
+}
