@@ -1,5 +1,13 @@
 create type broadcast_channel as enum ('tv', 'shopPlus');
 
+-- Every edit of the schedule locks these rows first, which makes its check for overlaps safe.
+create table channels (
+  id broadcast_channel primary key,
+  stream_url text,
+  version integer not null default 1
+);
+insert into channels (id) values ('tv'), ('shopPlus');
+
 create table broadcasts (
   id uuid primary key default gen_random_uuid(),
   title text not null,
@@ -17,3 +25,12 @@ create table broadcast_products (
   primary key (broadcast_id, product_id)
 );
 create index broadcast_products_by_product on broadcast_products (product_id);
+
+-- A row is deleted in the transaction that notifies its member.
+create table broadcast_alarms (
+  -- No foreign key: the alarms of a deleted broadcast stay until their members have been told.
+  broadcast_id uuid not null,
+  user_id uuid not null references users,
+  primary key (broadcast_id, user_id)
+);
+create index broadcast_alarms_by_user on broadcast_alarms (user_id);

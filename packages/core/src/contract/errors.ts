@@ -1,10 +1,12 @@
 import { accountErrorStatuses } from './errors/accounts.ts';
 import { addressErrorStatuses } from './errors/addresses.ts';
+import { broadcastErrorStatuses } from './errors/broadcasts.ts';
 import { cartErrorStatuses } from './errors/cart.ts';
 import { checkoutErrorStatuses } from './errors/checkout.ts';
 import { commonErrorStatuses } from './errors/common.ts';
 import { couponErrorStatuses } from './errors/coupons.ts';
 import { orderErrorStatuses } from './errors/orders.ts';
+import { wishlistErrorStatuses } from './errors/wishlist.ts';
 
 /** Every error code of the API, with its HTTP status. The app translates the code. */
 export const errorStatuses = {
@@ -15,6 +17,8 @@ export const errorStatuses = {
   ...addressErrorStatuses,
   ...orderErrorStatuses,
   ...checkoutErrorStatuses,
+  ...broadcastErrorStatuses,
+  ...wishlistErrorStatuses,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

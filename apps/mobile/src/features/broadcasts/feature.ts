@@ -1,4 +1,5 @@
 import type { Feature } from '../../platform/navigation';
+import { broadcastErrorStrings } from './error-strings';
 
 declare module '../../platform/navigation/routes' {
   interface TabParams {
@@ -6,4 +7,4 @@ declare module '../../platform/navigation/routes' {
   }
 }
 
-export const broadcastsFeature: Feature = {};
+export const broadcastsFeature: Feature = { errorStrings: broadcastErrorStrings };

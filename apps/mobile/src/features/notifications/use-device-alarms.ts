@@ -1,3 +1,4 @@
+import { MAX_ALARMS } from '@mall/core/contract/notifications';
 import { notificationMessages, type MessageKey } from '@mall/core/notifications/messages';
 import { kindsByType } from '@mall/core/notifications/types';
 import { useEffect } from 'react';
@@ -6,9 +7,6 @@ import { reportError } from '../../platform/error-reports';
 import { getLocalNotificationId, replaceDeviceAlarms } from './device-alarms';
 import { useNotificationSettings } from './queries';
 import { useMessageText } from './use-message-text';
-
-/** iOS keeps 64 pending notifications per app, which the kinds of alarm share. */
-const MAX_ALARMS_PER_MESSAGE = 30;
 
 interface Alarm {
   id: string;
@@ -28,7 +26,7 @@ export function useDeviceAlarms(message: MessageKey, alarms: Alarm[] | undefined
 
   useEffect(() => {
     if (!isPermitted || alarms === undefined || isMuted === undefined) return;
-    const deviceAlarms = alarms.slice(0, MAX_ALARMS_PER_MESSAGE).map(({ id, title, startsAt }) => ({
+    const deviceAlarms = alarms.slice(0, MAX_ALARMS).map(({ id, title, startsAt }) => ({
       dueAt: new Date(startsAt),
       notification: {
         ...getMessageText({ message, params: { title } }),

@@ -892,6 +892,250 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/saved-products": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the ids in the wishlist and in the restock alerts */
+        get: operations["listSavedProductIds"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/saved-products/{list}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the wishlist or the restock alerts, newest first */
+        get: operations["listSavedProducts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/saved-products/{list}/{productId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Add a product to the wishlist or the restock alerts */
+        put: operations["saveProduct"];
+        post?: never;
+        /** Remove a product from the wishlist or the restock alerts */
+        delete: operations["removeSavedProduct"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/recently-viewed": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Price the products that a device remembers viewing */
+        get: operations["listRecentlyViewed"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/broadcasts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the broadcasts that overlap a period of up to 24 hours */
+        get: operations["getSchedule"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/broadcasts/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a broadcast with its products */
+        get: operations["getBroadcast"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/broadcast-alarms": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the broadcasts that the member has an alarm for */
+        get: operations["listBroadcastAlarms"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/broadcasts/{id}/alarm": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Set an alarm for an upcoming broadcast */
+        put: operations["setBroadcastAlarm"];
+        post?: never;
+        /** Remove the alarm for a broadcast */
+        delete: operations["removeBroadcastAlarm"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/broadcasts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List one day of a channel's schedule */
+        get: operations["listStaffBroadcasts"];
+        put?: never;
+        /** Schedule a broadcast */
+        post: operations["createBroadcast"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/broadcasts/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a broadcast to edit */
+        get: operations["getStaffBroadcast"];
+        /** Edit or move a broadcast */
+        put: operations["updateBroadcast"];
+        post?: never;
+        /** Cancel a broadcast */
+        delete: operations["deleteBroadcast"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/broadcasts/{id}/extend": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Extend a broadcast and delay the later ones */
+        post: operations["extendBroadcast"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/broadcasts/copy-day": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Copy a day of a channel's schedule to another day */
+        post: operations["copyBroadcastDay"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/channels": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the TV channels */
+        get: operations["listChannels"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/channels/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a TV channel */
+        get: operations["getChannel"];
+        /** Set or clear a TV channel's HLS address */
+        put: operations["updateChannel"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/checkout/quote": {
         parameters: {
             query?: never;
@@ -1009,47 +1253,6 @@ export interface components {
             deliveryNote?: string;
             /** Format: uuid */
             id: string;
-        };
-        CartLineInput: {
-            /** @description The option's id, or the product's where it has no options */
-            id: string;
-            productId: string;
-            optionId: string | null;
-            qty: number;
-            deliveryGroupKey: string;
-            isSelected: boolean;
-            broadcastId: string | null;
-            liveStreamId: string | null;
-            title: string;
-            image: string | null;
-            optionLabel: string | null;
-            listSubtotal: number;
-            subtotal: number;
-            maxQty: number;
-            perMemberLimit: number | null;
-            deliveryDate: string;
-            isPreorder: boolean;
-            /** @description Why the line cannot be ordered. The totals leave it out, selected or not */
-            problem: ("unavailable" | "soldOut" | "stockExceeded" | "memberLimitExceeded") | null;
-        };
-        CartGroupInput: {
-            key: string;
-            sellerName: string;
-            /** @enum {string} */
-            shippingType: "fast" | "standard";
-            lines: components["schemas"]["CartLineInput"][];
-            subtotal: number;
-            shippingFee: number;
-            amountToFreeShipping: number;
-        };
-        CartInput: {
-            groups: components["schemas"]["CartGroupInput"][];
-            lineCount: number;
-            listSubtotal: number;
-            subtotal: number;
-            shippingFee: number;
-            /** @description Of the selected lines, before coupons and card benefits */
-            total: number;
         };
         CouponInput: {
             id: string;
@@ -1188,6 +1391,102 @@ export interface components {
             perMemberLimit: number | null;
             isPreorder: boolean;
             coupons: components["schemas"]["ClaimableCouponInput"][];
+        };
+        AiringInput: {
+            id: string;
+            title: string;
+            /** @enum {string} */
+            channel: "tv" | "shopPlus";
+            /** Format: date-time */
+            startsAt: string;
+            /** Format: date-time */
+            endsAt: string;
+        };
+        BroadcastInput: {
+            id: string;
+            title: string;
+            /** @enum {string} */
+            channel: "tv" | "shopPlus";
+            /** Format: date-time */
+            startsAt: string;
+            /** Format: date-time */
+            endsAt: string;
+            products: components["schemas"]["ProductCardInput"][];
+        };
+        ScheduleInput: {
+            /** @description In order of start */
+            broadcasts: components["schemas"]["BroadcastInput"][];
+            /** @description The HLS address of each channel that has one */
+            streamUrls: {
+                [key: string]: string;
+            };
+        };
+        StaffBroadcastInput: {
+            id: string;
+            title: string;
+            /** @enum {string} */
+            channel: "tv" | "shopPlus";
+            /** Format: date-time */
+            startsAt: string;
+            /** Format: date-time */
+            endsAt: string;
+            productIds: string[];
+            version: number;
+        };
+        NotificationInput: {
+            /** @enum {string} */
+            type: "broadcastStart" | "orderStatus" | "chatReply" | "coupon" | "restock";
+            id: string;
+            sequence: number;
+            message: string;
+            params: {
+                [key: string]: string | number;
+            };
+            isRead: boolean;
+            isMuted: boolean;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        CartLineInput: {
+            /** @description The option's id, or the product's where it has no options */
+            id: string;
+            productId: string;
+            optionId: string | null;
+            qty: number;
+            deliveryGroupKey: string;
+            isSelected: boolean;
+            broadcastId: string | null;
+            liveStreamId: string | null;
+            title: string;
+            image: string | null;
+            optionLabel: string | null;
+            listSubtotal: number;
+            subtotal: number;
+            maxQty: number;
+            perMemberLimit: number | null;
+            deliveryDate: string;
+            isPreorder: boolean;
+            /** @description Why the line cannot be ordered. The totals leave it out, selected or not */
+            problem: ("unavailable" | "soldOut" | "stockExceeded" | "memberLimitExceeded") | null;
+        };
+        CartGroupInput: {
+            key: string;
+            sellerName: string;
+            /** @enum {string} */
+            shippingType: "fast" | "standard";
+            lines: components["schemas"]["CartLineInput"][];
+            subtotal: number;
+            shippingFee: number;
+            amountToFreeShipping: number;
+        };
+        CartInput: {
+            groups: components["schemas"]["CartGroupInput"][];
+            lineCount: number;
+            listSubtotal: number;
+            subtotal: number;
+            shippingFee: number;
+            /** @description Of the selected lines, before coupons and card benefits */
+            total: number;
         };
         CategoryInput: {
             id: string;
@@ -1401,20 +1700,6 @@ export interface components {
             minimumWon: number;
             monthlyCoupons: components["schemas"]["CouponInput"][];
         };
-        NotificationInput: {
-            /** @enum {string} */
-            type: "broadcastStart" | "orderStatus" | "chatReply" | "coupon" | "restock";
-            id: string;
-            sequence: number;
-            message: string;
-            params: {
-                [key: string]: string | number;
-            };
-            isRead: boolean;
-            isMuted: boolean;
-            /** Format: date-time */
-            createdAt: string;
-        };
         PolicyInput: {
             /** @enum {string} */
             kind: "terms" | "privacy" | "marketing" | "returns" | "reviews";
@@ -1514,47 +1799,6 @@ export interface components {
             deliveryNote: string;
             /** Format: uuid */
             id: string;
-        };
-        CartLine: {
-            /** @description The option's id, or the product's where it has no options */
-            id: string;
-            productId: string;
-            optionId: string | null;
-            qty: number;
-            deliveryGroupKey: string;
-            isSelected: boolean;
-            broadcastId: string | null;
-            liveStreamId: string | null;
-            title: string;
-            image: string | null;
-            optionLabel: string | null;
-            listSubtotal: number;
-            subtotal: number;
-            maxQty: number;
-            perMemberLimit: number | null;
-            deliveryDate: string;
-            isPreorder: boolean;
-            /** @description Why the line cannot be ordered. The totals leave it out, selected or not */
-            problem: ("unavailable" | "soldOut" | "stockExceeded" | "memberLimitExceeded") | null;
-        };
-        CartGroup: {
-            key: string;
-            sellerName: string;
-            /** @enum {string} */
-            shippingType: "fast" | "standard";
-            lines: components["schemas"]["CartLine"][];
-            subtotal: number;
-            shippingFee: number;
-            amountToFreeShipping: number;
-        };
-        Cart: {
-            groups: components["schemas"]["CartGroup"][];
-            lineCount: number;
-            listSubtotal: number;
-            subtotal: number;
-            shippingFee: number;
-            /** @description Of the selected lines, before coupons and card benefits */
-            total: number;
         };
         Coupon: {
             id: string;
@@ -1693,6 +1937,102 @@ export interface components {
             perMemberLimit: number | null;
             isPreorder: boolean;
             coupons: components["schemas"]["ClaimableCoupon"][];
+        };
+        Airing: {
+            id: string;
+            title: string;
+            /** @enum {string} */
+            channel: "tv" | "shopPlus";
+            /** Format: date-time */
+            startsAt: string;
+            /** Format: date-time */
+            endsAt: string;
+        };
+        Broadcast: {
+            id: string;
+            title: string;
+            /** @enum {string} */
+            channel: "tv" | "shopPlus";
+            /** Format: date-time */
+            startsAt: string;
+            /** Format: date-time */
+            endsAt: string;
+            products: components["schemas"]["ProductCard"][];
+        };
+        Schedule: {
+            /** @description In order of start */
+            broadcasts: components["schemas"]["Broadcast"][];
+            /** @description The HLS address of each channel that has one */
+            streamUrls: {
+                [key: string]: string;
+            };
+        };
+        StaffBroadcast: {
+            id: string;
+            title: string;
+            /** @enum {string} */
+            channel: "tv" | "shopPlus";
+            /** Format: date-time */
+            startsAt: string;
+            /** Format: date-time */
+            endsAt: string;
+            productIds: string[];
+            version: number;
+        };
+        Notification: {
+            /** @enum {string} */
+            type: "broadcastStart" | "orderStatus" | "chatReply" | "coupon" | "restock";
+            id: string;
+            sequence: number;
+            message: string;
+            params: {
+                [key: string]: string | number;
+            };
+            isRead: boolean;
+            isMuted: boolean;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        CartLine: {
+            /** @description The option's id, or the product's where it has no options */
+            id: string;
+            productId: string;
+            optionId: string | null;
+            qty: number;
+            deliveryGroupKey: string;
+            isSelected: boolean;
+            broadcastId: string | null;
+            liveStreamId: string | null;
+            title: string;
+            image: string | null;
+            optionLabel: string | null;
+            listSubtotal: number;
+            subtotal: number;
+            maxQty: number;
+            perMemberLimit: number | null;
+            deliveryDate: string;
+            isPreorder: boolean;
+            /** @description Why the line cannot be ordered. The totals leave it out, selected or not */
+            problem: ("unavailable" | "soldOut" | "stockExceeded" | "memberLimitExceeded") | null;
+        };
+        CartGroup: {
+            key: string;
+            sellerName: string;
+            /** @enum {string} */
+            shippingType: "fast" | "standard";
+            lines: components["schemas"]["CartLine"][];
+            subtotal: number;
+            shippingFee: number;
+            amountToFreeShipping: number;
+        };
+        Cart: {
+            groups: components["schemas"]["CartGroup"][];
+            lineCount: number;
+            listSubtotal: number;
+            subtotal: number;
+            shippingFee: number;
+            /** @description Of the selected lines, before coupons and card benefits */
+            total: number;
         };
         Category: {
             id: string;
@@ -1905,20 +2245,6 @@ export interface components {
             level: "welcome" | "silver" | "gold" | "vip";
             minimumWon: number;
             monthlyCoupons: components["schemas"]["Coupon"][];
-        };
-        Notification: {
-            /** @enum {string} */
-            type: "broadcastStart" | "orderStatus" | "chatReply" | "coupon" | "restock";
-            id: string;
-            sequence: number;
-            message: string;
-            params: {
-                [key: string]: string | number;
-            };
-            isRead: boolean;
-            isMuted: boolean;
-            /** Format: date-time */
-            createdAt: string;
         };
         Policy: {
             /** @enum {string} */
@@ -3591,6 +3917,546 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["LevelBenefits"][];
+                };
+            };
+        };
+    };
+    listSavedProductIds: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        wishlist: string[];
+                        restockAlerts: string[];
+                    };
+                };
+            };
+        };
+    };
+    listSavedProducts: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                list: "wishlist" | "restockAlerts";
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["ProductCard"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    saveProduct: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                list: "wishlist" | "restockAlerts";
+                productId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    removeSavedProduct: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                list: "wishlist" | "restockAlerts";
+                productId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listRecentlyViewed: {
+        parameters: {
+            query: {
+                /** @description Comma-separated product ids */
+                ids: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["ProductCard"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    getSchedule: {
+        parameters: {
+            query: {
+                startsAt: string;
+                endsAt: string;
+                channel?: "tv" | "shopPlus";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Schedule"];
+                };
+            };
+        };
+    };
+    getBroadcast: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        broadcast: components["schemas"]["Broadcast"];
+                        streamUrl?: string;
+                    };
+                };
+            };
+        };
+    };
+    listBroadcastAlarms: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            id: string;
+                            title: string;
+                            /** @enum {string} */
+                            channel: "tv" | "shopPlus";
+                            /** Format: date-time */
+                            startsAt: string;
+                            /** Format: date-time */
+                            endsAt: string;
+                            image: string | null;
+                        }[];
+                    };
+                };
+            };
+        };
+    };
+    setBroadcastAlarm: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    removeBroadcastAlarm: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listStaffBroadcasts: {
+        parameters: {
+            query: {
+                channel: "tv" | "shopPlus";
+                day: string & (unknown & unknown);
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["StaffBroadcast"][];
+                    };
+                };
+            };
+        };
+    };
+    createBroadcast: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    title: string;
+                    /** @enum {string} */
+                    channel: "tv" | "shopPlus";
+                    /** Format: date-time */
+                    startsAt: string;
+                    durationMinutes: number;
+                    /** @description The first is the main product */
+                    productIds: string[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffBroadcast"];
+                };
+            };
+        };
+    };
+    getStaffBroadcast: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffBroadcast"];
+                };
+            };
+        };
+    };
+    updateBroadcast: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    title: string;
+                    /** @enum {string} */
+                    channel: "tv" | "shopPlus";
+                    /** Format: date-time */
+                    startsAt: string;
+                    durationMinutes: number;
+                    /** @description The first is the main product */
+                    productIds: string[];
+                    version: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffBroadcast"];
+                };
+            };
+        };
+    };
+    deleteBroadcast: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    extendBroadcast: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    minutes: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    copyBroadcastDay: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    channel: "tv" | "shopPlus";
+                    /** Format: date */
+                    day: string & (unknown & unknown);
+                    /** Format: date */
+                    targetDay: string & (unknown & unknown);
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listChannels: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            /** @enum {string} */
+                            id: "tv" | "shopPlus";
+                            streamUrl: string | null;
+                            version: number;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    getChannel: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: "tv" | "shopPlus";
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        id: "tv" | "shopPlus";
+                        streamUrl: string | null;
+                        version: number;
+                    };
+                };
+            };
+        };
+    };
+    updateChannel: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: "tv" | "shopPlus";
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    streamUrl: string | null;
+                    version: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        id: "tv" | "shopPlus";
+                        streamUrl: string | null;
+                        version: number;
+                    };
                 };
             };
         };

@@ -2,7 +2,7 @@ import { isNightTime } from '@mall/core/notifications/night-hours';
 import { difference } from 'es-toolkit';
 import { sql, type Selectable } from 'kysely';
 import type { Context, TransactionContext } from '../../platform/context.ts';
-import { anyOf } from '../../platform/database/expressions.ts';
+import { anyOf, anyRowOf } from '../../platform/database/expressions.ts';
 import type { ConsentKind, HeldNotices } from '../../platform/database/tables.generated.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import type { RecurringJob } from '../../platform/jobs/define-job.ts';
@@ -63,7 +63,7 @@ async function releaseBatch(tx: TransactionContext, notice: MarketingNotice): Pr
   const recipients = await tx.db
     .deleteFrom('heldNoticeRecipients')
     .where('causeKey', '=', notice.causeKey)
-    .where('userId', '=', sql<string>`any(array(${batch}))`)
+    .where('userId', '=', anyRowOf(batch))
     .returning('userId')
     .execute();
   const userIds = recipients.map((recipient) => recipient.userId);

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { notificationMessages, type Notice } from '@mall/core/notifications/messages';
 import type { MessageDefinition } from '@mall/core/notifications/types';
 import { mapValues, uniq } from 'es-toolkit';
-import type { Context } from '../../platform/context.ts';
+import type { Context, TransactionContext } from '../../platform/context.ts';
+import { runTransaction } from '../../platform/database/transaction.ts';
 import { sendMarketingNotice } from './marketing.ts';
 import { storeNotifications } from './store-notifications.ts';
 
@@ -32,4 +33,23 @@ export function notifyMembers(
   causeKey: string,
 ): Promise<void> {
   return sendNotice(context, uniq(userIds), notice, causeKey);
+}
+
+/**
+ * Empties a waiting list of any length. Each batch is removed and notified in one transaction, so neither a crash nor
+ * a concurrent run skips a member or notifies one twice.
+ */
+export async function notifyWaitingMembers(
+  context: Context,
+  notice: Notice,
+  removeBatch: (tx: TransactionContext, batchSize: number) => Promise<{ userId: string }[]>,
+): Promise<void> {
+  let notifiedCount;
+  do {
+    notifiedCount = await runTransaction(context, async (tx) => {
+      const userIds = (await removeBatch(tx, NOTIFICATION_BATCH_SIZE)).map((row) => row.userId);
+      await sendNotice(tx, userIds, notice, null);
+      return userIds.length;
+    });
+  } while (notifiedCount > 0);
 }

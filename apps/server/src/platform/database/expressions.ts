@@ -6,6 +6,11 @@ export function anyOf<Value>(values: readonly Value[]): Expression<Value> {
   return sql<Value>`any(${values})`;
 }
 
+/** `= any(array(subquery))`. Unlike `in`, it always runs the subquery first and then looks each value up by index. */
+export function anyRowOf<Value>(subquery: Expression<Record<string, Value>>): Expression<Value> {
+  return sql<Value>`any(array(${subquery}))`;
+}
+
 /** A case-insensitive substring test in which `%`, `_` and `\` are plain text. */
 export function containsText(column: Expression<string | null>, text: string): Expression<SqlBool> {
   return sql<SqlBool>`${column} ilike ${`%${text.replace(/[\\%_]/g, '\\$&')}%`}`;

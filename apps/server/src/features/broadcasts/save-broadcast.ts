@@ -1,0 +1,48 @@
+import { uniq } from 'es-toolkit';
+import { sql } from 'kysely';
+import { ApiError } from '../../platform/api-error.ts';
+import type { TransactionContext } from '../../platform/context.ts';
+import { isConstraintViolation } from '../../platform/database/expressions.ts';
+import { listOverlappingBroadcasts, type BroadcastRow } from './broadcast-queries.ts';
+
+async function replaceProducts({ db }: TransactionContext, broadcastId: string, productIds: string[]) {
+  await db.deleteFrom('broadcastProducts').where('broadcastId', '=', broadcastId).execute();
+  try {
+    await db
+      .insertInto('broadcastProducts')
+      .values(uniq(productIds).map((productId, position) => ({ broadcastId, productId, position })))
+      .execute();
+  } catch (error) {
+    if (!isConstraintViolation(error, 'broadcast_products_product_id_fkey')) throw error;
+    const message = 'productIds contains an unknown product';
+    throw new ApiError('invalidInput', message, { fieldErrors: [{ path: 'productIds', message }] });
+  }
+}
+
+/** Inserts or replaces a broadcast, unless it would overlap another on its channel. The caller holds the schedule's lock. */
+export async function saveBroadcast(
+  tx: TransactionContext,
+  { productIds, ...broadcast }: BroadcastRow,
+): Promise<void> {
+  const overlapping = await listOverlappingBroadcasts(tx, broadcast, broadcast.channel);
+  const conflicting = overlapping.find(({ id }) => id !== broadcast.id);
+  if (conflicting) {
+    throw new ApiError('broadcastOverlap', `The time overlaps broadcast ${conflicting.id}`, {
+      details: { title: conflicting.title },
+    });
+  }
+  await tx.db
+    .insertInto('broadcasts')
+    .values(broadcast)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet(broadcast))
+    .execute();
+  await replaceProducts(tx, broadcast.id, productIds);
+}
+
+export async function updateTimes({ db }: TransactionContext, broadcasts: BroadcastRow[]): Promise<void> {
+  await sql`
+    update broadcasts
+    set starts_at = moved."startsAt", ends_at = moved."endsAt", version = version + 1
+    from json_to_recordset(${JSON.stringify(broadcasts)}) as moved (id uuid, "startsAt" timestamptz, "endsAt" timestamptz)
+    where broadcasts.id = moved.id`.execute(db);
+}

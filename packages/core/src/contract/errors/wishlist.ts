@@ -1,0 +1,3 @@
+export const wishlistErrorStatuses = {
+  savedListFull: 409,
+} as const;
