@@ -44,8 +44,7 @@ create table products (
   created_at timestamptz not null,
   version integer not null default 1
 );
-create index products_by_discount on products (discount_basis_points, id) where status in ('onSale', 'soldOut');
-create index products_by_category on products (category_id, discount_basis_points, id);
+create index products_by_category on products (category_id);
 create index products_by_seller on products (seller_id);
 
 create table product_options (

@@ -1,3 +1,11 @@
 import type { Feature } from '../../platform/feature.ts';
+import { onCatalogChange } from '../catalog/catalog-changes.ts';
+import { productContentCache } from './product-detail.ts';
+import { registerStorefrontRoutes } from './routes.ts';
 
-export const storefrontFeature: Feature = {};
+export const storefrontFeature: Feature = {
+  routes: [registerStorefrontRoutes],
+  onStart(context) {
+    onCatalogChange(context, productContentCache.invalidate);
+  },
+};

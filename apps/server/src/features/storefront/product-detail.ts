@@ -1,0 +1,45 @@
+import type { ProductDetail } from '@mall/core/contract/storefront';
+import { MINUTE_MS } from '@mall/core/time/durations';
+import { requireFound } from '../../platform/api-error.ts';
+import { defineCache } from '../../platform/cluster/cache.ts';
+import type { Context } from '../../platform/context.ts';
+import { anyOf } from '../../platform/database/expressions.ts';
+import type { Viewer } from '../../platform/sessions/sessions.ts';
+import { getProductOffer } from '../offers/product-offer.ts';
+
+/** What Product Detail shows besides the offer. It is the same for every viewer. */
+export const productContentCache = defineCache({
+  name: 'product-content',
+  ttlMs: MINUTE_MS,
+  maxEntries: 10_000,
+  async load({ db }, productIds) {
+    const rows = await db
+      .selectFrom('products')
+      .innerJoin('categories', 'categories.id', 'products.categoryId')
+      .innerJoin('sellers', 'sellers.id', 'products.sellerId')
+      .select((eb) => [
+        'products.id',
+        'products.code',
+        'products.description',
+        'products.images',
+        eb.fn.toJson('categories').as('category'),
+        eb.fn.toJson('sellers').as('seller'),
+      ])
+      .where('products.id', '=', anyOf(productIds))
+      .execute();
+    return new Map(rows.map(({ id, ...content }) => [id, content]));
+  },
+});
+
+export async function getProductDetail(
+  context: Context,
+  viewer: Viewer | null,
+  productId: string,
+  broadcastId: string | undefined,
+): Promise<ProductDetail> {
+  const [offer, content] = await Promise.all([
+    getProductOffer(context, viewer, productId, broadcastId),
+    productContentCache.get(context, productId),
+  ]);
+  return { offer, ...requireFound(content, 'Product') };
+}

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { categorySchema } from './catalog.ts';
+import { productOfferSchema } from './offers.ts';
+import { productPageSchema } from './search.ts';
+
+const bannerSchema = z
+  .object({
+    id: z.string(),
+    title: z.string(),
+    subtitle: z.string(),
+    image: z.string(),
+    linkKind: z.enum(['product', 'category', 'event']),
+    linkId: z.string(),
+  })
+  .meta({ id: 'Banner' });
+
+export const homeSchema = z
+  .object({
+    banners: z.array(bannerSchema),
+    categories: z.array(categorySchema),
+    deals: productPageSchema.describe('The first page of /products?sort=discount'),
+  })
+  .meta({ id: 'Home' });
+export type Home = z.infer<typeof homeSchema>;
+
+const sellerDetailsSchema = z.object({
+  name: z.string(),
+  representative: z.string(),
+  businessNumber: z.string(),
+  mailOrderNumber: z.string(),
+  address: z.string(),
+  phone: z.string(),
+  email: z.string(),
+});
+
+export const productDetailSchema = z
+  .object({
+    offer: productOfferSchema,
+    code: z.string(),
+    description: z.string(),
+    images: z.array(z.string()),
+    category: categorySchema,
+    seller: sellerDetailsSchema,
+  })
+  .meta({ id: 'ProductDetail' });
+export type ProductDetail = z.infer<typeof productDetailSchema>;
