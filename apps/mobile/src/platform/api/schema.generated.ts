@@ -1136,6 +1136,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/products": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List or search products */
+        get: operations["listProducts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/search/suggestions": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Suggest queries and products for unfinished text */
+        get: operations["getSearchSuggestions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/checkout/quote": {
         parameters: {
             query?: never;
@@ -1164,6 +1198,40 @@ export interface paths {
         put?: never;
         /** Confirm or cancel a payment; repeat it while the status is unknown */
         post: operations["confirmPayment"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/home": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get every section of Home */
+        get: operations["getHome"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/products/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get everything that Product Detail shows */
+        get: operations["getProductDetail"];
+        put?: never;
+        post?: never;
         delete?: never;
         options?: never;
         head?: never;
@@ -1720,6 +1788,42 @@ export interface components {
             phone: string;
             serviceHours: string | null;
         };
+        BannerInput: {
+            id: string;
+            title: string;
+            subtitle: string;
+            image: string;
+            /** @enum {string} */
+            linkKind: "product" | "category" | "event";
+            linkId: string;
+        };
+        HomeInput: {
+            banners: components["schemas"]["BannerInput"][];
+            categories: components["schemas"]["CategoryInput"][];
+            /** @description The first page of /products?sort=discount */
+            deals: {
+                items: components["schemas"]["ProductCardInput"][];
+                nextCursor: string | null;
+                /** @description `q` retyped on a Korean keyboard, when that finds products and `q` finds none */
+                correctedQuery: string | null;
+            };
+        };
+        ProductDetailInput: {
+            offer: components["schemas"]["ProductOfferInput"];
+            code: string;
+            description: string;
+            images: string[];
+            category: components["schemas"]["CategoryInput"];
+            seller: {
+                name: string;
+                representative: string;
+                businessNumber: string;
+                mailOrderNumber: string;
+                address: string;
+                phone: string;
+                email: string;
+            };
+        };
         SessionUser: {
             /** Format: uuid */
             id: string;
@@ -2265,6 +2369,42 @@ export interface components {
             email: string;
             phone: string;
             serviceHours: string | null;
+        };
+        Banner: {
+            id: string;
+            title: string;
+            subtitle: string;
+            image: string;
+            /** @enum {string} */
+            linkKind: "product" | "category" | "event";
+            linkId: string;
+        };
+        Home: {
+            banners: components["schemas"]["Banner"][];
+            categories: components["schemas"]["Category"][];
+            /** @description The first page of /products?sort=discount */
+            deals: {
+                items: components["schemas"]["ProductCard"][];
+                nextCursor: string | null;
+                /** @description `q` retyped on a Korean keyboard, when that finds products and `q` finds none */
+                correctedQuery: string | null;
+            };
+        };
+        ProductDetail: {
+            offer: components["schemas"]["ProductOffer"];
+            code: string;
+            description: string;
+            images: string[];
+            category: components["schemas"]["Category"];
+            seller: {
+                name: string;
+                representative: string;
+                businessNumber: string;
+                mailOrderNumber: string;
+                address: string;
+                phone: string;
+                email: string;
+            };
         };
     };
     responses: never;
@@ -4461,6 +4601,71 @@ export interface operations {
             };
         };
     };
+    listProducts: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                /** @description Words that the title must contain, in any order */
+                q?: string;
+                categoryId?: string;
+                fastShip?: string;
+                onAir?: string;
+                /** @description Without `q`, relevance is popularity */
+                sort?: "relevance" | "popularity" | "discount" | "priceAsc" | "priceDesc" | "newest";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["ProductCard"][];
+                        nextCursor: string | null;
+                        /** @description `q` retyped on a Korean keyboard, when that finds products and `q` finds none */
+                        correctedQuery: string | null;
+                    };
+                };
+            };
+        };
+    };
+    getSearchSuggestions: {
+        parameters: {
+            query: {
+                q: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @description Queries that complete the last word of `q` */
+                        keywords: string[];
+                        products: {
+                            id: string;
+                            title: string;
+                            image: string | null;
+                        }[];
+                    };
+                };
+            };
+        };
+    };
     quoteCheckout: {
         parameters: {
             query?: never;
@@ -4536,6 +4741,51 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["PaymentAttempt"];
+                };
+            };
+        };
+    };
+    getHome: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Home"];
+                };
+            };
+        };
+    };
+    getProductDetail: {
+        parameters: {
+            query?: {
+                /** @description An upcoming broadcast of the product makes the offer a pre-order */
+                broadcastId?: string;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProductDetail"];
                 };
             };
         };

@@ -17,7 +17,11 @@ test.for([
   { size: '1600', width: 600 },
 ])('size $size of a 600-pixel picture is $width pixels wide', async ({ size, width }) => {
   const response = await server.request('GET', picturePath, { query: { size } });
-  expect(await sharp(response.rawPayload).metadata()).toMatchObject({ format: 'webp', width, height: width / 2 });
+  expect(await sharp(response.rawPayload).metadata()).toMatchObject({
+    format: 'webp',
+    width,
+    height: width / 2,
+  });
 });
 
 test('a picture may be cached for ever', async () => {

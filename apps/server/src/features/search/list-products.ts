@@ -12,7 +12,11 @@ async function findCorrectedQuery(context: Context, query: ProductListQuery): Pr
   return page.items.length > 0 ? retyped : null;
 }
 
-export async function listProducts(context: Context, viewer: Viewer | null, query: ProductListQuery): Promise<ProductPage> {
+export async function listProducts(
+  context: Context,
+  viewer: Viewer | null,
+  query: ProductListQuery,
+): Promise<ProductPage> {
   const { items: productIds, nextCursor } = await getProductIdPage(context, query);
   const hasNoResults = productIds.length === 0 && !query.cursor;
   return {

@@ -13,7 +13,8 @@ const listingPagesCache = defineCache<Page<string>>({
   maxEntries: 5000,
   async load(context, keys) {
     const pages = new Map<string, Page<string>>();
-    for (const key of keys) pages.set(key, await findProductIds(context, JSON.parse(key) as ProductListQuery));
+    for (const key of keys)
+      pages.set(key, await findProductIds(context, JSON.parse(key) as ProductListQuery));
     return pages;
   },
 });

@@ -1,4 +1,9 @@
-import { productListQuerySchema, productPageSchema, suggestionQuerySchema, suggestionsSchema } from '@mall/core/contract/search';
+import {
+  productListQuerySchema,
+  productPageSchema,
+  suggestionQuerySchema,
+  suggestionsSchema,
+} from '@mall/core/contract/search';
 import type { Context } from '../../platform/context.ts';
 import type { Api } from '../../platform/http/api.ts';
 import { listProducts } from './list-products.ts';

@@ -90,8 +90,10 @@ describe('matching', () => {
     await createCategoryWith(titles.map((title) => ({ title })));
 
     await fc.assert(
-      fc.asyncProperty(phrase, fc.constantFrom(...PRODUCT_SORTS), async (words, sort) => {
-        const expected = titles.filter((title) => words.every((part) => title.replaceAll(' ', '').includes(part)));
+      fc.property(phrase, fc.constantFrom(...PRODUCT_SORTS), async (words, sort) => {
+        const expected = titles.filter((title) =>
+          words.every((part) => title.replaceAll(' ', '').includes(part)),
+        );
         const actual = await listTitles({ q: words.join(' '), sort, limit: '7' });
         expect(actual.toSorted()).toEqual(expected.toSorted());
       }),
@@ -111,13 +113,18 @@ describe('the index', () => {
   test('lists sold-out products, but not drafts or hidden ones', async () => {
     const statuses = ['soldOut', 'draft', 'hidden'] as const;
     const categoryId = await createCategoryWith(statuses.map((status) => ({ status })));
-    expect(await getPage({ categoryId, limit: '1' })).toMatchObject({ items: [{ isSoldOut: true }], nextCursor: null });
+    expect(await getPage({ categoryId, limit: '1' })).toMatchObject({
+      items: [{ isSoldOut: true }],
+      nextCursor: null,
+    });
   });
 
   test('drops a product that becomes hidden', async () => {
     const { id } = await createProduct(context, { title: '선풍기' });
     await db.updateTable('products').set({ status: 'hidden' }).where('id', '=', id).execute();
-    expect(await db.selectFrom('productListings').select('productId').where('productId', '=', id).execute()).toEqual([]);
+    expect(
+      await db.selectFrom('productListings').select('productId').where('productId', '=', id).execute(),
+    ).toEqual([]);
   });
 
   test('a catalogue edit reaches a page that was cached', async () => {
@@ -150,7 +157,10 @@ describe('filters', () => {
       .values({ title: '특집', channel: 'tv', startsAt, endsAt })
       .returning('id')
       .executeTakeFirstOrThrow();
-    await db.insertInto('broadcastProducts').values({ broadcastId: broadcast.id, productId: product.id, position: 0 }).execute();
+    await db
+      .insertInto('broadcastProducts')
+      .values({ broadcastId: broadcast.id, productId: product.id, position: 0 })
+      .execute();
 
     expect(await listTitles({ onAir: 'true' })).toEqual([]);
     server.clock.set(startsAt);
@@ -220,7 +230,9 @@ describe('suggestions', () => {
 
   test('name the matching products', async () => {
     const response = await server.request('GET', '/api/search/suggestions', { query: { q: '햅' } });
-    expect(response.json().products).toEqual([{ id: expect.any(String), title: '이천 햅쌀 10kg', image: null }]);
+    expect(response.json().products).toEqual([
+      { id: expect.any(String), title: '이천 햅쌀 10kg', image: null },
+    ]);
   });
 });
 

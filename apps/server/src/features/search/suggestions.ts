@@ -33,7 +33,10 @@ export async function getSuggestions(context: Context, typedText: string): Promi
     if (products.length === 0) continue;
 
     const titles = products.map((product) => product.title);
-    return { keywords: await completeLastWord(context, q, titles), products: products.slice(0, PRODUCT_COUNT) };
+    return {
+      keywords: await completeLastWord(context, q, titles),
+      products: products.slice(0, PRODUCT_COUNT),
+    };
   }
   return { keywords: [], products: [] };
 }

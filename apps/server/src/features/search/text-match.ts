@@ -9,7 +9,9 @@ export interface MatchTier {
 }
 
 function containsAll(substrings: string[]): Expression<SqlBool> {
-  const tests = substrings.map((substring) => sql`strpos(search_text, normalize_search_text(${substring})) > 0`);
+  const tests = substrings.map(
+    (substring) => sql`strpos(search_text, normalize_search_text(${substring})) > 0`,
+  );
   return sql`(${sql.join([sql`true`, ...tests], sql` and `)})`;
 }
 
@@ -25,7 +27,8 @@ export function containsGrams(substrings: string[]): Expression<SqlBool> {
  */
 export function listMatchTiers(words: string[], sort: ProductSort): MatchTier[] {
   const lastWord = words.at(-1);
-  if (sort !== 'relevance' || lastWord === undefined) return [{ substrings: words, condition: containsAll(words) }];
+  if (sort !== 'relevance' || lastWord === undefined)
+    return [{ substrings: words, condition: containsAll(words) }];
 
   const wordsWithEnding = words.with(-1, `${lastWord} `);
   return [

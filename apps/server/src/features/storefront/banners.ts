@@ -14,7 +14,9 @@ export const bannersCache = defineCachedValue({
 export async function listCurrentBanners(context: Context) {
   const now = context.clock.now();
   const banners = await bannersCache.get(context);
-  const scheduled = banners.filter(({ startsAt, endsAt }) => startsAt <= now && (endsAt === null || now < endsAt));
+  const scheduled = banners.filter(
+    ({ startsAt, endsAt }) => startsAt <= now && (endsAt === null || now < endsAt),
+  );
 
   const productIds = scheduled.filter(({ linkKind }) => linkKind === 'product').map(({ linkId }) => linkId);
   const products = await productSummariesCache.getMany(context, productIds);

@@ -18,7 +18,9 @@ test("Home's deals are sorted by discount and continue in the product list", asy
     await createProduct(context, { listPrice: 10_000, salePrice: 10_000 - percent * 100 });
   }
   const { deals } = (await requestHome()).json();
-  const nextPage = await server.request('GET', '/api/products', { query: { sort: 'discount', cursor: deals.nextCursor } });
+  const nextPage = await server.request('GET', '/api/products', {
+    query: { sort: 'discount', cursor: deals.nextCursor },
+  });
 
   expect(deals.items).toMatchObject(range(21, 1, -1).map((discountPercent) => ({ discountPercent })));
   expect(nextPage.json().items[0].discountPercent).toBe(1);
