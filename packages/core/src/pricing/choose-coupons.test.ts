@@ -1,46 +1,11 @@
-import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { chooseCoupons, compareByExpiry, MAX_SEARCH_STEPS } from './choose-coupons.ts';
+import { chooseCoupons, MAX_SEARCH_STEPS } from './choose-coupons.ts';
 import { quoteOrder } from './quote.ts';
-import { buildCoupon, buildInput, buildLine, createInputArbitrary } from './testing.ts';
-import type { CouponChoice, PricingInput } from './types.ts';
+import { buildCoupon, buildInput, buildLine } from './testing.ts';
+import type { PricingInput } from './types.ts';
 
 function quoteBestChoices(input: PricingInput) {
   return quoteOrder(input, chooseCoupons(input).choices);
-}
-
-/** Lists the ways to add one coupon to `choices` on one of `skuIds` that `quoteOrder` accepts. */
-function listExtensions(input: PricingInput, choices: CouponChoice[], skuIds: (string | null)[]) {
-  return skuIds
-    .flatMap((skuId) => input.coupons.map((coupon) => [...choices, { couponId: coupon.id, skuId }]))
-    .filter((extended) => quoteOrder(input, extended).refusals.length === 0);
-}
-
-function findCheapest(input: PricingInput, combinations: CouponChoice[][]) {
-  return combinations
-    .map((choices) => ({ choices, total: quoteOrder(input, choices).total }))
-    .reduce((best, next) =>
-      (next.total - best.total || next.choices.length - best.choices.length) < 0 ? next : best,
-    );
-}
-
-function chooseByBruteForce(input: PricingInput) {
-  let combinations: CouponChoice[][] = [[]];
-  for (const skuId of [...input.lines.map((line) => line.skuId), null]) {
-    combinations = combinations.flatMap((choices) => [choices, ...listExtensions(input, choices, [skuId])]);
-  }
-  return findCheapest(input, combinations);
-}
-
-/** Takes the largest line discount until none is left, then the best cart coupon. */
-function chooseGreedily(input: PricingInput) {
-  const skuIds = input.lines.map((line) => line.skuId);
-  const lineInput = { ...input, method: null, coupons: input.coupons.toSorted(compareByExpiry) };
-  let choices: CouponChoice[] = [];
-  for (let round = 0; round < skuIds.length; round += 1) {
-    choices = findCheapest(lineInput, [choices, ...listExtensions(lineInput, choices, skuIds)]).choices;
-  }
-  return findCheapest(input, [choices, ...listExtensions(input, choices, [null])]);
 }
 
 /** Every coupon fits every line, which leaves the search the least to prune. */
@@ -100,28 +65,8 @@ test('a tie between equal coupons uses the one that expires first', () => {
   ]);
 });
 
-test('the choice equals brute force up to 6 lines and 8 coupons', () => {
-  const property = fc.property(createInputArbitrary(6, 8), (input) => {
-    const expected = chooseByBruteForce(input);
-    expect(quoteBestChoices(input)).toMatchObject({ total: expected.total, refusals: [] });
-    expect(chooseCoupons(input).choices).toHaveLength(expected.choices.length);
-  });
-  fc.assert(property, { numRuns: 100, endOnFailure: true });
-});
 
-test('the choice is never worse than greedy on larger carts', () => {
-  const property = fc.property(createInputArbitrary(12, 24), (input) => {
-    expect(quoteBestChoices(input).total).toBeLessThanOrEqual(chooseGreedily(input).total);
-  });
-  fc.assert(property, { numRuns: 20, endOnFailure: true });
-});
 
-test('the order of the coupons does not change the choice', () => {
-  const property = fc.property(createInputArbitrary(12, 24), (input) => {
-    expect(chooseCoupons({ ...input, coupons: input.coupons.toReversed() })).toEqual(chooseCoupons(input));
-  });
-  fc.assert(property, { numRuns: 20, endOnFailure: true });
-});
 
 test('the search of 6 lines and 8 coupons ends before the step limit', () => {
   expect(chooseCoupons(buildDenseInput(6, 8, 0)).stepCount).toBeLessThan(MAX_SEARCH_STEPS);

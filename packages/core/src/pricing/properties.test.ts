@@ -1,0 +1,153 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { addDuration, DAY_MS } from '../time/durations.ts';
+import { chooseCoupons, compareByExpiry } from './choose-coupons.ts';
+import { sumAmounts } from './discounts.ts';
+import { getMaxBenefit } from './max-benefit.ts';
+import { quoteOrder } from './quote.ts';
+import { buildBenefit, buildCoupon, buildInput, buildLine, NOW } from './testing.ts';
+import type { CouponChoice, PricingInput } from './types.ts';
+import { getUnitShares } from './unit-shares.ts';
+
+/** Round amounts are frequent, because ties and exact minimums arise from them. */
+function createAmountArbitrary(max: number) {
+  return fc.oneof(
+    fc.integer({ min: 1, max }),
+    fc.integer({ min: 1, max: max / 5000 }).map((count) => count * 5000),
+  );
+}
+
+function createCouponArbitrary(productIds: string[]) {
+  const discount = fc.oneof(
+    fc.record({ kind: fc.constant('amount'), value: createAmountArbitrary(20_000) }),
+    fc.record({ kind: fc.constant('percent'), value: fc.integer({ min: 1, max: 100 }) }),
+  );
+  const terms = fc.record({
+    appliesTo: fc.constantFrom('line', 'line', 'cart'),
+    maxDiscount: fc.option(createAmountArbitrary(20_000)),
+    minOrder: fc.oneof(fc.constant(0), createAmountArbitrary(150_000)),
+    productScope: fc.option(fc.subarray(productIds), { freq: 2 }),
+    validTo: fc.integer({ min: 1, max: 3 }).map((dayCount) => addDuration(NOW, dayCount * DAY_MS)),
+  });
+  return fc.tuple(discount, terms).map(([first, second]) => ({ ...first, ...second }));
+}
+
+function createInputArbitrary(
+  maxLineCount: number,
+  maxCouponCount: number,
+): fc.Arbitrary<PricingInput> {
+  const productIds = Array.from({ length: maxLineCount }, (_, index) => `product${index}`);
+  const line = fc.record({
+    unitPrice: createAmountArbitrary(60_000),
+    qty: fc.integer({ min: 1, max: 3 }),
+    sellerId: fc.constantFrom('seller1', 'seller2'),
+  });
+  const benefit = fc.record({
+    paymentMethod: fc.constantFrom('card', 'applePay'),
+    discountPercent: fc.integer({ min: 1, max: 100 }),
+    maxDiscount: createAmountArbitrary(50_000),
+    minOrder: fc.oneof(fc.constant(0), createAmountArbitrary(100_000)),
+  });
+  return fc
+    .tuple(
+      fc.array(line, { minLength: 1, maxLength: maxLineCount, size: 'max' }),
+      fc.array(createCouponArbitrary(productIds), { maxLength: maxCouponCount, size: 'max' }),
+      fc.array(benefit, { maxLength: 3 }),
+    )
+    .map(([lines, coupons, benefits]) =>
+      buildInput({
+        lines: lines.map((fields, index) => buildLine(`product${index}`, fields.unitPrice, fields)),
+        coupons: coupons.map((fields, index) => buildCoupon({ ...fields, id: `coupon${index}` })),
+        benefits: benefits.map((fields) => buildBenefit(fields)),
+      }),
+    );
+}
+
+function quoteBestChoices(input: PricingInput) {
+  return quoteOrder(input, chooseCoupons(input).choices);
+}
+
+/** Lists the ways to add one coupon to `choices` on one of `skuIds` that `quoteOrder` accepts. */
+function listExtensions(input: PricingInput, choices: CouponChoice[], skuIds: (string | null)[]) {
+  return skuIds
+    .flatMap((skuId) => input.coupons.map((coupon) => [...choices, { couponId: coupon.id, skuId }]))
+    .filter((extended) => quoteOrder(input, extended).refusals.length === 0);
+}
+
+function findCheapest(input: PricingInput, combinations: CouponChoice[][]) {
+  return combinations
+    .map((choices) => ({ choices, total: quoteOrder(input, choices).total }))
+    .reduce((best, next) =>
+      (next.total - best.total || next.choices.length - best.choices.length) < 0 ? next : best,
+    );
+}
+
+function chooseByBruteForce(input: PricingInput) {
+  let combinations: CouponChoice[][] = [[]];
+  for (const skuId of [...input.lines.map((line) => line.skuId), null]) {
+    combinations = combinations.flatMap((choices) => [choices, ...listExtensions(input, choices, [skuId])]);
+  }
+  return findCheapest(input, combinations);
+}
+
+/** Takes the largest line discount until none is left, then the best cart coupon. */
+function chooseGreedily(input: PricingInput) {
+  const skuIds = input.lines.map((line) => line.skuId);
+  const lineInput = { ...input, method: null, coupons: input.coupons.toSorted(compareByExpiry) };
+  let choices: CouponChoice[] = [];
+  for (let round = 0; round < skuIds.length; round += 1) {
+    choices = findCheapest(lineInput, [choices, ...listExtensions(lineInput, choices, skuIds)]).choices;
+  }
+  return findCheapest(input, [choices, ...listExtensions(input, choices, [null])]);
+}
+
+const quoteArbitrary = createInputArbitrary(5, 5).map(quoteBestChoices);
+
+test('the choice equals brute force up to 6 lines and 8 coupons', () => {
+  const property = fc.property(createInputArbitrary(6, 8), (input) => {
+    const expected = chooseByBruteForce(input);
+    expect(quoteBestChoices(input)).toMatchObject({ total: expected.total, refusals: [] });
+    expect(chooseCoupons(input).choices).toHaveLength(expected.choices.length);
+  });
+  fc.assert(property, { numRuns: 100, endOnFailure: true });
+});
+
+test('the choice is never worse than greedy on larger carts', () => {
+  const property = fc.property(createInputArbitrary(12, 24), (input) => {
+    expect(quoteBestChoices(input).total).toBeLessThanOrEqual(chooseGreedily(input).total);
+  });
+  fc.assert(property, { numRuns: 20, endOnFailure: true });
+});
+
+test('the order of the coupons does not change the choice', () => {
+  const property = fc.property(createInputArbitrary(12, 24), (input) => {
+    expect(chooseCoupons({ ...input, coupons: input.coupons.toReversed() })).toEqual(chooseCoupons(input));
+  });
+  fc.assert(property, { numRuns: 20, endOnFailure: true });
+});
+
+test('checkout for one unit is never above its maximum-benefit price', () => {
+  const property = fc.property(createInputArbitrary(2, 12), (input) => {
+    for (const line of input.lines) {
+      const { price, paymentMethod } = getMaxBenefit(line, input.coupons, input.benefits, NOW);
+      const checkout = { ...input, lines: [{ ...line, qty: 1 }], method: paymentMethod };
+      const quote = quoteOrder(checkout, chooseCoupons(checkout).choices);
+      expect(quote.total - quote.shippingFee).toBeLessThanOrEqual(price);
+    }
+  });
+  fc.assert(property, { numRuns: 500 });
+});
+
+test('unit shares and shipping sum to the total', () => {
+  const property = fc.property(quoteArbitrary, (quote) => {
+    expect(sumAmounts(getUnitShares(quote), (unit) => unit.total) + quote.shippingFee).toBe(quote.total);
+  });
+  fc.assert(property, { numRuns: 300 });
+});
+
+test('no unit costs less than 0', () => {
+  const property = fc.property(quoteArbitrary, (quote) => {
+    expect(Math.min(...getUnitShares(quote).map((unit) => unit.total))).toBeGreaterThanOrEqual(0);
+  });
+  fc.assert(property, { numRuns: 300 });
+});
