@@ -65,9 +65,6 @@ test('a tie between equal coupons uses the one that expires first', () => {
   ]);
 });
 
-
-
-
 test('the search of 6 lines and 8 coupons ends before the step limit', () => {
   expect(chooseCoupons(buildDenseInput(6, 8, 0)).stepCount).toBeLessThan(MAX_SEARCH_STEPS);
 });

@@ -26,11 +26,11 @@ interface SearchLevel {
   maxRemainingDiscount: number;
 }
 
-interface Combination {
+/** Lower is better, field by field. */
+interface Cost {
   goodsTotal: number;
-  /** In ascending order. */
-  expiryTimes: number[];
-  choices: CouponChoice[];
+  couponCount: number;
+  expiryTimeSum: number;
 }
 
 interface Search {
@@ -38,7 +38,8 @@ interface Search {
   subtotal: number;
   /** Maps the goods after coupons to the goods after the card benefit. It never decreases. */
   applyBenefit: (amount: number) => number;
-  best: Combination;
+  bestCost: Cost;
+  bestChoices: CouponChoice[];
   stepCount: number;
 }
 
@@ -61,7 +62,8 @@ export function chooseCoupons(input: PricingInput): { choices: CouponChoice[]; s
     levels: createLevels(lines, lineCoupons),
     subtotal,
     applyBenefit,
-    best: createCombination(applyBenefit(subtotal), [], null),
+    bestCost: { goodsTotal: applyBenefit(subtotal), couponCount: 0, expiryTimeSum: 0 },
+    bestChoices: [],
     stepCount: 0,
   };
 
@@ -71,7 +73,7 @@ export function chooseCoupons(input: PricingInput): { choices: CouponChoice[]; s
   for (const coupon of cartCoupons)
     searchLineCoupons(search, coupon, getScopeSubtotal(coupon, lines), stepLimit);
 
-  return { choices: search.best.choices, stepCount: search.stepCount };
+  return { choices: search.bestChoices, stepCount: search.stepCount };
 }
 
 export function compareByExpiry(a: PricingCoupon, b: PricingCoupon): number {
@@ -114,7 +116,7 @@ function createLevels(lines: readonly PricingLine[], lineCoupons: readonly Prici
   }));
 }
 
-/** Updates `search.best` with the combinations that include `cartCoupon`, visiting at most `stepLimit` nodes. */
+/** Updates `search` with the best combination that includes `cartCoupon`, visiting at most `stepLimit` nodes. */
 function searchLineCoupons(
   search: Search,
   cartCoupon: PricingCoupon | null,
@@ -122,64 +124,51 @@ function searchLineCoupons(
   stepLimit: number,
 ): void {
   const lastStep = search.stepCount + stepLimit;
-  const path = new Map<PricingCoupon, Candidate>();
+  const skuIdsByCoupon = new Map<PricingCoupon, string | null>(cartCoupon ? [[cartCoupon, null]] : []);
 
-  // `amount` is the goods after the line coupons in `path`; `scopeAmount` is its part in `cartCoupon`'s scope.
-  function visitNode(depth: number, amount: number, scopeAmount: number): void {
+  // `amount` is the goods after the line coupons chosen so far; `scopeAmount` is its part in `cartCoupon`'s scope.
+  function visitNode(depth: number, amount: number, scopeAmount: number, expiryTimeSum: number): void {
     if (search.stepCount === lastStep) return;
     search.stepCount += 1;
 
     const cartDiscount = cartCoupon ? getCouponDiscount(cartCoupon, scopeAmount) : 0;
     if (cartCoupon && cartDiscount === 0) return;
 
+    // No combination below this node costs less than `lowerBound`, and a leaf costs exactly that.
     const level = search.levels[depth];
-    const lowerBound = search.applyBenefit(
-      Math.max(0, amount - cartDiscount - (level?.maxRemainingDiscount ?? 0)),
-    );
-    if (lowerBound > search.best.goodsTotal) return;
+    const lowerBound = {
+      goodsTotal: search.applyBenefit(
+        Math.max(0, amount - cartDiscount - (level?.maxRemainingDiscount ?? 0)),
+      ),
+      couponCount: skuIdsByCoupon.size,
+      expiryTimeSum,
+    };
+    if (compareCosts(lowerBound, search.bestCost) >= 0) return;
 
     if (!level) {
-      const combination = createCombination(lowerBound, [...path.values()], cartCoupon);
-      if (compareCombinations(combination, search.best) < 0) search.best = combination;
+      search.bestCost = lowerBound;
+      search.bestChoices = Array.from(skuIdsByCoupon, ([coupon, skuId]) => ({ couponId: coupon.id, skuId }));
       return;
     }
 
-    for (const candidate of level.candidates) {
-      const { line, coupon, discount } = candidate;
-      if (path.has(coupon)) continue;
+    for (const { line, coupon, discount } of level.candidates) {
+      if (skuIdsByCoupon.has(coupon)) continue;
       const scopeDiscount = cartCoupon && isInScope(cartCoupon, line.productId) ? discount : 0;
-      path.set(coupon, candidate);
-      visitNode(depth + 1, amount - discount, scopeAmount - scopeDiscount);
-      path.delete(coupon);
+      skuIdsByCoupon.set(coupon, line.skuId);
+      visitNode(
+        depth + 1,
+        amount - discount,
+        scopeAmount - scopeDiscount,
+        expiryTimeSum + coupon.validTo.getTime(),
+      );
+      skuIdsByCoupon.delete(coupon);
     }
-    visitNode(depth + 1, amount, scopeAmount);
+    visitNode(depth + 1, amount, scopeAmount, expiryTimeSum);
   }
 
-  visitNode(0, search.subtotal, scopeSubtotal);
+  visitNode(0, search.subtotal, scopeSubtotal, cartCoupon?.validTo.getTime() ?? 0);
 }
 
-function createCombination(
-  goodsTotal: number,
-  candidates: Candidate[],
-  cartCoupon: PricingCoupon | null,
-): Combination {
-  const choices: CouponChoice[] = candidates.map(({ line, coupon }) => ({
-    couponId: coupon.id,
-    skuId: line.skuId,
-  }));
-  const expiryTimes = candidates.map(({ coupon }) => coupon.validTo.getTime());
-  if (cartCoupon) {
-    choices.push({ couponId: cartCoupon.id, skuId: null });
-    expiryTimes.push(cartCoupon.validTo.getTime());
-  }
-  return { goodsTotal, choices, expiryTimes: expiryTimes.sort((a, b) => a - b) };
-}
-
-function compareCombinations(a: Combination, b: Combination): number {
-  const expiryDifferences = a.expiryTimes.map((time, index) => time - (b.expiryTimes[index] ?? time));
-  return (
-    a.goodsTotal - b.goodsTotal ||
-    a.choices.length - b.choices.length ||
-    (expiryDifferences.find((difference) => difference !== 0) ?? 0)
-  );
+function compareCosts(a: Cost, b: Cost): number {
+  return a.goodsTotal - b.goodsTotal || a.couponCount - b.couponCount || a.expiryTimeSum - b.expiryTimeSum;
 }

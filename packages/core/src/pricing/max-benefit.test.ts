@@ -37,4 +37,3 @@ test('the best payment method counts', () => {
   const benefits = [buildBenefit(), buildBenefit({ paymentMethod: 'applePay', maxDiscount: 4000 })];
   expect(getMaxBenefit(unit, [], benefits, NOW)).toMatchObject({ price: 46_000, paymentMethod: 'applePay' });
 });
-

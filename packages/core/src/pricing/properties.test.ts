@@ -32,10 +32,7 @@ function createCouponArbitrary(productIds: string[]) {
   return fc.tuple(discount, terms).map(([first, second]) => ({ ...first, ...second }));
 }
 
-function createInputArbitrary(
-  maxLineCount: number,
-  maxCouponCount: number,
-): fc.Arbitrary<PricingInput> {
+function createInputArbitrary(maxLineCount: number, maxCouponCount: number): fc.Arbitrary<PricingInput> {
   const productIds = Array.from({ length: maxLineCount }, (_, index) => `product${index}`);
   const line = fc.record({
     unitPrice: createAmountArbitrary(60_000),

@@ -52,4 +52,3 @@ export function buildInput(overrides: Partial<PricingInput>): PricingInput {
     ...overrides,
   };
 }
-

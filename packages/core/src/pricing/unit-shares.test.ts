@@ -3,7 +3,6 @@ import { quoteOrder } from './quote.ts';
 import { buildCoupon, buildInput, buildLine } from './testing.ts';
 import { getUnitShares } from './unit-shares.ts';
 
-
 test('a cart coupon is split in proportion to the prices', () => {
   const input = buildInput({
     lines: [buildLine('A', 60_000), buildLine('B', 40_000)],
@@ -21,5 +20,3 @@ test('the won that does not divide goes to one unit', () => {
   const units = getUnitShares(quoteOrder(input, [{ couponId: 'coupon', skuId: 'A' }]));
   expect(units.map((unit) => unit.total)).toEqual([39_666, 39_667, 39_667]);
 });
-
-
