@@ -16,8 +16,14 @@ const { context, db } = server;
 
 const product = await createProduct(context, { listPrice: 15_000, salePrice: 12_000 });
 const line = { productId: product.id, qty: 1 };
-const optionProduct = await createProduct(context, { options: range(MAX_CART_LINE_COUNT).map((index) => ({ label: `${index}호` })) });
-const fullCartLines = optionProduct.options.map(({ id }) => ({ productId: optionProduct.id, optionId: id, qty: 1 }));
+const optionProduct = await createProduct(context, {
+  options: range(MAX_CART_LINE_COUNT).map((index) => ({ label: `${index}호` })),
+});
+const fullCartLines = optionProduct.options.map(({ id }) => ({
+  productId: optionProduct.id,
+  optionId: id,
+  qty: 1,
+}));
 
 /** Calls the cart routes as a new member. Each call resolves to the response body. */
 async function createCartClient() {
@@ -69,15 +75,22 @@ describe('adding', () => {
 
   test('a line from an upcoming broadcast is a pre-order', async () => {
     const client = await createCartClient();
-    const broadcast = await createBroadcast(context, { productIds: [product.id], startsInMinutes: 3 * 24 * 60 });
+    const broadcast = await createBroadcast(context, {
+      productIds: [product.id],
+      startsInMinutes: 3 * 24 * 60,
+    });
     await client.addLine({ ...line, broadcastId: broadcast.id });
-    expect(await client.getCart()).toMatchObject({ groups: [{ lines: [{ broadcastId: broadcast.id, isPreorder: true, deliveryDate: '2027-01-15' }] }] });
+    expect(await client.getCart()).toMatchObject({
+      groups: [{ lines: [{ broadcastId: broadcast.id, isPreorder: true, deliveryDate: '2027-01-15' }] }],
+    });
   });
 
   test('an unknown source is dropped and the line is kept', async () => {
     const client = await createCartClient();
     await client.addLine({ ...line, broadcastId: randomUUID(), liveStreamId: randomUUID() });
-    expect(await client.getCart()).toMatchObject({ groups: [{ lines: [{ broadcastId: null, liveStreamId: null }] }] });
+    expect(await client.getCart()).toMatchObject({
+      groups: [{ lines: [{ broadcastId: null, liveStreamId: null }] }],
+    });
   });
 });
 
@@ -106,19 +119,29 @@ describe('refusals', () => {
 
   test('the per-member limit counts all options of a product', async () => {
     const client = await createCartClient();
-    const { id: productId, options } = await createProduct(context, { perMemberLimit: 2, options: [{ label: 'S' }, { label: 'M' }] });
+    const { id: productId, options } = await createProduct(context, {
+      perMemberLimit: 2,
+      options: [{ label: 'S' }, { label: 'M' }],
+    });
     await client.addLine({ productId, optionId: options[0]?.id, qty: 2 });
-    expect(await client.addLine({ productId, optionId: options[1]?.id, qty: 1 })).toMatchObject({ code: 'cartMemberLimitExceeded', details: { limit: 2 } });
+    expect(await client.addLine({ productId, optionId: options[1]?.id, qty: 1 })).toMatchObject({
+      code: 'cartMemberLimitExceeded',
+      details: { limit: 2 },
+    });
   });
 
   test('a product with options needs one', async () => {
     const client = await createCartClient();
-    expect(await client.addLine({ productId: optionProduct.id, qty: 1 })).toMatchObject({ code: 'cartOptionRequired' });
+    expect(await client.addLine({ productId: optionProduct.id, qty: 1 })).toMatchObject({
+      code: 'cartOptionRequired',
+    });
   });
 
   test("another product's option is refused", async () => {
     const client = await createCartClient();
-    expect(await client.addLine({ ...line, optionId: optionProduct.options[0]?.id })).toMatchObject({ code: 'cartProductUnavailable' });
+    expect(await client.addLine({ ...line, optionId: optionProduct.options[0]?.id })).toMatchObject({
+      code: 'cartProductUnavailable',
+    });
   });
 
   test('a full cart takes no new line', async () => {
@@ -132,7 +155,11 @@ describe('editing', () => {
   test('a higher quantity earns free shipping', async () => {
     const client = await createCartClient();
     await client.addLine(line);
-    expect(await client.setQty(product.id, 3)).toMatchObject({ listSubtotal: 45_000, shippingFee: 0, total: 36_000 });
+    expect(await client.setQty(product.id, 3)).toMatchObject({
+      listSubtotal: 45_000,
+      shippingFee: 0,
+      total: 36_000,
+    });
   });
 
   test('free shipping counts only the selected lines', async () => {
@@ -164,7 +191,11 @@ describe('lines that can no longer be ordered', () => {
     const client = await createCartClient();
     const { id: productId, options } = await createProduct(context, { options: [{ label: 'S' }] });
     await client.addLine({ productId, optionId: options[0]?.id, qty: 1 });
-    await db.updateTable('productOptions').set({ isRemoved: true }).where('productId', '=', productId).execute();
+    await db
+      .updateTable('productOptions')
+      .set({ isRemoved: true })
+      .where('productId', '=', productId)
+      .execute();
     announceCatalogChange(context, [productId]);
     expect(await client.getCart()).toMatchObject({ groups: [{ lines: [{ problem: 'unavailable' }] }] });
   });
@@ -173,7 +204,9 @@ describe('lines that can no longer be ordered', () => {
 describe('guests', () => {
   test("a guest's cart is priced like a member's", async () => {
     const client = await createCartClient();
-    expect(await quoteGuestCart({ lines: [line], addedLine: line })).toEqual(await client.addLine({ ...line, qty: 2 }));
+    expect(await quoteGuestCart({ lines: [line], addedLine: line })).toEqual(
+      await client.addLine({ ...line, qty: 2 }),
+    );
   });
 
   test('a quote does not reveal a draft product', async () => {
@@ -185,7 +218,9 @@ describe('guests', () => {
     const client = await createCartClient();
     await client.addLine({ ...line, qty: 2 });
     await client.mergeLines([{ ...line, qty: 3 }]);
-    expect(await client.mergeLines([{ ...line, qty: 3 }])).toMatchObject({ cart: { groups: [{ lines: [{ qty: 3 }] }] } });
+    expect(await client.mergeLines([{ ...line, qty: 3 }])).toMatchObject({
+      cart: { groups: [{ lines: [{ qty: 3 }] }] },
+    });
   });
 
   test('a merge skips products and options that do not exist', async () => {
@@ -197,6 +232,9 @@ describe('guests', () => {
   test('a merge reports the lines that do not fit', async () => {
     const client = await createCartClient();
     await client.addLine(line);
-    expect(await client.mergeLines(fullCartLines)).toMatchObject({ cart: { lineCount: MAX_CART_LINE_COUNT }, overflowLineCount: 1 });
+    expect(await client.mergeLines(fullCartLines)).toMatchObject({
+      cart: { lineCount: MAX_CART_LINE_COUNT },
+      overflowLineCount: 1,
+    });
   });
 });

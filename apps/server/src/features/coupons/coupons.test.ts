@@ -40,7 +40,11 @@ async function getCounts(member: Member) {
 /** Reads the coupon as checkout does, and returns the step that holds it for a new order. */
 async function prepareHold(member: Member, coupon: { id: string }) {
   const usableCoupons = await loadUsableCoupons(context, member, []);
-  const hold = { userId: member.id, orderId: randomUUID(), coupons: usableCoupons.filter(({ id }) => id === coupon.id) };
+  const hold = {
+    userId: member.id,
+    orderId: randomUUID(),
+    coupons: usableCoupons.filter(({ id }) => id === coupon.id),
+  };
   return { orderId: hold.orderId, execute: () => runTransaction(context, (tx) => holdCoupons(tx, hold)) };
 }
 
@@ -55,7 +59,9 @@ describe('claiming', () => {
     const member = await createUser(context);
     const coupon = await createCoupon(context);
     await claimCoupon(member, coupon);
-    expect((await getWallet(member)).items).toMatchObject([{ status: 'available', validTo: coupon.validTo, coupon: { id: coupon.id } }]);
+    expect((await getWallet(member)).items).toMatchObject([
+      { status: 'available', validTo: coupon.validTo, coupon: { id: coupon.id } },
+    ]);
   });
 
   test('concurrent claims by one member take one copy of the cap', async () => {
@@ -71,7 +77,9 @@ describe('claiming', () => {
     const coupon = await createCoupon(context, { totalLimit: 20 });
     const results = await Promise.all(members.map((member) => claimCoupon(member, coupon)));
     expect(countBy(results, String)).toEqual({ claimed: 20, couponExhausted: 80 });
-    expect(await db.selectFrom('userCoupons').select('id').where('couponId', '=', coupon.id).execute()).toHaveLength(20);
+    expect(
+      await db.selectFrom('userCoupons').select('id').where('couponId', '=', coupon.id).execute(),
+    ).toHaveLength(20);
   });
 
   test('a used coupon can be claimed again until perUserLimit', async () => {
@@ -85,7 +93,9 @@ describe('claiming', () => {
 
   test('a refusal for level names the level', async () => {
     const coupon = await createCoupon(context, { levelRequired: 'gold' });
-    const response = await server.request('POST', `/api/coupons/${coupon.id}/claim`, { as: await createUser(context) });
+    const response = await server.request('POST', `/api/coupons/${coupon.id}/claim`, {
+      as: await createUser(context),
+    });
     expect(response.json()).toMatchObject({ code: 'couponLevelTooLow', details: { levelRequired: 'gold' } });
   });
 
@@ -156,14 +166,18 @@ describe('issuing', async () => {
 
   test('welcome coupons are issued once per member', async () => {
     const member = await createUser(context);
-    await Promise.all(range(2).map(() => runTransaction(context, (tx) => issueWelcomeCoupons(tx, member.id))));
+    await Promise.all(
+      range(2).map(() => runTransaction(context, (tx) => issueWelcomeCoupons(tx, member.id))),
+    );
     expect((await getWallet(member)).items).toMatchObject([{ coupon: { id: welcomeCoupon.id } }]);
   });
 
   test("a member gets their own level's monthly coupon, until the month's end", async () => {
     const member = await createUser(context, { level: 'gold' });
     await issueMonthly(member);
-    expect((await getWallet(member)).items).toMatchObject([{ coupon: { id: goldCoupon.id }, validTo: new Date('2027-02-01T00:00+09:00') }]);
+    expect((await getWallet(member)).items).toMatchObject([
+      { coupon: { id: goldCoupon.id }, validTo: new Date('2027-02-01T00:00+09:00') },
+    ]);
   });
 
   test('a change of level does not issue a month twice', async () => {

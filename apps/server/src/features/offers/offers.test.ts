@@ -41,13 +41,20 @@ describe('the maximum-benefit price', () => {
   test('it stays 42,000 after the coupon is claimed', async () => {
     const { product, claimCoupon } = await createProductWithCoupon();
     await claimCoupon();
-    expect(await getOffer(product, { as: member })).toMatchObject({ maxBenefit: { price: 42_000 }, coupons: [{ claimState: 'held' }] });
+    expect(await getOffer(product, { as: member })).toMatchObject({
+      maxBenefit: { price: 42_000 },
+      coupons: [{ claimState: 'held' }],
+    });
   });
 
   test('it is 47,000 after the coupon is used, for that member only', async () => {
     const { product, coupon, claimCoupon } = await createProductWithCoupon();
     await claimCoupon();
-    await db.updateTable('userCoupons').set({ usedOrderId: randomUUID() }).where('couponId', '=', coupon.id).execute();
+    await db
+      .updateTable('userCoupons')
+      .set({ usedOrderId: randomUUID() })
+      .where('couponId', '=', coupon.id)
+      .execute();
     expect((await getOffer(product, { as: member })).maxBenefit.price).toBe(47_000);
     expect((await getOffer(product)).maxBenefit.price).toBe(42_000);
   });
@@ -72,7 +79,11 @@ describe('the maximum-benefit price', () => {
   });
 
   test('it is for the cheapest option in stock', async () => {
-    const options = [{ label: 'S', stock: 0 }, { label: 'L', extraPrice: 9000 }, { label: 'M', extraPrice: 2000 }];
+    const options = [
+      { label: 'S', stock: 0 },
+      { label: 'L', extraPrice: 9000 },
+      { label: 'M', extraPrice: 2000 },
+    ];
     const offer = await getOffer(await createProduct(context, { options }));
     expect(offer.maxBenefit).toMatchObject({ extraPrice: 2000, price: 49_000 });
   });
@@ -85,15 +96,23 @@ describe('delivery', () => {
 
   test("a pre-order counts from its broadcast's start", async () => {
     const product = await createProduct(context);
-    const broadcast = await createBroadcast(context, { productIds: [product.id], startsInMinutes: 25 * 24 * 60 });
-    expect(await getOffer(product, { query: { broadcastId: broadcast.id } })).toMatchObject({ isPreorder: true, deliveryDate: '2027-02-10' });
+    const broadcast = await createBroadcast(context, {
+      productIds: [product.id],
+      startsInMinutes: 25 * 24 * 60,
+    });
+    expect(await getOffer(product, { query: { broadcastId: broadcast.id } })).toMatchObject({
+      isPreorder: true,
+      deliveryDate: '2027-02-10',
+    });
   });
 });
 
 describe('cards', () => {
   test('cards keep the given order and leave out what is not listed', async () => {
     const statuses = ['soldOut', 'draft', 'hidden', 'onSale'] as const;
-    const ids = await Promise.all(statuses.map(async (status) => (await createProduct(context, { status })).id));
+    const ids = await Promise.all(
+      statuses.map(async (status) => (await createProduct(context, { status })).id),
+    );
     expect(await getProductCards(context, null, [randomUUID(), ...ids])).toMatchObject([
       { id: ids[0], isSoldOut: true },
       { id: ids[3], isSoldOut: false },
@@ -102,8 +121,13 @@ describe('cards', () => {
 
   test('a card shows the mean rating to one decimal', async () => {
     const product = await createProduct(context);
-    await db.insertInto('productRatings').values({ productId: product.id, reviewCount: 3, ratingSum: 14 }).execute();
-    expect(await getProductCards(context, null, [product.id])).toMatchObject([{ rating: 4.7, reviewCount: 3 }]);
+    await db
+      .insertInto('productRatings')
+      .values({ productId: product.id, reviewCount: 3, ratingSum: 14 })
+      .execute();
+    expect(await getProductCards(context, null, [product.id])).toMatchObject([
+      { rating: 4.7, reviewCount: 3 },
+    ]);
   });
 
   test('a cached card follows stock as it runs out and returns', async () => {
@@ -113,7 +137,12 @@ describe('cards', () => {
       await runTransaction(context, (tx) => moveStock(tx, randomUUID(), [{ skuId: product.id, delta }]));
       states.push(await getOffer(product));
     }
-    expect(states).toMatchObject([{ lowStock: null }, { lowStock: 3 }, { isSoldOut: true }, { isSoldOut: false }]);
+    expect(states).toMatchObject([
+      { lowStock: null },
+      { lowStock: 3 },
+      { isSoldOut: true },
+      { isSoldOut: false },
+    ]);
   });
 
   test.for([
