@@ -60,6 +60,7 @@ const usableCouponSchema = z.object({
 
 export const checkoutQuoteSchema = orderAmountsSchema
   .extend({
+    quotedAt: instantSchema,
     groups: z.array(
       z.object({
         key: z.string(),
@@ -68,7 +69,7 @@ export const checkoutQuoteSchema = orderAmountsSchema
         shippingType: shippingTypeSchema,
         shippingFee: wonSchema,
         deliveryDate: daySchema,
-        lines: z.array(quotedLineSchema),
+        lines: z.array(quotedLineSchema.extend({ maxQty: z.int() })),
       }),
     ),
     /** The lines that cannot be bought in the requested quantity. The amounts leave them out. */

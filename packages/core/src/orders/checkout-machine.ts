@@ -2,6 +2,7 @@ import { assign, fromPromise, setup } from 'xstate';
 import type { AttemptResult, PaymentSession, PlacedOrder, PlaceOrderInput } from '../contract/checkout.ts';
 
 const RECHECK_DELAY_MS = 2000;
+const OVERDUE_DELAY_MS = 4000;
 
 export interface CheckoutServices {
   placeOrder: (input: PlaceOrderInput) => Promise<PlacedOrder>;
@@ -21,7 +22,11 @@ interface CheckoutContext {
   authorization: string | null;
   /** Why the last Pay was refused, where no attempt says so. */
   error: unknown;
+  /** Confirming has taken long enough that the screen should say what is happening. */
+  isOutcomeOverdue: boolean;
 }
+
+const NO_PAYMENT = { attempt: null, session: null, authorization: null, error: null, isOutcomeOverdue: false };
 
 function requireValue<Value>(value: Value | null, name: string): Value {
   if (value === null) throw new Error(`context.${name} must be set in this state`);
@@ -52,13 +57,15 @@ export const checkoutMachine = setup({
   },
 }).createMachine({
   id: 'checkout',
-  context: ({ input }) => ({ ...input, attempt: null, session: null, authorization: null, error: null }),
+  context: ({ input }) => ({ ...input, ...NO_PAYMENT }),
   initial: 'editing',
   states: {
-    editing: { on: { pay: 'placing' } },
-    failed: { entry: 'refreshQuote', on: { pay: 'placing' } },
+    editing: { tags: 'editable', on: { pay: 'placing' } },
+    failed: { tags: 'editable', entry: 'refreshQuote', on: { pay: 'placing' } },
+    // The order may exist. The quote stays as it is, so that the next Pay repeats the same request.
+    unanswered: { tags: 'editable', on: { pay: 'placing' } },
     placing: {
-      entry: assign({ attempt: null, authorization: null, error: null }),
+      entry: assign(NO_PAYMENT),
       invoke: {
         src: 'placeOrder',
         input: ({ context, event }) => ({ ...context, order: event.order }),
@@ -66,7 +73,7 @@ export const checkoutMachine = setup({
           target: 'routing',
           actions: assign(({ event }) => ({ ...event.output, orderId: event.output.attempt.orderId })),
         },
-        onError: { target: 'failed', actions: assign({ error: ({ event }) => event.error }) },
+        onError: { target: 'routingError', actions: assign({ error: ({ event }) => event.error }) },
       },
     },
     authorizing: {
@@ -80,21 +87,19 @@ export const checkoutMachine = setup({
       },
     },
     confirming: {
+      after: { [OVERDUE_DELAY_MS]: { actions: assign({ isOutcomeOverdue: true }) } },
       invoke: {
         src: 'confirmPayment',
         input: ({ context }) => context,
         onDone: { target: 'routing', actions: assign({ attempt: ({ event }) => event.output }) },
-        onError: [
-          {
-            guard: ({ context, event }) => context.services.isTransientError(event.error),
-            target: 'waiting',
-          },
-          { target: 'failed', actions: assign({ error: ({ event }) => event.error }) },
-        ],
+        onError: { target: 'routingError', actions: assign({ error: ({ event }) => event.error }) },
       },
     },
     // A timeout is not a decline: Pay stays unavailable until the outcome is known.
-    waiting: { after: { [RECHECK_DELAY_MS]: 'confirming' } },
+    waiting: {
+      entry: assign({ isOutcomeOverdue: true, error: null }),
+      after: { [RECHECK_DELAY_MS]: 'confirming' },
+    },
     routing: {
       always: [
         { guard: ({ context }) => context.session !== null, target: 'authorizing' },
@@ -102,6 +107,13 @@ export const checkoutMachine = setup({
         { guard: ({ context }) => context.attempt?.status === 'paid', target: 'complete' },
         { guard: ({ context }) => context.attempt?.status === 'awaitingDeposit', target: 'complete' },
         { target: 'failed' },
+      ],
+    },
+    routingError: {
+      always: [
+        { guard: ({ context }) => !context.services.isTransientError(context.error), target: 'failed' },
+        { guard: ({ context }) => context.attempt === null, target: 'unanswered' },
+        { target: 'waiting' },
       ],
     },
     complete: {

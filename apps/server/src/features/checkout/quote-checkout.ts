@@ -1,3 +1,4 @@
+import { MAX_LINE_QTY } from '@mall/core/cart/cart-lines';
 import type { CheckoutQuote, QuoteInput } from '@mall/core/contract/checkout';
 import type { PaymentMethod } from '@mall/core/contract/fields';
 import { getShipmentDeliveryDate } from '@mall/core/orders/shipment-date';
@@ -99,8 +100,10 @@ export async function quoteCheckout(
 
   return {
     ...quote,
+    quotedAt: now,
     groups: quote.groups.map((group) => ({
       ...group,
+      lines: group.lines.map((line) => ({ ...line, maxQty: Math.min(line.stock, line.perMemberLimit ?? MAX_LINE_QTY, MAX_LINE_QTY) })),
       sellerName: group.lines[0].sellerName,
       deliveryDate: getShipmentDeliveryDate(group.lines, now, holidays),
     })),
