@@ -1,14 +1,16 @@
 import type { Context } from '@mall/server/platform/context';
 import { seedAccounts } from './accounts.ts';
+import { seedCardBenefits } from './card-benefits.ts';
 import { seedCatalog } from './catalog.ts';
 import { seedCoupons } from './coupons.ts';
+import { seedOrders } from './orders.ts';
 import { refreshSchedule, seedChannels } from './schedule.ts';
 import { markSeedComplete, markSeedStarted, readSeedState } from './seed-state.ts';
 
 type SeedStep = (context: Context) => Promise<unknown>;
 
 /** Run once, in this order, on an empty mall. A step queries for the rows of earlier steps. */
-const initialSteps: SeedStep[] = [seedAccounts, seedCatalog, seedCoupons, seedChannels];
+const initialSteps: SeedStep[] = [seedAccounts, seedCatalog, seedCoupons, seedChannels, seedCardBenefits, seedOrders];
 
 /** Run at every start, because their data follows the present. Each must be safe to repeat. */
 const refreshSteps: SeedStep[] = [refreshSchedule];
