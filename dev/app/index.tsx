@@ -5,11 +5,13 @@ import { devServices } from './src/dev-services';
 import { DevPanelHandle } from './src/panel/dev-panel-handle';
 import { Banner } from './src/stand-ins/banner';
 import { ChoiceSheet } from './src/stand-ins/choice-sheet';
+import { TestGatewaySheet } from './src/stand-ins/test-gateway-sheet';
 
 registerRootComponent(() => (
   <App services={devServices} apiUrl={getDevApiUrl()}>
     <DevPanelHandle />
     <Banner />
     <ChoiceSheet />
+    <TestGatewaySheet />
   </App>
 ));

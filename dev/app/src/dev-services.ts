@@ -4,10 +4,11 @@ import { addressBook } from './stand-ins/address-book';
 import { biometrics, tokenStorage } from './stand-ins/biometrics';
 import { createSwitchedPermission, getPermissionState } from './stand-ins/dev-device';
 import { notifications } from './stand-ins/notifications';
+import { testPaymentStep } from './stand-ins/test-gateway-sheet';
 
 export const isBrowser = realServices.deviceInfo.platform === 'web';
 
-const phoneServices: DeviceServices = { ...realServices };
+const phoneServices: DeviceServices = { ...realServices, paymentStep: testPaymentStep };
 
 const browserServices: DeviceServices = {
   ...phoneServices,

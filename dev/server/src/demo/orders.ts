@@ -40,13 +40,28 @@ function listPurchasableLines({ db }: Context) {
 /** Gives the demo member two made-up addresses and orders at several stages. */
 export async function seedOrders(context: Context): Promise<void> {
   const [{ email, name, phone }] = demoAccounts;
-  const member = await context.db.selectFrom('users').select(['id', 'level']).where('email', '=', email).executeTakeFirstOrThrow();
-  await createAddress(context, member, { recipientName: '박순자', address: '부산 해운대구 보기길 45', addressDetail: '2층', postcode: '48094' });
-  await createAddress(context, member, { recipientName: name, recipientPhone: phone, deliveryNote: '문 앞에 놓아 주세요' });
+  const member = await context.db
+    .selectFrom('users')
+    .select(['id', 'level'])
+    .where('email', '=', email)
+    .executeTakeFirstOrThrow();
+  await createAddress(context, member, {
+    recipientName: '박순자',
+    address: '부산 해운대구 보기길 45',
+    addressDetail: '2층',
+    postcode: '48094',
+  });
+  await createAddress(context, member, {
+    recipientName: name,
+    recipientPhone: phone,
+    deliveryNote: '문 앞에 놓아 주세요',
+  });
 
   const lines = await listPurchasableLines(context);
   for (const { ageDays, lineCount, events } of PAST_ORDERS) {
-    const order = await createOrder(rewindClock(context, ageDays), member, lines.splice(0, lineCount), { coupons: [] });
+    const order = await createOrder(rewindClock(context, ageDays), member, lines.splice(0, lineCount), {
+      coupons: [],
+    });
     for (const [index, event] of events.entries()) {
       const pastContext = rewindClock(context, ageDays - (index + 1) * STEP_DURATION_DAYS);
       await runTransaction(pastContext, (tx) => moveShipments(tx, order.id, event));

@@ -10,7 +10,14 @@ import { markSeedComplete, markSeedStarted, readSeedState } from './seed-state.t
 type SeedStep = (context: Context) => Promise<unknown>;
 
 /** Run once, in this order, on an empty mall. A step queries for the rows of earlier steps. */
-const initialSteps: SeedStep[] = [seedAccounts, seedCatalog, seedCoupons, seedChannels, seedCardBenefits, seedOrders];
+const initialSteps: SeedStep[] = [
+  seedAccounts,
+  seedCatalog,
+  seedCoupons,
+  seedChannels,
+  seedCardBenefits,
+  seedOrders,
+];
 
 /** Run at every start, because their data follows the present. Each must be safe to repeat. */
 const refreshSteps: SeedStep[] = [refreshSchedule];

@@ -1,4 +1,9 @@
-import type { AttemptResult, CheckoutQuote, PlacedOrder, PlaceOrderInput } from '@mall/core/contract/checkout';
+import type {
+  AttemptResult,
+  CheckoutQuote,
+  PlacedOrder,
+  PlaceOrderInput,
+} from '@mall/core/contract/checkout';
 import { createProduct } from '../fixtures/catalog.ts';
 import { buildOrderInput } from '../fixtures/orders.ts';
 import { createUser } from '../fixtures/users.ts';
@@ -46,20 +51,46 @@ export function createCheckoutClient(server: Pick<TestServer, 'context' | 'db' |
   }
 
   async function getStock(skuId: string) {
-    const level = await db.selectFrom('stockLevels').select('stock').where('skuId', '=', skuId).executeTakeFirstOrThrow();
+    const level = await db
+      .selectFrom('stockLevels')
+      .select('stock')
+      .where('skuId', '=', skuId)
+      .executeTakeFirstOrThrow();
     return level.stock;
   }
 
   function listLedgerEntries(orderId: string) {
-    return db.selectFrom('ledgerEntries').select(['kind', 'amountWon']).where('orderId', '=', orderId).orderBy('id').execute();
+    return db
+      .selectFrom('ledgerEntries')
+      .select(['kind', 'amountWon'])
+      .where('orderId', '=', orderId)
+      .orderBy('id')
+      .execute();
   }
 
   /** What the gateway itself has charged the members. */
   async function listCharges(...members: Member[]) {
     const userIds = members.map((member) => member.id);
-    const attempts = await db.selectFrom('paymentAttempts').select('id').where('userId', 'in', userIds).execute();
-    return (await gateway.listCharges()).filter((charge) => attempts.some(({ id }) => id === charge.attemptId));
+    const attempts = await db
+      .selectFrom('paymentAttempts')
+      .select('id')
+      .where('userId', 'in', userIds)
+      .execute();
+    return (await gateway.listCharges()).filter((charge) =>
+      attempts.some(({ id }) => id === charge.attemptId),
+    );
   }
 
-  return { arrangePurchase, getQuote, sendOrder, placeOrder, confirmAttempt, payOrder, listOrders, getStock, listLedgerEntries, listCharges };
+  return {
+    arrangePurchase,
+    getQuote,
+    sendOrder,
+    placeOrder,
+    confirmAttempt,
+    payOrder,
+    listOrders,
+    getStock,
+    listLedgerEntries,
+    listCharges,
+  };
 }

@@ -2,7 +2,14 @@ import { expect, test, vi } from 'vitest';
 import { createActor, SimulatedClock, waitFor } from 'xstate';
 import { checkoutMachine } from './checkout-machine.ts';
 
-const order = { lines: [], coupons: [], paymentMethod: 'card' as const, expectedTotal: 1000, addressId: 'address', isFromCart: false };
+const order = {
+  lines: [],
+  coupons: [],
+  paymentMethod: 'card' as const,
+  expectedTotal: 1000,
+  addressId: 'address',
+  isFromCart: false,
+};
 const attempt = { id: 'attempt', orderId: 'order', status: 'unknown' };
 const session = { id: 'session', method: 'card', amountWon: 1000 };
 const networkError = new Error('No reply');
@@ -16,7 +23,10 @@ function startCheckout() {
   };
   const refreshQuote = vi.fn();
   const clock = new SimulatedClock();
-  const actor = createActor(checkoutMachine.provide({ actions: { refreshQuote } }), { input: { services, orderId: undefined }, clock }).start();
+  const actor = createActor(checkoutMachine.provide({ actions: { refreshQuote } }), {
+    input: { services, orderId: undefined },
+    clock,
+  }).start();
   const waitForState = (name: string) => waitFor(actor, (state) => state.value === name);
 
   function payUntil(name: string) {

@@ -26,7 +26,13 @@ interface CheckoutContext {
   isOutcomeOverdue: boolean;
 }
 
-const NO_PAYMENT = { attempt: null, session: null, authorization: null, error: null, isOutcomeOverdue: false };
+const NO_PAYMENT = {
+  attempt: null,
+  session: null,
+  authorization: null,
+  error: null,
+  isOutcomeOverdue: false,
+};
 
 function requireValue<Value>(value: Value | null, name: string): Value {
   if (value === null) throw new Error(`context.${name} must be set in this state`);

@@ -32,11 +32,15 @@ const thursday = new Date('2027-01-14T10:00:00+09:00');
 const fastLine = { shippingType: 'fast' as const, leadDays: 2, preorderStartsAt: null };
 
 test('a shipment arrives with its slowest line', () => {
-  expect(getShipmentDeliveryDate([fastLine, { ...fastLine, preorderStartsAt: thursday }], monday, new Set())).toBe('2027-01-15');
+  expect(
+    getShipmentDeliveryDate([fastLine, { ...fastLine, preorderStartsAt: thursday }], monday, new Set()),
+  ).toBe('2027-01-15');
 });
 
 test('a pre-order that is paid after its broadcast counts from the payment', () => {
-  expect(getShipmentDeliveryDate([{ ...fastLine, preorderStartsAt: monday }], thursday, new Set())).toBe('2027-01-15');
+  expect(getShipmentDeliveryDate([{ ...fastLine, preorderStartsAt: monday }], thursday, new Set())).toBe(
+    '2027-01-15',
+  );
 });
 
 test('checkout lines survive a link', () => {

@@ -7,4 +7,7 @@ declare module '../../platform/navigation/routes' {
   }
 }
 
-export const addressesFeature: Feature = { errorStrings: addressErrorStrings };
+export const addressesFeature: Feature = {
+  screens: { Addresses: { path: 'addresses', access: 'member', load: () => import('./addresses-screen') } },
+  errorStrings: addressErrorStrings,
+};

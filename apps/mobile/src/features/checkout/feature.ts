@@ -20,4 +20,31 @@ declare module '../../platform/navigation/routes' {
   }
 }
 
-export const checkoutFeature: Feature = { errorStrings: checkoutErrorStrings };
+const parseBoolean = (text: string) => text === 'true';
+const parse = { fromCart: parseBoolean, isGift: parseBoolean };
+
+export const checkoutFeature: Feature = {
+  screens: {
+    Checkout: {
+      path: 'checkout/:lines',
+      parse,
+      access: 'member',
+      preload: true,
+      load: () => import('./checkout-screen'),
+    },
+    CheckoutSheet: {
+      path: 'quick-checkout/:lines',
+      parse,
+      access: 'member',
+      presentation: 'transparentModal',
+      load: () => import('./checkout-sheet-screen'),
+    },
+    OrderComplete: {
+      path: 'orders/:orderId/complete',
+      access: 'member',
+      preload: true,
+      load: () => import('./order-complete-screen'),
+    },
+  },
+  errorStrings: checkoutErrorStrings,
+};

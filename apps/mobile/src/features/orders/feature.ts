@@ -8,4 +8,10 @@ declare module '../../platform/navigation/routes' {
   }
 }
 
-export const ordersFeature: Feature = { errorStrings: orderErrorStrings };
+export const ordersFeature: Feature = {
+  screens: {
+    Orders: { path: 'orders', access: 'member', load: () => import('./orders-screen') },
+    OrderDetail: { path: 'orders/:orderId', access: 'member', load: () => import('./order-detail-screen') },
+  },
+  errorStrings: orderErrorStrings,
+};

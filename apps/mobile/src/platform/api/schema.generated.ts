@@ -1657,6 +1657,8 @@ export interface components {
             cardDiscount: number;
             shippingFee: number;
             total: number;
+            /** Format: date-time */
+            quotedAt: string;
             groups: {
                 key: string;
                 /** Format: uuid */
@@ -1678,6 +1680,7 @@ export interface components {
                     /** Format: uuid */
                     skuId: string;
                     preorderStartsAt: string | null;
+                    maxQty: number;
                 }[];
             }[];
             shortLines: {
@@ -2239,6 +2242,8 @@ export interface components {
             cardDiscount: number;
             shippingFee: number;
             total: number;
+            /** Format: date-time */
+            quotedAt: string;
             groups: {
                 key: string;
                 /** Format: uuid */
@@ -2260,6 +2265,7 @@ export interface components {
                     /** Format: uuid */
                     skuId: string;
                     preorderStartsAt: string | null;
+                    maxQty: number;
                 }[];
             }[];
             shortLines: {

@@ -15,7 +15,18 @@ import { cardBenefitsCache } from '../payments/card-benefits.ts';
 const server = await startTestServer();
 afterAll(server.close);
 const { context, db } = server;
-const { arrangePurchase, getQuote, sendOrder, placeOrder, confirmAttempt, payOrder, listOrders, getStock, listLedgerEntries, listCharges } = createCheckoutClient(server);
+const {
+  arrangePurchase,
+  getQuote,
+  sendOrder,
+  placeOrder,
+  confirmAttempt,
+  payOrder,
+  listOrders,
+  getStock,
+  listLedgerEntries,
+  listCharges,
+} = createCheckoutClient(server);
 const replica = createCheckoutClient(await server.startReplica());
 const { payments } = context;
 
@@ -32,7 +43,10 @@ async function createBroadcast(productId: string, startsAt: Date) {
     .values({ title: '특집 방송', channel: 'tv', startsAt, endsAt: addDuration(startsAt, HOUR_MS) })
     .returning('id')
     .executeTakeFirstOrThrow();
-  await db.insertInto('broadcastProducts').values({ broadcastId: broadcast.id, productId, position: 0 }).execute();
+  await db
+    .insertInto('broadcastProducts')
+    .values({ broadcastId: broadcast.id, productId, position: 0 })
+    .execute();
   return broadcast;
 }
 
@@ -45,7 +59,10 @@ describe('the quote', () => {
     expect(await getQuote(member, { lines })).toMatchObject({
       coupons: [{ couponId: coupon.id, discount: 5000 }],
       paymentMethod: 'applePay',
-      methods: [{ method: 'applePay', cardDiscount: 3000 }, { method: 'card', cardDiscount: 0 }],
+      methods: [
+        { method: 'applePay', cardDiscount: 3000 },
+        { method: 'card', cardDiscount: 0 },
+      ],
       total: 42_000,
     });
   });
@@ -75,7 +92,9 @@ describe('the quote', () => {
     const { member, lines } = await arrangePurchase();
     const scarceProduct = await createProduct(context, { stock: 2 });
 
-    expect(await getQuote(member, { lines: [...lines, { productId: scarceProduct.id, qty: 3 }] })).toMatchObject({
+    expect(
+      await getQuote(member, { lines: [...lines, { productId: scarceProduct.id, qty: 3 }] }),
+    ).toMatchObject({
       shortLines: [{ skuId: scarceProduct.id, shortage: 'soldOut', availableQty: 2 }],
       total: 50_000,
     });
@@ -104,7 +123,11 @@ describe('placing an order', () => {
 
   test('stores a shipment per delivery group, with its fee and promised date', async () => {
     const { member, lines } = await arrangePurchase();
-    const slowProduct = await createProduct(context, { salePrice: 10_000, shippingType: 'standard', leadDays: 3 });
+    const slowProduct = await createProduct(context, {
+      salePrice: 10_000,
+      shippingType: 'standard',
+      leadDays: 3,
+    });
     const order = await createOrder(context, member, [...lines, { productId: slowProduct.id }]);
 
     expect(order.shipments).toMatchObject([
@@ -126,9 +149,9 @@ describe('placing an order', () => {
       .orderBy('total')
       .execute();
     expect(units).toEqual([{ total: 39_666 }, { total: 39_667 }, { total: 39_667 }]);
-    expect(await db.selectFrom('orderDiscounts').selectAll().where('orderId', '=', order.id).execute()).toMatchObject([
-      { kind: 'lineCoupon', amount: 1000, minOrder: 100_000, scopeSkuIds: [product.id] },
-    ]);
+    expect(
+      await db.selectFrom('orderDiscounts').selectAll().where('orderId', '=', order.id).execute(),
+    ).toMatchObject([{ kind: 'lineCoupon', amount: 1000, minOrder: 100_000, scopeSkuIds: [product.id] }]);
   });
 
   test('takes the largest cart: 50 lines of 99 units', async () => {
@@ -136,7 +159,10 @@ describe('placing an order', () => {
     const product = await createProduct(context, { salePrice: 1000, options });
     const lines = product.options.map((option) => ({ productId: product.id, optionId: option.id, qty: 99 }));
 
-    expect(await createOrder(context, await createUser(context), lines)).toMatchObject({ status: 'paid', total: 4_950_000 });
+    expect(await createOrder(context, await createUser(context), lines)).toMatchObject({
+      status: 'paid',
+      total: 4_950_000,
+    });
   });
 
   test('claims the coupon that the quote counted on', async () => {
@@ -145,14 +171,19 @@ describe('placing an order', () => {
     const order = await createOrder(context, member, lines);
 
     expect(order.total).toBe(45_000);
-    expect(await db.selectFrom('userCoupons').select('usedOrderId').where('userId', '=', member.id).execute()).toEqual([{ usedOrderId: order.id }]);
+    expect(
+      await db.selectFrom('userCoupons').select('usedOrderId').where('userId', '=', member.id).execute(),
+    ).toEqual([{ usedOrderId: order.id }]);
   });
 
   test('refuses a total that differs from the one shown, and holds nothing', async () => {
     const { member, product, input } = await arrangePurchase({ stock: 5 });
     await db.updateTable('products').set({ salePrice: 49_000 }).where('id', '=', product.id).execute();
 
-    expect((await sendOrder(member, input)).json()).toMatchObject({ code: 'quoteChanged', details: { total: 49_000 } });
+    expect((await sendOrder(member, input)).json()).toMatchObject({
+      code: 'quoteChanged',
+      details: { total: 49_000 },
+    });
     expect(await listOrders(member)).toEqual([]);
     expect(await getStock(product.id)).toBe(5);
   });
@@ -171,18 +202,26 @@ describe('placing an order', () => {
     const coupon = await createHeldCoupon(context, (await createUser(context)).id);
     const coupons = [{ couponId: coupon.id, skuId: product.id }];
 
-    expect((await sendOrder(member, { ...input, coupons, expectedTotal: 45_000 })).json()).toMatchObject({ code: 'quoteChanged' });
+    expect((await sendOrder(member, { ...input, coupons, expectedTotal: 45_000 })).json()).toMatchObject({
+      code: 'quoteChanged',
+    });
   });
 
   test("refuses another member's address", async () => {
     const { member, input } = await arrangePurchase();
     const address = await createAddress(context, await createUser(context));
-    expect((await sendOrder(member, { ...input, addressId: address.id })).json()).toMatchObject({ code: 'addressNotFound' });
+    expect((await sendOrder(member, { ...input, addressId: address.id })).json()).toMatchObject({
+      code: 'addressNotFound',
+    });
   });
 
   test('refuses a line that is repeated', async () => {
     const { member, input } = await arrangePurchase();
-    const response = await sendOrder(member, { ...input, lines: [...input.lines, ...input.lines], expectedTotal: 100_000 });
+    const response = await sendOrder(member, {
+      ...input,
+      lines: [...input.lines, ...input.lines],
+      expectedTotal: 100_000,
+    });
     expect(response.json()).toMatchObject({ code: 'invalidInput' });
   });
 
@@ -193,7 +232,10 @@ describe('placing an order', () => {
       const soldOutProduct = await createProduct(context, overrides);
       const input = await buildOrderInput(context, member, [...lines, { productId: soldOutProduct.id }]);
 
-      expect((await sendOrder(member, input)).json()).toMatchObject({ code: 'linesSoldOut', details: { skuIds: [soldOutProduct.id] } });
+      expect((await sendOrder(member, input)).json()).toMatchObject({
+        code: 'linesSoldOut',
+        details: { skuIds: [soldOutProduct.id] },
+      });
       expect(await getStock(product.id)).toBe(5);
     },
   );
@@ -204,7 +246,10 @@ describe('placing an order', () => {
     const input = await buildOrderInput(context, member, lines);
     context.payments = {};
 
-    expect((await sendOrder(member, { ...input, paymentMethod: null })).json()).toMatchObject({ attempt: { status: 'paid' }, session: null });
+    expect((await sendOrder(member, { ...input, paymentMethod: null })).json()).toMatchObject({
+      attempt: { status: 'paid' },
+      session: null,
+    });
     expect(await listOrders(member)).toMatchObject([{ status: 'paid', total: 0 }]);
   });
 
@@ -218,7 +263,10 @@ describe('placing an order', () => {
 describe('the limit per member', () => {
   test('counts all options of a product, over earlier orders', async () => {
     const member = await createUser(context);
-    const product = await createProduct(context, { perMemberLimit: 2, options: [{ label: 'S' }, { label: 'M' }] });
+    const product = await createProduct(context, {
+      perMemberLimit: 2,
+      options: [{ label: 'S' }, { label: 'M' }],
+    });
     const lines = product.options.map((option) => ({ productId: product.id, optionId: option.id }));
     await createOrder(context, member, lines.slice(0, 1));
 
@@ -244,7 +292,9 @@ describe('the source of an order', () => {
     const { member, product } = await arrangePurchase();
     const broadcast = await createBroadcast(product.id, new Date('2027-01-14T10:00:00+09:00'));
 
-    expect(await createOrder(context, member, [{ productId: product.id, broadcastId: broadcast.id }])).toMatchObject({
+    expect(
+      await createOrder(context, member, [{ productId: product.id, broadcastId: broadcast.id }]),
+    ).toMatchObject({
       status: 'paid',
       isPreorder: true,
       broadcastId: broadcast.id,
@@ -261,8 +311,13 @@ describe('the source of an order', () => {
 
   test('a broadcast or stream that does not feature the product is dropped', async () => {
     const { member, product } = await arrangePurchase();
-    const broadcast = await createBroadcast((await createProduct(context)).id, new Date('2027-01-16T10:00:00+09:00'));
-    const order = await createOrder(context, member, [{ productId: product.id, broadcastId: broadcast.id, liveStreamId: randomUUID() }]);
+    const broadcast = await createBroadcast(
+      (await createProduct(context)).id,
+      new Date('2027-01-16T10:00:00+09:00'),
+    );
+    const order = await createOrder(context, member, [
+      { productId: product.id, broadcastId: broadcast.id, liveStreamId: randomUUID() },
+    ]);
     expect(order).toMatchObject({ isPreorder: false, broadcastId: null, liveStreamId: null });
   });
 });
@@ -271,8 +326,14 @@ describe('races', () => {
   test('Pay sent twice, to two servers, makes one order and one charge', async () => {
     const { member, input } = await arrangePurchase();
     const key = randomUUID();
-    const [attempt, repeatedAttempt] = await Promise.all([placeOrder(member, input, key), replica.placeOrder(member, input, key)]);
-    await Promise.all([confirmAttempt(member, attempt, 'approve'), replica.confirmAttempt(member, repeatedAttempt, 'approve')]);
+    const [attempt, repeatedAttempt] = await Promise.all([
+      placeOrder(member, input, key),
+      replica.placeOrder(member, input, key),
+    ]);
+    await Promise.all([
+      confirmAttempt(member, attempt, 'approve'),
+      replica.confirmAttempt(member, repeatedAttempt, 'approve'),
+    ]);
 
     expect(await listOrders(member)).toMatchObject([{ status: 'paid' }]);
     expect(await listCharges(member)).toHaveLength(1);
@@ -290,7 +351,9 @@ describe('races', () => {
     const { member, input } = await arrangePurchase();
     const key = randomUUID();
     await placeOrder(member, input, key);
-    expect((await sendOrder(member, { ...input, paymentMethod: 'applePay' }, key)).json()).toMatchObject({ code: 'idempotencyKeyReused' });
+    expect((await sendOrder(member, { ...input, paymentMethod: 'applePay' }, key)).json()).toMatchObject({
+      code: 'idempotencyKeyReused',
+    });
   });
 
   test('of 120 buyers of 4 units, 4 pay and 116 see "Sold out", uncharged', async () => {
@@ -317,15 +380,21 @@ describe('races', () => {
   test.each([
     ['held', (memberId: string) => createHeldCoupon(context, memberId)],
     ['unclaimed', (_: string, productId: string) => createCoupon(context, { productScope: [productId] })],
-  ])('one %s coupon on two phones goes to one order, and the other is quoted again', async (_, arrangeCoupon) => {
-    const { member, product, lines } = await arrangePurchase();
-    await arrangeCoupon(member.id, product.id);
-    const input = await buildOrderInput(context, member, lines);
-    const responses = await Promise.all([sendOrder(member, input), replica.sendOrder(member, input)]);
+  ])(
+    'one %s coupon on two phones goes to one order, and the other is quoted again',
+    async (_, arrangeCoupon) => {
+      const { member, product, lines } = await arrangePurchase();
+      await arrangeCoupon(member.id, product.id);
+      const input = await buildOrderInput(context, member, lines);
+      const responses = await Promise.all([sendOrder(member, input), replica.sendOrder(member, input)]);
 
-    expect(await listOrders(member)).toMatchObject([{ couponDiscount: 5000 }]);
-    expect(responses.find((response) => response.statusCode !== 200)?.json()).toMatchObject({ code: 'quoteChanged', details: { total: 50_000 } });
-  });
+      expect(await listOrders(member)).toMatchObject([{ couponDiscount: 5000 }]);
+      expect(responses.find((response) => response.statusCode !== 200)?.json()).toMatchObject({
+        code: 'quoteChanged',
+        details: { total: 50_000 },
+      });
+    },
+  );
 
   test('other buyers of a product do not wait for a stalled approval', async () => {
     const { member, lines, input } = await arrangePurchase();
@@ -342,7 +411,9 @@ describe('races', () => {
     const lines = products.map((product) => ({ productId: product.id }));
     await Promise.all(
       range(20).map(async (index) =>
-        createOrder(context, await createUser(context), index % 2 ? lines : lines.toReversed(), { authorization: index < 10 ? 'decline' : 'approve' }),
+        createOrder(context, await createUser(context), index % 2 ? lines : lines.toReversed(), {
+          authorization: index < 10 ? 'decline' : 'approve',
+        }),
       ),
     );
 

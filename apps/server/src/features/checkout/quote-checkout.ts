@@ -103,7 +103,10 @@ export async function quoteCheckout(
     quotedAt: now,
     groups: quote.groups.map((group) => ({
       ...group,
-      lines: group.lines.map((line) => ({ ...line, maxQty: Math.min(line.stock, line.perMemberLimit ?? MAX_LINE_QTY, MAX_LINE_QTY) })),
+      lines: group.lines.map((line) => ({
+        ...line,
+        maxQty: Math.min(line.stock, line.perMemberLimit ?? MAX_LINE_QTY, MAX_LINE_QTY),
+      })),
       sellerName: group.lines[0].sellerName,
       deliveryDate: getShipmentDeliveryDate(group.lines, now, holidays),
     })),

@@ -19,7 +19,18 @@ import { settleAttempt } from './settle-attempt.ts';
 const server = await startTestServer();
 afterAll(server.close);
 const { context, db, gateway } = server;
-const { arrangePurchase, getQuote, sendOrder, placeOrder, confirmAttempt, payOrder, listOrders, getStock, listLedgerEntries, listCharges } = createCheckoutClient(server);
+const {
+  arrangePurchase,
+  getQuote,
+  sendOrder,
+  placeOrder,
+  confirmAttempt,
+  payOrder,
+  listOrders,
+  getStock,
+  listLedgerEntries,
+  listCharges,
+} = createCheckoutClient(server);
 const { payments } = context;
 
 afterEach(() => {
@@ -39,7 +50,8 @@ async function arrangeCartPurchase() {
   for (const { id: productId } of [purchase.product, await createProduct(context)]) {
     await server.request('POST', '/api/cart/lines', { as: purchase.member, body: { productId, qty: 1 } });
   }
-  const countCartLines = async () => Number((await server.request('GET', '/api/cart', { as: purchase.member })).json().lineCount);
+  const countCartLines = async () =>
+    Number((await server.request('GET', '/api/cart', { as: purchase.member })).json().lineCount);
   return { ...purchase, input: { ...purchase.input, isFromCart: true }, countCartLines };
 }
 
@@ -62,9 +74,13 @@ describe('an approval', () => {
     await confirmAttempt(member, attempt, 'approve');
     await server.runQueuedJobs();
 
-    expect(await db.selectFrom('notifications').select(['message', 'targetId']).where('userId', '=', member.id).execute()).toEqual([
-      { message: 'orderPaid', targetId: attempt.orderId },
-    ]);
+    expect(
+      await db
+        .selectFrom('notifications')
+        .select(['message', 'targetId'])
+        .where('userId', '=', member.id)
+        .execute(),
+    ).toEqual([{ message: 'orderPaid', targetId: attempt.orderId }]);
     expect(server.outbox.messages.filter((message) => message.to === member.email)).toMatchObject([
       { text: expect.stringContaining('결제 금액: 50,000원') },
     ]);
@@ -73,7 +89,9 @@ describe('an approval', () => {
   test('cannot be confirmed by another member', async () => {
     const { member, input } = await arrangePurchase();
     const attempt = await placeOrder(member, input);
-    expect(await confirmAttempt(await createUser(context), attempt, 'approve')).toMatchObject({ code: 'notFound' });
+    expect(await confirmAttempt(await createUser(context), attempt, 'approve')).toMatchObject({
+      code: 'notFound',
+    });
     expect(await listCharges(member)).toEqual([]);
   });
 });
@@ -120,7 +138,10 @@ describe('a failed payment', () => {
   test('gets one new attempt when it is paid again from two phones at once', async () => {
     const { member, input } = await arrangePurchase();
     const { orderId } = await payOrder(member, input, 'decline');
-    const responses = await Promise.all([sendOrder(member, { ...input, orderId }), sendOrder(member, { ...input, orderId })]);
+    const responses = await Promise.all([
+      sendOrder(member, { ...input, orderId }),
+      sendOrder(member, { ...input, orderId }),
+    ]);
     expect(responses.filter((response) => response.json().code === 'orderNotPayable')).toHaveLength(1);
   });
 
@@ -146,7 +167,10 @@ describe('a failed payment', () => {
   test('holds nothing when the gateway cannot open a session', async () => {
     const { member, product, input } = await arrangePurchase({ stock: 5 });
     gateway.faults.isDown = true;
-    expect((await sendOrder(member, input)).json()).toMatchObject({ attempt: { status: 'expired' }, session: null });
+    expect((await sendOrder(member, input)).json()).toMatchObject({
+      attempt: { status: 'expired' },
+      session: null,
+    });
     expect(await getStock(product.id)).toBe(5);
   });
 });
@@ -203,7 +227,10 @@ describe('an unknown outcome', () => {
 
     expect(await listOrders(member)).toEqual([]);
     expect(await listCharges(member)).toMatchObject([{ amountWon: 50_000, refundedWon: 50_000 }]);
-    expect(await listLedgerEntries(attempt.orderId)).toEqual([{ kind: 'charge', amountWon: 50_000 }, { kind: 'refund', amountWon: 50_000 }]);
+    expect(await listLedgerEntries(attempt.orderId)).toEqual([
+      { kind: 'charge', amountWon: 50_000 },
+      { kind: 'refund', amountWon: 50_000 },
+    ]);
   });
 });
 
@@ -211,7 +238,10 @@ describe('a gateway that awaits a deposit', () => {
   async function arrangeTransfer(overrides: Partial<PaymentGateway> = {}) {
     const dueAt = addDuration(server.clock.now(), DAY_MS);
     const reportAwaiting = () => Promise.resolve({ status: 'awaitingDeposit' as const, dueAt });
-    context.payments = { ...payments, bankTransfer: { ...gateway, confirm: reportAwaiting, lookup: reportAwaiting, ...overrides } };
+    context.payments = {
+      ...payments,
+      bankTransfer: { ...gateway, confirm: reportAwaiting, lookup: reportAwaiting, ...overrides },
+    };
     const purchase = await arrangeCartPurchase();
     return { ...purchase, input: { ...purchase.input, paymentMethod: 'bankTransfer' as const } };
   }
@@ -233,11 +263,15 @@ describe('a gateway that awaits a deposit', () => {
     server.clock.advance(20 * HOUR_MS);
     await settleAttempt(context, await getAttempt(context, attempt.id), { status: 'paid' });
 
-    expect(await getOrder(context, member.id, attempt.orderId)).toMatchObject({ status: 'paid', shipments: [{ deliveryDate: '2027-01-13' }] });
+    expect(await getOrder(context, member.id, attempt.orderId)).toMatchObject({
+      status: 'paid',
+      shipments: [{ deliveryDate: '2027-01-13' }],
+    });
   });
 
   test('can refuse an order before it holds stock', async () => {
-    const reserve = () => Promise.reject(new ApiError('paymentMethodUnavailable', 'The account pool is empty'));
+    const reserve = () =>
+      Promise.reject(new ApiError('paymentMethodUnavailable', 'The account pool is empty'));
     const { member, product, input } = await arrangeTransfer({ reserve });
 
     expect((await sendOrder(member, input)).json()).toMatchObject({ code: 'paymentMethodUnavailable' });
@@ -251,14 +285,20 @@ describe('refunds', () => {
     const { member, input } = await arrangePurchase();
     const { id: attemptId, orderId } = await payOrder(member, input);
     const refundAmount = (cause: string, amountWon: number) =>
-      runTransaction(context, (tx) => requestRefund(tx, { causeKey: `${cause}:${orderId}`, orderId, attemptId, amountWon }));
+      runTransaction(context, (tx) =>
+        requestRefund(tx, { causeKey: `${cause}:${orderId}`, orderId, attemptId, amountWon }),
+      );
     return { member, attemptId, refundAmount };
   }
 
   test('a refund that times out and is retried is paid once', async () => {
     const { member, attemptId, refundAmount } = await arrangeRefund();
     await refundAmount('first', 20_000);
-    const refund = await db.selectFrom('refunds').select('id').where('attemptId', '=', attemptId).executeTakeFirstOrThrow();
+    const refund = await db
+      .selectFrom('refunds')
+      .select('id')
+      .where('attemptId', '=', attemptId)
+      .executeTakeFirstOrThrow();
     gateway.faults.lostReplyRate = 1;
     await expect(sendRefundJob.handle(context, { refundId: refund.id })).rejects.toThrow('lost its reply');
     gateway.faults.lostReplyRate = 0;
@@ -282,13 +322,16 @@ describe('refunds', () => {
   });
 
   test('the database refuses to change the ledger', async () => {
-    await expect(db.updateTable('ledgerEntries').set({ amountWon: 1 }).execute()).rejects.toThrow('not allowed');
+    await expect(db.updateTable('ledgerEntries').set({ amountWon: 1 }).execute()).rejects.toThrow(
+      'not allowed',
+    );
     await expect(db.deleteFrom('ledgerEntries').execute()).rejects.toThrow('not allowed');
   });
 });
 
 describe('moving stock', () => {
-  const moveUnits = (skuId: string, causeKey: string, delta: number) => runTransaction(context, (tx) => moveStock(tx, causeKey, [{ skuId, delta }]));
+  const moveUnits = (skuId: string, causeKey: string, delta: number) =>
+    runTransaction(context, (tx) => moveStock(tx, causeKey, [{ skuId, delta }]));
 
   test('a repeated cause moves nothing', async () => {
     const product = await createProduct(context, { stock: 5 });
@@ -300,11 +343,14 @@ describe('moving stock', () => {
     { stock: 12, delta: -1, announcementCount: 0 },
     { stock: 11, delta: -1, announcementCount: 1 },
     { stock: 0, delta: 50, announcementCount: 1 },
-  ])('$delta on a stock of $stock is announced $announcementCount times', async ({ stock, delta, announcementCount }) => {
-    const product = await createProduct(context, { stock });
-    const listener = vi.fn();
-    onCatalogChange(context, listener);
-    await moveUnits(product.id, 'test', delta);
-    expect(listener).toHaveBeenCalledTimes(announcementCount);
-  });
+  ])(
+    '$delta on a stock of $stock is announced $announcementCount times',
+    async ({ stock, delta, announcementCount }) => {
+      const product = await createProduct(context, { stock });
+      const listener = vi.fn();
+      onCatalogChange(context, listener);
+      await moveUnits(product.id, 'test', delta);
+      expect(listener).toHaveBeenCalledTimes(announcementCount);
+    },
+  );
 });

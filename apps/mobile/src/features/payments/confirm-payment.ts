@@ -1,0 +1,17 @@
+import { api } from '../../platform/api';
+import { queryClient } from '../../platform/query/query-client';
+
+/** The first key element of every query that a payment's outcome changes. */
+const AFFECTED_QUERIES = ['orders', 'cart', 'coupons', 'offers', 'addresses'];
+
+/** A null `authorization` cancels, unless the gateway has already charged. Safe to repeat. */
+export async function confirmPayment(attemptId: string, authorization: string | null) {
+  const attempt = await api.post('/api/payment-attempts/{id}/confirm', {
+    params: { path: { id: attemptId } },
+    body: { authorization },
+  });
+  if (attempt.status !== 'unknown') {
+    for (const name of AFFECTED_QUERIES) void queryClient.invalidateQueries({ queryKey: [name] });
+  }
+  return attempt;
+}
