@@ -1,9 +1,8 @@
-import { exec } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, globSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { promisify } from 'node:util';
 import { ROOT_DIRECTORY } from '@mall/dev-server/root-directory';
+import { exportApp } from '../../scripts/export-app.ts';
 
 export const DEV_WEB_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/app/dist');
 
@@ -23,14 +22,11 @@ function hashInputs(): string {
 }
 
 /** Exports the dev app for the web, unless the last export had the same inputs. */
-export default async function exportDevApp(): Promise<void> {
+export default function exportDevApp(): void {
   // An export empties its output directory first, which removes the previous stamp.
   const stampPath = path.join(DEV_WEB_DIRECTORY, `.inputs-${hashInputs()}`);
   if (existsSync(stampPath)) return;
   console.log('Exporting the dev app for the web…');
-  await promisify(exec)('npx expo export --platform web', {
-    cwd: path.dirname(DEV_WEB_DIRECTORY),
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  exportApp(path.dirname(DEV_WEB_DIRECTORY), '--platform web');
   writeFileSync(stampPath, '');
 }

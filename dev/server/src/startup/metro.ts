@@ -9,7 +9,7 @@ import { StartupError } from './startup-error.ts';
 
 const DEV_APP_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/app');
 
-/** Starts Expo's development server for the dev app. It shares the terminal, so its key commands work. */
+/** Starts Expo's development server for the dev app. */
 export function startMetro({ isLan, apiPort, appPort }: DevOptions) {
   const cliPath = createRequire(path.join(DEV_APP_DIRECTORY, 'package.json')).resolve('expo/bin/cli');
   const child = spawn(
@@ -23,9 +23,11 @@ export function startMetro({ isLan, apiPort, appPort }: DevOptions) {
         EXPO_NO_TELEMETRY: '1',
         EXPO_PUBLIC_API_PORT: String(apiPort),
       },
-      stdio: 'inherit',
+      // On a terminal Expo prints a QR code and a menu, which serve a phone but scroll the summary away.
+      stdio: isLan ? 'inherit' : ['ignore', 'pipe', 'inherit'],
     },
   );
+  child.stdout?.pipe(process.stdout);
   const exited = once(child, 'exit');
   const isRunning = () => child.exitCode === null && child.signalCode === null;
 

@@ -1,0 +1,23 @@
+import { globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { assertNoStandIns, listSourceMaps } from './check-bundles.ts';
+import { exportApp } from './export-app.ts';
+
+const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../apps/mobile/dist');
+
+/** The server sends these copies as they are, so no request pays for compression. */
+function precompressFile(filePath: string): void {
+  const content = readFileSync(filePath);
+  writeFileSync(`${filePath}.br`, brotliCompressSync(content));
+  writeFileSync(`${filePath}.gz`, gzipSync(content, { level: constants.Z_BEST_COMPRESSION }));
+}
+
+exportApp(path.dirname(OUTPUT_DIRECTORY), '--platform web --source-maps external');
+assertNoStandIns(OUTPUT_DIRECTORY);
+// Everything in the output directory is served publicly.
+for (const mapPath of listSourceMaps(OUTPUT_DIRECTORY)) rmSync(mapPath);
+for (const name of globSync('**/*.{html,js,css,json,svg,otf,ttf}', { cwd: OUTPUT_DIRECTORY })) {
+  precompressFile(path.join(OUTPUT_DIRECTORY, name));
+}
+console.log(`Built the web app in ${OUTPUT_DIRECTORY}. It contains no stand-in.`);
