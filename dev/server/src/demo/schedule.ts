@@ -3,7 +3,7 @@ import {
   channels,
   getDayPeriod,
   hasOverlap,
-  SCHEDULE_DAY_RADIUS,
+  listScheduleDays,
   type Channel,
 } from '@mall/core/broadcasts/schedule';
 import {
@@ -102,7 +102,7 @@ export async function refreshSchedule(context: Context): Promise<void> {
   const lineupsByChannel = chunk(lineups, Math.ceil(lineups.length / channels.length) || 1);
   const today = getKstDay(context.clock.now());
   for (const [index, channel] of channels.entries()) {
-    for (const dayOffset of range(-SCHEDULE_DAY_RADIUS, SCHEDULE_DAY_RADIUS + 1))
-      await fillDay(context, channel, addDays(today, dayOffset), lineupsByChannel[index] ?? []);
+    for (const day of listScheduleDays(today))
+      await fillDay(context, channel, day, lineupsByChannel[index] ?? []);
   }
 }

@@ -1,7 +1,14 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { getKstInstant } from '../time/kst.ts';
-import { getBroadcastStatus, getDurationMs, groupByStatus, hasOverlap, shiftLaterSlots } from './schedule.ts';
+import {
+  getBroadcastStatus,
+  getDurationMs,
+  groupByStatus,
+  hasOverlap,
+  listFreeSlots,
+  shiftLaterSlots,
+} from './schedule.ts';
 
 const getInstant = (minute: number) => getKstInstant('2027-01-11', 0, minute);
 const createSlot = (startMinute: number, endMinute: number) => ({
@@ -47,4 +54,9 @@ test('shifting keeps every duration and leaves no overlap', () => {
       ).toEqual([]);
     }),
   );
+});
+
+test('free slots are the gaps between broadcasts and at the ends of the period', () => {
+  const slots = [createSlot(-30, 30), createSlot(30, 60), createSlot(90, 120)];
+  expect(listFreeSlots(slots, createSlot(0, 180))).toEqual([createSlot(60, 90), createSlot(120, 180)]);
 });

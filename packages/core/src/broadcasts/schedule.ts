@@ -1,11 +1,11 @@
 import { addDuration } from '../time/durations.ts';
-import { getKstInstant, type Day } from '../time/kst.ts';
+import { addDays, getKstInstant, type Day } from '../time/kst.ts';
 
 export const channels = ['tv', 'shopPlus'] as const;
 export type Channel = (typeof channels)[number];
 
 /** Shoppers see this many days of the schedule before and after today. */
-export const SCHEDULE_DAY_RADIUS = 7;
+const SCHEDULE_DAY_RADIUS = 7;
 
 export const MAX_BROADCAST_MINUTES = 12 * 60;
 
@@ -66,4 +66,17 @@ export function shiftLaterSlots<Slot extends TimeSlot<Date>>(laterSlots: Slot[],
 
 export function getDayPeriod(day: Day): TimeSlot<Date> {
   return { startsAt: getKstInstant(day), endsAt: getKstInstant(day, 24) };
+}
+
+export function listScheduleDays(today: Day): Day[] {
+  return Array.from({ length: 2 * SCHEDULE_DAY_RADIUS + 1 }, (_, index) =>
+    addDays(today, index - SCHEDULE_DAY_RADIUS),
+  );
+}
+
+/** The parts of `period` that `slots`, in order of start, leave free. */
+export function listFreeSlots(slots: TimeSlot[], period: TimeSlot<Date>): TimeSlot<Date>[] {
+  return [period.startsAt, ...slots.map((slot) => new Date(slot.endsAt))]
+    .map((startsAt, index) => ({ startsAt, endsAt: new Date(slots[index]?.startsAt ?? period.endsAt) }))
+    .filter((slot) => getDurationMs(slot) > 0);
 }

@@ -9,15 +9,18 @@ interface NotificationTarget {
 }
 
 export const notificationTargets: Record<NotificationType, NotificationTarget> = {
-  broadcastStart: { open: () => navigationRef.navigate('Inbox'), queryKeys: [['broadcast-alarms']] },
+  broadcastStart: {
+    open: (broadcastId) => navigationRef.navigate('Broadcast', { broadcastId }),
+    queryKeys: [['broadcast-alarms'], ['broadcasts']],
+  },
   orderStatus: {
     open: (orderId) => navigationRef.navigate('OrderDetail', { orderId }),
     queryKeys: [['orders']],
   },
   chatReply: { open: () => navigationRef.navigate('Inbox'), queryKeys: [['chat']] },
-  coupon: { open: () => navigationRef.navigate('Inbox'), queryKeys: [['coupons']] },
+  coupon: { open: () => navigationRef.navigate('CouponWallet'), queryKeys: [['coupons']] },
   restock: {
     open: (productId) => navigationRef.navigate('Product', { productId }),
-    queryKeys: [['products'], ['saved-products']],
+    queryKeys: [['products'], ['offers'], ['saved-products']],
   },
 };

@@ -12,8 +12,16 @@ declare module '../../platform/navigation/routes' {
 export const wishlistFeature: Feature = {
   screens: {
     Wishlist: { path: 'wishlist', access: 'member', load: () => import('./wishlist-screen') },
-    RecentlyViewed: { path: 'recently-viewed', access: 'guest', load: () => import('./recently-viewed-screen') },
-    RestockAlerts: { path: 'restock-alerts', access: 'member', load: () => import('./restock-alerts-screen') },
+    RecentlyViewed: {
+      path: 'recently-viewed',
+      access: 'guest',
+      load: () => import('./recently-viewed-screen'),
+    },
+    RestockAlerts: {
+      path: 'restock-alerts',
+      access: 'member',
+      load: () => import('./restock-alerts-screen'),
+    },
   },
   errorStrings: wishlistErrorStrings,
 };

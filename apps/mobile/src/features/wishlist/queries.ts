@@ -11,7 +11,11 @@ const SAVED_PRODUCTS_KEY = ['saved-products'];
 export function useSavedProducts(list: SavedList) {
   return useInfiniteQuery({
     queryKey: [...SAVED_PRODUCTS_KEY, list],
-    queryFn: ({ pageParam, signal }) => api.get('/api/saved-products/{list}', { params: { path: { list }, query: { cursor: pageParam } }, signal }),
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/api/saved-products/{list}', {
+        params: { path: { list }, query: { cursor: pageParam } },
+        signal,
+      }),
     ...cursorPaging,
     ...persistedQuery,
   });
@@ -33,7 +37,9 @@ export function useSetSaved(list: SavedList, onAdded?: () => unknown) {
   return useMutation({
     mutationFn: ({ productId, isSaved }: { productId: string; isSaved: boolean }) => {
       const options = { params: { path: { list, productId } } };
-      return isSaved ? api.put('/api/saved-products/{list}/{productId}', options) : api.delete('/api/saved-products/{list}/{productId}', options);
+      return isSaved
+        ? api.put('/api/saved-products/{list}/{productId}', options)
+        : api.delete('/api/saved-products/{list}/{productId}', options);
     },
     // Quick taps reach the server in the order that they were made.
     scope: { id: list },

@@ -14,13 +14,20 @@ export default function RecentlyViewedScreen() {
   const ids = useRecentlyViewed().productIds.join();
   const query = useInfiniteQuery({
     queryKey: ['offers', 'recently-viewed', ids],
-    queryFn: ({ signal }) => (ids === '' ? { items: [], nextCursor: null } : api.get('/api/recently-viewed', { params: { query: { ids } }, signal })),
+    queryFn: ({ signal }) =>
+      ids === ''
+        ? { items: [], nextCursor: null }
+        : api.get('/api/recently-viewed', { params: { query: { ids } }, signal }),
     placeholderData: keepPreviousData,
     ...cursorPaging,
   });
 
   async function confirmAndClear() {
-    const isConfirmed = await askConfirmation({ title: t('recentlyViewed.confirmClear'), confirmLabel: t('recentlyViewed.clear'), destructive: true });
+    const isConfirmed = await askConfirmation({
+      title: t('recentlyViewed.confirmClear'),
+      confirmLabel: t('recentlyViewed.clear'),
+      destructive: true,
+    });
     if (isConfirmed) useRecentlyViewed.setState({ productIds: [] });
   }
 
@@ -28,9 +35,18 @@ export default function RecentlyViewedScreen() {
     <Screen
       title={t('recentlyViewed.title')}
       scroll={false}
-      actions={ids !== '' && <Button variant="text" size="small" label={t('recentlyViewed.clear')} onPress={confirmAndClear} />}
+      actions={
+        ids !== '' && (
+          <Button variant="text" size="small" label={t('recentlyViewed.clear')} onPress={confirmAndClear} />
+        )
+      }
     >
-      <RemovableProductList name="recentlyViewed" emptyIcon={History} query={query} onRemove={removeProductView} />
+      <RemovableProductList
+        name="recentlyViewed"
+        emptyIcon={History}
+        query={query}
+        onRemove={removeProductView}
+      />
     </Screen>
   );
 }

@@ -25,7 +25,13 @@ export function RemovableProductList({ name, emptyIcon, query, onRemove }: Remov
         product={product}
         trailing={
           <Stack style={{ alignSelf: 'flex-start', marginHorizontal: -8 }}>
-            <IconButton icon={X} size={20} color="textMuted" label={t('remove', { title: product.title })} onPress={() => onRemove(product.id)} />
+            <IconButton
+              icon={X}
+              size={20}
+              color="textMuted"
+              label={t('remove', { title: product.title })}
+              onPress={() => onRemove(product.id)}
+            />
           </Stack>
         }
       />
@@ -40,7 +46,14 @@ export function RemovableProductList({ name, emptyIcon, query, onRemove }: Remov
       estimatedRowHeight={220}
       getKey={(product) => product.id}
       renderItem={renderProduct}
-      empty={<EmptyState icon={emptyIcon} title={t(`${name}.empty`)} message={t(`${name}.emptyHint`)} action={{ label: t('browse'), onPress: () => openTab('Home') }} />}
+      empty={
+        <EmptyState
+          icon={emptyIcon}
+          title={t(`${name}.empty`)}
+          message={t(`${name}.emptyHint`)}
+          action={{ label: t('browse'), onPress: () => openTab('Home') }}
+        />
+      }
     />
   );
 }

@@ -10,7 +10,12 @@ export default function RestockAlertsScreen() {
   const setSaved = useSetSaved('restockAlerts');
   return (
     <Screen title={t('restockAlerts.title')} scroll={false}>
-      <RemovableProductList name="restockAlerts" emptyIcon={Bell} query={query} onRemove={(productId) => setSaved.mutate({ productId, isSaved: false })} />
+      <RemovableProductList
+        name="restockAlerts"
+        emptyIcon={Bell}
+        query={query}
+        onRemove={(productId) => setSaved.mutate({ productId, isSaved: false })}
+      />
     </Screen>
   );
 }

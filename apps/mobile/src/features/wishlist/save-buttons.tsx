@@ -17,21 +17,36 @@ function useSavedToggle(key: SavedProductKey, onAdded: () => unknown) {
   const isStored = useIsSaved(key);
   const setSaved = useSetSaved(key.list, onAdded);
   const isSaved = setSaved.isPending ? setSaved.variables.isSaved : isStored;
-  return { isSaved, toggleSaved: () => requireSignIn(() => setSaved.mutate({ productId: key.productId, isSaved: !isSaved })) };
+  return {
+    isSaved,
+    toggleSaved: () => requireSignIn(() => setSaved.mutate({ productId: key.productId, isSaved: !isSaved })),
+  };
 }
 
 export function WishButton({ productId }: { productId: string }) {
   const t = useWishlistStrings();
   const { isSaved, toggleSaved } = useSavedToggle({ list: 'wishlist', productId }, () =>
-    showToast(t('wishlist.added'), { action: { label: t('wishlist.view'), onPress: () => navigationRef.navigate('Wishlist') } }),
+    showToast(t('wishlist.added'), {
+      action: { label: t('wishlist.view'), onPress: () => navigationRef.navigate('Wishlist') },
+    }),
   );
-  return <IconButton icon={Heart} filled={isSaved} color={isSaved ? 'brand' : 'text'} label={t(isSaved ? 'wishlist.remove' : 'wishlist.add')} onPress={toggleSaved} />;
+  return (
+    <IconButton
+      icon={Heart}
+      filled={isSaved}
+      color={isSaved ? 'brand' : 'text'}
+      label={t(isSaved ? 'wishlist.remove' : 'wishlist.add')}
+      onPress={toggleSaved}
+    />
+  );
 }
 
 export function RestockAlertButton({ productId, flex }: { productId: string; flex?: boolean }) {
   const t = useWishlistStrings();
   const confirmAlert = useConfirmAlert();
-  const { isSaved, toggleSaved } = useSavedToggle({ list: 'restockAlerts', productId }, () => confirmAlert(t('restockAlerts.added')));
+  const { isSaved, toggleSaved } = useSavedToggle({ list: 'restockAlerts', productId }, () =>
+    confirmAlert(t('restockAlerts.added')),
+  );
   return (
     <Button
       flex={flex}

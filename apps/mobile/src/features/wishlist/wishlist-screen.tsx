@@ -11,7 +11,12 @@ export default function WishlistScreen() {
   const setSaved = useSetSaved('wishlist');
   return (
     <Screen title={t('wishlist.title')} scroll={false} actions={<CartButton />}>
-      <RemovableProductList name="wishlist" emptyIcon={Heart} query={query} onRemove={(productId) => setSaved.mutate({ productId, isSaved: false })} />
+      <RemovableProductList
+        name="wishlist"
+        emptyIcon={Heart}
+        query={query}
+        onRemove={(productId) => setSaved.mutate({ productId, isSaved: false })}
+      />
     </Screen>
   );
 }
