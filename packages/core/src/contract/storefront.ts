@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { categorySchema } from './catalog.ts';
+import { categorySchema, sellerDetailsSchema } from './catalog.ts';
 import { productOfferSchema } from './offers.ts';
 import { productPageSchema } from './search.ts';
 
@@ -22,16 +22,6 @@ export const homeSchema = z
   })
   .meta({ id: 'Home' });
 export type Home = z.infer<typeof homeSchema>;
-
-const sellerDetailsSchema = z.object({
-  name: z.string(),
-  representative: z.string(),
-  businessNumber: z.string(),
-  mailOrderNumber: z.string(),
-  address: z.string(),
-  phone: z.string(),
-  email: z.string(),
-});
 
 export const productDetailSchema = z
   .object({

@@ -240,6 +240,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/sellers/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a seller's business details */
+        get: operations["getSeller"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/pictures/{id}": {
         parameters: {
             query?: never;
@@ -1562,6 +1579,15 @@ export interface components {
             englishName: string;
             image: string | null;
         };
+        SellerDetailsInput: {
+            name: string;
+            representative: string;
+            businessNumber: string;
+            mailOrderNumber: string;
+            address: string;
+            phone: string;
+            email: string;
+        };
         OrderSummaryInput: {
             /** Format: uuid */
             id: string;
@@ -1817,15 +1843,7 @@ export interface components {
             description: string;
             images: string[];
             category: components["schemas"]["CategoryInput"];
-            seller: {
-                name: string;
-                representative: string;
-                businessNumber: string;
-                mailOrderNumber: string;
-                address: string;
-                phone: string;
-                email: string;
-            };
+            seller: components["schemas"]["SellerDetailsInput"];
         };
         SessionUser: {
             /** Format: uuid */
@@ -2147,6 +2165,15 @@ export interface components {
             englishName: string;
             image: string | null;
         };
+        SellerDetails: {
+            name: string;
+            representative: string;
+            businessNumber: string;
+            mailOrderNumber: string;
+            address: string;
+            phone: string;
+            email: string;
+        };
         OrderSummary: {
             /** Format: uuid */
             id: string;
@@ -2402,15 +2429,7 @@ export interface components {
             description: string;
             images: string[];
             category: components["schemas"]["Category"];
-            seller: {
-                name: string;
-                representative: string;
-                businessNumber: string;
-                mailOrderNumber: string;
-                address: string;
-                phone: string;
-                email: string;
-            };
+            seller: components["schemas"]["SellerDetails"];
         };
     };
     responses: never;
@@ -2828,6 +2847,28 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Category"][];
+                };
+            };
+        };
+    };
+    getSeller: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SellerDetails"];
                 };
             };
         };

@@ -6,6 +6,8 @@ import { registerCatalogRoutes } from './routes.ts';
 export const catalogFeature: Feature = {
   routes: [registerCatalogRoutes],
   onStart(context) {
-    onCatalogChange(context, categoriesCache.invalidate);
+    onCatalogChange(context, (changeContext, productIds) => {
+      if (productIds === 'all') categoriesCache.invalidate(changeContext);
+    });
   },
 };

@@ -1,4 +1,4 @@
-import { categorySchema } from '@mall/core/contract/catalog';
+import { categorySchema, sellerDetailsSchema } from '@mall/core/contract/catalog';
 import { idParamsSchema } from '@mall/core/contract/fields';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
@@ -6,6 +6,7 @@ import type { Api } from '../../platform/http/api.ts';
 import { IMAGE_CONTENT_TYPE, imageQuerySchema } from '../../platform/media/images.ts';
 import { categoriesCache } from './categories.ts';
 import { readPicture } from './pictures.ts';
+import { getSeller } from './sellers.ts';
 
 export function registerCatalogRoutes(api: Api, context: Context): void {
   api.get(
@@ -19,6 +20,20 @@ export function registerCatalogRoutes(api: Api, context: Context): void {
       },
     },
     () => categoriesCache.get(context),
+  );
+
+  api.get(
+    '/sellers/:id',
+    {
+      config: { access: 'public' },
+      schema: {
+        operationId: 'getSeller',
+        summary: "Get a seller's business details",
+        params: idParamsSchema,
+        response: { 200: sellerDetailsSchema },
+      },
+    },
+    (request) => getSeller(context, request.params.id),
   );
 
   api.get(

@@ -4,6 +4,7 @@ import { splitQueryWords } from '@mall/core/search/typed-query';
 import { sql, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
+import { anyOf } from '../../platform/database/expressions.ts';
 import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
 import { containsGrams, listMatchTiers, type MatchTier } from './text-match.ts';
 
@@ -19,30 +20,25 @@ const sortOrders = {
   newest: { column: 'createdAtMs', direction: 'desc' },
 } as const;
 
+export interface ListingQuery extends Omit<ProductListQuery, 'onAir'> {
+  /** Restricts the listing to these few products. */
+  productIds?: string[];
+}
+
 const cursorSchema = z
   .tuple([z.int().min(0), z.int(), z.uuid()])
   .transform(([tierIndex, sortValue, productId]) => ({ tierIndex, sortValue, productId }));
 type ListingKey = z.infer<typeof cursorSchema>;
 
-function selectOnAirProductIds({ db, clock }: Context) {
-  const now = clock.now();
-  return db
-    .selectFrom('broadcasts')
-    .innerJoin('broadcastProducts', 'broadcastProducts.broadcastId', 'broadcasts.id')
-    .select('broadcastProducts.productId')
-    .where('startsAt', '<=', now)
-    .where('endsAt', '>', now);
-}
-
 /** The listings that pass the filters and follow `lastKey`, whatever their text. */
-function selectCandidates(context: Context, query: ProductListQuery, lastKey: ListingKey | undefined) {
+function selectCandidates(context: Context, query: ListingQuery, lastKey: ListingKey | undefined) {
   const { column, direction } = sortOrders[query.sort];
   let candidates = context.db
     .selectFrom('productListings')
     .select((eb) => ['productId', 'searchText', eb.ref(column).as('sortValue')]);
   if (query.categoryId) candidates = candidates.where('categoryId', '=', query.categoryId);
   if (query.fastShip) candidates = candidates.where('shippingType', '=', 'fast');
-  if (query.onAir) candidates = candidates.where('productId', 'in', selectOnAirProductIds(context));
+  if (query.productIds) candidates = candidates.where('productId', '=', anyOf(query.productIds));
   if (lastKey) {
     const operator = direction === 'asc' ? sql`>` : sql`<`;
     candidates = candidates.where(
@@ -58,7 +54,7 @@ function selectCandidates(context: Context, query: ProductListQuery, lastKey: Li
  */
 async function findTierRows(
   context: Context,
-  query: ProductListQuery,
+  query: ListingQuery,
   { tier, lastKey, rowCount }: { tier: MatchTier; lastKey: ListingKey | undefined; rowCount: number },
 ) {
   const { direction } = sortOrders[query.sort];
@@ -73,7 +69,7 @@ async function findTierRows(
       .limit(rowCount)
       .execute();
 
-  if (tier.substrings.length === 0 || query.onAir) return findMatches(candidates);
+  if (tier.substrings.length === 0 || query.productIds) return findMatches(candidates);
 
   const scannedRows = await findMatches(
     candidates
@@ -87,7 +83,7 @@ async function findTierRows(
 }
 
 /** The query behind Home, category pages and search. */
-export async function findProductIds(context: Context, query: ProductListQuery): Promise<Page<string>> {
+export async function findProductIds(context: Context, query: ListingQuery): Promise<Page<string>> {
   const cursorKey = decodeCursor(cursorSchema, query.cursor);
   const tiers = listMatchTiers(splitQueryWords(query.q), query.sort);
 

@@ -1,0 +1,21 @@
+import { Divider } from '../../../ui/layout';
+import { Section } from '../../../ui/section';
+import { CategoryShortcuts } from '../../catalog/category-shortcuts';
+import { BannerCarousel } from './banner-carousel';
+import type { HomeSectionData } from './queries';
+import { useHomeStrings } from './strings';
+
+/** Everything above the grid of deals. */
+export function HomeSections({ sections }: { sections: HomeSectionData }) {
+  const t = useHomeStrings();
+  return (
+    <>
+      <BannerCarousel banners={sections.banners} />
+      <Section bleed>
+        <CategoryShortcuts categories={sections.categories} />
+      </Section>
+      <Divider band />
+      <Section title={t('deals')} description={t('dealsDescription')} />
+    </>
+  );
+}

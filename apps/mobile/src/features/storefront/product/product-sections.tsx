@@ -1,0 +1,44 @@
+import { Divider } from '../../../ui/layout';
+import { Section } from '../../../ui/section';
+import { SellerDetails } from '../../catalog/seller-details';
+import { useSellerStrings } from '../../catalog/seller-strings';
+import { ClaimTicket } from '../../coupons/claim-ticket';
+import { PriceBlock } from '../../offers/price-block';
+import { DeliveryTerms } from './delivery-terms';
+import { DescriptionSection } from './description-section';
+import { PictureCarousel } from './picture-carousel';
+import { ProductHeading } from './product-heading';
+import type { ProductDetail } from './queries';
+import { ReturnsSection } from './returns-section';
+
+interface ProductSectionsProps {
+  product: ProductDetail;
+  onCouponClaimed: () => unknown;
+}
+
+export function ProductSections({ product, onCouponClaimed }: ProductSectionsProps) {
+  const translateSeller = useSellerStrings();
+  const { offer } = product;
+
+  return (
+    <>
+      <PictureCarousel title={offer.title} images={product.images} />
+      <Section gap={16}>
+        <ProductHeading product={product} />
+        <PriceBlock offer={offer} />
+        <DeliveryTerms offer={offer} />
+        {offer.coupons.map((coupon) => (
+          <ClaimTicket key={coupon.id} coupon={coupon} onClaimed={onCouponClaimed} />
+        ))}
+      </Section>
+      <Divider band />
+      <DescriptionSection product={product} />
+      <Divider band />
+      <Section title={translateSeller('title')}>
+        <SellerDetails seller={product.seller} />
+      </Section>
+      <Divider band />
+      <ReturnsSection />
+    </>
+  );
+}
