@@ -2,7 +2,7 @@ import { expect, expectAccessible, showDevPanel, test } from './support/index.ts
 
 test('an unknown link leads back to the tabs, which have links of their own', async ({ page }) => {
   await page.goto('/no/such/page');
-  await expect(page.getByText('Page not found')).toBeVisible();
+  await expect(page.getByRole('main').getByText('Page not found')).toBeVisible();
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Go to Home' }).click();
