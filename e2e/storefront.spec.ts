@@ -1,4 +1,5 @@
 import { createBanner } from '@mall/dev-server/fixtures/banners';
+import { createBroadcast } from '@mall/dev-server/fixtures/broadcasts';
 import { createCardBenefit } from '@mall/dev-server/fixtures/card-benefits';
 import { createCategory, createProduct } from '@mall/dev-server/fixtures/catalog';
 import { createCoupon } from '@mall/dev-server/fixtures/coupons';
@@ -78,6 +79,19 @@ test('Home loads more deals as the shopper scrolls', async ({ page, server }) =>
     await page.mouse.wheel(0, 5000);
     await expect(page.getByRole('link', { name: '정가 상품' })).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [0] });
+});
+
+test('a product added to the cart while it is on air records that broadcast', async ({ page, server }) => {
+  const product = await createProduct(server.context);
+  const broadcast = await createBroadcast(server.context, { productIds: [product.id], startsInMinutes: -10 });
+  await signIn(page, await createUser(server.context));
+  await page.goto(`/products/${product.id}`);
+
+  await page.getByRole('button', { name: 'Add to cart' }).click();
+
+  await expect(page.getByRole('button', { name: 'Cart, 1' })).toBeVisible();
+  const cartLines = await server.db.selectFrom('cartLines').select('broadcastId').execute();
+  expect(cartLines).toEqual([{ broadcastId: broadcast.id }]);
 });
 
 test('a link to a hidden product says that it is not found', async ({ page, server }) => {

@@ -1,5 +1,6 @@
 import type { Context } from '@mall/server/platform/context';
 import { seedAccounts } from './accounts.ts';
+import { seedBanners } from './banners.ts';
 import { seedCardBenefits } from './card-benefits.ts';
 import { seedCatalog } from './catalog.ts';
 import { seedCoupons } from './coupons.ts';
@@ -13,6 +14,7 @@ type SeedStep = (context: Context) => Promise<unknown>;
 const initialSteps: SeedStep[] = [
   seedAccounts,
   seedCatalog,
+  seedBanners,
   seedCoupons,
   seedChannels,
   seedCardBenefits,

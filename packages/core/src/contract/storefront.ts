@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { airingSchema, scheduleSchema } from './broadcasts.ts';
 import { categorySchema, sellerDetailsSchema } from './catalog.ts';
 import { productOfferSchema } from './offers.ts';
 import { productPageSchema } from './search.ts';
@@ -16,6 +17,7 @@ const bannerSchema = z
 
 export const homeSchema = z
   .object({
+    schedule: scheduleSchema,
     banners: z.array(bannerSchema),
     categories: z.array(categorySchema),
     deals: productPageSchema.describe('The first page of /products?sort=discount'),
@@ -26,6 +28,7 @@ export type Home = z.infer<typeof homeSchema>;
 export const productDetailSchema = z
   .object({
     offer: productOfferSchema,
+    airing: airingSchema.nullable(),
     code: z.string(),
     description: z.string(),
     images: z.array(z.string()),

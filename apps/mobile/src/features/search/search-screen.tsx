@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { TextInputInstance } from 'react-native';
 import type { TabScreenProps } from '../../platform/navigation';
 import { SearchField } from '../../ui/form/search-field';
+import { Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { showToast } from '../../ui/toast';
 import { addRecentSearch } from './recent-search-store';
@@ -51,13 +52,15 @@ export default function SearchScreen({ route, navigation }: TabScreenProps<'Sear
       scroll={!showsResults}
       onBack={submittedQuery === '' ? undefined : () => submitQuery('')}
       headerContent={
-        <SearchField
-          ref={fieldRef}
-          label={t('searchProducts')}
-          value={fieldText}
-          onChange={setDraft}
-          onSubmitEditing={({ nativeEvent }) => submitQuery(nativeEvent.text)}
-        />
+        <Stack style={{ paddingTop: 8, paddingBottom: 4 }}>
+          <SearchField
+            ref={fieldRef}
+            label={t('searchProducts')}
+            value={fieldText}
+            onChange={setDraft}
+            onSubmitEditing={({ nativeEvent }) => submitQuery(nativeEvent.text)}
+          />
+        </Stack>
       }
     >
       {renderContent()}

@@ -1827,6 +1827,7 @@ export interface components {
             linkId: string;
         };
         HomeInput: {
+            schedule: components["schemas"]["ScheduleInput"];
             banners: components["schemas"]["BannerInput"][];
             categories: components["schemas"]["CategoryInput"][];
             /** @description The first page of /products?sort=discount */
@@ -1839,6 +1840,7 @@ export interface components {
         };
         ProductDetailInput: {
             offer: components["schemas"]["ProductOfferInput"];
+            airing: components["schemas"]["AiringInput"] | null;
             code: string;
             description: string;
             images: string[];
@@ -2413,6 +2415,7 @@ export interface components {
             linkId: string;
         };
         Home: {
+            schedule: components["schemas"]["Schedule"];
             banners: components["schemas"]["Banner"][];
             categories: components["schemas"]["Category"][];
             /** @description The first page of /products?sort=discount */
@@ -2425,6 +2428,7 @@ export interface components {
         };
         ProductDetail: {
             offer: components["schemas"]["ProductOffer"];
+            airing: components["schemas"]["Airing"] | null;
             code: string;
             description: string;
             images: string[];

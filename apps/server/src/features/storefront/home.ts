@@ -2,6 +2,7 @@ import { productListQuerySchema } from '@mall/core/contract/search';
 import type { Home } from '@mall/core/contract/storefront';
 import type { Context } from '../../platform/context.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
+import { getHomeSchedule } from '../broadcasts/schedule.ts';
 import { categoriesCache } from '../catalog/categories.ts';
 import { listProducts } from '../search/list-products.ts';
 import { listCurrentBanners } from './banners.ts';
@@ -10,10 +11,11 @@ const dealsQuery = productListQuerySchema.parse({ sort: 'discount' });
 
 /** Every section of Home, so that the app draws it after one round trip. */
 export async function getHome(context: Context, viewer: Viewer | null): Promise<Home> {
-  const [banners, categories, deals] = await Promise.all([
+  const [schedule, banners, categories, deals] = await Promise.all([
+    getHomeSchedule(context, viewer),
     listCurrentBanners(context),
     categoriesCache.get(context),
     listProducts(context, viewer, dealsQuery),
   ]);
-  return { banners, categories, deals };
+  return { schedule, banners, categories, deals };
 }

@@ -5,9 +5,10 @@ import { defineCache } from '../../platform/cluster/cache.ts';
 import type { Context } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/expressions.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
+import { findProductAiring } from '../broadcasts/product-airings.ts';
 import { getProductOffer } from '../offers/product-offer.ts';
 
-/** What Product Detail shows besides the offer. It is the same for every viewer. */
+/** The part of Product Detail that depends on neither the viewer nor the time. */
 export const productContentCache = defineCache({
   name: 'product-content',
   ttlMs: MINUTE_MS,
@@ -37,9 +38,10 @@ export async function getProductDetail(
   productId: string,
   broadcastId: string | undefined,
 ): Promise<ProductDetail> {
-  const [offer, content] = await Promise.all([
+  const [offer, airing, content] = await Promise.all([
     getProductOffer(context, viewer, productId, broadcastId),
+    findProductAiring(context, productId, broadcastId),
     productContentCache.get(context, productId),
   ]);
-  return { offer, ...requireFound(content, 'Product') };
+  return { offer, airing, ...requireFound(content, 'Product') };
 }

@@ -45,7 +45,7 @@ export default function HomeScreen() {
     >
       <ProductGrid
         query={homeQuery}
-        header={sections && <HomeSections sections={sections} />}
+        header={sections && <HomeSections sections={sections} refetch={homeQuery.refetch} />}
         skeleton={<HomeSkeleton />}
         empty={
           <EmptyState

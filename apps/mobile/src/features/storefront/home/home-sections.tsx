@@ -1,15 +1,17 @@
 import { Divider } from '../../../ui/layout';
 import { Section } from '../../../ui/section';
+import { HomeBroadcasts } from '../../broadcasts/home-broadcasts';
 import { CategoryShortcuts } from '../../catalog/category-shortcuts';
 import { BannerCarousel } from './banner-carousel';
 import type { HomeSectionData } from './queries';
 import { useHomeStrings } from './strings';
 
 /** Everything above the grid of deals. */
-export function HomeSections({ sections }: { sections: HomeSectionData }) {
+export function HomeSections({ sections, refetch }: { sections: HomeSectionData; refetch: () => unknown }) {
   const t = useHomeStrings();
   return (
     <>
+      <HomeBroadcasts schedule={sections.schedule} refetch={refetch} />
       <BannerCarousel banners={sections.banners} />
       <Section bleed>
         <CategoryShortcuts categories={sections.categories} />

@@ -5,6 +5,7 @@ import { Stars } from '../../../ui/stars';
 import { Text } from '../../../ui/text';
 import { TOUCH_TARGET } from '../../../ui/tokens';
 import { useCategoryName } from '../../catalog/use-category-name';
+import { WishButton } from '../../wishlist/save-buttons';
 import type { ProductDetail } from './queries';
 import { ShareButton } from './share-button';
 import { StockBadge } from './stock-badge';
@@ -28,6 +29,7 @@ export function ProductHeading({ product: { offer, seller, category } }: { produ
         >
           <Text variant="caption" color="textMuted">{`${seller.name}  |  ${getCategoryName(category)}`}</Text>
         </Pressable>
+        <WishButton productId={offer.id} />
         <ShareButton offer={offer} />
       </Row>
       <Text variant="title" heading={2}>

@@ -7,6 +7,7 @@ import { QueryView } from '../../../ui/query-view';
 import { Screen } from '../../../ui/screen';
 import { Skeleton, SkeletonList } from '../../../ui/skeleton';
 import { CartButton } from '../../cart/cart-button';
+import { useRecordProductView } from '../../wishlist/recently-viewed';
 import { ProductSections } from './product-sections';
 import { PurchaseBar } from './purchase-bar';
 import { useProductDetail } from './queries';
@@ -38,6 +39,7 @@ export default function ProductScreen({ route }: ScreenProps<'Product'>) {
   const t = useProductStrings();
   const productQuery = useProductDetail(productId, broadcastId);
   const product = productQuery.data;
+  useRecordProductView(product?.offer.id);
 
   return (
     <Screen
@@ -49,15 +51,11 @@ export default function ProductScreen({ route }: ScreenProps<'Product'>) {
           <CartButton />
         </>
       }
-      bottomBar={product && <PurchaseBar offer={product.offer} source={{ broadcastId, liveStreamId }} />}
+      bottomBar={product && <PurchaseBar product={product} linkSource={{ broadcastId, liveStreamId }} />}
     >
       <QueryView query={productQuery} skeleton={<ProductSkeleton />}>
         {(data) =>
-          data ? (
-            <ProductSections product={data} onCouponClaimed={productQuery.refetch} />
-          ) : (
-            <ProductNotFound />
-          )
+          data ? <ProductSections product={data} refetch={productQuery.refetch} /> : <ProductNotFound />
         }
       </QueryView>
     </Screen>

@@ -1,5 +1,6 @@
 import { Divider } from '../../../ui/layout';
 import { Section } from '../../../ui/section';
+import { AiringNotice } from '../../broadcasts/airing-notice';
 import { SellerDetails } from '../../catalog/seller-details';
 import { useSellerStrings } from '../../catalog/seller-strings';
 import { ClaimTicket } from '../../coupons/claim-ticket';
@@ -13,10 +14,10 @@ import { ReturnsSection } from './returns-section';
 
 interface ProductSectionsProps {
   product: ProductDetail;
-  onCouponClaimed: () => unknown;
+  refetch: () => unknown;
 }
 
-export function ProductSections({ product, onCouponClaimed }: ProductSectionsProps) {
+export function ProductSections({ product, refetch }: ProductSectionsProps) {
   const translateSeller = useSellerStrings();
   const { offer } = product;
 
@@ -25,10 +26,11 @@ export function ProductSections({ product, onCouponClaimed }: ProductSectionsPro
       <PictureCarousel title={offer.title} images={product.images} />
       <Section gap={16}>
         <ProductHeading product={product} />
+        {product.airing && <AiringNotice airing={product.airing} refetch={refetch} />}
         <PriceBlock offer={offer} />
         <DeliveryTerms offer={offer} />
         {offer.coupons.map((coupon) => (
-          <ClaimTicket key={coupon.id} coupon={coupon} onClaimed={onCouponClaimed} />
+          <ClaimTicket key={coupon.id} coupon={coupon} onClaimed={refetch} />
         ))}
       </Section>
       <Divider band />
