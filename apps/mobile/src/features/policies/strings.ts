@@ -1,0 +1,68 @@
+import { defineStrings } from '../../platform/i18n';
+
+export const usePolicyStrings = defineStrings('policies', {
+  ko: {
+    title: '약관 및 정책',
+    kinds: {
+      terms: '이용약관',
+      privacy: '개인정보 처리방침',
+      marketing: '마케팅 정보 수신 동의',
+      returns: '취소·반품·교환 안내',
+      reviews: '리뷰 운영 정책',
+    },
+    version: '제{{version}}판 · {{date}} 시행',
+    previousVersion: '이전 판 보기',
+    business: {
+      title: '사업자 정보',
+      companyName: '상호',
+      representative: '대표',
+      registrationNumber: '사업자등록번호',
+      mailOrderNumber: '통신판매업 신고',
+      address: '주소',
+      privacyOfficer: '개인정보 보호책임자',
+      phone: '고객센터',
+      email: '이메일',
+    },
+    editor: {
+      policy: '문서',
+      currentVersion: '현재 판',
+      koreanText: '한국어 본문',
+      englishText: '영어 본문',
+      syntax: '제목은 "## "으로, 목록은 "- "로 줄을 시작해 주세요.',
+      notice: '저장하면 바로 새 판으로 게시돼요. 이전 판도 계속 볼 수 있어요.',
+      view: '고객 화면 보기',
+    },
+  },
+  en: {
+    title: 'Terms and policies',
+    kinds: {
+      terms: 'Terms of service',
+      privacy: 'Privacy notice',
+      marketing: 'Marketing consent',
+      returns: 'Cancellations and returns',
+      reviews: 'Review policy',
+    },
+    version: 'Version {{version}} · effective {{date}}',
+    previousVersion: 'See the previous version',
+    business: {
+      title: 'Business details',
+      companyName: 'Company',
+      representative: 'Representative',
+      registrationNumber: 'Business registration',
+      mailOrderNumber: 'Mail-order registration',
+      address: 'Address',
+      privacyOfficer: 'Privacy officer',
+      phone: 'Customer service',
+      email: 'Email',
+    },
+    editor: {
+      policy: 'Policy',
+      currentVersion: 'Current version',
+      koreanText: 'Korean text',
+      englishText: 'English text',
+      syntax: 'Start a line with "## " for a heading or "- " for a list item.',
+      notice: 'Saving publishes a new version at once. Earlier versions stay readable.',
+      view: 'View as a shopper',
+    },
+  },
+});
