@@ -1,3 +1,11 @@
 import type { Feature } from '../../platform/navigation';
 
-export const membershipFeature: Feature = {};
+declare module '../../platform/navigation/routes' {
+  interface RouteParams {
+    Membership: undefined;
+  }
+}
+
+export const membershipFeature: Feature = {
+  screens: { Membership: { path: 'membership', access: 'guest', load: () => import('./membership-screen') } },
+};

@@ -6,4 +6,4 @@ declare module '../../platform/navigation/routes' {
   }
 }
 
-export const myFeature: Feature = {};
+export const myFeature: Feature = { tabs: { My: () => import('./my-screen') } };

@@ -1,3 +1,11 @@
 import type { Feature } from '../../platform/navigation';
 
-export const settingsFeature: Feature = {};
+declare module '../../platform/navigation/routes' {
+  interface RouteParams {
+    Settings: undefined;
+  }
+}
+
+export const settingsFeature: Feature = {
+  screens: { Settings: { path: 'settings', access: 'guest', load: () => import('./settings-screen') } },
+};

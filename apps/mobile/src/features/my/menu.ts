@@ -1,0 +1,32 @@
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import Award from 'lucide-react-native/icons/award';
+import FileText from 'lucide-react-native/icons/file-text';
+import Clock from 'lucide-react-native/icons/clock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
+import Settings from 'lucide-react-native/icons/settings';
+import type { Language } from '../../platform/i18n';
+import type { RouteParams } from '../../platform/navigation/routes';
+import type { IconComponent } from '../../ui/icon';
+
+type RouteWithoutParams = {
+  [Name in keyof RouteParams]: undefined extends RouteParams[Name] ? Name : never;
+}[keyof RouteParams];
+
+interface MenuRow extends Record<Language, string> {
+  route: RouteWithoutParams;
+  icon: IconComponent;
+}
+
+/** Guests see every row too: a member's screen sends them to sign in and back. */
+export const menuGroups = {
+  shopping: [
+    { route: 'RecentlyViewed', icon: Clock, ko: '최근 본 상품', en: 'Recently viewed' },
+    { route: 'BroadcastAlarms', icon: AlarmClock, ko: '방송 알림', en: 'Broadcast alarms' },
+    { route: 'RestockAlerts', icon: PackagePlus, ko: '재입고 알림', en: 'Restock alerts' },
+    { route: 'Addresses', icon: MapPin, ko: '배송지 관리', en: 'Address book' },
+  ],
+  activity: [{ route: 'Membership', icon: Award, ko: '등급 혜택', en: 'Membership' }],
+  support: [{ route: 'Policies', icon: FileText, ko: '약관 및 정책', en: 'Terms and policies' }],
+  general: [{ route: 'Settings', icon: Settings, ko: '설정', en: 'Settings' }],
+} satisfies Record<string, MenuRow[]>;
