@@ -32,7 +32,10 @@ test('a mail reaches the SMTP server with its Hangul intact', async () => {
   await createSender(PASSWORD).send(MESSAGE);
 
   const [{ envelope, source }] = deliveries;
-  expect(envelope).toMatchObject({ mailFrom: { address: 'no-reply@example.com' }, rcptTo: [{ address: MESSAGE.to }] });
+  expect(envelope).toMatchObject({
+    mailFrom: { address: 'no-reply@example.com' },
+    rcptTo: [{ address: MESSAGE.to }],
+  });
   expect(source).toContain(`=?UTF-8?B?${Buffer.from(MESSAGE.subject).toString('base64')}?=`);
   expect(source).toContain(Buffer.from(MESSAGE.text).toString('base64'));
 });

@@ -21,7 +21,11 @@ const REQUIRED_ENVIRONMENT = {
 };
 
 test('by default the server listens on loopback and trusts no proxy or other origin', () => {
-  expect(parseProductionSettings(REQUIRED_ENVIRONMENT)).toMatchObject({ HOST: '127.0.0.1', TRUSTED_PROXIES: [], EXTRA_ORIGINS: [] });
+  expect(parseProductionSettings(REQUIRED_ENVIRONMENT)).toMatchObject({
+    HOST: '127.0.0.1',
+    TRUSTED_PROXIES: [],
+    EXTRA_ORIGINS: [],
+  });
 });
 
 test('PUBLIC_URL is reduced to its origin', () => {

@@ -23,5 +23,7 @@ test('a text goes to SOLAPI with the credentials and the sender number', async (
 test("SOLAPI's refusal rejects", async () => {
   send.mockRejectedValueOnce(new Error('NotEnoughBalance'));
 
-  await expect(createSolapiSmsSender('api-key', 'api-secret', '15880000').send(MESSAGE)).rejects.toThrow('NotEnoughBalance');
+  await expect(createSolapiSmsSender('api-key', 'api-secret', '15880000').send(MESSAGE)).rejects.toThrow(
+    'NotEnoughBalance',
+  );
 });

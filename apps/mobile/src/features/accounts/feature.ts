@@ -18,15 +18,40 @@ declare module '../../platform/navigation/routes' {
 
 export const accountsFeature: Feature = {
   screens: {
-    SignIn: { path: 'sign-in', access: 'guest', preload: true, load: () => import('./sign-in/sign-in-screen') },
+    SignIn: {
+      path: 'sign-in',
+      access: 'guest',
+      preload: true,
+      load: () => import('./sign-in/sign-in-screen'),
+    },
     SignUp: { path: 'sign-up', access: 'guest', load: () => import('./sign-up/sign-up-screen') },
     FindEmail: { path: 'find-email', access: 'guest', load: () => import('./recovery/find-email-screen') },
-    ForgotPassword: { path: 'forgot-password', access: 'guest', load: () => import('./recovery/forgot-password-screen') },
-    ResetPassword: { path: 'reset-password', access: 'guest', load: () => import('./recovery/reset-password-screen') },
+    ForgotPassword: {
+      path: 'forgot-password',
+      access: 'guest',
+      load: () => import('./recovery/forgot-password-screen'),
+    },
+    ResetPassword: {
+      path: 'reset-password',
+      access: 'guest',
+      load: () => import('./recovery/reset-password-screen'),
+    },
     Account: { path: 'account', access: 'member', load: () => import('./account/account-screen') },
-    ChangeName: { path: 'account/name', access: 'member', load: () => import('./account/change-name-screen') },
-    ChangePhone: { path: 'account/phone', access: 'member', load: () => import('./account/change-phone-screen') },
-    ChangePassword: { path: 'account/password', access: 'member', load: () => import('./account/change-password-screen') },
+    ChangeName: {
+      path: 'account/name',
+      access: 'member',
+      load: () => import('./account/change-name-screen'),
+    },
+    ChangePhone: {
+      path: 'account/phone',
+      access: 'member',
+      load: () => import('./account/change-phone-screen'),
+    },
+    ChangePassword: {
+      path: 'account/password',
+      access: 'member',
+      load: () => import('./account/change-password-screen'),
+    },
     Devices: { path: 'account/devices', access: 'member', load: () => import('./account/devices-screen') },
   },
   consoleSections: [

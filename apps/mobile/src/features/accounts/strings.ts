@@ -74,7 +74,8 @@ export const useAccountStrings = defineStrings('accounts', {
       description: '새 비밀번호를 정할 수 있는 링크를 보내 드려요.',
       send: '링크 받기',
       sent: '메일함을 확인해 주세요',
-      sentDescription: '{{email}} 주소로 가입한 계정이 있다면 링크를 보내 드렸어요. 보이지 않으면 스팸함도 확인해 주세요.',
+      sentDescription:
+        '{{email}} 주소로 가입한 계정이 있다면 링크를 보내 드렸어요. 보이지 않으면 스팸함도 확인해 주세요.',
       sendAgain: '링크 다시 받기',
       newHeading: '새 비밀번호를 정해 주세요',
       submit: '저장하고 로그인',

@@ -9,7 +9,12 @@ import { levelIcons } from './level-summary';
 import type { LevelBenefits } from './queries';
 import { useMembershipStrings } from './strings';
 
-export function LevelCard({ level, minimumWon, monthlyCoupons, isCurrent }: LevelBenefits & { isCurrent: boolean }) {
+export function LevelCard({
+  level,
+  minimumWon,
+  monthlyCoupons,
+  isCurrent,
+}: LevelBenefits & { isCurrent: boolean }) {
   const t = useMembershipStrings();
   const getLevelName = useLevelName();
   const format = useFormat();

@@ -13,7 +13,12 @@ import { useLevelName } from '../coupons/use-level-name';
 import type { Membership } from './queries';
 import { useMembershipStrings } from './strings';
 
-export const levelIcons: Record<Level, IconComponent> = { welcome: Sprout, silver: Award, gold: Trophy, vip: Crown };
+export const levelIcons: Record<Level, IconComponent> = {
+  welcome: Sprout,
+  silver: Award,
+  gold: Trophy,
+  vip: Crown,
+};
 
 /** The current level and the distance to the next. */
 export function LevelSummary({ membership, trailing }: { membership: Membership; trailing?: ReactNode }) {

@@ -21,7 +21,10 @@ function MembershipDetails({ membership }: { membership: Membership }) {
   return (
     <>
       <LevelSummary membership={membership} />
-      <KeyValue label={t('period')} value={`${format.month(period.startsAt)} – ${format.month(getLastValidInstant(period.endsAt))}`} />
+      <KeyValue
+        label={t('period')}
+        value={`${format.month(period.startsAt)} – ${format.month(getLastValidInstant(period.endsAt))}`}
+      />
       <KeyValue label={t('paid')} value={format.won(paidWon)} />
       <KeyValue label={t('expectedLevel')} value={getLevelName(expectedLevel)} />
     </>
@@ -50,7 +53,11 @@ export default function MembershipScreen() {
         <QueryView query={benefitsQuery}>
           {(levels) =>
             levels.map((benefits) => (
-              <LevelCard key={benefits.level} {...benefits} isCurrent={benefits.level === membershipQuery.data?.level} />
+              <LevelCard
+                key={benefits.level}
+                {...benefits}
+                isCurrent={benefits.level === membershipQuery.data?.level}
+              />
             ))
           }
         </QueryView>

@@ -17,7 +17,8 @@ export const useMembershipStrings = defineStrings('membership', {
     minimum: '6개월간 {{amount}} 이상 구매',
     everyMember: '가입하면 누구나',
     noCoupons: '지금은 이 등급에 드리는 쿠폰이 없어요.',
-    rules: '등급은 매월 1일 0시에 직전 6개월의 결제 금액에서 환불 금액을 빼고 정해요. 그달의 쿠폰도 이때 쿠폰함에 넣어 드려요.',
+    rules:
+      '등급은 매월 1일 0시에 직전 6개월의 결제 금액에서 환불 금액을 빼고 정해요. 그달의 쿠폰도 이때 쿠폰함에 넣어 드려요.',
   },
   en: {
     title: 'Membership',

@@ -15,5 +15,12 @@ export function CallRow() {
     if (!(await getDeviceServices().system.dialNumber(phone))) showToast(t('cannotCall', { phone }));
   }
 
-  return <ListRow icon={Phone} title={t('call')} description={serviceHours ? `${phone} · ${serviceHours}` : phone} onPress={callCustomerService} />;
+  return (
+    <ListRow
+      icon={Phone}
+      title={t('call')}
+      description={serviceHours ? `${phone} · ${serviceHours}` : phone}
+      onPress={callCustomerService}
+    />
+  );
 }

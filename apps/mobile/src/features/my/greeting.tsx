@@ -34,17 +34,27 @@ export function MemberGreeting({ user }: { user: SessionUser }) {
 
   return (
     <>
-      <Pressable direction="row" gap={8} style={{ minHeight: TOUCH_TARGET }} onPress={() => navigation.navigate('Account')}>
+      <Pressable
+        direction="row"
+        gap={8}
+        style={{ minHeight: TOUCH_TARGET }}
+        onPress={() => navigation.navigate('Account')}
+      >
         <Text flex variant="display" numberOfLines={2}>
           {t('greeting', { name: user.name })}
         </Text>
         <LinkHint label={t('myAccount')} />
       </Pressable>
-      {user.role !== 'member' && <Button icon={LayoutDashboard} label={t('console')} onPress={() => navigation.navigate('Console')} />}
+      {user.role !== 'member' && (
+        <Button icon={LayoutDashboard} label={t('console')} onPress={() => navigation.navigate('Console')} />
+      )}
       <QueryView query={membershipQuery} skeleton={<Skeleton height={112} radius="medium" />}>
         {(membership) => (
           <Pressable onPress={() => navigation.navigate('Membership')}>
-            <LevelSummary membership={membership} trailing={<LinkHint label={tMembership('seeBenefits')} />} />
+            <LevelSummary
+              membership={membership}
+              trailing={<LinkHint label={tMembership('seeBenefits')} />}
+            />
           </Pressable>
         )}
       </QueryView>

@@ -21,7 +21,12 @@ export function MenuGroup({ name, children }: { name: keyof typeof menuGroups; c
         {t(`groups.${name}`)}
       </Text>
       {menuGroups[name].map((row) => (
-        <ListRow key={row.route} icon={row.icon} title={row[language]} onPress={() => navigation.dispatch(CommonActions.navigate(row.route))} />
+        <ListRow
+          key={row.route}
+          icon={row.icon}
+          title={row[language]}
+          onPress={() => navigation.dispatch(CommonActions.navigate(row.route))}
+        />
       ))}
       {children}
     </Stack>

@@ -11,7 +11,16 @@ import { useMyStrings } from './strings';
 
 function Shortcut({ icon, label, onPress }: { icon: IconComponent; label: string; onPress: () => void }) {
   return (
-    <Pressable flex align="center" gap={8} paddingX={4} paddingY={16} radius="medium" background="surface" onPress={onPress}>
+    <Pressable
+      flex
+      align="center"
+      gap={8}
+      paddingX={4}
+      paddingY={16}
+      radius="medium"
+      background="surface"
+      onPress={onPress}
+    >
       <Icon icon={icon} size={26} color="brand" />
       <Text variant="caption" bold align="center">
         {label}

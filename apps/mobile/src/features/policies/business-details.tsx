@@ -3,7 +3,16 @@ import { Text } from '../../ui/text';
 import { useMallDetails } from './queries';
 import { usePolicyStrings } from './strings';
 
-const DETAIL_NAMES = ['companyName', 'representative', 'registrationNumber', 'mailOrderNumber', 'address', 'privacyOfficer', 'phone', 'email'] as const;
+const DETAIL_NAMES = [
+  'companyName',
+  'representative',
+  'registrationNumber',
+  'mailOrderNumber',
+  'address',
+  'privacyOfficer',
+  'phone',
+  'email',
+] as const;
 
 export function BusinessDetails() {
   const t = usePolicyStrings();

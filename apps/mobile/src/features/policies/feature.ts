@@ -13,7 +13,12 @@ declare module '../../platform/navigation/routes' {
 export const policiesFeature: Feature = {
   screens: {
     Policies: { path: 'policies', access: 'guest', load: () => import('./policies-screen') },
-    Policy: { path: 'policies/:kind', parse: { version: Number }, access: 'guest', load: () => import('./policy-screen') },
+    Policy: {
+      path: 'policies/:kind',
+      parse: { version: Number },
+      access: 'guest',
+      load: () => import('./policy-screen'),
+    },
   },
   consoleSections: [
     {

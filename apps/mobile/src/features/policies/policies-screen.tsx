@@ -12,7 +12,11 @@ export default function PoliciesScreen() {
     <Screen title={t('title')} padded>
       <Stack>
         {policyKindSchema.options.map((kind) => (
-          <ListRow key={kind} title={t(`kinds.${kind}`)} onPress={() => navigation.push('Policy', { kind })} />
+          <ListRow
+            key={kind}
+            title={t(`kinds.${kind}`)}
+            onPress={() => navigation.push('Policy', { kind })}
+          />
         ))}
       </Stack>
     </Screen>

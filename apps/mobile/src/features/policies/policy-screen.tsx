@@ -19,7 +19,10 @@ function PolicyDocument({ route, navigation }: ScreenProps<'Policy'>) {
   const language = useLanguage();
   const format = useFormat();
   const { kind, version } = route.params;
-  const query = useQuery({ queryKey: ['policies', kind, version], queryFn: () => fetchPolicy(kind, version) });
+  const query = useQuery({
+    queryKey: ['policies', kind, version],
+    queryFn: () => fetchPolicy(kind, version),
+  });
 
   return (
     <Screen title={t(`kinds.${kind}`)} padded>
@@ -33,7 +36,12 @@ function PolicyDocument({ route, navigation }: ScreenProps<'Policy'>) {
               <PolicyText text={language === 'ko' ? policy.koreanText : policy.englishText} />
             </Stack>
             {policy.version > 1 && (
-              <Button variant="outline" size="small" label={t('previousVersion')} onPress={() => navigation.push('Policy', { kind, version: policy.version - 1 })} />
+              <Button
+                variant="outline"
+                size="small"
+                label={t('previousVersion')}
+                onPress={() => navigation.push('Policy', { kind, version: policy.version - 1 })}
+              />
             )}
             <BusinessDetails />
           </>

@@ -29,7 +29,10 @@ function PolicyLine({ line }: { line: string }) {
 
 /** Each line is a heading, a list item or a paragraph. No other markup is interpreted. */
 export function PolicyText({ text }: { text: string }) {
-  const lines = text.split('\n').map((line) => line.trim()).filter(Boolean);
+  const lines = text
+    .split('\n')
+    .map((line) => line.trim())
+    .filter(Boolean);
   return (
     <Stack gap={8}>
       {lines.map((line, index) => (

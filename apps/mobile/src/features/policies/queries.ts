@@ -8,5 +8,9 @@ export function fetchPolicy(kind: PolicyKind, version?: number) {
 }
 
 export function useMallDetails() {
-  return useQuery({ queryKey: ['mall'], queryFn: ({ signal }) => api.get('/api/mall', { signal }), ...persistedQuery });
+  return useQuery({
+    queryKey: ['mall'],
+    queryFn: ({ signal }) => api.get('/api/mall', { signal }),
+    ...persistedQuery,
+  });
 }

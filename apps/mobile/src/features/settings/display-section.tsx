@@ -23,7 +23,11 @@ export function DisplaySection() {
   const preferences = usePreferences();
   return (
     <Section title={t('display')} gap={0}>
-      <SwitchRow label={t('largeText')} value={preferences.largeText} onChange={(largeText) => setPreferences({ largeText })} />
+      <SwitchRow
+        label={t('largeText')}
+        value={preferences.largeText}
+        onChange={(largeText) => setPreferences({ largeText })}
+      />
       <ChoiceRow
         label={t('theme')}
         options={[

@@ -27,7 +27,10 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
           </Section>
           <Divider band />
           <Section title={t('notifications')} gap={0}>
-            <ListRow title={t('notificationSettings')} onPress={() => navigation.navigate('NotificationSettings')} />
+            <ListRow
+              title={t('notificationSettings')}
+              onPress={() => navigation.navigate('NotificationSettings')}
+            />
             <MarketingSwitches />
           </Section>
         </>

@@ -1,5 +1,10 @@
 import { DAY_MS } from '@mall/core/time/durations';
-import { createUserWithPassword, generatePhone, TEST_PASSWORD, verifyPhone } from '@mall/dev-server/fixtures/accounts';
+import {
+  createUserWithPassword,
+  generatePhone,
+  TEST_PASSWORD,
+  verifyPhone,
+} from '@mall/dev-server/fixtures/accounts';
 import { createUser } from '@mall/dev-server/fixtures/users';
 import { startTestServer } from '@mall/dev-server/testing/test-server';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -42,7 +47,9 @@ describe('details', () => {
   test("another account's number is refused", async () => {
     const member = await createUser(server.context);
     const { phone } = await createUser(server.context);
-    const response = await updateAccount(member, 'phone', { verificationId: await verifyPhone(server, phone) });
+    const response = await updateAccount(member, 'phone', {
+      verificationId: await verifyPhone(server, phone),
+    });
     expect(response.json()).toMatchObject({ code: 'phoneTaken' });
   });
 
@@ -56,14 +63,20 @@ describe('details', () => {
 describe('changing the password', () => {
   test('a wrong current password is refused', async () => {
     const member = await createUserWithPassword(server.context);
-    const response = await updateAccount(member, 'password', { currentPassword: 'wrong', newPassword: 'a new password' });
+    const response = await updateAccount(member, 'password', {
+      currentPassword: 'wrong',
+      newPassword: 'a new password',
+    });
     expect(response.json()).toMatchObject({ code: 'wrongPassword' });
   });
 
   test('only the device that changed it stays signed in', async () => {
     const member = await createUserWithPassword(server.context);
     const tablet = await signInDevice(member, 'Tablet');
-    await updateAccount(member, 'password', { currentPassword: TEST_PASSWORD, newPassword: 'a new password' });
+    await updateAccount(member, 'password', {
+      currentPassword: TEST_PASSWORD,
+      newPassword: 'a new password',
+    });
     expect([await isSignedIn(member), await isSignedIn(tablet)]).toEqual([true, false]);
   });
 
@@ -90,7 +103,11 @@ describe('marketing consents', () => {
     const member = await createUser(server.context);
     await updateAccount(member, 'marketing-consents', { marketing: true, nightMarketing: false });
     await updateAccount(member, 'marketing-consents', { marketing: false, nightMarketing: false });
-    const history = await server.db.selectFrom('consents').selectAll().where('userId', '=', member.id).execute();
+    const history = await server.db
+      .selectFrom('consents')
+      .selectAll()
+      .where('userId', '=', member.id)
+      .execute();
     expect((await getJson('/api/account', member)).consents).toEqual([]);
     expect(history).toMatchObject([{ kind: 'marketing', withdrawnAt: server.clock.now() }]);
   });

@@ -1,5 +1,10 @@
 import { MINUTE_MS } from '@mall/core/time/durations';
-import { createUserWithPassword, readResetLink, TEST_PASSWORD, verifyPhone } from '@mall/dev-server/fixtures/accounts';
+import {
+  createUserWithPassword,
+  readResetLink,
+  TEST_PASSWORD,
+  verifyPhone,
+} from '@mall/dev-server/fixtures/accounts';
 import { startTestServer } from '@mall/dev-server/testing/test-server';
 import { range } from 'es-toolkit';
 import { afterAll, describe, expect, test } from 'vitest';
@@ -50,7 +55,9 @@ describe('signing in and out', () => {
   });
 
   test('an account that is being deleted cannot sign in', async () => {
-    const { email } = await createUserWithPassword(server.context, { deletionRequestedAt: server.clock.now() });
+    const { email } = await createUserWithPassword(server.context, {
+      deletionRequestedAt: server.clock.now(),
+    });
     expect((await signIn(email, TEST_PASSWORD)).json()).toMatchObject({ code: 'accountBeingDeleted' });
   });
 
@@ -84,7 +91,9 @@ describe('sign-in limits', () => {
 
   test('sixty failures from many addresses block the email everywhere', async () => {
     const { email } = await createUserWithPassword(server.context);
-    await Promise.all(range(60).map((index) => signIn(email, 'not the password', { remoteAddress: `127.0.1.${index}` })));
+    await Promise.all(
+      range(60).map((index) => signIn(email, 'not the password', { remoteAddress: `127.0.1.${index}` })),
+    );
     expect((await signIn(email, TEST_PASSWORD)).statusCode).toBe(429);
   });
 });

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@mall/core/time/durations';
-import { generatePhone, readVerificationCode, TEST_PASSWORD, verifyPhone } from '@mall/dev-server/fixtures/accounts';
+import {
+  generatePhone,
+  readVerificationCode,
+  TEST_PASSWORD,
+  verifyPhone,
+} from '@mall/dev-server/fixtures/accounts';
 import { createCoupon } from '@mall/dev-server/fixtures/coupons';
 import { createUser } from '@mall/dev-server/fixtures/users';
 import { startTestServer } from '@mall/dev-server/testing/test-server';
@@ -11,7 +16,13 @@ const server = await startTestServer();
 afterAll(server.close);
 await createCoupon(server.context, { source: 'welcome', validDays: 30 });
 
-const REQUIRED_CONSENTS = { age14: true, terms: true, privacy: true, marketing: false, nightMarketing: false };
+const REQUIRED_CONSENTS = {
+  age14: true,
+  terms: true,
+  privacy: true,
+  marketing: false,
+  nightMarketing: false,
+};
 
 function requestCode(phone) {
   return server.request('POST', '/api/phone-verifications', { body: { phone } });
@@ -24,7 +35,9 @@ async function startVerification(phone = generatePhone()) {
 }
 
 async function confirmCode(verificationId, code) {
-  const response = await server.request('POST', '/api/phone-verifications/confirm', { body: { verificationId, code } });
+  const response = await server.request('POST', '/api/phone-verifications/confirm', {
+    body: { verificationId, code },
+  });
   return response.json();
 }
 
@@ -57,7 +70,10 @@ describe('verification codes', () => {
 
   test('a wrong code reports the attempts left', async () => {
     const { verificationId, wrongCode } = await startVerification();
-    expect(await confirmCode(verificationId, wrongCode)).toMatchObject({ code: 'wrongCode', details: { remainingAttempts: 4 } });
+    expect(await confirmCode(verificationId, wrongCode)).toMatchObject({
+      code: 'wrongCode',
+      details: { remainingAttempts: 4 },
+    });
   });
 
   test('five concurrent wrong codes use up the attempts', async () => {
@@ -68,7 +84,11 @@ describe('verification codes', () => {
 
   test('the code is not stored', async () => {
     const { verificationId, code } = await startVerification();
-    const row = await server.db.selectFrom('phoneVerifications').selectAll().where('id', '=', verificationId).executeTakeFirst();
+    const row = await server.db
+      .selectFrom('phoneVerifications')
+      .selectAll()
+      .where('id', '=', verificationId)
+      .executeTakeFirst();
     expect(row.codeHash).not.toContain(code);
   });
 
@@ -117,9 +137,13 @@ describe('signing up', () => {
   });
 
   test('each given consent is recorded with its time', async () => {
-    const session = await signUpWithPhone(generatePhone(), { consents: { ...REQUIRED_CONSENTS, marketing: true } });
+    const session = await signUpWithPhone(generatePhone(), {
+      consents: { ...REQUIRED_CONSENTS, marketing: true },
+    });
     const grantedAt = server.clock.now().toISOString();
-    expect((await getAccount(session)).consents).toEqual(['age14', 'terms', 'privacy', 'marketing'].map((kind) => ({ kind, grantedAt })));
+    expect((await getAccount(session)).consents).toEqual(
+      ['age14', 'terms', 'privacy', 'marketing'].map((kind) => ({ kind, grantedAt })),
+    );
   });
 
   test.each([
@@ -177,7 +201,11 @@ describe('welcome coupons', () => {
   test('a number gets none again after its account was anonymised', async () => {
     const phone = generatePhone();
     const { user } = await signUpWithPhone(phone);
-    await server.db.updateTable('users').set({ phone: null, email: null }).where('id', '=', user.id).execute();
+    await server.db
+      .updateTable('users')
+      .set({ phone: null, email: null })
+      .where('id', '=', user.id)
+      .execute();
     expect(await signUpWithPhone(phone)).toMatchObject({ welcomeCouponCount: 0 });
   });
 });

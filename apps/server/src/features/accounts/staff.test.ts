@@ -31,12 +31,19 @@ describe('member lookup', async () => {
     createdAt: new Date('2026-12-25T00:00:00+09:00'),
   });
 
-  test.each(['최은지', '최은', 'Eunji@Example.com', 'eun', '010-2468-1357', '+82 10 2468 1357', '010-2468', '2468-1357', '1357'])(
-    '%j finds the member',
-    async (search) => {
-      expect((await searchMembers({ search })).items).toMatchObject([{ id: member.id }]);
-    },
-  );
+  test.each([
+    '최은지',
+    '최은',
+    'Eunji@Example.com',
+    'eun',
+    '010-2468-1357',
+    '+82 10 2468 1357',
+    '010-2468',
+    '2468-1357',
+    '1357',
+  ])('%j finds the member', async (search) => {
+    expect((await searchMembers({ search })).items).toMatchObject([{ id: member.id }]);
+  });
 
   test.each(['%', '_', '\\'])('%j is plain text', async (search) => {
     expect((await searchMembers({ search })).items).toEqual([]);
@@ -59,7 +66,11 @@ describe('member lookup', async () => {
 
   test("a look at a member's details is logged", async () => {
     await server.request('GET', `/api/staff/members/${member.id}`, { as: consultant });
-    const entries = await server.db.selectFrom('staffLogEntries').selectAll().where('targetId', '=', member.id).execute();
+    const entries = await server.db
+      .selectFrom('staffLogEntries')
+      .selectAll()
+      .where('targetId', '=', member.id)
+      .execute();
     expect(entries).toMatchObject([{ action: 'getMember', staffId: consultant.id, statusCode: 200 }]);
   });
 });
@@ -79,7 +90,8 @@ describe('roles', () => {
   test('a grant and a removal apply to an existing session at once', async () => {
     const merchandiser = await createUser(server.context, { role: 'merchandiser' });
     const member = await createUser(server.context);
-    const getLookupStatus = async () => (await server.request('GET', '/api/staff/members', { as: member })).statusCode;
+    const getLookupStatus = async () =>
+      (await server.request('GET', '/api/staff/members', { as: member })).statusCode;
 
     expect(await getLookupStatus()).toBe(403);
     await changeRole(merchandiser, member, 'consultant');
@@ -94,7 +106,9 @@ describe('roles', () => {
 
   test('the last merchandiser cannot be removed', async () => {
     const merchandiser = await createUser(server.context, { role: 'merchandiser' });
-    expect((await changeRole(merchandiser, merchandiser, 'consultant')).json()).toMatchObject({ code: 'lastMerchandiser' });
+    expect((await changeRole(merchandiser, merchandiser, 'consultant')).json()).toMatchObject({
+      code: 'lastMerchandiser',
+    });
   });
 
   test('of two merchandisers who step down at the same time, one remains', async () => {

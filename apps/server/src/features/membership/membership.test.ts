@@ -26,7 +26,10 @@ beforeEach(() => {
 });
 
 async function recordLedgerEntry(attemptId, kind, amountWon, createdAt = server.clock.now()) {
-  await server.db.insertInto('ledgerEntries').values({ causeKey: randomUUID(), attemptId, kind, amountWon, createdAt }).execute();
+  await server.db
+    .insertInto('ledgerEntries')
+    .values({ causeKey: randomUUID(), attemptId, kind, amountWon, createdAt })
+    .execute();
 }
 
 /** Returns the id of the payment attempt. */
@@ -34,7 +37,16 @@ async function recordPayment(member, amountWon, paidAt = server.clock.now()) {
   const id = randomUUID();
   await server.db
     .insertInto('paymentAttempts')
-    .values({ id, orderId: randomUUID(), userId: member.id, method: 'card', status: 'paid', amountWon, createdAt: paidAt, expiresAt: paidAt })
+    .values({
+      id,
+      orderId: randomUUID(),
+      userId: member.id,
+      method: 'card',
+      status: 'paid',
+      amountWon,
+      createdAt: paidAt,
+      expiresAt: paidAt,
+    })
     .execute();
   await recordLedgerEntry(id, 'charge', amountWon, paidAt);
   return id;
@@ -95,7 +107,11 @@ describe('the monthly level', () => {
   test('a refund of a payment before the six months is not subtracted', async () => {
     const member = await createUser(server.context);
     await recordPayment(member, 200_000);
-    await recordLedgerEntry(await recordPayment(member, 90_000, getKstMonthStart(reviewAt, -7)), 'refund', 90_000);
+    await recordLedgerEntry(
+      await recordPayment(member, 90_000, getKstMonthStart(reviewAt, -7)),
+      'refund',
+      90_000,
+    );
     await runReview();
     expect(await getLevel(member)).toBe('silver');
   });
@@ -138,17 +154,27 @@ describe('the monthly coupons', () => {
     await runReview();
     server.clock.advance(8 * HOUR_MS);
     await server.runDueJobs();
-    const notices = await server.db.selectFrom('notifications').select('message').where('userId', '=', member.id).execute();
+    const notices = await server.db
+      .selectFrom('notifications')
+      .select('message')
+      .where('userId', '=', member.id)
+      .execute();
     expect(notices).toEqual([{ message: 'monthlyCouponsIssued' }]);
   });
 
   test('a review that fails in its second batch resumes and reaches everyone once', async () => {
     const name = 'Batch member';
     const lastId = 'ffffffff-ffff-4fff-bfff-ffffffffffff';
-    const members = [...range(NOTIFICATION_BATCH_SIZE).map(() => randomUUID()), lastId].map((id) => ({ id, name, createdAt: server.clock.now() }));
+    const members = [...range(NOTIFICATION_BATCH_SIZE).map(() => randomUUID()), lastId].map((id) => ({
+      id,
+      name,
+      createdAt: server.clock.now(),
+    }));
     await server.db.insertInto('users').values(members).execute();
 
-    await sql`alter table user_coupons add constraint injected_failure check (user_id <> ${sql.lit(lastId)})`.execute(server.db);
+    await sql`alter table user_coupons add constraint injected_failure check (user_id <> ${sql.lit(lastId)})`.execute(
+      server.db,
+    );
     await expect(runReview()).rejects.toThrow('injected_failure');
     await sql`alter table user_coupons drop constraint injected_failure`.execute(server.db);
     await runReview();

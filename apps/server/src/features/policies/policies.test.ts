@@ -4,7 +4,9 @@ import { startTestServer } from '@mall/dev-server/testing/test-server';
 import { afterAll, expect, test } from 'vitest';
 import { insertDefaultPolicies } from './default-policies.ts';
 
-const server = await startTestServer({ environment: { MALL_PHONE: '1588-0000', MALL_REPRESENTATIVE: '김대표' } });
+const server = await startTestServer({
+  environment: { MALL_PHONE: '1588-0000', MALL_REPRESENTATIVE: '김대표' },
+});
 afterAll(server.close);
 
 const merchandiser = await createUser(server.context, { role: 'merchandiser' });
@@ -14,7 +16,10 @@ async function getPolicy(kind, query) {
 }
 
 function publishPolicy(policy, koreanText) {
-  return server.request('PUT', `/api/staff/policies/${policy.kind}`, { as: merchandiser, body: { ...policy, koreanText } });
+  return server.request('PUT', `/api/staff/policies/${policy.kind}`, {
+    as: merchandiser,
+    body: { ...policy, koreanText },
+  });
 }
 
 test.each(policyKindSchema.options)('a guest reads the default %s policy in both languages', async (kind) => {
@@ -49,5 +54,9 @@ test('a restart keeps an edited policy', async () => {
 
 test("the mall's details come from the settings", async () => {
   const response = await server.request('GET', '/api/mall');
-  expect(response.json()).toMatchObject({ phone: '1588-0000', representative: '김대표', privacyOfficer: '김대표' });
+  expect(response.json()).toMatchObject({
+    phone: '1588-0000',
+    representative: '김대표',
+    privacyOfficer: '김대표',
+  });
 });

@@ -24,7 +24,11 @@ export default function AccountScreen({ navigation }: ScreenProps<'Account'>) {
           {({ email, name, phone }) => (
             <>
               <ListRow title={t('email')} description={email ?? t('account.notSet')} />
-              <ListRow title={t('name')} description={name} onPress={() => navigation.navigate('ChangeName')} />
+              <ListRow
+                title={t('name')}
+                description={name}
+                onPress={() => navigation.navigate('ChangeName')}
+              />
               <ListRow
                 title={t('phone')}
                 description={phone ? format.phone(phone) : t('account.notSet')}
@@ -36,8 +40,16 @@ export default function AccountScreen({ navigation }: ScreenProps<'Account'>) {
       </Section>
       <Divider band />
       <Section gap={0}>
-        <ListRow icon={KeyRound} title={t('account.changePassword')} onPress={() => navigation.navigate('ChangePassword')} />
-        <ListRow icon={MonitorSmartphone} title={t('devices.title')} onPress={() => navigation.navigate('Devices')} />
+        <ListRow
+          icon={KeyRound}
+          title={t('account.changePassword')}
+          onPress={() => navigation.navigate('ChangePassword')}
+        />
+        <ListRow
+          icon={MonitorSmartphone}
+          title={t('devices.title')}
+          onPress={() => navigation.navigate('Devices')}
+        />
         <SignOutRow />
       </Section>
     </Screen>

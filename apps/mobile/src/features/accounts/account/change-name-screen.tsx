@@ -32,7 +32,13 @@ export default function ChangeNameScreen({ navigation }: ScreenProps<'ChangeName
 
   return (
     <Screen title={t('account.changeName')} padded>
-      <TextField label={t('name')} kind="name" autoFocus onSubmitEditing={form.submit} {...form.field('name')} />
+      <TextField
+        label={t('name')}
+        kind="name"
+        autoFocus
+        onSubmitEditing={form.submit}
+        {...form.field('name')}
+      />
       <FormError form={form} />
       <Button label={tUi('save')} loading={form.isSubmitting} requiresNetwork onPress={form.submit} />
     </Screen>

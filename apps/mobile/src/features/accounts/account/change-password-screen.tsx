@@ -26,12 +26,31 @@ export default function ChangePasswordScreen({ navigation }: ScreenProps<'Change
 
   return (
     <Screen title={t('account.changePassword')} padded>
-      <TextField label={t('account.currentPassword')} kind="password" autoFocus {...form.field('currentPassword')} />
-      <NewPasswordField label={t('newPassword')} onSubmitEditing={form.submit} {...form.field('newPassword')} />
+      <TextField
+        label={t('account.currentPassword')}
+        kind="password"
+        autoFocus
+        {...form.field('currentPassword')}
+      />
+      <NewPasswordField
+        label={t('newPassword')}
+        onSubmitEditing={form.submit}
+        {...form.field('newPassword')}
+      />
       <Notice message={t('account.otherDevicesNotice')} />
       <FormError form={form} />
-      <Button label={t('account.changePassword')} loading={form.isSubmitting} requiresNetwork onPress={form.submit} />
-      <Button variant="text" size="small" label={t('reset.title')} onPress={() => navigation.navigate('ForgotPassword')} />
+      <Button
+        label={t('account.changePassword')}
+        loading={form.isSubmitting}
+        requiresNetwork
+        onPress={form.submit}
+      />
+      <Button
+        variant="text"
+        size="small"
+        label={t('reset.title')}
+        onPress={() => navigation.navigate('ForgotPassword')}
+      />
     </Screen>
   );
 }

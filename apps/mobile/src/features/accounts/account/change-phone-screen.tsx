@@ -9,7 +9,9 @@ import { PhoneVerification } from '../verification/phone-verification';
 
 export default function ChangePhoneScreen({ navigation }: ScreenProps<'ChangePhone'>) {
   const t = useAccountStrings();
-  const save = useAccountMutation((verificationId: string) => api.put('/api/account/phone', { body: { verificationId } }));
+  const save = useAccountMutation((verificationId: string) =>
+    api.put('/api/account/phone', { body: { verificationId } }),
+  );
 
   async function changePhone({ verificationId }: PhoneProof) {
     await save.mutateAsync(verificationId);
@@ -19,7 +21,11 @@ export default function ChangePhoneScreen({ navigation }: ScreenProps<'ChangePho
 
   return (
     <Screen title={t('account.changePhone')} padded>
-      <PhoneVerification heading={t('account.newPhoneHeading')} description={t('signUp.phoneDescription')} onVerified={changePhone} />
+      <PhoneVerification
+        heading={t('account.newPhoneHeading')}
+        description={t('signUp.phoneDescription')}
+        onVerified={changePhone}
+      />
     </Screen>
   );
 }

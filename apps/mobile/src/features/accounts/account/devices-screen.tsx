@@ -62,7 +62,8 @@ export default function DevicesScreen() {
   const t = useAccountStrings();
   const query = useInfiniteQuery({
     queryKey: SESSIONS_QUERY_KEY,
-    queryFn: ({ pageParam, signal }) => api.get('/api/sessions', { params: { query: { cursor: pageParam } }, signal }),
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/api/sessions', { params: { query: { cursor: pageParam } }, signal }),
     staleTime: 0,
     ...cursorPaging,
   });
@@ -75,11 +76,23 @@ export default function DevicesScreen() {
       scroll={false}
       bottomBar={
         hasOtherDevices && (
-          <Button variant="secondary" label={t('devices.signOutOthers')} loading={revocation.isPending} requiresNetwork onPress={() => revocation.mutate()} />
+          <Button
+            variant="secondary"
+            label={t('devices.signOutOthers')}
+            loading={revocation.isPending}
+            requiresNetwork
+            onPress={() => revocation.mutate()}
+          />
         )
       }
     >
-      <PagedList query={query} getKey={(session) => session.id} renderItem={(session) => <DeviceRow {...session} />} empty={null} dividers />
+      <PagedList
+        query={query}
+        getKey={(session) => session.id}
+        renderItem={(session) => <DeviceRow {...session} />}
+        empty={null}
+        dividers
+      />
     </Screen>
   );
 }

@@ -11,7 +11,9 @@ import { useAccountStrings } from '../strings';
 function ConsentSwitches({ consents }: Pick<Account, 'consents'>) {
   const t = useAccountStrings();
   const format = useFormat();
-  const save = useAccountMutation((body: MarketingConsents) => api.put('/api/account/marketing-consents', { body }));
+  const save = useAccountMutation((body: MarketingConsents) =>
+    api.put('/api/account/marketing-consents', { body }),
+  );
   const marketingConsent = consents.find(({ kind }) => kind === 'marketing');
   const savedAnswers = {
     marketing: marketingConsent !== undefined,

@@ -20,12 +20,19 @@ export function SignOutRow() {
   const t = useAccountStrings();
 
   async function confirmAndSignOut() {
-    if (!(await askConfirmation({ title: t('account.signOutQuestion'), confirmLabel: t('account.signOut') }))) return;
+    if (!(await askConfirmation({ title: t('account.signOutQuestion'), confirmLabel: t('account.signOut') })))
+      return;
     await revokeSession();
     openTab('My');
     await endSession();
     showToast(t('account.signedOut'));
   }
 
-  return <ListRow icon={LogOut} title={t('account.signOut')} onPress={() => confirmAndSignOut().catch(showErrorToast)} />;
+  return (
+    <ListRow
+      icon={LogOut}
+      title={t('account.signOut')}
+      onPress={() => confirmAndSignOut().catch(showErrorToast)}
+    />
+  );
 }

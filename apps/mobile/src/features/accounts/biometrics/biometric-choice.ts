@@ -17,15 +17,18 @@ interface OfferState {
 
 // Belongs to the device rather than the account, so that signing out does not bring the offer back.
 const offerStore = create<OfferState>()(
-  persist((): OfferState => ({ isDeclined: false }), { name: 'biometric-offer', storage: createStoreStorage() }),
+  persist((): OfferState => ({ isDeclined: false }), {
+    name: 'biometric-offer',
+    storage: createStoreStorage(),
+  }),
 );
 
 // The protection is on the device, so it does not wait for the server's record of the choice.
 function recordChoice(biometricEnabled: boolean): void {
   offerStore.setState({ isDeclined: !biometricEnabled });
   api.put('/api/account/biometric-login', { body: { biometricEnabled } }).catch((error: unknown) => {
- if (!isTransientError(error)) reportError({ error, source: 'biometric-choice' });
-});
+    if (!isTransientError(error)) reportError({ error, source: 'biometric-choice' });
+  });
 }
 
 export async function turnOnBiometricLogin(): Promise<void> {

@@ -31,7 +31,13 @@ export function BiometricSignIn() {
   return (
     <>
       {hasBiometricLogin && (
-        <Button variant="secondary" icon={ScanFace} label={t('biometrics.signIn')} loading={unlock.isPending} onPress={() => unlock.mutate()} />
+        <Button
+          variant="secondary"
+          icon={ScanFace}
+          label={t('biometrics.signIn')}
+          loading={unlock.isPending}
+          onPress={() => unlock.mutate()}
+        />
       )}
       {noticeKey && <Notice tone="warning" message={t(noticeKey)} />}
     </>

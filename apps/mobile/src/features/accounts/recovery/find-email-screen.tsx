@@ -17,7 +17,11 @@ export default function FindEmailScreen() {
   return (
     <Screen title={t('findEmail.title')} padded>
       {!proof && (
-        <PhoneVerification heading={t('findEmail.heading')} description={t('findEmail.description')} onVerified={setProof} />
+        <PhoneVerification
+          heading={t('findEmail.heading')}
+          description={t('findEmail.description')}
+          onVerified={setProof}
+        />
       )}
       {proof?.hasAccount === true && <FoundAccount verificationId={proof.verificationId} />}
       {proof?.hasAccount === false && (

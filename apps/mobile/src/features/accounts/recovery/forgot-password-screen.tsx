@@ -40,7 +40,13 @@ export default function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassw
   return (
     <Screen title={t('reset.title')} padded>
       <FormHeading heading={t('reset.heading')} description={t('reset.description')} />
-      <TextField label={t('email')} kind="email" autoFocus onSubmitEditing={form.submit} {...form.field('email')} />
+      <TextField
+        label={t('email')}
+        kind="email"
+        autoFocus
+        onSubmitEditing={form.submit}
+        {...form.field('email')}
+      />
       <FormError form={form} />
       <Button label={t('reset.send')} loading={form.isSubmitting} requiresNetwork onPress={form.submit} />
     </Screen>

@@ -26,10 +26,20 @@ export default function ResetPasswordScreen({ route, navigation }: ScreenProps<'
   return (
     <Screen title={t('reset.title')} padded>
       <FormHeading heading={t('reset.newHeading')} description={t('account.otherDevicesNotice')} />
-      <NewPasswordField label={t('newPassword')} autoFocus onSubmitEditing={form.submit} {...form.field('password')} />
+      <NewPasswordField
+        label={t('newPassword')}
+        autoFocus
+        onSubmitEditing={form.submit}
+        {...form.field('password')}
+      />
       <FormError form={form} />
       <Button label={t('reset.submit')} loading={form.isSubmitting} requiresNetwork onPress={form.submit} />
-      <Button variant="text" size="small" label={t('reset.sendAgain')} onPress={() => navigation.replace('ForgotPassword')} />
+      <Button
+        variant="text"
+        size="small"
+        label={t('reset.sendAgain')}
+        onPress={() => navigation.replace('ForgotPassword')}
+      />
     </Screen>
   );
 }

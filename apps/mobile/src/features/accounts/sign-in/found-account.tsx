@@ -20,7 +20,10 @@ export function FoundAccount({ verificationId }: { verificationId: string }) {
     <QueryView query={query}>
       {({ email }) => (
         <>
-          <FormHeading heading={t('findEmail.found')} description={t('findEmail.foundDescription', { email })} />
+          <FormHeading
+            heading={t('findEmail.found')}
+            description={t('findEmail.foundDescription', { email })}
+          />
           <PasswordForm knownEmail={email} />
           <Text variant="caption" color="textMuted" align="center">
             {t('findEmail.notMine')}

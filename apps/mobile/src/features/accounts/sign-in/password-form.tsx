@@ -48,11 +48,20 @@ export function PasswordForm({ knownEmail }: { knownEmail?: string }) {
         onSubmitEditing={form.submit}
         {...form.field('password')}
       />
-      {isTransientError(signIn.error) ? <Notice tone="warning" message={t('signIn.unavailable')} /> : <FormError form={form} />}
+      {isTransientError(signIn.error) ? (
+        <Notice tone="warning" message={t('signIn.unavailable')} />
+      ) : (
+        <FormError form={form} />
+      )}
       <Button label={t('signIn.title')} loading={form.isSubmitting} onPress={form.submit} />
       <Row wrap justify="center" gap={16}>
         {knownEmail === undefined && (
-          <Button variant="text" size="small" label={t('findEmail.title')} onPress={() => navigation.navigate('FindEmail')} />
+          <Button
+            variant="text"
+            size="small"
+            label={t('findEmail.title')}
+            onPress={() => navigation.navigate('FindEmail')}
+          />
         )}
         <Button
           variant="text"

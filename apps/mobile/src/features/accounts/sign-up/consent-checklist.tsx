@@ -25,7 +25,13 @@ export function ConsentChecklist({ form }: { form: Form<SignUpValues> }) {
   const hasError = consentRows.some(({ kind }) => form.fieldAt(`consents.${kind}`).error);
 
   function setAllConsents(isGranted: boolean) {
-    setConsents({ age14: isGranted, terms: isGranted, privacy: isGranted, marketing: isGranted, nightMarketing: isGranted });
+    setConsents({
+      age14: isGranted,
+      terms: isGranted,
+      privacy: isGranted,
+      marketing: isGranted,
+      nightMarketing: isGranted,
+    });
   }
 
   function setConsent(kind: ConsentKind, isGranted: boolean) {

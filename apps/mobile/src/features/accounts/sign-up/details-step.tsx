@@ -25,11 +25,19 @@ export function DetailsStep({ form, phone }: { form: Form<SignUpValues>; phone: 
       bottomBar={
         <>
           <FormError form={form} />
-          <Button label={t('signUp.submit')} loading={form.isSubmitting} requiresNetwork onPress={form.submit} />
+          <Button
+            label={t('signUp.submit')}
+            loading={form.isSubmitting}
+            requiresNetwork
+            onPress={form.submit}
+          />
         </>
       }
     >
-      <FormHeading heading={t('signUp.detailsHeading')} description={t('signUp.verified', { phone: format.phone(phone) })} />
+      <FormHeading
+        heading={t('signUp.detailsHeading')}
+        description={t('signUp.verified', { phone: format.phone(phone) })}
+      />
       <TextField
         label={t('name')}
         kind="name"

@@ -22,7 +22,11 @@ export function SignUpFlow({ initialProof }: { initialProof: PhoneProof | null }
       {proof ? (
         <FoundAccount verificationId={proof.verificationId} />
       ) : (
-        <PhoneVerification heading={t('signUp.phoneHeading')} description={t('signUp.phoneDescription')} onVerified={setProof} />
+        <PhoneVerification
+          heading={t('signUp.phoneHeading')}
+          description={t('signUp.phoneDescription')}
+          onVerified={setProof}
+        />
       )}
     </Screen>
   );

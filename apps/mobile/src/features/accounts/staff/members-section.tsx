@@ -22,7 +22,10 @@ export default function MembersSection() {
     <RecordList
       queryKey={MEMBERS_QUERY_KEY}
       searchLabel={t('search')}
-      filters={{ role: { label: t('role'), options: roleOptions }, joinedOn: { label: t('joined'), type: 'date' } }}
+      filters={{
+        role: { label: t('role'), options: roleOptions },
+        joinedOn: { label: t('joined'), type: 'date' },
+      }}
       fetchPage={(query) => api.get('/api/staff/members', { params: { query } })}
       columns={[
         { title: tAccount('name'), render: (member) => member.name },
@@ -30,10 +33,19 @@ export default function MembersSection() {
         { title: tAccount('email'), flex: 2, render: (member) => member.email },
         { title: t('level'), tableOnly: true, render: (member) => getLevelName(member.level) },
         { title: t('joined'), flex: 1.3, tableOnly: true, render: (member) => format.date(member.createdAt) },
-        { title: t('role'), render: ({ role }) => <Badge tone={role === 'member' ? 'neutral' : 'brand'} label={t(`roles.${role}`)} /> },
+        {
+          title: t('role'),
+          render: ({ role }) => (
+            <Badge tone={role === 'member' ? 'neutral' : 'brand'} label={t(`roles.${role}`)} />
+          ),
+        },
       ]}
       renderDetail={(id) => (
-        <RecordDetail id={id} queryKey={MEMBERS_QUERY_KEY} load={() => api.get('/api/staff/members/{id}', { params: { path: { id } } })}>
+        <RecordDetail
+          id={id}
+          queryKey={MEMBERS_QUERY_KEY}
+          load={() => api.get('/api/staff/members/{id}', { params: { path: { id } } })}
+        >
           {(member) => <MemberPage member={member} />}
         </RecordDetail>
       )}

@@ -61,19 +61,37 @@ export function CodeForm({ sentCode, onResent, onChangeNumber, onVerified }: Cod
 
   return (
     <>
-      <FormHeading heading={t('verification.heading')} description={t('verification.sentTo', { phone: format.phone(phone) })} />
+      <FormHeading
+        heading={t('verification.heading')}
+        description={t('verification.sentTo', { phone: format.phone(phone) })}
+      />
       <TextField
         label={t('verification.code')}
         kind="code"
-        hint={remainingMs > 0 ? t('verification.timeLeft', { time: format.countdown(remainingMs) }) : t('verification.expired')}
+        hint={
+          remainingMs > 0
+            ? t('verification.timeLeft', { time: format.countdown(remainingMs) })
+            : t('verification.expired')
+        }
         autoFocus
         onSubmitEditing={form.submit}
         {...form.field('code')}
       />
       <FormError form={form} />
-      <Button label={t('verification.confirm')} loading={form.isSubmitting} requiresNetwork onPress={form.submit} />
+      <Button
+        label={t('verification.confirm')}
+        loading={form.isSubmitting}
+        requiresNetwork
+        onPress={form.submit}
+      />
       <Row wrap justify="center" gap={16}>
-        <Button variant="text" size="small" label={t('verification.resend')} loading={resend.isPending} onPress={() => resend.mutate()} />
+        <Button
+          variant="text"
+          size="small"
+          label={t('verification.resend')}
+          loading={resend.isPending}
+          onPress={() => resend.mutate()}
+        />
         <Button variant="text" size="small" label={t('verification.changeNumber')} onPress={onChangeNumber} />
       </Row>
     </>

@@ -48,7 +48,12 @@ export function PhoneVerification({ onVerified, ...headingProps }: PhoneVerifica
         {...form.field('phone')}
       />
       <FormError form={form} />
-      <Button label={t('verification.send')} loading={form.isSubmitting} requiresNetwork onPress={form.submit} />
+      <Button
+        label={t('verification.send')}
+        loading={form.isSubmitting}
+        requiresNetwork
+        onPress={form.submit}
+      />
     </>
   );
 }

@@ -28,15 +28,35 @@ function PolicyForm({ id }: { id: string }) {
       queryKey={POLICIES_QUERY_KEY}
       load={() => fetchPolicy(policyKindSchema.parse(id))}
       schema={policyTextsSchema}
-      toValues={(policy?: ApiResponse<'/api/policies/{kind}'>) => ({ koreanText: policy?.koreanText ?? '', englishText: policy?.englishText ?? '' })}
+      toValues={(policy?: ApiResponse<'/api/policies/{kind}'>) => ({
+        koreanText: policy?.koreanText ?? '',
+        englishText: policy?.englishText ?? '',
+      })}
       getTitle={(policy) => t(policy ? `kinds.${policy.kind}` : 'title')}
       renderHeader={() => <Notice message={t('editor.notice')} />}
       renderActions={({ kind }) => (
-        <Button variant="text" size="small" label={t('editor.view')} onPress={() => navigation.navigate('Policy', { kind })} />
+        <Button
+          variant="text"
+          size="small"
+          label={t('editor.view')}
+          onPress={() => navigation.navigate('Policy', { kind })}
+        />
       )}
       fields={[
-        { name: 'koreanText', type: 'multiline', label: t('editor.koreanText'), hint: t('editor.syntax'), characterLimit: MAX_POLICY_LENGTH },
-        { name: 'englishText', type: 'multiline', label: t('editor.englishText'), hint: t('editor.syntax'), characterLimit: MAX_POLICY_LENGTH },
+        {
+          name: 'koreanText',
+          type: 'multiline',
+          label: t('editor.koreanText'),
+          hint: t('editor.syntax'),
+          characterLimit: MAX_POLICY_LENGTH,
+        },
+        {
+          name: 'englishText',
+          type: 'multiline',
+          label: t('editor.englishText'),
+          hint: t('editor.syntax'),
+          characterLimit: MAX_POLICY_LENGTH,
+        },
       ]}
       update={(body, { kind, version }) =>
         api.put('/api/staff/policies/{kind}', { params: { path: { kind } }, body: { ...body, version } })
@@ -54,7 +74,10 @@ export default function PoliciesSection() {
       fetchPage={fetchAllPolicies}
       columns={[
         { title: t('editor.policy'), render: ({ kind }) => t(`kinds.${kind}`) },
-        { title: t('editor.currentVersion'), render: ({ version, publishedAt }) => t('version', { version, date: format.date(publishedAt) }) },
+        {
+          title: t('editor.currentVersion'),
+          render: ({ version, publishedAt }) => t('version', { version, date: format.date(publishedAt) }),
+        },
       ]}
       renderDetail={(id) => <PolicyForm id={id} />}
     />
