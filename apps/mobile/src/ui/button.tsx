@@ -62,7 +62,7 @@ export function Button({
   return (
     <Pressable
       {...props}
-      onPress={() => void onPress()}
+      onPress={onPress}
       disabled={isUnavailable || loading}
       aria-busy={loading}
       background={isUnavailable && background ? 'surface' : background}

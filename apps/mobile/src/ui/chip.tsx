@@ -57,7 +57,7 @@ interface ChipGroupProps<Value> extends SingleChoiceProps<Value> {
   wrap?: boolean;
 }
 
-export function ChipGroup<Value>({ label, options, value, onChange, wrap }: ChipGroupProps<Value>) {
+export function ChipGroup<const Value>({ label, options, value, onChange, wrap }: ChipGroupProps<Value>) {
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={wrap} style={{ columnGap: 8 }}>
       {options.map((option) => (

@@ -114,7 +114,7 @@ export function RadioRow({ label, description, selected, onPress, disabled, trai
   );
 }
 
-export function RadioGroup<Value>({
+export function RadioGroup<const Value>({
   label,
   options,
   value,
@@ -142,7 +142,17 @@ export function SwitchRow({ label, description, value, onChange, disabled }: Tog
   const thumbColors = { thumbColor: colors.onScrim, activeThumbColor: colors.onScrim };
   return (
     <Row style={[styles.row, { minHeight: 56 }]}>
-      <ChoiceLabel label={label} description={description} />
+      <Pressable
+        flex
+        role="none"
+        accessible={false}
+        tabIndex={-1}
+        disabled={disabled}
+        hitSlop={{ top: 8, bottom: 8 }}
+        onPress={() => onChange(!value)}
+      >
+        <ChoiceLabel label={label} description={description} />
+      </Pressable>
       <Switch
         aria-label={label}
         value={value}

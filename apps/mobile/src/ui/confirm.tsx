@@ -7,7 +7,7 @@ import { Row, Stack } from './layout';
 import { useUiStrings } from './strings';
 import { Text } from './text';
 
-export interface ConfirmOptions {
+interface ConfirmOptions {
   title: string;
   message?: string;
   confirmLabel?: string;
@@ -30,6 +30,10 @@ function settleRequest(isConfirmed: boolean) {
 export function askConfirmation(options: ConfirmOptions): Promise<boolean> {
   settleRequest(false);
   return new Promise((resolve) => useConfirmStore.setState({ request: { ...options, resolve } }));
+}
+
+export function useIsConfirming(): boolean {
+  return useConfirmStore((state) => state.request !== null);
 }
 
 export function ConfirmDialog() {

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@mall/core/time/durations';
 import { countDaysBetween, getKstDay, getKstParts } from '@mall/core/time/kst';
 import { getServerNow } from '../platform/api';
+import { useLanguage, type Language } from '../platform/i18n';
 import { useFormatStrings } from './format-strings';
 
 /** A Date, an ISO 8601 instant or a KST day. A day parses as 00:00 UTC, which is 09:00 of that day in KST. */
@@ -16,6 +17,24 @@ const relativeDayKeys = new Map<number, 'yesterday' | 'today' | 'tomorrow'>([
 
 export function formatNumber(value: number): string {
   return String(value).replace(/\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
+// In descending order. Korean counts in powers of 10,000.
+const compactUnits: Record<Language, [size: number, suffix: string][]> = {
+  ko: [
+    [1e8, '억'],
+    [1e4, '만'],
+  ],
+  en: [
+    [1e9, 'B'],
+    [1e6, 'M'],
+    [1e3, 'K'],
+  ],
+};
+
+function formatCompactNumber(value: number, language: Language): string {
+  const [size, suffix] = compactUnits[language].find(([unitSize]) => Math.abs(value) >= unitSize) ?? [1, ''];
+  return formatNumber(Math.trunc((value * 10) / size) / 10) + suffix;
 }
 
 function padTwoDigits(value: number): string {
@@ -35,7 +54,7 @@ function formatPhone(phone: string): string {
     .replace(/^(?:\+82|0)(2|\d{2})(\d{3,4})(\d{4})$/, '0$1-$2-$3');
 }
 
-function createFormatters(t: ReturnType<typeof useFormatStrings>) {
+function createFormatters(t: ReturnType<typeof useFormatStrings>, language: Language) {
   const weekdayNames = t('weekdayNames').split(' ');
   const monthNames = t('monthNames').split(' ');
 
@@ -69,6 +88,7 @@ function createFormatters(t: ReturnType<typeof useFormatStrings>) {
 
   return {
     number: formatNumber,
+    compactNumber: (value: number) => formatCompactNumber(value, language),
     won: (amountWon: number) => t('won', { amount: formatNumber(amountWon) }),
     phone: formatPhone,
     countdown: formatCountdown,
@@ -89,5 +109,6 @@ export type Formatters = ReturnType<typeof createFormatters>;
 /** Formatters for the current language. Dates are in KST whatever the device's time zone. */
 export function useFormat(): Formatters {
   const t = useFormatStrings();
-  return useMemo(() => createFormatters(t), [t]);
+  const language = useLanguage();
+  return useMemo(() => createFormatters(t, language), [t, language]);
 }

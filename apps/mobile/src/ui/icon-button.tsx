@@ -27,7 +27,7 @@ export function IconButton({
   return (
     <Pressable
       aria-label={count > 0 ? `${label}, ${count}` : label}
-      onPress={() => void onPress()}
+      onPress={onPress}
       disabled={disabled}
       background={background}
       radius="full"

@@ -16,11 +16,11 @@ interface KeyValueProps {
 export function KeyValue({ label, value, color, strong, trailing }: KeyValueProps) {
   return (
     <Row gap={8}>
-      <Row flex accessible align="baseline" gap={16}>
-        <Text bold={strong} color={strong ? 'text' : 'textMuted'} style={{ maxWidth: '55%' }}>
+      <Row flex accessible wrap={Boolean(trailing)} align="baseline" style={{ columnGap: 16 }}>
+        <Text bold={strong} color={strong ? 'text' : 'textMuted'} style={{ maxWidth: '55%', flexShrink: 0 }}>
           {label}
         </Text>
-        <Text flex variant={strong ? 'title' : 'body'} color={color} align="right">
+        <Text style={{ flexGrow: 1 }} variant={strong ? 'title' : 'body'} color={color} align="right">
           {value}
         </Text>
       </Row>

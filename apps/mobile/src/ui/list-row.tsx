@@ -53,7 +53,7 @@ export function ListRow({
   );
   if (!onPress) return <Stack {...rowLayout}>{content}</Stack>;
   return (
-    <Pressable {...rowLayout} onPress={() => void onPress()}>
+    <Pressable {...rowLayout} onPress={onPress}>
       {content}
       <Icon icon={ChevronRight} size={20} color="outline" />
     </Pressable>

@@ -52,7 +52,7 @@ export function Notice({ message, title, tone = 'neutral', icon, action, childre
         {action && (
           <Pressable
             justify="center"
-            onPress={() => void action.onPress()}
+            onPress={action.onPress}
             style={{ minHeight: TOUCH_TARGET, marginVertical: -10 }}
           >
             <Text variant="caption" bold underline color={text}>

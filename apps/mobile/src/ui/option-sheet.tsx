@@ -8,7 +8,12 @@ interface OptionSheetProps<Value> extends SingleChoiceProps<Value> {
 }
 
 /** A sheet of options that closes when one is chosen. */
-export function OptionSheet<Value>({ visible, onClose, onChange, ...choiceProps }: OptionSheetProps<Value>) {
+export function OptionSheet<const Value>({
+  visible,
+  onClose,
+  onChange,
+  ...choiceProps
+}: OptionSheetProps<Value>) {
   return (
     <Sheet visible={visible} title={choiceProps.label} onClose={onClose}>
       <RadioGroup

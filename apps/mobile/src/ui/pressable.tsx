@@ -1,4 +1,5 @@
 import {
+  Platform,
   Pressable as NativePressable,
   type PressableProps as NativePressableProps,
   type ViewProps,
@@ -7,17 +8,29 @@ import { useBoxStyle, type BoxStyleProps } from './layout';
 
 const PRESSED_STYLE = { opacity: 0.6 };
 const DISABLED_STYLE = { opacity: 0.4 };
+const TOGGLE_ROLES: ViewProps['role'][] = ['checkbox', 'radio', 'switch', 'tab'];
 
-interface PressableProps extends BoxStyleProps, Omit<NativePressableProps, 'style'> {
+interface PressableProps extends BoxStyleProps, Omit<NativePressableProps, 'style' | 'onPress'> {
+  onPress?: () => unknown;
   style?: ViewProps['style'];
 }
 
 /** A Stack that can be pressed. It dims while pressed and is a button unless `role` says otherwise. */
-export function Pressable({ style, ...props }: PressableProps) {
+export function Pressable({ role = 'button', onPress, style, ...props }: PressableProps) {
   const [boxStyle, pressableProps] = useBoxStyle(props);
+  // react-native-web handles the space bar for buttons only.
+  const needsSpaceHandler = Platform.OS === 'web' && TOGGLE_ROLES.includes(role) && !props.disabled;
+  const pressOnSpace: ViewProps['onKeyDown'] = (event) => {
+    if (event.nativeEvent.key !== ' ') return;
+    event.preventDefault();
+    onPress?.();
+  };
+
   return (
     <NativePressable
-      role="button"
+      role={role}
+      onPress={onPress && (() => void onPress())}
+      onKeyDown={needsSpaceHandler ? pressOnSpace : undefined}
       {...pressableProps}
       style={({ pressed }) => [boxStyle, props.disabled && DISABLED_STYLE, style, pressed && PRESSED_STYLE]}
     />

@@ -8,7 +8,7 @@ import {
   StyleSheet,
   type ScrollViewInstance,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from './header';
 import { Divider, Stack } from './layout';
 import { useTheme } from './theme';
@@ -57,6 +57,8 @@ export function Screen({
   const navigation = useNavigation();
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
+  // The frame starts below the offline banner while that is shown.
+  const frame = useSafeAreaFrame();
   const refreshProps = usePullToRefresh(onRefresh);
   const isTabScreen = use(BottomTabBarHeightContext) !== undefined;
   const hasBack = !hideBack && (!isTabScreen || onBack !== undefined);
@@ -68,7 +70,7 @@ export function Screen({
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms need padding.
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+      keyboardVerticalOffset={frame.y - bottomInset}
       style={{
         flex: 1,
         backgroundColor: colors.background,

@@ -5,7 +5,7 @@ import type { SingleChoiceProps } from './option';
 import { OptionSheet } from './option-sheet';
 
 /** A sort or filter chip. The first option is the default, and any other highlights the chip. */
-export function SelectChip<Value>(props: SingleChoiceProps<Value>) {
+export function SelectChip<const Value>(props: SingleChoiceProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedIndex = props.options.findIndex((option) => option.value === props.value);
   const shownLabel = props.options[selectedIndex]?.label;

@@ -1,12 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from './backdrop';
 import { EnterTransition } from './enter-transition';
 import { IconButton } from './icon-button';
 import { Row, Stack } from './layout';
-import { OverlayHost } from './overlay-host';
+import { ModalLayer } from './overlay-host';
 import { useUiStrings } from './strings';
 import { Text } from './text';
 import { COLUMN_WIDTH, GUTTER } from './tokens';
@@ -32,13 +32,7 @@ export function Sheet({ visible, title, onClose, footer, scroll = true, children
   if (!visible) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -79,8 +73,7 @@ export function Sheet({ visible, title, onClose, footer, scroll = true, children
           </Stack>
         </EnterTransition>
       </KeyboardAvoidingView>
-      <OverlayHost />
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -27,6 +27,9 @@ export const useUiStrings = defineStrings('ui', {
     copyFailed: '복사하지 못했어요',
     send: '보내기',
     clear: '지우기',
+    noData: '데이터가 없어요',
+    showValues: '표로 보기',
+    showChart: '그래프로 보기',
   },
   en: {
     back: 'Back',
@@ -54,5 +57,8 @@ export const useUiStrings = defineStrings('ui', {
     copyFailed: 'Could not copy',
     send: 'Send',
     clear: 'Clear',
+    noData: 'No data',
+    showValues: 'Show values',
+    showChart: 'Show chart',
   },
 });

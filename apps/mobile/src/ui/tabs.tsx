@@ -6,7 +6,7 @@ import { useTheme } from './theme';
 import { TOUCH_TARGET } from './tokens';
 
 /** Underlined tabs that switch the content below them. Place them edge to edge. */
-export function Tabs<Value>({ label, options, value, onChange }: SingleChoiceProps<Value>) {
+export function Tabs<const Value>({ label, options, value, onChange }: SingleChoiceProps<Value>) {
   const { colors } = useTheme();
   return (
     <Row
@@ -46,7 +46,7 @@ export function Tabs<Value>({ label, options, value, onChange }: SingleChoicePro
 }
 
 /** A switch between two to four views. Place it inside gutters. */
-export function SegmentedTabs<Value>({ label, options, value, onChange }: SingleChoiceProps<Value>) {
+export function SegmentedTabs<const Value>({ label, options, value, onChange }: SingleChoiceProps<Value>) {
   const { isDark } = useTheme();
   const selectedBackground = isDark ? 'border' : 'background';
   return (

@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, useColorScheme } from 'react-native';
+import { AccessibilityInfo, Platform, useColorScheme } from 'react-native';
 import { usePreferences } from '../platform/preferences';
 import { fontSources } from './fonts';
 import { Stack } from './layout';
@@ -26,6 +26,11 @@ export function UiProvider({ children }: { children: ReactNode }) {
   const isMotionReduced = useIsMotionReduced();
   const [areFontsLoaded] = useFonts(fontSources);
   const isDark = (themePreference === 'system' ? systemScheme : themePreference) === 'dark';
+
+  // Browsers draw scroll bars and autofilled fields by this property.
+  useEffect(() => {
+    if (Platform.OS === 'web') document.documentElement.style.colorScheme = isDark ? 'dark' : 'light';
+  }, [isDark]);
 
   const theme = useMemo<Theme>(
     () => ({

@@ -3,7 +3,7 @@ import type { SingleChoiceProps } from '../option';
 import { OptionSheet } from '../option-sheet';
 import { PickerField, type PickerProps } from './picker-field';
 
-export function SelectField<Value>({
+export function SelectField<const Value>({
   options,
   value,
   onChange,

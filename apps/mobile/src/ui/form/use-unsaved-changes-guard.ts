@@ -1,4 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
 import { askConfirmation } from '../confirm';
 import { useFormStrings } from './strings';
 
@@ -13,7 +15,7 @@ export function confirmDiscard(): Promise<boolean> {
   });
 }
 
-/** Asks before the screen is removed by Back, a swipe or a navigation reset. */
+/** Asks before the screen is removed by Back, a swipe or a navigation reset, and before a browser tab closes. */
 export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
   const navigation = useNavigation();
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
@@ -21,4 +23,11 @@ export function useUnsavedChangesGuard(hasUnsavedChanges: boolean): void {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });
+
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !hasUnsavedChanges) return undefined;
+    const preventUnload = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', preventUnload);
+    return () => window.removeEventListener('beforeunload', preventUnload);
+  }, [hasUnsavedChanges]);
 }

@@ -12,6 +12,7 @@ export function mergeEdits<Values extends object>(base: Values, local: Values, r
   const mergedValues = { ...remote };
   const remotelyChangedNames: string[] = [];
   for (const name in remote) {
+    if (isSameValue(local[name], remote[name])) continue;
     if (!isSameValue(local[name], base[name])) mergedValues[name] = local[name];
     if (!isSameValue(remote[name], base[name])) remotelyChangedNames.push(name);
   }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
+import { formatNumber } from '../../../ui/format';
 import { Row, Stack } from '../../../ui/layout';
 import { Pressable } from '../../../ui/pressable';
 import { Text } from '../../../ui/text';
@@ -7,7 +8,7 @@ import { GUTTER } from '../../../ui/tokens';
 
 export interface Column<Item> {
   title: string;
-  /** Text, or elements that are not interactive. */
+  /** Text, a count, or elements that are not interactive. */
   render: (item: Item) => ReactNode;
   /** Share of the table's width. Defaults to 2 for the first column and 1 for the others. */
   flex?: number;
@@ -28,7 +29,7 @@ function getCellsStyle(hasCheckbox: boolean): ViewStyle {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 16,
+    gap: 24,
     paddingVertical: 10,
     paddingLeft: hasCheckbox ? 0 : GUTTER,
     paddingRight: GUTTER,
@@ -39,7 +40,7 @@ function CellContent({ content, bold }: { content: ReactNode; bold?: boolean }) 
   if (typeof content !== 'string' && typeof content !== 'number') return <Stack shrink>{content}</Stack>;
   return (
     <Text variant="caption" bold={bold} numberOfLines={2}>
-      {content}
+      {typeof content === 'number' ? formatNumber(content) : content}
     </Text>
   );
 }
