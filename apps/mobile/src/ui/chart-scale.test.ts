@@ -1,3 +1,4 @@
+import { expect, test } from '@jest/globals';
 import { buildChartScale } from './chart-scale';
 
 test.each([

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Polygon, Polyline, Rect } from 'react-native-svg';
+import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 import { Button } from './button';
 import { buildChartScale } from './chart-scale';
 import { useFormat } from './format';
@@ -66,14 +66,14 @@ function Plot({ points, kind = 'bar', selectedIndex, onSelect }: PlotProps) {
             ))}
             {kind === 'bar' ? (
               points.map(({ value }, index) => (
-                <Rect
+                <Line
                   key={index}
-                  x={getX(index) - barWidth / 2}
-                  y={Math.min(getY(value), getY(0))}
-                  width={barWidth}
-                  height={Math.abs(getY(value) - getY(0))}
-                  rx={2}
-                  fill={colors.brand}
+                  x1={getX(index)}
+                  x2={getX(index)}
+                  y1={getY(0)}
+                  y2={getY(value)}
+                  stroke={colors.brand}
+                  strokeWidth={barWidth}
                   opacity={index === selectedIndex ? 1 : 0.65}
                 />
               ))

@@ -17,7 +17,7 @@ export function EnterTransition({ offsetY, style, children }: EnterTransitionPro
     const animation = Animated.timing(translateY, {
       toValue: 0,
       duration: 220,
-      easing: Easing.out(Easing.cubic),
+      easing: Easing.bezier(0.33, 1, 0.68, 1),
       useNativeDriver: HAS_NATIVE_DRIVER,
     });
     animation.start();

@@ -1,9 +1,10 @@
+import { expect, test } from '@jest/globals';
 import { renderHook } from '@testing-library/react-native';
-import { i18n } from '../platform/i18n/instance';
+import { i18n, type Language } from '../platform/i18n/instance';
 import { setPreferences } from '../platform/preferences';
 import { useFormat } from './format';
 
-async function createFormat(language) {
+async function createFormat(language: Language) {
   setPreferences({ language });
   await i18n.changeLanguage(language);
   return (await renderHook(useFormat)).result.current;
@@ -14,17 +15,23 @@ test.each([
   ['en', 'won', 900, '900 won'],
   ['ko', 'compactNumber', 12_345_678, '1,234.5만'],
   ['en', 'compactNumber', 12_345_678, '12.3M'],
+  ['ko', 'countdown', 3_722_001, '1:02:03'],
+  ['ko', 'countdown', -5000, '00:00'],
+] as const)('in %s, %s formats the number %p as %p', async (language, formatterName, input, expected) => {
+  const format = await createFormat(language);
+  expect(format[formatterName](input)).toBe(expected);
+});
+
+test.each([
   ['ko', 'day', '2027-01-12', '1월 12일(화)'],
   ['en', 'date', '2026-12-31T15:00:00Z', 'Jan 1, 2027'],
   ['ko', 'time', '2027-01-11T15:05:00Z', '오전 12:05'],
   ['en', 'time', '2027-01-11T03:05:00Z', '12:05 PM'],
-  ['ko', 'countdown', 3_722_001, '1:02:03'],
-  ['ko', 'countdown', -5000, '00:00'],
   ['ko', 'phone', '01012345678', '010-1234-5678'],
   ['ko', 'phone', '+821012345678', '010-1234-5678'],
   ['ko', 'phone', '0212345678', '02-1234-5678'],
   ['ko', 'phone', '15881234', '1588-1234'],
-])('in %s, %s formats %p as %p', async (language, formatterName, input, expected) => {
+] as const)('in %s, %s formats the string %p as %p', async (language, formatterName, input, expected) => {
   const format = await createFormat(language);
   expect(format[formatterName](input)).toBe(expected);
 });

@@ -1,7 +1,8 @@
+import { expect, jest, test } from '@jest/globals';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { MessageComposer } from './message-composer';
 
-async function submitText(text, onSend) {
+async function submitText(text: string, onSend: () => unknown) {
   await render(<MessageComposer label="Message" characterLimit={5} onSend={onSend} />);
   await userEvent.type(screen.getByLabelText('Message'), text, { submitEditing: true });
 }

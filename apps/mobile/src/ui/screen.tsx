@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { use, useLayoutEffect, type ReactNode, type Ref } from 'react';
 import {
@@ -60,7 +60,7 @@ export function Screen({
   // The frame starts below the offline banner while that is shown.
   const frame = useSafeAreaFrame();
   const refreshProps = usePullToRefresh(onRefresh);
-  const isTabScreen = use(BottomTabBarHeightContext) !== undefined;
+  const isTabScreen = use(TabBarLayoutContext) !== undefined;
   const hasBack = !hideBack && (!isTabScreen || onBack !== undefined);
   const bottomInset = isTabScreen ? 0 : insets.bottom;
 

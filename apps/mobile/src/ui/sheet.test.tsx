@@ -1,3 +1,4 @@
+import { expect, jest, test } from '@jest/globals';
 import { render, screen, userEvent, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { Button } from './button';
@@ -5,7 +6,7 @@ import { askConfirmation } from './confirm';
 import { OverlayHost } from './overlay-host';
 import { Sheet } from './sheet';
 
-function buildTree(isSheetVisible, onAnswer) {
+function buildTree(isSheetVisible: boolean, onAnswer: (isConfirmed: boolean) => void) {
   return (
     <>
       <View testID="sheet">

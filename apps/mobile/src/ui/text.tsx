@@ -6,7 +6,7 @@ import { MAX_TEXT_SCALE, typography, type TextVariant } from './tokens';
 const systemFontStyles = { regular: { fontWeight: '400' }, bold: { fontWeight: '700' } } as const;
 
 /** The font, size and line height of `variant`. The system font is used until Pretendard has loaded. */
-export function useTextStyle(variant: TextVariant, isBold: boolean = typography[variant].isBold) {
+export function useTextStyle(variant: TextVariant, isBold = typography[variant].isBold) {
   const { textScale, areFontsLoaded } = useTheme();
   const fonts = areFontsLoaded ? fontStyles : systemFontStyles;
   return {

@@ -1,3 +1,4 @@
+import { expect, jest, test } from '@jest/globals';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
@@ -5,17 +6,34 @@ import { fireEvent, render, screen, userEvent, waitFor } from '@testing-library/
 import { z } from 'zod';
 import { ApiError } from '../../platform/api';
 import { RecordForm } from './record-form';
-import { ConsoleContext } from './use-console';
+import { ConsoleContext, type ConsoleState } from './use-console';
 
 const Stack = createNativeStackNavigator();
-const consoleState = { sectionTitle: 'Sellers', isWide: false, blockNavigation: () => jest.fn() };
+const consoleState: ConsoleState = {
+  sections: [],
+  sectionTitle: 'Sellers',
+  isWide: false,
+  recordId: '1',
+  initialSearch: '',
+  openSection: jest.fn(),
+  openRecord: jest.fn(),
+  closeRecord: jest.fn(),
+  blockNavigation: () => jest.fn(),
+};
 
-let storedSeller;
+interface Seller {
+  name: string;
+  city: string;
+  version: number;
+}
 
-async function updateSeller(body, { version }) {
+let storedSeller: Seller;
+
+function updateSeller(body: Omit<Seller, 'version'>, { version }: Seller) {
   if (version !== storedSeller.version)
     throw new ApiError({ code: 'versionConflict', message: 'Stale version' });
   storedSeller = { ...body, version: version + 1 };
+  return Promise.resolve();
 }
 
 function SellerForm() {
@@ -24,9 +42,9 @@ function SellerForm() {
       <RecordForm
         id="1"
         queryKey={['sellers']}
-        load={async () => storedSeller}
+        load={() => Promise.resolve(storedSeller)}
         schema={z.object({ name: z.string(), city: z.string() })}
-        toValues={({ name, city }) => ({ name, city })}
+        toValues={(seller) => ({ name: seller?.name ?? '', city: seller?.city ?? '' })}
         getTitle={() => 'Seller'}
         fields={[
           { name: 'name', type: 'text', label: 'Name' },
@@ -38,10 +56,10 @@ function SellerForm() {
   );
 }
 
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
+const pressButton = (name: string) => userEvent.press(screen.getByRole('button', { name }));
 
 /** Changes the name to "Local" and saves, after another editor has saved `remoteChanges`. */
-async function causeConflict(remoteChanges) {
+async function causeConflict(remoteChanges: Partial<Seller>) {
   storedSeller = { name: 'Original', city: 'Seoul', version: 1 };
   await render(
     <QueryClientProvider client={new QueryClient()}>

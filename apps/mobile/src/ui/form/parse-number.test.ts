@@ -1,3 +1,4 @@
+import { expect, test } from '@jest/globals';
 import { parseNumber } from './parse-number';
 
 test.each(['29900', '29,900', '29,900원', ' 29 900 원 ', '₩29,900', '29900 WON', '２９，９００'])(

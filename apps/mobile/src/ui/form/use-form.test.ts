@@ -1,3 +1,4 @@
+import { expect, jest, test } from '@jest/globals';
 import { createTextSchema, wonSchema } from '@mall/core/contract/fields';
 import { act, renderHook } from '@testing-library/react-native';
 import { z } from 'zod';
@@ -6,7 +7,7 @@ import { useForm } from './use-form';
 
 const schema = z.object({ name: createTextSchema(5), priceWon: wonSchema });
 
-async function submitForm(changes, options = {}) {
+async function submitForm(changes: object, options = {}) {
   const { result } = await renderHook(() =>
     useForm({ schema, initialValues: { name: '사과', priceWon: 1000 }, onSubmit: jest.fn(), ...options }),
   );
@@ -22,7 +23,7 @@ test.each([
   ['priceWon', NaN, 'Enter a number'],
   ['priceWon', 1.5, 'Enter a whole number'],
   ['priceWon', -1, 'Must be 0 or more'],
-])('%s of %p is refused with %p', async (name, value, expectedMessage) => {
+] as const)('%s of %p is refused with %p', async (name, value, expectedMessage) => {
   const onSubmit = jest.fn();
   const form = await submitForm({ [name]: value }, { onSubmit });
   expect(form.current.field(name).error).toBe(expectedMessage);
@@ -32,7 +33,7 @@ test.each([
 test('onSubmit receives the parsed values', async () => {
   const onSubmit = jest.fn();
   await submitForm({ name: ' 배 ' }, { onSubmit });
-  expect(onSubmit.mock.calls[0][0]).toEqual({ name: '배', priceWon: 1000 });
+  expect(onSubmit.mock.calls[0]?.[0]).toEqual({ name: '배', priceWon: 1000 });
 });
 
 test('a successful submit leaves no unsaved changes', async () => {

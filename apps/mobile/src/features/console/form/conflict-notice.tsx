@@ -1,4 +1,5 @@
 import type { RecordKind } from '@mall/core/contract/console';
+import { Fragment } from 'react';
 import { Button } from '../../../ui/button';
 import type { Form } from '../../../ui/form/use-form';
 import { useFormat } from '../../../ui/format';
@@ -8,8 +9,6 @@ import { useConsoleStrings } from '../strings';
 import type { FieldDescriptor } from './field-descriptor';
 import { isSameValue } from './merge-edits';
 import { useChosenRecords } from './record-field';
-import { getIn } from 'formik';
-import { Fragment } from 'react';
 
 function RecordLabels({ kind, ids }: { kind: RecordKind; ids: string[] }) {
   return useChosenRecords(kind, ids)
@@ -35,7 +34,7 @@ function FieldValue<Values>({ field, value }: { field: FieldDescriptor<Values, s
         {field.fields.map((rowField, fieldIndex) => (
           <Fragment key={rowField.name}>
             {fieldIndex > 0 && ' · '}
-            <FieldValue field={rowField} value={getIn(row, rowField.name)} />
+            <FieldValue field={rowField} value={(row as Record<string, unknown>)[rowField.name]} />
           </Fragment>
         ))}
       </Fragment>
