@@ -2,8 +2,11 @@ import { RecordEditor, type EditorDescription } from './form/record-editor';
 import { RecordDetail, type RecordSource } from './record-detail';
 import { NEW_RECORD_ID } from './use-console';
 
-/** Creates, edits and deletes one kind of record from a description of its fields and requests. */
-export function RecordForm<Item, Values extends object, Body>({
+/**
+ * Creates, edits and deletes one kind of record from a description of its fields and requests.
+ * `Values` has a default because TypeScript checks `fields` once before it infers from `toValues`.
+ */
+export function RecordForm<Item, Values extends object = Record<string, unknown>, Body = unknown>({
   id,
   queryKey,
   load,

@@ -49,13 +49,17 @@ async function buildSearchCondition({ db }: Context, search: string) {
     .where('id', 'in', authorIds)
     .where((eb) => eb.or([containsText(eb.ref('name'), search), containsText(eb.ref('email'), search)]))
     .execute();
-  const exactText = idSchema.safeParse(search).data ?? search;
+  const id = idSchema.safeParse(search).data;
+  const exactText = id ?? search;
+  const matchesReason = id === undefined ? containsText(reason, search) : sql.lit(false);
 
+  // array() makes the planner use the indexes; it would otherwise walk the whole log for a rare match.
   return sql<SqlBool>`(
     staff_id = ${anyOf(authors.map((author) => author.id))}
-    or target_id = ${exactText}
-    or ${inputTexts} ? ${exactText}
-    or ${containsText(reason, search)}
+    or entry.id = any(array(
+      select id from staff_log_entries
+      where target_id = ${exactText} or ${inputTexts} ? ${exactText} or ${matchesReason}
+    ))
   )`;
 }
 
