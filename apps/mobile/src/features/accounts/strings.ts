@@ -11,8 +11,8 @@ export const useAccountStrings = defineStrings('accounts', {
     verification: {
       invalidPhone: '010으로 시작하는 11자리 번호를 입력해 주세요.',
       send: '인증번호 받기',
-      heading: '문자로 받은 인증번호를 입력해 주세요',
-      sentTo: '{{phone}} 번호로 보냈어요.',
+      heading: '인증번호를 입력해 주세요',
+      sentTo: '{{phone}} 번호로 문자를 보냈어요.',
       code: '인증번호',
       invalidCode: '숫자 {{count}}자리를 입력해 주세요.',
       timeLeft: '남은 시간 {{time}}',
@@ -37,7 +37,7 @@ export const useAccountStrings = defineStrings('accounts', {
       verified: '{{phone}} 인증을 마쳤어요.',
       submit: '가입하기',
       welcome: '가입을 환영해요!',
-      welcomeWithCoupons: '환영해요! 웰컴 쿠폰 {{count}}장을 드렸어요.',
+      welcomeWithCoupons: '웰컴 쿠폰 {{count}}장을 드렸어요!',
       seeCoupons: '쿠폰 보기',
     },
     consents: {
@@ -63,7 +63,7 @@ export const useAccountStrings = defineStrings('accounts', {
       heading: '가입한 휴대폰 번호를 알려 주세요',
       description: '번호를 인증하면 이메일을 알려 드려요.',
       found: '이 번호로 가입한 계정이 있어요',
-      foundDescription: '가입한 이메일은 {{email}} 입니다.',
+      foundDescription: '{{email}} 주소로 가입했어요.',
       notMine: '내 계정이 아니라면 고객센터로 문의해 주세요.',
       notFound: '이 번호로 가입한 계정이 없어요',
       signUp: '이 번호로 가입하기',

@@ -3,7 +3,6 @@ import { api } from '../../../platform/api';
 import type { ScreenProps } from '../../../platform/navigation';
 import { refreshSession, useSession } from '../../../platform/session';
 import { Button } from '../../../ui/button';
-import { FormError } from '../../../ui/form/form-error';
 import { TextField } from '../../../ui/form/text-field';
 import { useForm } from '../../../ui/form/use-form';
 import { useUnsavedChangesGuard } from '../../../ui/form/use-unsaved-changes-guard';
@@ -11,6 +10,7 @@ import { Screen } from '../../../ui/screen';
 import { useUiStrings } from '../../../ui/strings';
 import { showToast } from '../../../ui/toast';
 import { useAccountMutation } from '../queries';
+import { SingleFieldError } from '../single-field-error';
 import { useAccountStrings } from '../strings';
 
 export default function ChangeNameScreen({ navigation }: ScreenProps<'ChangeName'>) {
@@ -39,7 +39,7 @@ export default function ChangeNameScreen({ navigation }: ScreenProps<'ChangeName
         onSubmitEditing={form.submit}
         {...form.field('name')}
       />
-      <FormError form={form} />
+      <SingleFieldError form={form} name="name" />
       <Button label={tUi('save')} loading={form.isSubmitting} requiresNetwork onPress={form.submit} />
     </Screen>
   );

@@ -6,11 +6,11 @@ import { getLanguage } from '../../../platform/i18n';
 import type { ScreenProps } from '../../../platform/navigation';
 import { Button } from '../../../ui/button';
 import { EmptyState } from '../../../ui/empty-state';
-import { FormError } from '../../../ui/form/form-error';
 import { TextField } from '../../../ui/form/text-field';
 import { useForm } from '../../../ui/form/use-form';
 import { Screen } from '../../../ui/screen';
 import { FormHeading } from '../form-heading';
+import { SingleFieldError } from '../single-field-error';
 import { useAccountStrings } from '../strings';
 
 export default function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassword'>) {
@@ -47,7 +47,7 @@ export default function ForgotPasswordScreen({ route }: ScreenProps<'ForgotPassw
         onSubmitEditing={form.submit}
         {...form.field('email')}
       />
-      <FormError form={form} />
+      <SingleFieldError form={form} name="email" />
       <Button label={t('reset.send')} loading={form.isSubmitting} requiresNetwork onPress={form.submit} />
     </Screen>
   );

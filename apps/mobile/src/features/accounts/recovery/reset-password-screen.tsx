@@ -2,13 +2,13 @@ import { passwordResetSchema } from '@mall/core/contract/accounts';
 import { api } from '../../../platform/api';
 import type { ScreenProps } from '../../../platform/navigation';
 import { Button } from '../../../ui/button';
-import { FormError } from '../../../ui/form/form-error';
 import { useForm } from '../../../ui/form/use-form';
 import { Screen } from '../../../ui/screen';
 import { showToast } from '../../../ui/toast';
 import { FormHeading } from '../form-heading';
 import { NewPasswordField } from '../new-password-field';
 import { buildSessionRequest, completeSignIn } from '../sign-in/new-session';
+import { SingleFieldError } from '../single-field-error';
 import { useAccountStrings } from '../strings';
 
 export default function ResetPasswordScreen({ route, navigation }: ScreenProps<'ResetPassword'>) {
@@ -32,7 +32,7 @@ export default function ResetPasswordScreen({ route, navigation }: ScreenProps<'
         onSubmitEditing={form.submit}
         {...form.field('password')}
       />
-      <FormError form={form} />
+      <SingleFieldError form={form} name="password" />
       <Button label={t('reset.submit')} loading={form.isSubmitting} requiresNetwork onPress={form.submit} />
       <Button
         variant="text"

@@ -4,13 +4,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { api, useServerNow } from '../../../platform/api';
 import { Button } from '../../../ui/button';
-import { FormError } from '../../../ui/form/form-error';
 import { TextField } from '../../../ui/form/text-field';
 import { useForm } from '../../../ui/form/use-form';
 import { useFormat } from '../../../ui/format';
 import { Row } from '../../../ui/layout';
 import { showErrorToast, showToast } from '../../../ui/toast';
 import { FormHeading } from '../form-heading';
+import { SingleFieldError } from '../single-field-error';
 import { useAccountStrings } from '../strings';
 import { sendCode, type SentCode } from './send-code';
 
@@ -77,7 +77,7 @@ export function CodeForm({ sentCode, onResent, onChangeNumber, onVerified }: Cod
         onSubmitEditing={form.submit}
         {...form.field('code')}
       />
-      <FormError form={form} />
+      <SingleFieldError form={form} name="code" />
       <Button
         label={t('verification.confirm')}
         loading={form.isSubmitting}

@@ -1,10 +1,10 @@
 import { codeRequestSchema } from '@mall/core/contract/accounts';
 import { useState } from 'react';
 import { Button } from '../../../ui/button';
-import { FormError } from '../../../ui/form/form-error';
 import { TextField } from '../../../ui/form/text-field';
 import { useForm } from '../../../ui/form/use-form';
 import { FormHeading, type FormHeadingProps } from '../form-heading';
+import { SingleFieldError } from '../single-field-error';
 import { useAccountStrings } from '../strings';
 import { CodeForm, type PhoneProof } from './code-form';
 import { sendCode, type SentCode } from './send-code';
@@ -47,7 +47,7 @@ export function PhoneVerification({ onVerified, ...headingProps }: PhoneVerifica
         onSubmitEditing={form.submit}
         {...form.field('phone')}
       />
-      <FormError form={form} />
+      <SingleFieldError form={form} name="phone" />
       <Button
         label={t('verification.send')}
         loading={form.isSubmitting}

@@ -1,17 +1,22 @@
-import { MAX_POLICY_LENGTH, policyInputSchema, policyKindSchema } from '@mall/core/contract/policies';
+import { MAX_POLICY_LENGTH, policyInputSchema, policyKindSchema, type PolicyInput } from '@mall/core/contract/policies';
 import { api, type ApiResponse } from '../../../platform/api';
 import { useAppNavigation } from '../../../platform/navigation';
 import { Button } from '../../../ui/button';
+import { TextField } from '../../../ui/form/text-field';
+import type { Form } from '../../../ui/form/use-form';
 import { useFormat } from '../../../ui/format';
 import { Notice } from '../../../ui/notice';
+import type { FieldDescriptor } from '../../console/form/field-descriptor';
 import { RecordForm } from '../../console/record-form';
 import { RecordList } from '../../console/record-list';
 import { fetchPolicy } from '../queries';
 import { usePolicyStrings } from '../strings';
 
+const EDITOR_HEIGHT = 420;
 const POLICIES_QUERY_KEY = ['staff', 'policies'];
 
 const policyTextsSchema = policyInputSchema.omit({ version: true });
+type PolicyTexts = Omit<PolicyInput, 'version'>;
 
 async function fetchAllPolicies() {
   const policies = await Promise.all(policyKindSchema.options.map((kind) => fetchPolicy(kind)));
@@ -21,6 +26,14 @@ async function fetchAllPolicies() {
 function PolicyForm({ id }: { id: string }) {
   const t = usePolicyStrings();
   const navigation = useAppNavigation();
+
+  function buildTextField(name: keyof PolicyTexts): FieldDescriptor<PolicyTexts> {
+    const label = t(`editor.${name}`);
+    const render = (form: Form<PolicyTexts>) => (
+      <TextField multiline label={label} hint={t('editor.syntax')} characterLimit={MAX_POLICY_LENGTH} style={{ height: EDITOR_HEIGHT }} {...form.field(name)} />
+    );
+    return { type: 'custom', name, label, render };
+  }
 
   return (
     <RecordForm
@@ -42,22 +55,7 @@ function PolicyForm({ id }: { id: string }) {
           onPress={() => navigation.navigate('Policy', { kind })}
         />
       )}
-      fields={[
-        {
-          name: 'koreanText',
-          type: 'multiline',
-          label: t('editor.koreanText'),
-          hint: t('editor.syntax'),
-          characterLimit: MAX_POLICY_LENGTH,
-        },
-        {
-          name: 'englishText',
-          type: 'multiline',
-          label: t('editor.englishText'),
-          hint: t('editor.syntax'),
-          characterLimit: MAX_POLICY_LENGTH,
-        },
-      ]}
+      fields={[buildTextField('koreanText'), buildTextField('englishText')]}
       update={(body, { kind, version }) =>
         api.put('/api/staff/policies/{kind}', { params: { path: { kind } }, body: { ...body, version } })
       }
