@@ -1,4 +1,9 @@
-import { createUserWithPassword, readResetLink, readVerificationCode, TEST_PASSWORD } from '@mall/dev-server/fixtures/accounts';
+import {
+  createUserWithPassword,
+  readResetLink,
+  readVerificationCode,
+  TEST_PASSWORD,
+} from '@mall/dev-server/fixtures/accounts';
 import { createCoupon } from '@mall/dev-server/fixtures/coupons';
 import { createUser } from '@mall/dev-server/fixtures/users';
 import { revokeSessions } from '@mall/server/platform/sessions/sessions';
@@ -27,7 +32,10 @@ async function submitSignIn(page, email) {
   await getButton(page, 'Sign in').click();
 }
 
-test('acceptance 1: signing up with a new number puts the welcome coupons in the wallet', async ({ page, server }) => {
+test('acceptance 1: signing up with a new number puts the welcome coupons in the wallet', async ({
+  page,
+  server,
+}) => {
   await createCoupon(server.context, { name: 'First order coupon', source: 'welcome', validDays: 30 });
   await createCoupon(server.context, { name: 'Second order coupon', source: 'welcome', validDays: 30 });
 
@@ -47,7 +55,10 @@ test('acceptance 1: signing up with a new number puts the welcome coupons in the
   await expect(page.getByText('Second order coupon')).toBeVisible();
 });
 
-test('sign-in reports an unreachable server, then returns to the requested screen', async ({ page, server }) => {
+test('sign-in reports an unreachable server, then returns to the requested screen', async ({
+  page,
+  server,
+}) => {
   const member = await createUserWithPassword(server.context);
   await page.goto('/account');
   await getField(page, 'Email').waitFor();
@@ -109,7 +120,10 @@ test.describe('biometric login', () => {
     await page.goto('/account');
   });
 
-  test('it unlocks the session until that is revoked, then falls back to the password', async ({ page, server }) => {
+  test('it unlocks the session until that is revoked, then falls back to the password', async ({
+    page,
+    server,
+  }) => {
     const member = await createUserWithPassword(server.context);
     await submitSignIn(page, member.email);
     acceptNextPrompt(page);

@@ -1,4 +1,9 @@
-import { MAX_POLICY_LENGTH, policyInputSchema, policyKindSchema, type PolicyInput } from '@mall/core/contract/policies';
+import {
+  MAX_POLICY_LENGTH,
+  policyInputSchema,
+  policyKindSchema,
+  type PolicyInput,
+} from '@mall/core/contract/policies';
 import { api, type ApiResponse } from '../../../platform/api';
 import { useAppNavigation } from '../../../platform/navigation';
 import { Button } from '../../../ui/button';
@@ -30,7 +35,14 @@ function PolicyForm({ id }: { id: string }) {
   function buildTextField(name: keyof PolicyTexts): FieldDescriptor<PolicyTexts> {
     const label = t(`editor.${name}`);
     const render = (form: Form<PolicyTexts>) => (
-      <TextField multiline label={label} hint={t('editor.syntax')} characterLimit={MAX_POLICY_LENGTH} style={{ height: EDITOR_HEIGHT }} {...form.field(name)} />
+      <TextField
+        multiline
+        label={label}
+        hint={t('editor.syntax')}
+        characterLimit={MAX_POLICY_LENGTH}
+        style={{ height: EDITOR_HEIGHT }}
+        {...form.field(name)}
+      />
     );
     return { type: 'custom', name, label, render };
   }
