@@ -9,19 +9,30 @@ async function addToCart(page: Page, product: { id: string }) {
   await expect(page.getByText('Added to your cart.')).toBeVisible();
 }
 
-test('acceptance 5: items from two sellers make two groups, and one of 30,000 ships free', async ({ page, server }) => {
+test('acceptance 5: items from two sellers make two groups, and one of 30,000 ships free', async ({
+  page,
+  server,
+}) => {
   const { context } = server;
   const foodSeller = await createSeller(context, { name: '들녘푸드' });
   const livingSeller = await createSeller(context, { name: '가온리빙' });
   await signIn(page, await createUser(context));
 
-  await addToCart(page, await createProduct(context, { title: '햅쌀', sellerId: foodSeller.id, salePrice: 30_000 }));
-  await addToCart(page, await createProduct(context, { title: '수건', sellerId: livingSeller.id, salePrice: 12_000 }));
+  await addToCart(
+    page,
+    await createProduct(context, { title: '햅쌀', sellerId: foodSeller.id, salePrice: 30_000 }),
+  );
+  await addToCart(
+    page,
+    await createProduct(context, { title: '수건', sellerId: livingSeller.id, salePrice: 12_000 }),
+  );
   await page.getByRole('button', { name: 'Cart, 2' }).click();
 
   await expect(page.getByRole('group', { name: '들녘푸드' })).toContainText('Free shipping');
   await expect(page.getByRole('group', { name: '가온리빙' })).toContainText('Shipping 3,000 won');
-  await expect(page.getByRole('group', { name: '가온리빙' })).toContainText('Add 18,000 won for free shipping');
+  await expect(page.getByRole('group', { name: '가온리빙' })).toContainText(
+    'Add 18,000 won for free shipping',
+  );
   await expect(page.getByRole('button', { name: 'Check out · 45,000 won' })).toBeEnabled();
   await expectAccessible(page);
 });
@@ -50,7 +61,10 @@ test("a guest's option and quantity merge into their cart after sign-in", async 
   const member = await createUser(server.context);
   const rice = await createProduct(server.context, { title: '햅쌀' });
   await server.request('POST', '/api/cart/lines', { as: member, body: { productId: rice.id, qty: 1 } });
-  const coat = await createProduct(server.context, { title: '코트', options: [{ label: '55' }, { label: '66', extraPrice: 1000 }] });
+  const coat = await createProduct(server.context, {
+    title: '코트',
+    options: [{ label: '55' }, { label: '66', extraPrice: 1000 }],
+  });
 
   await page.goto(`/products/${coat.id}`);
   await page.getByRole('button', { name: 'Add to cart' }).click();

@@ -3,11 +3,18 @@ import { createHeldCoupon } from '@mall/dev-server/fixtures/coupons';
 import { createUser } from '@mall/dev-server/fixtures/users';
 import { expect, expectAccessible, signIn, test } from './support/index.ts';
 
-test('the wallet sorts coupons by status and leads to the products of an available one', async ({ page, server }) => {
+test('the wallet sorts coupons by status and leads to the products of an available one', async ({
+  page,
+  server,
+}) => {
   const { context } = server;
   const member = await createUser(context);
   const product = await createProduct(context, { title: '햅쌀' });
-  await createHeldCoupon(context, member.id, { name: '쌀 쿠폰', productScope: [product.id], validTo: new Date('2027-02-01T00:00+09:00') });
+  await createHeldCoupon(context, member.id, {
+    name: '쌀 쿠폰',
+    productScope: [product.id],
+    validTo: new Date('2027-02-01T00:00+09:00'),
+  });
   await createHeldCoupon(context, member.id, { name: '지난 쿠폰', validTo: server.clock.now() });
   await signIn(page, member);
   await page.goto('/coupons');

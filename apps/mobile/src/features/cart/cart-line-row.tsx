@@ -7,7 +7,7 @@ import { Badge } from '../../ui/badge';
 import { Checkbox } from '../../ui/choice';
 import { useFormat } from '../../ui/format';
 import { IconButton } from '../../ui/icon-button';
-import { Row, Stack } from '../../ui/layout';
+import { Divider, Row, Stack } from '../../ui/layout';
 import { Picture } from '../../ui/picture';
 import { Pressable } from '../../ui/pressable';
 import { Stepper } from '../../ui/stepper';
@@ -93,6 +93,9 @@ export function CartLineRow({ line, onEdit, onRemove }: CartActions & { line: Ca
 
   return (
     <Stack role="group" aria-label={name}>
+      <Stack paddingX={12}>
+        <Divider />
+      </Stack>
       <Row align="flex-start">
         <Checkbox
           hideLabel

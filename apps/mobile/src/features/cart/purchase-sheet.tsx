@@ -17,6 +17,9 @@ import { useCartStrings } from './strings';
 
 export type PurchaseAction = 'cart' | 'buy' | 'gift';
 
+/** With a whole offer, the sheet opens without waiting for the server. */
+export type PurchasableProduct = ProductOffer | Pick<ProductOffer, 'id' | 'hasOptions'>;
+
 interface OptionButtonProps {
   option: ProductOffer['options'][number];
   subtotal: number;
@@ -107,14 +110,14 @@ function OptionChooser({ offer, action, onChoose }: OptionChooserProps) {
 }
 
 interface PurchaseSheetProps extends Omit<OptionChooserProps, 'offer'> {
-  productId: string;
+  product: PurchasableProduct;
   broadcastId?: string;
   onClose: () => void;
 }
 
-export function PurchaseSheet({ productId, broadcastId, onClose, ...chooserProps }: PurchaseSheetProps) {
+export function PurchaseSheet({ product, broadcastId, onClose, ...chooserProps }: PurchaseSheetProps) {
   const t = useCartStrings();
-  const offerQuery = useProductOffer(productId, broadcastId);
+  const offerQuery = useProductOffer(product.id, broadcastId, 'options' in product ? product : undefined);
   return (
     <Sheet visible title={t('chooseOption')} onClose={onClose}>
       <QueryView query={offerQuery}>{(offer) => <OptionChooser offer={offer} {...chooserProps} />}</QueryView>

@@ -24,7 +24,7 @@ export const useCartStrings = defineStrings('cart', {
     },
     addForFreeShipping: '{{amount}} 더 담으면 무료배송',
     groupTotal: '합계 {{amount}}',
-    summary: '결제 예정 금액',
+    summary: '주문 금액',
     listSubtotal: '상품 금액',
     productDiscount: '상품 할인',
     shippingFee: '배송비',

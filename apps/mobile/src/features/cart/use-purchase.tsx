@@ -4,14 +4,14 @@ import { useState } from 'react';
 import { navigationRef, useAppNavigation } from '../../platform/navigation';
 import { useRequireSignIn } from '../../platform/session';
 import { showToast } from '../../ui/toast';
-import type { ProductCardData, PurchaseSource } from '../offers/queries';
-import { PurchaseSheet, type PurchaseAction } from './purchase-sheet';
+import type { PurchaseSource } from '../offers/queries';
+import { PurchaseSheet, type PurchasableProduct, type PurchaseAction } from './purchase-sheet';
 import { useAddToCart } from './queries';
 import { useCartStrings } from './strings';
 
 interface Purchase {
   action: PurchaseAction;
-  productId: string;
+  product: PurchasableProduct;
   source: PurchaseSource;
 }
 
@@ -35,9 +35,9 @@ export function usePurchase({
     });
   }
 
-  function completePurchase({ action, productId, source }: Purchase, optionId: string | null, qty: number) {
+  function completePurchase({ action, product, source }: Purchase, optionId: string | null, qty: number) {
     const { broadcastId = null, liveStreamId = null } = source;
-    const line: CartLineInput = { productId, optionId, qty, broadcastId, liveStreamId };
+    const line: CartLineInput = { productId: product.id, optionId, qty, broadcastId, liveStreamId };
     setPendingPurchase(null);
     if (action === 'cart') {
       addToCart.mutate(line, { onSuccess: showAddedToast });
@@ -47,12 +47,8 @@ export function usePurchase({
     }
   }
 
-  function startPurchase(
-    action: PurchaseAction,
-    product: Pick<ProductCardData, 'id' | 'hasOptions'>,
-    source: PurchaseSource = {},
-  ) {
-    const purchase = { action, productId: product.id, source };
+  function startPurchase(action: PurchaseAction, product: PurchasableProduct, source: PurchaseSource = {}) {
+    const purchase = { action, product, source };
     if (product.hasOptions) setPendingPurchase(purchase);
     else completePurchase(purchase, null, 1);
   }
@@ -60,7 +56,7 @@ export function usePurchase({
   const purchaseSheet = pendingPurchase && (
     <PurchaseSheet
       action={pendingPurchase.action}
-      productId={pendingPurchase.productId}
+      product={pendingPurchase.product}
       broadcastId={pendingPurchase.source.broadcastId}
       onChoose={(optionId, qty) => completePurchase(pendingPurchase, optionId, qty)}
       onClose={() => setPendingPurchase(null)}

@@ -2,12 +2,14 @@ import { useFormat } from '../../ui/format';
 import { KeyValue } from '../../ui/key-value';
 import { Card, Divider, Row, Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
+import { usePaymentStrings } from '../payments/strings';
 import type { ProductOffer } from './queries';
 import { useOfferStrings } from './strings';
-import { hasMaxBenefit, useOfferText } from './use-offer-text';
+import { useOfferText } from './use-offer-text';
 
 function MaxBenefitBreakdown({ offer }: { offer: ProductOffer }) {
   const t = useOfferStrings();
+  const translatePayment = usePaymentStrings();
   const format = useFormat();
   const { describeMaxBenefit } = useOfferText();
   const { price, extraPrice, couponId, couponDiscount, paymentMethod, cardDiscount } = offer.maxBenefit;
@@ -38,7 +40,7 @@ function MaxBenefitBreakdown({ offer }: { offer: ProductOffer }) {
       {couponDiscount > 0 && <KeyValue label={t('couponDiscount')} value={format.won(-couponDiscount)} />}
       {paymentMethod !== null && (
         <KeyValue
-          label={t('cardDiscount', { method: t(`method.${paymentMethod}`) })}
+          label={t('cardDiscount', { method: translatePayment(`method.${paymentMethod}`) })}
           value={format.won(-cardDiscount)}
         />
       )}
@@ -76,7 +78,7 @@ export function PriceBlock({ offer }: { offer: ProductOffer }) {
           </Text>
         </Row>
       </Stack>
-      {hasMaxBenefit(offer) && <MaxBenefitBreakdown offer={offer} />}
+      <MaxBenefitBreakdown offer={offer} />
     </Stack>
   );
 }

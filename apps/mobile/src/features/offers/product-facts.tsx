@@ -7,7 +7,7 @@ import { Text } from '../../ui/text';
 import { DeliveryEstimate } from './delivery-estimate';
 import type { ProductCardData } from './queries';
 import { useOfferStrings } from './strings';
-import { hasMaxBenefit, useOfferText } from './use-offer-text';
+import { useOfferText } from './use-offer-text';
 
 interface ProductFactsProps {
   product: ProductCardData;
@@ -78,7 +78,7 @@ export function ProductFacts({ product, compact }: ProductFactsProps) {
       <Text numberOfLines={compact ? 1 : 2}>{product.title}</Text>
       <Stack>
         <SalePrice product={product} compact={compact} />
-        {!compact && hasMaxBenefit(product) && <MaxBenefitPrice product={product} />}
+        {!compact && <MaxBenefitPrice product={product} />}
       </Stack>
       {!compact && !product.isSoldOut && <DeliveryEstimate product={product} />}
       <Row wrap style={styles.inline}>

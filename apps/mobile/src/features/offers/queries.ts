@@ -11,8 +11,10 @@ export interface PurchaseSource {
   liveStreamId?: string;
 }
 
-export function useProductOffer(id: string, broadcastId?: string) {
+/** `placeholderData` is shown while the current offer loads. */
+export function useProductOffer(id: string, broadcastId?: string, placeholderData?: ProductOffer) {
   return useQuery({
+    placeholderData,
     queryKey: ['offers', 'product', id, broadcastId],
     queryFn: ({ signal }) =>
       api.get('/api/products/{id}/offer', { params: { path: { id }, query: { broadcastId } }, signal }),

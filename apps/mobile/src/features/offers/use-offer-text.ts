@@ -1,19 +1,18 @@
 import { useFormat } from '../../ui/format';
+import { usePaymentStrings } from '../payments/strings';
 import type { ProductCardData } from './queries';
 import { useOfferStrings } from './strings';
-
-export function hasMaxBenefit({ maxBenefit }: ProductCardData): boolean {
-  return maxBenefit.couponDiscount + maxBenefit.cardDiscount > 0;
-}
 
 /** Puts a product's prices and delivery into words, for labels and for screen readers. */
 export function useOfferText() {
   const t = useOfferStrings();
+  const translatePayment = usePaymentStrings();
   const format = useFormat();
 
   function describeConditions({ maxBenefit }: ProductCardData): string {
-    if (maxBenefit.paymentMethod === null) return t('conditions.coupon');
-    const method = t(`method.${maxBenefit.paymentMethod}`);
+    if (maxBenefit.paymentMethod === null)
+      return t(maxBenefit.couponDiscount > 0 ? 'conditions.coupon' : 'conditions.none');
+    const method = translatePayment(`method.${maxBenefit.paymentMethod}`);
     return t(maxBenefit.couponDiscount > 0 ? 'conditions.both' : 'conditions.method', { method });
   }
 
@@ -43,7 +42,7 @@ export function useOfferText() {
       product.title,
       product.isSoldOut && t('soldOut'),
       describeSalePrice(product),
-      hasMaxBenefit(product) && describeMaxBenefit(product),
+      describeMaxBenefit(product),
       product.lowStock !== null && t('lowStock', { count: product.lowStock }),
       !product.isSoldOut && product.shippingType === 'fast' && t('fastShip'),
       !product.isSoldOut && describeArrival(product.deliveryDate),
