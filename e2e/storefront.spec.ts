@@ -15,8 +15,8 @@ test('acceptance 2: Get coupon makes the coupon available, and a second tap says
   await signIn(page, await createUser(server.context));
   await page.goto(`/products/${product.id}`);
 
-  await page.getByRole('button', { name: /Get coupon/ }).click();
-  await page.getByRole('button', { name: /Claimed/ }).click();
+  await page.getByRole('button', { name: 'Get coupon' }).click();
+  await page.getByRole('button', { name: 'Available' }).click();
   await expect(page.getByText('Already claimed')).toBeVisible();
 
   await page.goto('/coupons');
