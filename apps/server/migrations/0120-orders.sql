@@ -1,6 +1,7 @@
 create type order_status as enum ('pending', 'paid', 'preparing', 'shipped', 'delivered', 'cancelled', 'returned');
 create type order_unit_status as enum ('live', 'cancelled', 'returned');
 create type order_discount_kind as enum ('lineCoupon', 'cartCoupon', 'cardBenefit');
+create type carrier as enum ('cj', 'hanjin', 'lotte', 'koreaPost', 'logen', 'kyungdong');
 
 create sequence order_serials;
 
@@ -50,7 +51,7 @@ create table shipments (
   shipping_fee integer not null check (shipping_fee >= 0),
   status order_status not null default 'pending',
   delivery_date date not null,
-  carrier text,
+  carrier carrier,
   tracking_number text,
   preparing_at timestamptz,
   shipped_at timestamptz,

@@ -1,5 +1,6 @@
 import { accountErrorStatuses } from './errors/accounts.ts';
 import { addressErrorStatuses } from './errors/addresses.ts';
+import { afterSalesErrorStatuses } from './errors/after-sales.ts';
 import { broadcastErrorStatuses } from './errors/broadcasts.ts';
 import { cartErrorStatuses } from './errors/cart.ts';
 import { checkoutErrorStatuses } from './errors/checkout.ts';
@@ -17,6 +18,7 @@ export const errorStatuses = {
   ...addressErrorStatuses,
   ...orderErrorStatuses,
   ...checkoutErrorStatuses,
+  ...afterSalesErrorStatuses,
   ...broadcastErrorStatuses,
   ...wishlistErrorStatuses,
 } as const;

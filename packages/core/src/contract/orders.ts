@@ -23,6 +23,21 @@ export const orderStatusSchema = z.enum([
 ]);
 export type OrderStatus = z.infer<typeof orderStatusSchema>;
 
+export const carrierSchema = z.enum(['cj', 'hanjin', 'lotte', 'koreaPost', 'logen', 'kyungdong']);
+export type Carrier = z.infer<typeof carrierSchema>;
+
+export const trackingSchema = z.object({
+  carrier: carrierSchema,
+  trackingNumber: z
+    .string()
+    .max(40)
+    .normalize('NFKC')
+    .overwrite((text) => text.replace(/[\s-]/g, ''))
+    .min(1)
+    .regex(/^\d{9,16}$/, 'Must have 9 to 16 digits'),
+});
+export type Tracking = z.infer<typeof trackingSchema>;
+
 export const orderAmountsSchema = z.object({
   subtotal: wonSchema,
   couponDiscount: wonSchema,
@@ -58,6 +73,12 @@ const shipmentSchema = z.object({
   shippingType: shippingTypeSchema,
   shippingFee: wonSchema,
   deliveryDate: daySchema,
+  /** Both are null for a gift's sender, since tracking would show the address. */
+  carrier: carrierSchema.nullable(),
+  trackingNumber: z.string().nullable(),
+  preparingAt: instantSchema.nullable(),
+  shippedAt: instantSchema.nullable(),
+  deliveredAt: instantSchema.nullable(),
   lines: z.array(orderLineSchema),
 });
 
@@ -77,19 +98,17 @@ export const orderPageSchema = createPageSchema(
   orderHeaderSchema.extend({ firstLine: lineSummarySchema, lineCount: z.int() }).meta({ id: 'OrderSummary' }),
 );
 
-export const orderSchema = orderHeaderSchema
-  .extend({
-    ...orderAmountsSchema.shape,
-    paymentMethod: paymentMethodSchema.nullable(),
-    attemptId: idSchema,
-    broadcastId: idSchema.nullable(),
-    liveStreamId: idSchema.nullable(),
-    /** Null for a gift: its sender never sees the address. */
-    address: addressSchema.nullable(),
-    isFromCart: z.boolean(),
-    paidAt: instantSchema.nullable(),
-    /** Set while the order can be paid again. */
-    deleteAt: instantSchema.nullable(),
-    shipments: z.array(shipmentSchema),
-  })
-  .meta({ id: 'Order' });
+export const orderSchema = orderHeaderSchema.extend({
+  ...orderAmountsSchema.shape,
+  paymentMethod: paymentMethodSchema.nullable(),
+  attemptId: idSchema,
+  broadcastId: idSchema.nullable(),
+  liveStreamId: idSchema.nullable(),
+  /** Null for a gift: its sender never sees the address. */
+  address: addressSchema.nullable(),
+  isFromCart: z.boolean(),
+  paidAt: instantSchema.nullable(),
+  /** Set while the order can be paid again. */
+  deleteAt: instantSchema.nullable(),
+  shipments: z.array(shipmentSchema),
+});

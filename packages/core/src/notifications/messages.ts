@@ -1,9 +1,11 @@
+import { afterSalesMessages } from './messages/after-sales.ts';
 import { alertMessages } from './messages/alerts.ts';
 import { couponMessages } from './messages/coupons.ts';
 import { orderMessages } from './messages/orders.ts';
 
 /** Every message that the server can send. Inboxes store the keys, so a released key is never renamed or removed. */
 export const notificationMessages = {
+  ...afterSalesMessages,
   ...alertMessages,
   ...couponMessages,
   ...orderMessages,

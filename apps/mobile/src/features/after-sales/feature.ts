@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/navigation';
+import { afterSalesErrorStrings } from './error-strings';
 
-export const afterSalesFeature: Feature = {};
+export const afterSalesFeature: Feature = { errorStrings: afterSalesErrorStrings };

@@ -858,23 +858,6 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
-    "/api/orders/{id}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** One of my orders */
-        get: operations["getOrder"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
     "/api/membership": {
         parameters: {
             query?: never;
@@ -1221,6 +1204,397 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/orders/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** One of my orders, with its cancellations, returns and exchanges */
+        get: operations["getOrder"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/orders/{id}/refund-preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** The refund that cancelling or returning some units would give */
+        post: operations["previewRefund"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/orders/{id}/exchange-options": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** What each line can be exchanged for */
+        get: operations["getExchangeOptions"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/orders/{id}/claims": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancel, return or exchange some units */
+        post: operations["requestClaim"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/order-claims/{id}/withdraw": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Withdraw a return or an exchange before its goods are back */
+        post: operations["withdrawClaim"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/orders/{id}/address": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Change the address, until preparing starts */
+        put: operations["changeOrderAddress"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/orders/{id}/cancel-unpaid": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancel an order that awaits its deposit */
+        post: operations["cancelUnpaidOrder"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/orders": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Find orders by number, or by the buyer's or recipient's name or phone number */
+        get: operations["searchOrders"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/orders/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** An order, by its own id or that of one of its shipments or claims */
+        get: operations["getStaffOrder"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/orders/{id}/refund-preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** The refund that cancelling or returning some units would give */
+        post: operations["previewRefundForMember"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/orders/{id}/exchange-options": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** What each line can be exchanged for */
+        get: operations["getExchangeOptionsForMember"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/orders/{id}/claims": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancel, return or exchange some units for a caller */
+        post: operations["requestClaimForMember"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/orders/{id}/address": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Change the address for a caller. The staff log keeps the reason */
+        put: operations["changeOrderAddressForMember"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/orders/{id}/cancel-unpaid": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Cancel an order that awaits its deposit. The staff log keeps the reason */
+        post: operations["cancelUnpaidOrderForMember"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/shipments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The shipments at one step, the soonest due first */
+        get: operations["listShipments"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/shipments/prepare": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Move shipments from paid to preparing, all or none */
+        post: operations["prepareShipments"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/shipments/ship": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Move shipments from preparing to shipped, all or none, or correct their tracking */
+        post: operations["shipShipments"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/shipments/deliver": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Move shipments from shipped to delivered, all or none */
+        post: operations["deliverShipments"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/order-claims": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Cancellations, returns and exchanges, oldest first */
+        get: operations["listClaims"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/order-claims/{id}/receive": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record that the goods of a return or an exchange are back */
+        post: operations["receiveClaim"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/order-claims/{id}/complete": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Refund a stopped cancellation or a received return, or ship a replacement */
+        post: operations["completeClaim"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/order-claims/{id}/reject": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Reject a return or an exchange. The member sees the reason */
+        post: operations["rejectClaim"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/order-claims/{id}/withdraw": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Withdraw a return or an exchange for a caller. The staff log keeps the reason */
+        post: operations["withdrawClaimForMember"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/home": {
         parameters: {
             query?: never;
@@ -1338,6 +1712,164 @@ export interface components {
             deliveryNote?: string;
             /** Format: uuid */
             id: string;
+        };
+        OrderSummaryInput: {
+            /** Format: uuid */
+            id: string;
+            number: string;
+            /** @enum {string} */
+            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+            /** @enum {string} */
+            paymentStatus: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
+            total: number;
+            isPreorder: boolean;
+            giftId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            firstLine: {
+                /** Format: uuid */
+                productId: string;
+                title: string;
+                optionLabel: string | null;
+                image: string | null;
+                unitPrice: number;
+                qty: number;
+            };
+            lineCount: number;
+        };
+        RefundInput: {
+            /** @description What the units cost after their share of the discounts */
+            goodsWon: number;
+            adjustments: {
+                /** @enum {string} */
+                kind: "lineCoupon" | "cartCoupon" | "cardBenefit" | "freeShipping" | "shippingFee" | "returnShipping";
+                /**
+                 * Format: uuid
+                 * @description The coupon, card benefit or shipment
+                 */
+                sourceId: string;
+                /** @description Negative where it is deducted from the refund */
+                amountWon: number;
+            }[];
+            /** @description Negative where the units cannot go without the rest of the order */
+            refundWon: number;
+        };
+        OrderClaimInput: {
+            /** @description What the units cost after their share of the discounts */
+            goodsWon: number;
+            adjustments: {
+                /** @enum {string} */
+                kind: "lineCoupon" | "cartCoupon" | "cardBenefit" | "freeShipping" | "shippingFee" | "returnShipping";
+                /**
+                 * Format: uuid
+                 * @description The coupon, card benefit or shipment
+                 */
+                sourceId: string;
+                /** @description Negative where it is deducted from the refund */
+                amountWon: number;
+            }[];
+            /** @description Negative where the units cannot go without the rest of the order */
+            refundWon: number;
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            kind: "cancellation" | "return" | "exchange";
+            /** @enum {string} */
+            cause: "changeOfMind" | "faulty" | "notAsDescribed" | "unavailable";
+            /** @enum {string} */
+            status: "stopping" | "requested" | "received" | "completed" | "withdrawn" | "rejected";
+            reason: string;
+            rejectionReason: string | null;
+            lines: {
+                /** Format: uuid */
+                productId: string;
+                title: string;
+                optionLabel: string | null;
+                image: string | null;
+                unitPrice: number;
+                qty: number;
+                /** Format: uuid */
+                lineId: string;
+                replacementLabel: string | null;
+            }[];
+            carrier: ("cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong") | null;
+            trackingNumber: string | null;
+            dueOn: (string & (unknown & unknown)) | null;
+            /** Format: date-time */
+            createdAt: string;
+            refundSentAt: string | null;
+        };
+        OrderDetailInput: {
+            /** Format: uuid */
+            id: string;
+            number: string;
+            /** @enum {string} */
+            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+            /** @enum {string} */
+            paymentStatus: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
+            total: number;
+            isPreorder: boolean;
+            giftId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            subtotal: number;
+            couponDiscount: number;
+            cardDiscount: number;
+            shippingFee: number;
+            paymentMethod: ("applePay" | "card" | "bankTransfer") | null;
+            /** Format: uuid */
+            attemptId: string;
+            broadcastId: string | null;
+            liveStreamId: string | null;
+            address: {
+                recipientName: string;
+                recipientPhone: string;
+                address: string;
+                /** @default  */
+                addressDetail?: string;
+                /** @default  */
+                postcode?: string;
+                /** @default  */
+                deliveryNote?: string;
+            } | null;
+            isFromCart: boolean;
+            paidAt: string | null;
+            deleteAt: string | null;
+            shipments: {
+                /** Format: uuid */
+                id: string;
+                /** @enum {string} */
+                status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+                /** Format: uuid */
+                sellerId: string;
+                sellerName: string;
+                /** @enum {string} */
+                shippingType: "fast" | "standard";
+                shippingFee: number;
+                /** Format: date */
+                deliveryDate: string & (unknown & unknown);
+                carrier: ("cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong") | null;
+                trackingNumber: string | null;
+                preparingAt: string | null;
+                shippedAt: string | null;
+                deliveredAt: string | null;
+                lines: {
+                    /** Format: uuid */
+                    productId: string;
+                    title: string;
+                    optionLabel: string | null;
+                    image: string | null;
+                    unitPrice: number;
+                    qty: number;
+                    /** Format: uuid */
+                    id: string;
+                    optionId: string | null;
+                    broadcastId: string | null;
+                    liveStreamId: string | null;
+                }[];
+            }[];
+            /** @description Newest first */
+            claims: components["schemas"]["OrderClaimInput"][];
         };
         CouponInput: {
             id: string;
@@ -1477,6 +2009,84 @@ export interface components {
             isPreorder: boolean;
             coupons: components["schemas"]["ClaimableCouponInput"][];
         };
+        StaffOrderInput: {
+            /** Format: uuid */
+            id: string;
+            number: string;
+            /** @enum {string} */
+            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+            /** @enum {string} */
+            paymentStatus: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
+            total: number;
+            isPreorder: boolean;
+            giftId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            subtotal: number;
+            couponDiscount: number;
+            cardDiscount: number;
+            shippingFee: number;
+            paymentMethod: ("applePay" | "card" | "bankTransfer") | null;
+            /** Format: uuid */
+            attemptId: string;
+            broadcastId: string | null;
+            liveStreamId: string | null;
+            address: {
+                recipientName: string;
+                recipientPhone: string;
+                address: string;
+                /** @default  */
+                addressDetail?: string;
+                /** @default  */
+                postcode?: string;
+                /** @default  */
+                deliveryNote?: string;
+            } | null;
+            isFromCart: boolean;
+            paidAt: string | null;
+            deleteAt: string | null;
+            shipments: {
+                /** Format: uuid */
+                id: string;
+                /** @enum {string} */
+                status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+                /** Format: uuid */
+                sellerId: string;
+                sellerName: string;
+                /** @enum {string} */
+                shippingType: "fast" | "standard";
+                shippingFee: number;
+                /** Format: date */
+                deliveryDate: string & (unknown & unknown);
+                carrier: ("cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong") | null;
+                trackingNumber: string | null;
+                preparingAt: string | null;
+                shippedAt: string | null;
+                deliveredAt: string | null;
+                lines: {
+                    /** Format: uuid */
+                    productId: string;
+                    title: string;
+                    optionLabel: string | null;
+                    image: string | null;
+                    unitPrice: number;
+                    qty: number;
+                    /** Format: uuid */
+                    id: string;
+                    optionId: string | null;
+                    broadcastId: string | null;
+                    liveStreamId: string | null;
+                }[];
+            }[];
+            /** @description Newest first */
+            claims: components["schemas"]["OrderClaimInput"][];
+            buyer: {
+                /** Format: uuid */
+                id: string;
+                name: string;
+                phone: string | null;
+            };
+        };
         AiringInput: {
             id: string;
             title: string;
@@ -1587,95 +2197,6 @@ export interface components {
             address: string;
             phone: string;
             email: string;
-        };
-        OrderSummaryInput: {
-            /** Format: uuid */
-            id: string;
-            number: string;
-            /** @enum {string} */
-            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
-            /** @enum {string} */
-            paymentStatus: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
-            total: number;
-            isPreorder: boolean;
-            giftId: string | null;
-            /** Format: date-time */
-            createdAt: string;
-            firstLine: {
-                /** Format: uuid */
-                productId: string;
-                title: string;
-                optionLabel: string | null;
-                image: string | null;
-                unitPrice: number;
-                qty: number;
-            };
-            lineCount: number;
-        };
-        OrderInput: {
-            /** Format: uuid */
-            id: string;
-            number: string;
-            /** @enum {string} */
-            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
-            /** @enum {string} */
-            paymentStatus: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
-            total: number;
-            isPreorder: boolean;
-            giftId: string | null;
-            /** Format: date-time */
-            createdAt: string;
-            subtotal: number;
-            couponDiscount: number;
-            cardDiscount: number;
-            shippingFee: number;
-            paymentMethod: ("applePay" | "card" | "bankTransfer") | null;
-            /** Format: uuid */
-            attemptId: string;
-            broadcastId: string | null;
-            liveStreamId: string | null;
-            address: {
-                recipientName: string;
-                recipientPhone: string;
-                address: string;
-                /** @default  */
-                addressDetail?: string;
-                /** @default  */
-                postcode?: string;
-                /** @default  */
-                deliveryNote?: string;
-            } | null;
-            isFromCart: boolean;
-            paidAt: string | null;
-            deleteAt: string | null;
-            shipments: {
-                /** Format: uuid */
-                id: string;
-                /** @enum {string} */
-                status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
-                /** Format: uuid */
-                sellerId: string;
-                sellerName: string;
-                /** @enum {string} */
-                shippingType: "fast" | "standard";
-                shippingFee: number;
-                /** Format: date */
-                deliveryDate: string & (unknown & unknown);
-                lines: {
-                    /** Format: uuid */
-                    productId: string;
-                    title: string;
-                    optionLabel: string | null;
-                    image: string | null;
-                    unitPrice: number;
-                    qty: number;
-                    /** Format: uuid */
-                    id: string;
-                    optionId: string | null;
-                    broadcastId: string | null;
-                    liveStreamId: string | null;
-                }[];
-            }[];
         };
         CheckoutQuoteInput: {
             subtotal: number;
@@ -1927,6 +2448,164 @@ export interface components {
             /** Format: uuid */
             id: string;
         };
+        OrderSummary: {
+            /** Format: uuid */
+            id: string;
+            number: string;
+            /** @enum {string} */
+            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+            /** @enum {string} */
+            paymentStatus: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
+            total: number;
+            isPreorder: boolean;
+            giftId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            firstLine: {
+                /** Format: uuid */
+                productId: string;
+                title: string;
+                optionLabel: string | null;
+                image: string | null;
+                unitPrice: number;
+                qty: number;
+            };
+            lineCount: number;
+        };
+        Refund: {
+            /** @description What the units cost after their share of the discounts */
+            goodsWon: number;
+            adjustments: {
+                /** @enum {string} */
+                kind: "lineCoupon" | "cartCoupon" | "cardBenefit" | "freeShipping" | "shippingFee" | "returnShipping";
+                /**
+                 * Format: uuid
+                 * @description The coupon, card benefit or shipment
+                 */
+                sourceId: string;
+                /** @description Negative where it is deducted from the refund */
+                amountWon: number;
+            }[];
+            /** @description Negative where the units cannot go without the rest of the order */
+            refundWon: number;
+        };
+        OrderClaim: {
+            /** @description What the units cost after their share of the discounts */
+            goodsWon: number;
+            adjustments: {
+                /** @enum {string} */
+                kind: "lineCoupon" | "cartCoupon" | "cardBenefit" | "freeShipping" | "shippingFee" | "returnShipping";
+                /**
+                 * Format: uuid
+                 * @description The coupon, card benefit or shipment
+                 */
+                sourceId: string;
+                /** @description Negative where it is deducted from the refund */
+                amountWon: number;
+            }[];
+            /** @description Negative where the units cannot go without the rest of the order */
+            refundWon: number;
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            kind: "cancellation" | "return" | "exchange";
+            /** @enum {string} */
+            cause: "changeOfMind" | "faulty" | "notAsDescribed" | "unavailable";
+            /** @enum {string} */
+            status: "stopping" | "requested" | "received" | "completed" | "withdrawn" | "rejected";
+            reason: string;
+            rejectionReason: string | null;
+            lines: {
+                /** Format: uuid */
+                productId: string;
+                title: string;
+                optionLabel: string | null;
+                image: string | null;
+                unitPrice: number;
+                qty: number;
+                /** Format: uuid */
+                lineId: string;
+                replacementLabel: string | null;
+            }[];
+            carrier: ("cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong") | null;
+            trackingNumber: string | null;
+            dueOn: (string & (unknown & unknown)) | null;
+            /** Format: date-time */
+            createdAt: string;
+            refundSentAt: string | null;
+        };
+        OrderDetail: {
+            /** Format: uuid */
+            id: string;
+            number: string;
+            /** @enum {string} */
+            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+            /** @enum {string} */
+            paymentStatus: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
+            total: number;
+            isPreorder: boolean;
+            giftId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            subtotal: number;
+            couponDiscount: number;
+            cardDiscount: number;
+            shippingFee: number;
+            paymentMethod: ("applePay" | "card" | "bankTransfer") | null;
+            /** Format: uuid */
+            attemptId: string;
+            broadcastId: string | null;
+            liveStreamId: string | null;
+            address: {
+                recipientName: string;
+                recipientPhone: string;
+                address: string;
+                /** @default  */
+                addressDetail: string;
+                /** @default  */
+                postcode: string;
+                /** @default  */
+                deliveryNote: string;
+            } | null;
+            isFromCart: boolean;
+            paidAt: string | null;
+            deleteAt: string | null;
+            shipments: {
+                /** Format: uuid */
+                id: string;
+                /** @enum {string} */
+                status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+                /** Format: uuid */
+                sellerId: string;
+                sellerName: string;
+                /** @enum {string} */
+                shippingType: "fast" | "standard";
+                shippingFee: number;
+                /** Format: date */
+                deliveryDate: string & (unknown & unknown);
+                carrier: ("cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong") | null;
+                trackingNumber: string | null;
+                preparingAt: string | null;
+                shippedAt: string | null;
+                deliveredAt: string | null;
+                lines: {
+                    /** Format: uuid */
+                    productId: string;
+                    title: string;
+                    optionLabel: string | null;
+                    image: string | null;
+                    unitPrice: number;
+                    qty: number;
+                    /** Format: uuid */
+                    id: string;
+                    optionId: string | null;
+                    broadcastId: string | null;
+                    liveStreamId: string | null;
+                }[];
+            }[];
+            /** @description Newest first */
+            claims: components["schemas"]["OrderClaim"][];
+        };
         Coupon: {
             id: string;
             name: string;
@@ -2065,6 +2744,84 @@ export interface components {
             isPreorder: boolean;
             coupons: components["schemas"]["ClaimableCoupon"][];
         };
+        StaffOrder: {
+            /** Format: uuid */
+            id: string;
+            number: string;
+            /** @enum {string} */
+            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+            /** @enum {string} */
+            paymentStatus: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
+            total: number;
+            isPreorder: boolean;
+            giftId: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            subtotal: number;
+            couponDiscount: number;
+            cardDiscount: number;
+            shippingFee: number;
+            paymentMethod: ("applePay" | "card" | "bankTransfer") | null;
+            /** Format: uuid */
+            attemptId: string;
+            broadcastId: string | null;
+            liveStreamId: string | null;
+            address: {
+                recipientName: string;
+                recipientPhone: string;
+                address: string;
+                /** @default  */
+                addressDetail: string;
+                /** @default  */
+                postcode: string;
+                /** @default  */
+                deliveryNote: string;
+            } | null;
+            isFromCart: boolean;
+            paidAt: string | null;
+            deleteAt: string | null;
+            shipments: {
+                /** Format: uuid */
+                id: string;
+                /** @enum {string} */
+                status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+                /** Format: uuid */
+                sellerId: string;
+                sellerName: string;
+                /** @enum {string} */
+                shippingType: "fast" | "standard";
+                shippingFee: number;
+                /** Format: date */
+                deliveryDate: string & (unknown & unknown);
+                carrier: ("cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong") | null;
+                trackingNumber: string | null;
+                preparingAt: string | null;
+                shippedAt: string | null;
+                deliveredAt: string | null;
+                lines: {
+                    /** Format: uuid */
+                    productId: string;
+                    title: string;
+                    optionLabel: string | null;
+                    image: string | null;
+                    unitPrice: number;
+                    qty: number;
+                    /** Format: uuid */
+                    id: string;
+                    optionId: string | null;
+                    broadcastId: string | null;
+                    liveStreamId: string | null;
+                }[];
+            }[];
+            /** @description Newest first */
+            claims: components["schemas"]["OrderClaim"][];
+            buyer: {
+                /** Format: uuid */
+                id: string;
+                name: string;
+                phone: string | null;
+            };
+        };
         Airing: {
             id: string;
             title: string;
@@ -2175,95 +2932,6 @@ export interface components {
             address: string;
             phone: string;
             email: string;
-        };
-        OrderSummary: {
-            /** Format: uuid */
-            id: string;
-            number: string;
-            /** @enum {string} */
-            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
-            /** @enum {string} */
-            paymentStatus: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
-            total: number;
-            isPreorder: boolean;
-            giftId: string | null;
-            /** Format: date-time */
-            createdAt: string;
-            firstLine: {
-                /** Format: uuid */
-                productId: string;
-                title: string;
-                optionLabel: string | null;
-                image: string | null;
-                unitPrice: number;
-                qty: number;
-            };
-            lineCount: number;
-        };
-        Order: {
-            /** Format: uuid */
-            id: string;
-            number: string;
-            /** @enum {string} */
-            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
-            /** @enum {string} */
-            paymentStatus: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
-            total: number;
-            isPreorder: boolean;
-            giftId: string | null;
-            /** Format: date-time */
-            createdAt: string;
-            subtotal: number;
-            couponDiscount: number;
-            cardDiscount: number;
-            shippingFee: number;
-            paymentMethod: ("applePay" | "card" | "bankTransfer") | null;
-            /** Format: uuid */
-            attemptId: string;
-            broadcastId: string | null;
-            liveStreamId: string | null;
-            address: {
-                recipientName: string;
-                recipientPhone: string;
-                address: string;
-                /** @default  */
-                addressDetail: string;
-                /** @default  */
-                postcode: string;
-                /** @default  */
-                deliveryNote: string;
-            } | null;
-            isFromCart: boolean;
-            paidAt: string | null;
-            deleteAt: string | null;
-            shipments: {
-                /** Format: uuid */
-                id: string;
-                /** @enum {string} */
-                status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
-                /** Format: uuid */
-                sellerId: string;
-                sellerName: string;
-                /** @enum {string} */
-                shippingType: "fast" | "standard";
-                shippingFee: number;
-                /** Format: date */
-                deliveryDate: string & (unknown & unknown);
-                lines: {
-                    /** Format: uuid */
-                    productId: string;
-                    title: string;
-                    optionLabel: string | null;
-                    image: string | null;
-                    unitPrice: number;
-                    qty: number;
-                    /** Format: uuid */
-                    id: string;
-                    optionId: string | null;
-                    broadcastId: string | null;
-                    liveStreamId: string | null;
-                }[];
-            }[];
         };
         CheckoutQuote: {
             subtotal: number;
@@ -4050,28 +4718,6 @@ export interface operations {
             };
         };
     };
-    getOrder: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: string;
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description Default Response */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Order"];
-                };
-            };
-        };
-    };
     getMembership: {
         parameters: {
             query?: never;
@@ -4792,6 +5438,777 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["PaymentAttempt"];
+                };
+            };
+        };
+    };
+    getOrder: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OrderDetail"];
+                };
+            };
+        };
+    };
+    previewRefund: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    kind: "cancellation" | "return" | "exchange";
+                    /** @enum {string} */
+                    cause: "changeOfMind" | "faulty" | "notAsDescribed" | "unavailable";
+                    lines: {
+                        /** Format: uuid */
+                        lineId: string;
+                        qty: number;
+                        /**
+                         * Format: uuid
+                         * @description For an exchange; the same SKU when left out
+                         */
+                        replacementSkuId?: string;
+                    }[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Refund"];
+                };
+            };
+        };
+    };
+    getExchangeOptions: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        options: {
+                            /** Format: uuid */
+                            lineId: string;
+                            /** Format: uuid */
+                            skuId: string;
+                            label: string | null;
+                            isSoldOut: boolean;
+                        }[];
+                    };
+                };
+            };
+        };
+    };
+    requestClaim: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    kind: "cancellation" | "return" | "exchange";
+                    /** @enum {string} */
+                    cause: "changeOfMind" | "faulty" | "notAsDescribed" | "unavailable";
+                    lines: {
+                        /** Format: uuid */
+                        lineId: string;
+                        qty: number;
+                        /**
+                         * Format: uuid
+                         * @description For an exchange; the same SKU when left out
+                         */
+                        replacementSkuId?: string;
+                    }[];
+                    /** @default  */
+                    reason?: string;
+                    /** @description The refund that was shown */
+                    expectedRefundWon: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    withdrawClaim: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    changeOrderAddress: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    recipientName: string;
+                    recipientPhone: string;
+                    address: string;
+                    /** @default  */
+                    addressDetail?: string;
+                    /** @default  */
+                    postcode?: string;
+                    /** @default  */
+                    deliveryNote?: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+        };
+    };
+    cancelUnpaidOrder: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+        };
+    };
+    searchOrders: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                search?: string;
+                status?: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+                from?: string & (unknown & unknown);
+                /** @description Inclusive */
+                to?: string & (unknown & unknown);
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            orderNumber: string;
+                            buyerName: string;
+                            /** @description That of the first line */
+                            title: string;
+                            /** Format: uuid */
+                            id: string;
+                            /** @enum {string} */
+                            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+                            total: number;
+                            /** Format: date-time */
+                            createdAt: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    getStaffOrder: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffOrder"];
+                };
+            };
+        };
+    };
+    previewRefundForMember: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    kind: "cancellation" | "return" | "exchange";
+                    /** @enum {string} */
+                    cause: "changeOfMind" | "faulty" | "notAsDescribed" | "unavailable";
+                    lines: {
+                        /** Format: uuid */
+                        lineId: string;
+                        qty: number;
+                        /**
+                         * Format: uuid
+                         * @description For an exchange; the same SKU when left out
+                         */
+                        replacementSkuId?: string;
+                    }[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Refund"];
+                };
+            };
+        };
+    };
+    getExchangeOptionsForMember: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        options: {
+                            /** Format: uuid */
+                            lineId: string;
+                            /** Format: uuid */
+                            skuId: string;
+                            label: string | null;
+                            isSoldOut: boolean;
+                        }[];
+                    };
+                };
+            };
+        };
+    };
+    requestClaimForMember: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    kind: "cancellation" | "return" | "exchange";
+                    /** @enum {string} */
+                    cause: "changeOfMind" | "faulty" | "notAsDescribed" | "unavailable";
+                    lines: {
+                        /** Format: uuid */
+                        lineId: string;
+                        qty: number;
+                        /**
+                         * Format: uuid
+                         * @description For an exchange; the same SKU when left out
+                         */
+                        replacementSkuId?: string;
+                    }[];
+                    reason: string;
+                    /** @description The refund that was shown */
+                    expectedRefundWon: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    changeOrderAddressForMember: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    recipientName: string;
+                    recipientPhone: string;
+                    address: string;
+                    /** @default  */
+                    addressDetail?: string;
+                    /** @default  */
+                    postcode?: string;
+                    /** @default  */
+                    deliveryNote?: string;
+                    reason: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+        };
+    };
+    cancelUnpaidOrderForMember: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    reason: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+        };
+    };
+    listShipments: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                search?: string;
+                status?: "paid" | "preparing" | "shipped";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            orderNumber: string;
+                            buyerName: string;
+                            /** @description That of the first line */
+                            title: string;
+                            /** Format: uuid */
+                            id: string;
+                            /** @enum {string} */
+                            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+                            sellerName: string;
+                            /** Format: date */
+                            deliveryDate: string & (unknown & unknown);
+                            carrier: ("cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong") | null;
+                            trackingNumber: string | null;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    prepareShipments: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    shipmentIds: string[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+        };
+    };
+    shipShipments: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    shipments: {
+                        /** @enum {string} */
+                        carrier: "cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong";
+                        trackingNumber: string;
+                        /** Format: uuid */
+                        id: string;
+                    }[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+        };
+    };
+    deliverShipments: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    shipmentIds: string[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+        };
+    };
+    listClaims: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                search?: string;
+                /** @description Open returns and exchanges when left out */
+                status?: "stopping" | "requested" | "received" | "completed" | "withdrawn" | "rejected";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            orderNumber: string;
+                            buyerName: string;
+                            /** @description That of the first line */
+                            title: string;
+                            /** Format: uuid */
+                            id: string;
+                            /** @enum {string} */
+                            kind: "cancellation" | "return" | "exchange";
+                            /** @enum {string} */
+                            cause: "changeOfMind" | "faulty" | "notAsDescribed" | "unavailable";
+                            /** @enum {string} */
+                            status: "stopping" | "requested" | "received" | "completed" | "withdrawn" | "rejected";
+                            refundWon: number;
+                            dueOn: (string & (unknown & unknown)) | null;
+                            /** Format: date-time */
+                            createdAt: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    receiveClaim: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    completeClaim: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @description Whether the units go back into stock */
+                    isResellable: boolean;
+                    /** @description That of the replacement; required for an exchange */
+                    tracking?: {
+                        /** @enum {string} */
+                        carrier: "cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong";
+                        trackingNumber: string;
+                    };
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    rejectClaim: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    reason: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    withdrawClaimForMember: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    reason: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
                 };
             };
         };

@@ -4,7 +4,7 @@ import type { PageQuery } from '@mall/core/contract/pagination';
 import { sql, type ExpressionBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
-import { requireFound } from '../../platform/api-error.ts';
+import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
 import type { DB } from '../../platform/database/tables.generated.ts';
@@ -12,7 +12,7 @@ import type { DB } from '../../platform/database/tables.generated.ts';
 const LINE_SUMMARY_COLUMNS = ['productId', 'title', 'optionLabel', 'image', 'unitPrice', 'qty'] as const;
 const cursorSchema = z.tuple([instantSchema, idSchema]);
 
-function selectMemberOrders({ db }: Context, userId: string) {
+function selectOrders({ db }: Context) {
   return db
     .selectFrom('orders')
     .innerJoin('paymentAttempts', 'paymentAttempts.id', 'orders.attemptId')
@@ -25,12 +25,11 @@ function selectMemberOrders({ db }: Context, userId: string) {
       'isPreorder',
       'giftId',
       'orders.createdAt',
-    ])
-    .where('orders.userId', '=', userId);
+    ]);
 }
 
 export async function listOrders(context: Context, userId: string, { cursor, limit }: PageQuery) {
-  let query = selectMemberOrders(context, userId)
+  let query = selectOrders(context)
     .select(({ selectFrom, fn }) => {
       const lines = selectFrom('orderLines').whereRef('orderLines.orderId', '=', 'orders.id');
       return [
@@ -40,6 +39,7 @@ export async function listOrders(context: Context, userId: string, { cursor, lim
         lines.select(fn.countAll<number>().as('count')).$asScalar().$notNull().as('lineCount'),
       ];
     })
+    .where('orders.userId', '=', userId)
     .orderBy('orders.createdAt', 'desc')
     .orderBy('orders.id', 'desc')
     .limit(limit + 1);
@@ -64,6 +64,11 @@ function selectShipments({ selectFrom }: ExpressionBuilder<DB, 'orders'>) {
       'shippingType',
       'shipments.shippingFee',
       'deliveryDate',
+      'carrier',
+      'trackingNumber',
+      'preparingAt',
+      'shippedAt',
+      'deliveredAt',
     ])
     .select((shipment) =>
       jsonArrayFrom(
@@ -84,10 +89,15 @@ function selectShipments({ selectFrom }: ExpressionBuilder<DB, 'orders'>) {
     .orderBy('shipments.position');
 }
 
-/** The order as its buyer may see it, which leaves out the address of a gift. */
-export async function getOrder(context: Context, userId: string, orderId: string) {
-  const order = await selectMemberOrders(context, userId)
+/** Inside a JSON value, PostgreSQL returns an instant as text. */
+function parseInstant(text: string | null): Date | null {
+  return text === null ? null : new Date(text);
+}
+
+export async function getOrderForStaff(context: Context, orderId: string) {
+  const row = await selectOrders(context)
     .select((eb) => [
+      'orders.userId',
       'subtotal',
       'couponDiscount',
       'cardDiscount',
@@ -99,12 +109,29 @@ export async function getOrder(context: Context, userId: string, orderId: string
       'isFromCart',
       'paidAt',
       'deleteAt',
-      sql<Address | null>`case when gift_id is null then address end`.as('address'),
+      sql<Address | null>`address`.as('address'),
       jsonArrayFrom(selectShipments(eb)).as('shipments'),
     ])
     .where('orders.id', '=', orderId)
     .executeTakeFirst();
-  return requireFound(order, 'Order');
+  const order = requireFound(row, 'Order');
+  const shipments = order.shipments.map((shipment) => ({
+    ...shipment,
+    preparingAt: parseInstant(shipment.preparingAt),
+    shippedAt: parseInstant(shipment.shippedAt),
+    deliveredAt: parseInstant(shipment.deliveredAt),
+  }));
+  return { ...order, shipments };
 }
 
-export type Order = Awaited<ReturnType<typeof getOrder>>;
+/** The order as its buyer may see it, which leaves out the address and the tracking of a gift. */
+export async function getOrder(context: Context, userId: string, orderId: string): Promise<Order> {
+  const order = await getOrderForStaff(context, orderId);
+  if (order.userId !== userId) throw new ApiError('notFound', 'Order not found');
+  if (order.giftId === null) return order;
+
+  const shipments = order.shipments.map((shipment) => ({ ...shipment, carrier: null, trackingNumber: null }));
+  return { ...order, address: null, shipments };
+}
+
+export type Order = Awaited<ReturnType<typeof getOrderForStaff>>;

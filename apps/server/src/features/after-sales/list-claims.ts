@@ -1,0 +1,52 @@
+import type { ClaimQuery } from '@mall/core/contract/after-sales';
+import { idSchema, instantSchema } from '@mall/core/contract/fields';
+import type { ClaimStatus } from '@mall/core/contract/order-claims';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../../platform/context.ts';
+import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { listSearchConditions } from './order-search.ts';
+
+const cursorSchema = z.tuple([instantSchema, idSchema]);
+
+const claimTitle = sql<string>`(
+  select title from order_claim_units join order_lines on order_lines.id = order_line_id
+  where claim_id = order_claims.id order by order_lines.position limit 1
+)`;
+
+/** Without `status`, selects the returns and exchanges that are still open. */
+export function selectClaims({ db }: Context, status?: ClaimStatus) {
+  return db
+    .selectFrom('orderClaims')
+    .select('orderClaims.id')
+    .where('orderClaims.status', 'in', status ? [status] : ['requested', 'received']);
+}
+
+/** Lists claims, oldest first. */
+export async function listClaims(context: Context, { status, search, cursor, limit }: ClaimQuery) {
+  let query = selectClaims(context, status)
+    .innerJoin('orders', 'orders.id', 'orderClaims.orderId')
+    .innerJoin('users', 'users.id', 'orders.userId')
+    .select([
+      'number as orderNumber',
+      'users.name as buyerName',
+      claimTitle.as('title'),
+      'kind',
+      'cause',
+      'orderClaims.status',
+      'refundWon',
+      'dueOn',
+      'orderClaims.createdAt',
+    ])
+    .orderBy('orderClaims.createdAt')
+    .orderBy('orderClaims.id')
+    .limit(limit + 1);
+  if (search) query = query.where((eb) => eb.or(listSearchConditions(search)));
+  const lastKey = decodeCursor(cursorSchema, cursor);
+  if (lastKey) {
+    query = query.where((eb) =>
+      eb(eb.refTuple('orderClaims.createdAt', 'orderClaims.id'), '>', eb.tuple(...lastKey)),
+    );
+  }
+  return buildPage(await query.execute(), limit, (claim) => [claim.createdAt, claim.id]);
+}

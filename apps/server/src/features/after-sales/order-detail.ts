@@ -1,0 +1,86 @@
+import { sql, type ExpressionBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { Context } from '../../platform/context.ts';
+import type { DB } from '../../platform/database/tables.generated.ts';
+import { getOrder, getOrderForStaff } from '../orders/read-orders.ts';
+
+function selectClaimLines({ selectFrom }: ExpressionBuilder<DB, 'orderClaims'>) {
+  return selectFrom('orderClaimUnits')
+    .innerJoin('orderLines', 'orderLines.id', 'orderLineId')
+    .select(({ fn }) => [
+      'orderLines.id as lineId',
+      'productId',
+      'title',
+      'image',
+      'unitPrice',
+      'orderClaimUnits.optionLabel',
+      'replacementLabel',
+      fn.countAll<number>().as('qty'),
+    ])
+    .whereRef('claimId', '=', 'orderClaims.id')
+    .groupBy(['orderLines.id', 'orderClaimUnits.optionLabel', 'replacementLabel'])
+    .orderBy('orderLines.position');
+}
+
+function listOrderClaims({ db }: Context, orderId: string) {
+  return db
+    .selectFrom('orderClaims')
+    .selectAll()
+    .select((eb) => [
+      jsonArrayFrom(selectClaimLines(eb)).as('lines'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('orderClaimAdjustments')
+          .selectAll('orderClaimAdjustments')
+          .whereRef('claimId', '=', 'orderClaims.id')
+          .orderBy('kind'),
+      ).as('adjustments'),
+      eb
+        .selectFrom('refunds')
+        .select('sentAt')
+        .where('causeKey', '=', sql<string>`'claim:' || order_claims.id`)
+        .as('refundSentAt'),
+    ])
+    .where('orderId', '=', orderId)
+    .orderBy('position', 'desc')
+    .execute();
+}
+
+export async function getOrderDetail(context: Context, userId: string, orderId: string) {
+  const [order, claims] = await Promise.all([
+    getOrder(context, userId, orderId),
+    listOrderClaims(context, orderId),
+  ]);
+  return {
+    ...order,
+    claims: claims.map((claim) => ({
+      ...claim,
+      ...(claim.isByStaff && { reason: '' }),
+      ...(order.giftId !== null && { carrier: null, trackingNumber: null }),
+    })),
+  };
+}
+
+export async function getStaffOrderDetail(context: Context, orderId: string) {
+  const [order, claims] = await Promise.all([
+    getOrderForStaff(context, orderId),
+    listOrderClaims(context, orderId),
+  ]);
+  const buyer = await context.db
+    .selectFrom('users')
+    .select(['id', 'name', 'phone'])
+    .where('id', '=', order.userId)
+    .executeTakeFirstOrThrow();
+  return { ...order, claims, buyer };
+}
+
+/** Returns the id of the order that has a shipment or a claim with `id`, or else `id` itself. */
+export async function resolveOrderId({ db }: Context, id: string): Promise<string> {
+  const owner = await db
+    .selectFrom('shipments')
+    .select('orderId')
+    .where('id', '=', id)
+    .unionAll(db.selectFrom('orderClaims').select('orderId').where('id', '=', id))
+    .executeTakeFirst();
+  return owner?.orderId ?? id;
+}

@@ -1,0 +1,40 @@
+import { normalizeEmail, normalizePhoneNumber } from '@mall/core/accounts/contact-details';
+import { idSchema } from '@mall/core/contract/fields';
+import { sql, type Expression, type SqlBool } from 'kysely';
+
+type Condition = Expression<SqlBool>;
+
+function matchBuyer(userCondition: Condition): Condition {
+  return sql`orders.user_id = any(array(select id from users where ${userCondition}))`;
+}
+
+function matchPaidOrder(condition: Condition): Condition {
+  return sql`(orders.paid_at is not null and ${condition})`;
+}
+
+function matchPhone(phone: string): Condition[] {
+  return [
+    matchBuyer(sql`phone = ${phone}`),
+    matchPaidOrder(sql`orders.address ->> 'recipientPhone' = ${phone}`),
+  ];
+}
+
+/** The ways in which `search` can name an order. Each is a condition on `orders` that one index answers. */
+export function listSearchConditions(search: string): Condition[] {
+  const text = search.normalize('NFKC');
+  const digits = text.replace(/[\s-]/g, '');
+  const phone = normalizePhoneNumber(text);
+
+  if (idSchema.safeParse(text).success) return [sql`orders.user_id = ${text}`, sql`orders.id = ${text}`];
+  if (/^\d{16}$/.test(digits)) return [sql`orders.number = ${`${digits.slice(0, 8)}-${digits.slice(8)}`}`];
+  if (/^\d{8}$/.test(digits)) {
+    return [matchPaidOrder(sql`right(orders.number, 8) = ${digits}`), ...matchPhone(`010${digits}`)];
+  }
+  if (/^\d{4}$/.test(digits)) return [matchBuyer(sql`right(phone, 4) collate "C" = ${digits}`)];
+  if (/^0\d+$/.test(phone)) return matchPhone(phone);
+  if (text.includes('@')) return [matchBuyer(sql`email = ${normalizeEmail(text)}`)];
+  return [
+    matchBuyer(sql`lower(name) collate "C" = lower(${search})`),
+    matchPaidOrder(sql`lower(orders.address ->> 'recipientName') = lower(${search})`),
+  ];
+}

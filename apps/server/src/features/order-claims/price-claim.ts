@@ -1,0 +1,35 @@
+import type { ClaimSelection } from '@mall/core/contract/order-claims';
+import { isClaimKindAllowed, isReturnWindowOpen } from '@mall/core/order-claims/claim-rules';
+import { computeRefund } from '@mall/core/order-claims/compute-refund';
+import { ApiError } from '../../platform/api-error.ts';
+import type { ClaimableOrder, OrderUnit } from './claimable-order.ts';
+
+function pickUnits(order: ClaimableOrder, lines: ClaimSelection['lines']): OrderUnit[] {
+  return lines.flatMap(({ lineId, qty }) => {
+    const units = order.units.filter((unit) => unit.orderLineId === lineId && unit.isClaimable);
+    if (units.length < qty) {
+      throw new ApiError(
+        'unitsNotClaimable',
+        `Line ${lineId} has ${units.length} claimable units, not ${qty}`,
+      );
+    }
+    return units.slice(0, qty);
+  });
+}
+
+/** Picks the units of `selection` and computes their refund. Throws where the rules do not allow the claim. */
+export function priceClaim(order: ClaimableOrder, { kind, cause, lines }: ClaimSelection, now: Date) {
+  const units = pickUnits(order, lines);
+  const shipments = order.shipments.filter(({ id }) => units.some((unit) => unit.shipmentId === id));
+  for (const { id, status, deliveredAt } of shipments) {
+    if (!isClaimKindAllowed(kind, status)) {
+      throw new ApiError('shipmentMoveNotAllowed', `Shipment ${id} is ${status}, which allows no ${kind}`);
+    }
+    if (deliveredAt && !isReturnWindowOpen(new Date(deliveredAt), cause, now)) {
+      throw new ApiError('returnWindowClosed', `The window of shipment ${id} for cause ${cause} has closed`);
+    }
+  }
+
+  const keptUnits = order.units.filter((unit) => unit.isKept);
+  return { units, shipments, refund: computeRefund({ ...order, units: keptUnits }, { kind, cause, units }) };
+}
