@@ -143,8 +143,8 @@ export function Chart({ label, points, kind, formatValue }: ChartProps) {
 
   return (
     <Stack role="group" aria-label={label} gap={4}>
-      <Row gap={8}>
-        <Stack flex>
+      <Row wrap justify="space-between">
+        <Stack shrink>
           <Text variant="caption" color="textMuted">
             {selectedPoint.label}
           </Text>

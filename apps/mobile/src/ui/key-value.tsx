@@ -3,6 +3,9 @@ import { Row } from './layout';
 import { Text } from './text';
 import type { ColorName } from './theme';
 
+// A short value, such as an amount, moves below the label when it does not fit. Longer text wraps beside it.
+const MAX_UNBROKEN_LENGTH = 20;
+
 interface KeyValueProps {
   label: string;
   value: string;
@@ -16,11 +19,22 @@ interface KeyValueProps {
 export function KeyValue({ label, value, color, strong, trailing }: KeyValueProps) {
   return (
     <Row gap={8}>
-      <Row flex accessible wrap={Boolean(trailing)} align="baseline" style={{ columnGap: 16 }}>
+      <Row
+        flex
+        accessible
+        wrap={value.length <= MAX_UNBROKEN_LENGTH}
+        align="baseline"
+        style={{ columnGap: 16 }}
+      >
         <Text bold={strong} color={strong ? 'text' : 'textMuted'} style={{ maxWidth: '55%', flexShrink: 0 }}>
           {label}
         </Text>
-        <Text style={{ flexGrow: 1 }} variant={strong ? 'title' : 'body'} color={color} align="right">
+        <Text
+          style={{ flexGrow: 1, minWidth: 0 }}
+          variant={strong ? 'title' : 'body'}
+          color={color}
+          align="right"
+        >
           {value}
         </Text>
       </Row>

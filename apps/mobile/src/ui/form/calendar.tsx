@@ -52,7 +52,12 @@ export function Calendar({ value, onChange }: { value: Day | null; onChange: (da
         radius="medium"
         background={isSelected ? 'brand' : unselectedBackground}
       >
-        <Text align="center" bold={isSelected || isToday} color={isSelected ? 'onBrand' : 'text'}>
+        <Text
+          align="center"
+          maxFontSizeMultiplier={1.4}
+          bold={isSelected || isToday}
+          color={isSelected ? 'onBrand' : 'text'}
+        >
           {parts.day}
         </Text>
       </Pressable>
