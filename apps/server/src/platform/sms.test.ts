@@ -1,29 +1,35 @@
-import { SolapiMessageService } from 'solapi';
-import { expect, test, vi } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
 import { createSolapiSmsSender } from './sms.ts';
 
-const send = vi.hoisted(() => vi.fn());
-vi.mock('solapi', () => ({
-  SolapiMessageService: vi.fn(
-    class {
-      send = send;
-    },
-  ),
-}));
+// SOLAPI's own SDK runs, and sends through the global fetch.
+const fetchMock = vi.fn();
+vi.stubGlobal('fetch', fetchMock);
+afterAll(() => vi.unstubAllGlobals());
 
-const MESSAGE = { to: '01012345678', text: '[온샵] 인증번호는 123456입니다.' };
+const MESSAGE = { to: '01000000001', text: '[온샵] 인증번호는 123456입니다.' };
 
-test('a text goes to SOLAPI with the credentials and the sender number', async () => {
-  await createSolapiSmsSender('api-key', 'api-secret', '15880000').send(MESSAGE);
+const sender = createSolapiSmsSender('api-key', 'api-secret', '1588-0000');
 
-  expect(SolapiMessageService).toHaveBeenCalledWith('api-key', 'api-secret');
-  expect(send).toHaveBeenCalledWith({ from: '15880000', ...MESSAGE });
+function mockReply(failedMessageList) {
+  const count = { total: 1, registeredFailed: failedMessageList.length };
+  fetchMock.mockResolvedValueOnce(Response.json({ groupInfo: { count }, failedMessageList }));
+}
+
+test('a text is sent signed, from the sender number', async () => {
+  mockReply([]);
+  await sender.send(MESSAGE);
+
+  const [, { headers, body }] = fetchMock.mock.lastCall;
+  expect(headers.Authorization).toMatch(/^HMAC-SHA256 apiKey=api-key,/);
+  expect(JSON.parse(body).messages).toMatchObject([{ from: '15880000', ...MESSAGE }]);
 });
 
-test("SOLAPI's refusal rejects", async () => {
-  send.mockRejectedValueOnce(new Error('NotEnoughBalance'));
+test('a refused API key rejects', async () => {
+  fetchMock.mockResolvedValueOnce(Response.json({ errorCode: 'InvalidApiKey', errorMessage: 'Invalid key' }, { status: 403 }));
+  await expect(sender.send(MESSAGE)).rejects.toThrow('Invalid key');
+});
 
-  await expect(createSolapiSmsSender('api-key', 'api-secret', '15880000').send(MESSAGE)).rejects.toThrow(
-    'NotEnoughBalance',
-  );
+test('a message that SOLAPI does not register rejects, although the status is 200', async () => {
+  mockReply([{ to: MESSAGE.to, statusMessage: 'Unregistered sender' }]);
+  await expect(sender.send(MESSAGE)).rejects.toMatchObject({ name: 'MessageNotReceivedError' });
 });
