@@ -25,7 +25,9 @@ test('a text is sent signed, from the sender number', async () => {
 });
 
 test('a refused API key rejects', async () => {
-  fetchMock.mockResolvedValueOnce(Response.json({ errorCode: 'InvalidApiKey', errorMessage: 'Invalid key' }, { status: 403 }));
+  fetchMock.mockResolvedValueOnce(
+    Response.json({ errorCode: 'InvalidApiKey', errorMessage: 'Invalid key' }, { status: 403 }),
+  );
   await expect(sender.send(MESSAGE)).rejects.toThrow('Invalid key');
 });
 
