@@ -13,6 +13,7 @@ export const productContentCache = defineCache({
   name: 'product-content',
   ttlMs: MINUTE_MS,
   maxEntries: 10_000,
+  isBatched: true,
   async load({ db }, productIds) {
     const rows = await db
       .selectFrom('products')

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { startTestServer } from '@mall/dev-server/testing/test-server';
 import { afterAll, expect, test, vi } from 'vitest';
 import { runTransaction } from '../database/transaction.ts';
-import { defineCachedValue } from './cache.ts';
+import { defineCache, defineCachedValue } from './cache.ts';
 
 const server = await startTestServer({ features: [] });
 afterAll(server.close);
@@ -16,6 +16,19 @@ test('concurrent misses share one load', async () => {
   const { load, cache } = createPriceCache();
   await Promise.all([cache.get(server.context), cache.get(server.context)]);
   expect(load).toHaveBeenCalledOnce();
+});
+
+test('a batched cache loads concurrent misses of different keys together', async () => {
+  const load = vi.fn((_context, keys: string[]) =>
+    Promise.resolve(new Map(keys.map((key) => [key, key.toUpperCase()]))),
+  );
+  const cache = defineCache({ name: randomUUID(), ttlMs: 3_600_000, maxEntries: 10, isBatched: true, load });
+
+  const values = await Promise.all([cache.get(server.context, 'a'), cache.get(server.context, 'b')]);
+  await cache.get(server.context, 'c');
+
+  expect(values).toEqual(['A', 'B']);
+  expect(load.mock.calls.map(([, keys]) => keys)).toEqual([['a', 'b'], ['c']]);
 });
 
 test('a transaction bypasses the cache', async () => {

@@ -2,6 +2,7 @@ import { chunk } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
+import { batchLoads, type Loader } from './batch-loads.ts';
 import { defineServerState } from './server-state.ts';
 
 const KEYS_PER_MESSAGE = 100;
@@ -11,14 +12,17 @@ interface CacheOptions<Value> {
   /** Bounds staleness when a process dies between a commit and its invalidation. */
   ttlMs: number;
   maxEntries: number;
-  load: (context: Context, keys: string[]) => Promise<Map<string, Value>>;
+  /** Loads the misses of concurrent requests together. Set it only where one key cannot make `load` throw. */
+  isBatched?: boolean;
+  load: Loader<Value>;
 }
 
 /**
  * An in-memory cache that all processes invalidate together. Concurrent misses share one load.
  * A transaction bypasses it, so nothing is charged from a cached value and nothing uncommitted is cached.
  */
-export function defineCache<Value>({ name, ttlMs, maxEntries, load }: CacheOptions<Value>) {
+export function defineCache<Value>({ name, ttlMs, maxEntries, isBatched, load }: CacheOptions<Value>) {
+  const loadMisses = isBatched ? batchLoads(load) : load;
   const channel = { name: `cache:${name}`, schema: z.array(z.string()).or(z.literal('all')) };
 
   const getEntries = defineServerState((bus) => {
@@ -44,7 +48,7 @@ export function defineCache<Value>({ name, ttlMs, maxEntries, load }: CacheOptio
     const promises = new Map(keys.map((key) => [key, entries.get(key)]));
     const missingKeys = [...promises.keys()].filter((key) => !promises.get(key));
     if (missingKeys.length > 0) {
-      const loading = load(context, missingKeys).catch((error: unknown) => {
+      const loading = loadMisses(context, missingKeys).catch((error: unknown) => {
         for (const key of missingKeys) entries.delete(key);
         throw error;
       });
