@@ -32,7 +32,10 @@ function listOrders({ db }: TestServer) {
   return db.selectFrom('orders').select(['status', 'total']).execute();
 }
 
-test('acceptance 6: a declined payment shows the error and leaves the cart intact', async ({ page, server }) => {
+test('acceptance 6: a declined payment shows the error and leaves the cart intact', async ({
+  page,
+  server,
+}) => {
   const member = await signInWithAddress(page, server);
   const product = await createProduct(server.context);
   await server.request('POST', '/api/cart/lines', { as: member, body: { productId: product.id, qty: 2 } });
@@ -68,7 +71,9 @@ test('a returning member pays the maximum-benefit price in three taps', async ({
 
 test('choosing an option adds one tap', async ({ page, server }) => {
   await signInWithAddress(page, server);
-  const product = await createProduct(server.context, { options: [{ label: '기본' }, { label: '세트', extraPrice: 5000 }] });
+  const product = await createProduct(server.context, {
+    options: [{ label: '기본' }, { label: '세트', extraPrice: 5000 }],
+  });
   await page.goto(`/products/${product.id}`);
 
   await tapButton(page, 'Buy now');

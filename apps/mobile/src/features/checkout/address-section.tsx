@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import type { SavedAddress } from '@mall/core/contract/addresses';
-import { useSession } from '../../platform/session';
 import { Button } from '../../ui/button';
 import { QueryView } from '../../ui/query-view';
 import { Section } from '../../ui/section';
 import { Skeleton } from '../../ui/skeleton';
+import { useAccountQuery } from '../accounts/queries';
 import { AddressEditorSheet } from '../addresses/address-editor-sheet';
 import { AddressPickerSheet } from '../addresses/address-picker-sheet';
 import { AddressSummary } from '../addresses/address-summary';
@@ -36,7 +36,8 @@ interface AddressSectionProps {
 
 function FirstAddress({ choice, disabled }: AddressSectionProps) {
   const t = useAddressStrings();
-  const { user } = useSession();
+  const { data: account, isPending } = useAccountQuery();
+  const recipient = { recipientName: account?.name ?? '', recipientPhone: account?.phone ?? '' };
   return (
     <>
       <Button
@@ -46,8 +47,8 @@ function FirstAddress({ choice, disabled }: AddressSectionProps) {
         disabled={disabled}
         onPress={choice.openSheet}
       />
-      {choice.isSheetOpen && (
-        <AddressEditorSheet address={{ recipientName: user?.name ?? '' }} onClose={choice.closeSheet} />
+      {choice.isSheetOpen && !isPending && (
+        <AddressEditorSheet address={recipient} onClose={choice.closeSheet} />
       )}
     </>
   );

@@ -1,8 +1,11 @@
+import { useState } from 'react';
+import { Button } from '../../ui/button';
 import { useFormat } from '../../ui/format';
 import { Divider, Row, Stack } from '../../ui/layout';
 import { Section } from '../../ui/section';
 import { Stepper } from '../../ui/stepper';
 import { Text } from '../../ui/text';
+import { SellerSheet } from '../catalog/seller-sheet';
 import { LineRow } from '../orders/line-row';
 import { useOrderStrings } from '../orders/strings';
 import type { Quote } from './queries';
@@ -22,6 +25,7 @@ function DeliveryGroup({
   const t = useCheckoutStrings();
   const tOrder = useOrderStrings();
   const format = useFormat();
+  const [isSellerShown, setIsSellerShown] = useState(false);
   const shipping =
     group.shippingFee > 0 ? t('shippingFee', { fee: format.won(group.shippingFee) }) : t('freeShipping');
 
@@ -36,9 +40,28 @@ function DeliveryGroup({
             {group.sellerName} · {shipping}
           </Text>
         </Stack>
+        <Button
+          variant="text"
+          size="small"
+          label={t('sellerDetails')}
+          onPress={() => setIsSellerShown(true)}
+        />
       </Row>
       {group.lines.map((line) => (
-        <LineRow key={line.skuId} line={line}>
+        <LineRow
+          key={line.skuId}
+          line={line}
+          quantityControl={
+            onChangeQuantity && (
+              <Stepper
+                value={line.qty}
+                max={line.maxQty}
+                disabled={disabled}
+                onChange={(qty) => onChangeQuantity(line.skuId, qty)}
+              />
+            )
+          }
+        >
           {line.preorderStartsAt !== null && (
             <Text variant="caption" color="brand">
               {t('preorder', {
@@ -47,16 +70,9 @@ function DeliveryGroup({
               })}
             </Text>
           )}
-          {onChangeQuantity && (
-            <Stepper
-              value={line.qty}
-              max={line.maxQty}
-              disabled={disabled}
-              onChange={(qty) => onChangeQuantity(line.skuId, qty)}
-            />
-          )}
         </LineRow>
       ))}
+      {isSellerShown && <SellerSheet sellerId={group.sellerId} onClose={() => setIsSellerShown(false)} />}
     </Stack>
   );
 }

@@ -1,7 +1,9 @@
 import { Button } from '../../ui/button';
 import { useFormat } from '../../ui/format';
 import { ErrorNotice, Notice } from '../../ui/notice';
+import { Text } from '../../ui/text';
 import { PaymentFailureNotice } from '../payments/payment-failure-notice';
+import { usePaymentStrings } from '../payments/strings';
 import type { Quote } from './queries';
 import { useCheckoutStrings } from './strings';
 import type { Payment } from './use-payment';
@@ -40,6 +42,7 @@ function lacksMethod(quote: Quote): boolean {
 /** Errors show here rather than in the form, so that they are in view wherever it is scrolled to. */
 export function PayBar(props: PayBarProps) {
   const t = useCheckoutStrings();
+  const tPayment = usePaymentStrings();
   const { quote, payment } = props;
   return (
     <>
@@ -47,6 +50,11 @@ export function PayBar(props: PayBarProps) {
       {payment.attempt && <PaymentFailureNotice status={payment.attempt.status} />}
       {payment.isPaying && payment.isOutcomeOverdue && <Notice message={t('checking')} />}
       {quote && lacksMethod(quote) && <Notice tone="warning" message={t('noMethods')} />}
+      {quote?.paymentMethod && quote.total > 0 && (
+        <Text variant="caption" color="textMuted" align="center">
+          {t('payingBy', { method: tPayment(`method.${quote.paymentMethod}`) })}
+        </Text>
+      )}
       <PayButton {...props} />
     </>
   );

@@ -11,7 +11,7 @@ export const useCheckoutStrings = defineStrings('checkout', {
     preorder: '미리주문 · {{day}} {{time}} 방송',
     shortLines: '이번 결제에서 빠지는 상품',
     soldOut: '품절',
-    onlyLeft: '품절 · {{count}}개만 남았어요',
+    onlyLeft: '일부 품절 · {{count}}개 남음',
     memberLimit: '1인당 구매 수량 초과',
     buyFewer: '{{count}}개만 주문하기',
     coupons: {
@@ -34,6 +34,7 @@ export const useCheckoutStrings = defineStrings('checkout', {
     pay: '결제하기',
     payTotal: '{{total}} 결제하기',
     payRest: '나머지 {{total}} 결제하기',
+    payingBy: '결제 수단: {{method}}',
     paying: '결제 중',
     checking: '결제 결과를 확인하고 있어요. 이 화면을 나가도 승인되면 주문이 완료되니, 다시 결제하지 마세요.',
     complete: {
@@ -77,6 +78,7 @@ export const useCheckoutStrings = defineStrings('checkout', {
     pay: 'Pay',
     payTotal: 'Pay {{total}}',
     payRest: 'Pay {{total}} for the rest',
+    payingBy: 'Method: {{method}}',
     paying: 'Paying',
     checking:
       "We're checking your payment. If it is approved, your order completes even if you leave, so please don't pay again.",

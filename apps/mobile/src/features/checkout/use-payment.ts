@@ -4,7 +4,7 @@ import { checkoutMachine, type CheckoutServices } from '@mall/core/orders/checko
 import { api, isTransientError, useIdempotencyKey } from '../../platform/api';
 import { getDeviceServices } from '../../platform/device';
 import { useAppNavigation } from '../../platform/navigation';
-import { confirmPayment } from '../payments/confirm-payment';
+import { confirmPayment, invalidateAfterAttempt } from '../payments/confirm-payment';
 import { refreshCheckout } from './queries';
 
 /** Connects the checkout machine to the server, the device's payment step and the navigator. */
@@ -12,8 +12,13 @@ export function usePayment(pendingOrderId: string | undefined) {
   const navigation = useAppNavigation();
   const withIdempotencyKey = useIdempotencyKey();
   const services: CheckoutServices = {
-    placeOrder: (body) =>
-      withIdempotencyKey(body, (header) => api.post('/api/orders', { params: { header }, body })),
+    async placeOrder(body) {
+      const placedOrder = await withIdempotencyKey(body, (header) =>
+        api.post('/api/orders', { params: { header }, body }),
+      );
+      invalidateAfterAttempt(placedOrder.attempt);
+      return placedOrder;
+    },
     authorizePayment: (session) => getDeviceServices().paymentStep.authorize(session),
     confirmPayment,
     isTransientError,

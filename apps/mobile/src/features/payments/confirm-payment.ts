@@ -1,8 +1,14 @@
+import type { AttemptResult } from '@mall/core/contract/checkout';
 import { api } from '../../platform/api';
 import { queryClient } from '../../platform/query/query-client';
 
 /** The first key element of every query that a payment's outcome changes. */
-const AFFECTED_QUERIES = ['orders', 'cart', 'coupons', 'offers', 'addresses'];
+const AFFECTED_QUERIES = ['orders', 'cart', 'coupons', 'offers', 'products', 'addresses'];
+
+export function invalidateAfterAttempt({ status }: AttemptResult): void {
+  if (status === 'unknown') return;
+  for (const name of AFFECTED_QUERIES) void queryClient.invalidateQueries({ queryKey: [name] });
+}
 
 /** A null `authorization` cancels, unless the gateway has already charged. Safe to repeat. */
 export async function confirmPayment(attemptId: string, authorization: string | null) {
@@ -10,8 +16,6 @@ export async function confirmPayment(attemptId: string, authorization: string | 
     params: { path: { id: attemptId } },
     body: { authorization },
   });
-  if (attempt.status !== 'unknown') {
-    for (const name of AFFECTED_QUERIES) void queryClient.invalidateQueries({ queryKey: [name] });
-  }
+  invalidateAfterAttempt(attempt);
   return attempt;
 }
