@@ -1,18 +1,16 @@
 import { getCouponDiscount, getLineSubtotal, isInScope, isValidAt, sumAmounts } from './discounts.ts';
 import type { CouponChoice, PricingInput } from './types.ts';
 
-export const couponRefusalReasons = [
+type CouponRefusalReason =
   /** The buyer does not hold it and cannot claim it. */
-  'unavailable',
-  'outsideValidity',
+  | 'unavailable'
+  | 'outsideValidity'
   /** The coupon is already applied, or its line or the cart already has one. */
-  'conflict',
-  'outOfScope',
-  'belowMinimum',
+  | 'conflict'
+  | 'outOfScope'
+  | 'belowMinimum'
   /** It would be used up for nothing. */
-  'noDiscount',
-] as const;
-type CouponRefusalReason = (typeof couponRefusalReasons)[number];
+  | 'noDiscount';
 
 export interface CouponRefusal extends CouponChoice {
   reason: CouponRefusalReason;
@@ -59,7 +57,7 @@ function applyCoupon(
   };
 }
 
-export function getLineCouponDiscount(coupons: readonly AppliedCoupon[], skuId: string): number {
+function getLineCouponDiscount(coupons: readonly AppliedCoupon[], skuId: string): number {
   return coupons.find((coupon) => coupon.skuId === skuId)?.discount ?? 0;
 }
 

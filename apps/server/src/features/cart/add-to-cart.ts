@@ -3,7 +3,7 @@ import type { Cart, CartLineInput, StoredCartLine } from '@mall/core/contract/ca
 import { sql } from 'kysely';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
-import { buildCartLineValues, loadCartLines } from './cart-lines.ts';
+import { buildCartLineValues, sourceColumnUpdates, loadCartLines } from './cart-lines.ts';
 import { priceCart } from './price-cart.ts';
 import { resolveLines, type ResolvedLine } from './resolve-lines.ts';
 
@@ -76,8 +76,7 @@ export async function addToCart(context: Context, userId: string, input: CartLin
       conflict.columns(['userId', 'skuId']).doUpdateSet({
         qty: sql`least(cart_lines.qty + excluded.qty, ${MAX_LINE_QTY})`,
         isSelected: true,
-        broadcastId: sql`coalesce(excluded.broadcast_id, cart_lines.broadcast_id)`,
-        liveStreamId: sql`coalesce(excluded.live_stream_id, cart_lines.live_stream_id)`,
+        ...sourceColumnUpdates,
       }),
     )
     .execute();

@@ -1,7 +1,14 @@
 import type { StoredCartLine } from '@mall/core/contract/cart';
+import { sql } from 'kysely';
 import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/expressions.ts';
+
+/** For the update of an upsert: a line that is added again without a source keeps the one that it had. */
+export const sourceColumnUpdates = {
+        broadcastId: sql<string | null>`coalesce(excluded.broadcast_id, cart_lines.broadcast_id)`,
+        liveStreamId: sql<string | null>`coalesce(excluded.live_stream_id, cart_lines.live_stream_id)`,
+};
 
 /** Newest first. */
 export function loadCartLines({ db }: Context, userId: string): Promise<StoredCartLine[]> {

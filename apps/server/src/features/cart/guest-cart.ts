@@ -6,7 +6,7 @@ import type { Context, TransactionContext } from '../../platform/context.ts';
 import { lockMember } from '../../platform/database/lock-member.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { planAddition } from './add-to-cart.ts';
-import { buildCartLineValues, loadCartLines } from './cart-lines.ts';
+import { buildCartLineValues, sourceColumnUpdates, loadCartLines } from './cart-lines.ts';
 import { getCart, priceCart } from './price-cart.ts';
 import { resolveLines } from './resolve-lines.ts';
 
@@ -41,6 +41,7 @@ async function storeGuestLines(
         conflict.columns(['userId', 'skuId']).doUpdateSet({
           qty: sql`greatest(cart_lines.qty, excluded.qty)`,
           isSelected: sql`excluded.is_selected`,
+...sourceColumnUpdates,
         }),
       )
       .execute();
