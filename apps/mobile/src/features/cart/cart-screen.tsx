@@ -8,17 +8,30 @@ import { Button } from '../../ui/button';
 import { askConfirmation } from '../../ui/confirm';
 import { EmptyState } from '../../ui/empty-state';
 import { useFormat } from '../../ui/format';
-import { Divider, Row } from '../../ui/layout';
+import { Divider, Row, Stack } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { useUiStrings } from '../../ui/strings';
 import { showToast } from '../../ui/toast';
 import { GUTTER } from '../../ui/tokens';
+import { ProductRowSkeleton } from '../offers/product-row';
 import { previewEdits } from './cart-edits';
 import { CartGroup } from './cart-group';
 import { CartSummary } from './cart-summary';
 import { useAddToCart, useCart, useCartEdits } from './queries';
 import { SelectAllCheckbox } from './select-all-checkbox';
 import { useCartStrings } from './strings';
+
+function CartSkeleton() {
+  const t = useUiStrings();
+  return (
+    <Stack accessible role="progressbar" aria-label={t('loading')} padding={GUTTER} gap={24}>
+      <ProductRowSkeleton />
+      <ProductRowSkeleton />
+      <ProductRowSkeleton />
+    </Stack>
+  );
+}
 
 export default function CartScreen({ navigation }: ScreenProps<'Cart'>) {
   const t = useCartStrings();
@@ -71,6 +84,7 @@ export default function CartScreen({ navigation }: ScreenProps<'Cart'>) {
     <Screen title={t('title')} onRefresh={cartQuery.refetch} bottomBar={checkoutButton}>
       <QueryView
         query={{ data: cart, error: cartQuery.error, refetch: cartQuery.refetch }}
+        skeleton={<CartSkeleton />}
         isEmpty={({ groups }) => groups.length === 0}
         empty={
           <EmptyState

@@ -67,7 +67,7 @@ export const useCouponStrings = defineStrings('coupons', {
     browse: 'Browse products',
     shop: 'Shop',
     seeProducts: 'See products',
-    couponProducts: 'Products for this coupon',
+    couponProducts: 'Eligible products',
     noCouponProducts: 'None of its products is on sale now',
     walletHint: 'Checkout picks your best coupons for you.',
   },

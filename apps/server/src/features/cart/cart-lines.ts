@@ -6,8 +6,8 @@ import { anyOf } from '../../platform/database/expressions.ts';
 
 /** For the update of an upsert: a line that is added again without a source keeps the one that it had. */
 export const sourceColumnUpdates = {
-        broadcastId: sql<string | null>`coalesce(excluded.broadcast_id, cart_lines.broadcast_id)`,
-        liveStreamId: sql<string | null>`coalesce(excluded.live_stream_id, cart_lines.live_stream_id)`,
+  broadcastId: sql<string | null>`coalesce(excluded.broadcast_id, cart_lines.broadcast_id)`,
+  liveStreamId: sql<string | null>`coalesce(excluded.live_stream_id, cart_lines.live_stream_id)`,
 };
 
 /** Newest first. */

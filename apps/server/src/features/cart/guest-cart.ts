@@ -41,7 +41,7 @@ async function storeGuestLines(
         conflict.columns(['userId', 'skuId']).doUpdateSet({
           qty: sql`greatest(cart_lines.qty, excluded.qty)`,
           isSelected: sql`excluded.is_selected`,
-...sourceColumnUpdates,
+          ...sourceColumnUpdates,
         }),
       )
       .execute();
