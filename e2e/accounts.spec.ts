@@ -115,6 +115,15 @@ test.describe('biometric login', () => {
     page.once('dialog', (dialog) => dialog.accept());
   }
 
+  async function signInWithBiometricsOn(page, server) {
+    const member = await createUserWithPassword(server.context);
+    await submitSignIn(page, member.email);
+    acceptNextPrompt(page);
+    await getButton(page, 'Turn on').click();
+    await expect(page.getByRole('heading', { name: 'My account' })).toBeVisible();
+    return member;
+  }
+
   test.beforeEach(async ({ page }) => {
     await setPermissions(page, { biometrics: 'granted' });
     await page.goto('/account');
@@ -124,11 +133,7 @@ test.describe('biometric login', () => {
     page,
     server,
   }) => {
-    const member = await createUserWithPassword(server.context);
-    await submitSignIn(page, member.email);
-    acceptNextPrompt(page);
-    await getButton(page, 'Turn on').click();
-    await expect(page.getByRole('heading', { name: 'My account' })).toBeVisible();
+    const member = await signInWithBiometricsOn(page, server);
 
     await page.reload();
     await getButton(page, 'Use fingerprint or face').waitFor();
@@ -142,6 +147,18 @@ test.describe('biometric login', () => {
     acceptNextPrompt(page);
     await getButton(page, 'Use fingerprint or face').click();
     await expect(page.getByText('Please sign in with your password.')).toBeVisible();
+  });
+
+  test('a newly enrolled fingerprint falls back to the password', async ({ page, server }) => {
+    await signInWithBiometricsOn(page, server);
+    await page.evaluate(() => {
+      const { state } = JSON.parse(localStorage.getItem('dev-device'));
+      localStorage.setItem('dev-device', JSON.stringify({ state: { ...state, protectedToken: null } }));
+    });
+
+    await page.reload();
+    await expect(getField(page, 'Password')).toBeVisible();
+    await expect(getButton(page, 'Use fingerprint or face')).toBeHidden();
   });
 
   test('a declined offer is not repeated', async ({ page, server }) => {
