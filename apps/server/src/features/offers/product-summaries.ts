@@ -71,6 +71,7 @@ export const productSummariesCache = defineCache<ProductSummary>({
   name: 'product-summaries',
   ttlMs: MINUTE_MS,
   maxEntries: 20_000,
+  isBatched: true,
   async load(context, productIds) {
     const rows = await selectSummaries(context, productIds).execute();
     return new Map(rows.map((row) => [row.id, toSummary(row)]));
