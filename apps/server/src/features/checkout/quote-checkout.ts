@@ -20,8 +20,9 @@ type Basket = Omit<PricingInput<CheckoutLine>, 'method'>;
 
 function loadPaymentHistory({ db }: Context, userId: string) {
   return db
-    .selectNoFrom(({ selectFrom }) => [
-      selectFrom('orders')
+    .selectNoFrom((eb) => [
+      eb
+        .selectFrom('orders')
         .select('paymentMethod')
         .where('userId', '=', userId)
         .where('paidAt', 'is not', null)
@@ -29,7 +30,8 @@ function loadPaymentHistory({ db }: Context, userId: string) {
         .orderBy('createdAt', 'desc')
         .limit(1)
         .as('lastMethod'),
-      selectFrom('paymentAttempts')
+      eb
+        .selectFrom('paymentAttempts')
         .select('id')
         .where('userId', '=', userId)
         .where('status', '=', 'unknown')

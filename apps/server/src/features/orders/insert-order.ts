@@ -139,10 +139,16 @@ function buildDiscountRows({ id: orderId, quote, couponNames }: OrderDraft) {
   return discounts;
 }
 
-/** An order can have more units than a statement has room for parameters, so they go as one JSON value. */
+// Units and discounts go as JSON: an order may have thousands of the former, and none of the latter.
 function selectUnits(units: Insertable<OrderUnits>[]) {
   return sql`select * from json_to_recordset(${JSON.stringify(units)}) as units (
     "orderLineId" uuid, "unitIndex" int, "lineCouponDiscount" int, "cartCouponDiscount" int, "cardDiscount" int, total int
+  )`;
+}
+
+function selectDiscounts(discounts: Insertable<OrderDiscounts>[]) {
+  return sql`select * from json_to_recordset(${JSON.stringify(discounts)}) as discounts (
+    "orderId" uuid, "sourceId" uuid, kind order_discount_kind, name text, amount int, "minOrder" int, "scopeSkuIds" uuid[]
   )`;
 }
 
@@ -150,17 +156,16 @@ function selectUnits(units: Insertable<OrderUnits>[]) {
 export async function insertOrder(tx: TransactionContext, draft: OrderDraft): Promise<void> {
   const now = tx.clock.now();
   const { shipments, lines, units } = buildShipmentRows(draft, now);
-  const discounts = buildDiscountRows(draft);
-
-  const withOrder = tx.db
+  await tx.db
     .with('newOrder', (db) => db.insertInto('orders').values(buildOrderRow(draft, now)))
     .with('newShipments', (db) => db.insertInto('shipments').values(shipments))
-    .with('newLines', (db) => db.insertInto('orderLines').values(lines));
-  const withDiscounts =
-    discounts.length > 0
-      ? withOrder.with('newDiscounts', (db) => db.insertInto('orderDiscounts').values(discounts))
-      : withOrder;
-  await withDiscounts
+    .with('newLines', (db) => db.insertInto('orderLines').values(lines))
+    .with('newDiscounts', (db) =>
+      db
+        .insertInto('orderDiscounts')
+        .columns(['orderId', 'sourceId', 'kind', 'name', 'amount', 'minOrder', 'scopeSkuIds'])
+        .expression(selectDiscounts(buildDiscountRows(draft))),
+    )
     .insertInto('orderUnits')
     .columns([
       'orderLineId',
