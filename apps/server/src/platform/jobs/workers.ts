@@ -13,6 +13,8 @@ export function createBoss(pool: Pool, logger: Logger, runsWorkers: boolean): Pg
     db: { executeSql: (text, values) => pool.query(text, values) },
     supervise: runsWorkers,
     schedule: runsWorkers,
+    // The default of 30 would spend half of the minute in which a broadcast's alarms must arrive.
+    cronMonitorIntervalSeconds: 5,
   });
   boss.on('error', (error) => {
     logger.warn({ err: error }, 'Job queue failed');
