@@ -14,6 +14,8 @@ jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: () => ({ remove: jest.fn() }) }));
 
+jest.mock('expo-video', () => jest.requireActual('./mock-expo-video'));
+
 // The real function reads the scheme from the native manifest.
 jest.mock('expo-linking', () => ({ createURL: (path: string) => `onshop://${path}` }));
 

@@ -79,7 +79,6 @@ export const staffBroadcastSchema = airingSchema
   .meta({ id: 'StaffBroadcast' });
 
 export const channelDaySchema = z.object({ channel: channelSchema, day: daySchema });
-export type ChannelDay = z.infer<typeof channelDaySchema>;
 
 export const extensionSchema = z.object({ minutes: z.int().min(1).max(180) });
 

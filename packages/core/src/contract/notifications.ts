@@ -2,9 +2,6 @@ import { z } from 'zod';
 import { notificationKinds, notificationTypes } from '../notifications/types.ts';
 import { idSchema, instantSchema } from './fields.ts';
 
-/** Per member, for broadcasts and for live streams each: iOS keeps only 64 scheduled notifications per app. */
-export const MAX_ALARMS = 30;
-
 export const sequenceSchema = z.int32().min(0);
 
 export const notificationSchema = z

@@ -11,7 +11,7 @@ export const useBroadcastStrings = defineStrings('broadcasts', {
     status: { upcoming: '방송 예정', onAir: 'ON AIR', ended: '방송 종료' },
     timeLeft: '{{time}} 남음',
     buy: '구매하기',
-    preorder: '미리 주문',
+    preorder: '미리주문',
     soldOut: '품절',
     noProducts: '지금은 판매하지 않는 상품이에요.',
     emptyDay: '이날은 편성된 방송이 없어요',
@@ -45,7 +45,7 @@ export const useBroadcastStrings = defineStrings('broadcasts', {
     },
   },
   en: {
-    schedule: 'TV schedule',
+    schedule: 'TV',
     openSchedule: 'Schedule',
     channel: 'Channel',
     channels: { tv: 'TV Shopping', shopPlus: 'Shop Plus' },

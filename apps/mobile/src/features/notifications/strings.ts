@@ -10,7 +10,7 @@ export const useNotificationStrings = defineStrings('notifications', {
     openSchedule: '편성표 보기',
     retention: '알림은 90일 동안 보관돼요.',
     advertisement: '(광고) {{title}}',
-    optOutHint: '수신 거부: 알림 > 알림 설정',
+    optOutHint: '수신 거부: 마이 > 설정',
     unknown: { title: '새 알림이 있어요', body: '앱을 업데이트하면 내용을 볼 수 있어요.' },
     settings: '알림 설정',
     settingsHint: '꺼 둔 알림도 알림함에서는 볼 수 있어요.',
@@ -39,7 +39,7 @@ export const useNotificationStrings = defineStrings('notifications', {
     retention: 'Notifications are kept for 90 days.',
     // The law prescribes this label, whatever the language of the text.
     advertisement: '(광고) {{title}}',
-    optOutHint: 'Advertisement. Opt out in Notification settings.',
+    optOutHint: 'Advertisement. Opt out in My > Settings.',
     unknown: { title: 'You have a new notification', body: 'Update the app to read it.' },
     settings: 'Notification settings',
     settingsHint: 'What you turn off still reaches your inbox.',

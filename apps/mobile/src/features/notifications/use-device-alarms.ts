@@ -1,4 +1,4 @@
-import { MAX_ALARMS } from '@mall/core/contract/notifications';
+import { MAX_ALARMS } from '@mall/core/notifications/alarm-limit';
 import { notificationMessages, type MessageKey } from '@mall/core/notifications/messages';
 import { kindsByType } from '@mall/core/notifications/types';
 import { useEffect } from 'react';

@@ -2128,20 +2128,6 @@ export interface components {
             productIds: string[];
             version: number;
         };
-        NotificationInput: {
-            /** @enum {string} */
-            type: "broadcastStart" | "orderStatus" | "chatReply" | "coupon" | "restock";
-            id: string;
-            sequence: number;
-            message: string;
-            params: {
-                [key: string]: string | number;
-            };
-            isRead: boolean;
-            isMuted: boolean;
-            /** Format: date-time */
-            createdAt: string;
-        };
         CartLineInput: {
             /** @description The option's id, or the product's where it has no options */
             id: string;
@@ -2317,6 +2303,20 @@ export interface components {
             level: "welcome" | "silver" | "gold" | "vip";
             minimumWon: number;
             monthlyCoupons: components["schemas"]["CouponInput"][];
+        };
+        NotificationInput: {
+            /** @enum {string} */
+            type: "broadcastStart" | "orderStatus" | "chatReply" | "coupon" | "restock";
+            id: string;
+            sequence: number;
+            message: string;
+            params: {
+                [key: string]: string | number;
+            };
+            isRead: boolean;
+            isMuted: boolean;
+            /** Format: date-time */
+            createdAt: string;
         };
         PolicyInput: {
             /** @enum {string} */
@@ -2863,20 +2863,6 @@ export interface components {
             productIds: string[];
             version: number;
         };
-        Notification: {
-            /** @enum {string} */
-            type: "broadcastStart" | "orderStatus" | "chatReply" | "coupon" | "restock";
-            id: string;
-            sequence: number;
-            message: string;
-            params: {
-                [key: string]: string | number;
-            };
-            isRead: boolean;
-            isMuted: boolean;
-            /** Format: date-time */
-            createdAt: string;
-        };
         CartLine: {
             /** @description The option's id, or the product's where it has no options */
             id: string;
@@ -3052,6 +3038,20 @@ export interface components {
             level: "welcome" | "silver" | "gold" | "vip";
             minimumWon: number;
             monthlyCoupons: components["schemas"]["Coupon"][];
+        };
+        Notification: {
+            /** @enum {string} */
+            type: "broadcastStart" | "orderStatus" | "chatReply" | "coupon" | "restock";
+            id: string;
+            sequence: number;
+            message: string;
+            params: {
+                [key: string]: string | number;
+            };
+            isRead: boolean;
+            isMuted: boolean;
+            /** Format: date-time */
+            createdAt: string;
         };
         Policy: {
             /** @enum {string} */

@@ -13,9 +13,10 @@ export function useIsOnScreen(viewRef: RefObject<ViewInstance | null>): boolean 
   useEffect(() => {
     if (!isFocused) return;
     const timer = setInterval(() => {
-      viewRef.current?.measureInWindow((_x, y, _width, height) =>
-        setIsInWindow(y + height > 0 && y < windowHeight),
-      );
+      viewRef.current?.measureInWindow((_x, y, _width, height) => {
+        const centerY = y + height / 2;
+        setIsInWindow(centerY > 0 && centerY < windowHeight);
+      });
     }, MEASURE_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [viewRef, isFocused, windowHeight]);

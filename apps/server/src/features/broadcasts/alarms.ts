@@ -1,4 +1,4 @@
-import { MAX_ALARMS } from '@mall/core/contract/notifications';
+import { MAX_ALARMS } from '@mall/core/notifications/alarm-limit';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { lockMember } from '../../platform/database/lock-member.ts';

@@ -8,7 +8,8 @@ import {
 import { MINUTE_MS } from '@mall/core/time/durations';
 import type { Day } from '@mall/core/time/kst';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet } from 'react-native';
+import { useRef } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewInstance } from 'react-native';
 import { useServerNow, type ApiResponse } from '../../../platform/api';
 import { Badge } from '../../../ui/badge';
 import { useFormat } from '../../../ui/format';
@@ -16,7 +17,7 @@ import { Icon } from '../../../ui/icon';
 import { Stack } from '../../../ui/layout';
 import { Pressable } from '../../../ui/pressable';
 import { Text } from '../../../ui/text';
-import { TOUCH_TARGET } from '../../../ui/tokens';
+import { GUTTER, TOUCH_TARGET } from '../../../ui/tokens';
 import { useConsole } from '../../console/use-console';
 import { useBroadcastStrings } from '../strings';
 import { useScheduleEditorStrings } from './strings';
@@ -90,18 +91,45 @@ interface DayTimelineProps {
   onFreeSlotPress: (slot: TimeSlot<Date>) => void;
 }
 
-export function DayTimeline({ day, broadcasts, onFreeSlotPress }: DayTimelineProps) {
-  const now = useServerNow();
-  const getStartMs = (slot: TimeSlot) => new Date(slot.startsAt).getTime();
-  return [...broadcasts, ...listFreeSlots(broadcasts, getDayPeriod(day))]
-    .sort((first, second) => getStartMs(first) - getStartMs(second))
-    .map((slot) =>
-      'id' in slot ? (
-        <BroadcastSlot key={slot.id} broadcast={slot} now={now} />
-      ) : (
-        <FreeSlot key={getStartMs(slot)} slot={slot} onPress={() => onFreeSlotPress(slot)} />
-      ),
-    );
+function getStartMs(slot: TimeSlot) {
+  return new Date(slot.startsAt).getTime();
 }
 
-const styles = StyleSheet.create({ freeSlot: { minHeight: TOUCH_TARGET, borderStyle: 'dashed' } });
+/** Opens at the present, where an overrunning broadcast is. */
+export function DayTimeline({ day, broadcasts, onFreeSlotPress }: DayTimelineProps) {
+  const now = useServerNow();
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  const hasScrolledRef = useRef(false);
+  const slots = [...broadcasts, ...listFreeSlots(broadcasts, getDayPeriod(day))].sort(
+    (first, second) => getStartMs(first) - getStartMs(second),
+  );
+
+  function scrollIfCurrent(slot: TimeSlot, y: number) {
+    if (hasScrolledRef.current || getBroadcastStatus(slot, now) !== 'onAir') return;
+    hasScrolledRef.current = true;
+    scrollRef.current?.scrollTo({ y, animated: false });
+  }
+
+  return (
+    <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
+      {slots.map((slot) => (
+        <Stack
+          key={'id' in slot ? slot.id : getStartMs(slot)}
+          paddingY={4}
+          onLayout={({ nativeEvent }) => scrollIfCurrent(slot, nativeEvent.layout.y)}
+        >
+          {'id' in slot ? (
+            <BroadcastSlot broadcast={slot} now={now} />
+          ) : (
+            <FreeSlot slot={slot} onPress={() => onFreeSlotPress(slot)} />
+          )}
+        </Stack>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+  freeSlot: { minHeight: TOUCH_TARGET, borderStyle: 'dashed' },
+});

@@ -5,7 +5,6 @@ import { useQuery } from '@tanstack/react-query';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
-import { ScrollView } from 'react-native';
 import { create } from 'zustand';
 import { api, getServerNow } from '../../../platform/api';
 import { Button } from '../../../ui/button';
@@ -73,7 +72,7 @@ export default function ScheduleSection() {
         />
       }
     >
-      <Stack paddingX={GUTTER} gap={8}>
+      <Stack paddingX={GUTTER} gap={8} style={{ paddingBottom: 8 }}>
         <ChannelTabs value={channel} onChange={(value) => useSelection.setState({ channel: value })} />
         <Row align="flex-end">
           <Stack flex>
@@ -87,14 +86,16 @@ export default function ScheduleSection() {
           <IconButton icon={ChevronRight} label={t('nextDay')} onPress={() => selectDay(addDays(day, 1))} />
         </Row>
       </Stack>
-      <ScrollView
-        style={{ marginTop: 8 }}
-        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingVertical: 8, gap: 6 }}
-      >
-        <QueryView query={query}>
-          {({ items }) => <DayTimeline day={day} broadcasts={items} onFreeSlotPress={startCreating} />}
-        </QueryView>
-      </ScrollView>
+      <QueryView query={query}>
+        {({ items }) => (
+          <DayTimeline
+            key={`${channel} ${day}`}
+            day={day}
+            broadcasts={items}
+            onFreeSlotPress={startCreating}
+          />
+        )}
+      </QueryView>
     </ConsolePage>
   );
 
