@@ -6,14 +6,7 @@ import {
   listScheduleDays,
   type Channel,
 } from '@mall/core/broadcasts/schedule';
-import {
-  addDays,
-  countDaysBetween,
-  getKstDay,
-  getKstInstant,
-  getKstParts,
-  type Day,
-} from '@mall/core/time/kst';
+import { countDaysBetween, getKstDay, getKstInstant, getKstParts, type Day } from '@mall/core/time/kst';
 import { listOverlappingBroadcasts } from '@mall/server/features/broadcasts/broadcast-queries';
 import type { Context } from '@mall/server/platform/context';
 import { chunk, compact, groupBy, omit, range, sum, zip } from 'es-toolkit';

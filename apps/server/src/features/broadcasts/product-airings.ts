@@ -11,6 +11,7 @@ export const productAiringsCache = defineCache<Airing[]>({
   name: 'product-airings',
   ttlMs: MINUTE_MS,
   maxEntries: 20_000,
+  isBatched: true,
   async load({ db, clock }, productIds) {
     const rows = await db
       .selectFrom('broadcastProducts')
