@@ -6,6 +6,7 @@ import type { Clock } from './clock.ts';
 import type { Bus } from './cluster/bus.ts';
 import type { DB } from './database/tables.generated.ts';
 import type { MailSender } from './mail.ts';
+import type { MediaServer } from './media-server.ts';
 import type { MediaStore } from './media/media-store.ts';
 import type { Gateway } from './payment-gateway.ts';
 import type { Settings } from './settings.ts';
@@ -22,6 +23,8 @@ export interface Services {
   sms: SmsSender;
   mail: MailSender;
   media: MediaStore;
+  /** Without one, staff give each live stream an HLS address. */
+  mediaServer?: MediaServer;
   /** The mall offers exactly the methods that have a gateway. */
   payments: Partial<Record<PaymentMethod, PaymentGateway>>;
 }

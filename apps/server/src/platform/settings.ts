@@ -30,14 +30,27 @@ const settingsSchema = z.object({
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
+function createBaseUrlSchema(protocol: RegExp) {
+  return z.url({ protocol }).transform((url) => url.replace(/\/$/, ''));
+}
+
 /** Adds the outside services, which only the production entry connects to. */
-const productionSettingsSchema = settingsSchema.extend({
-  SMTP_URL: requiredText.pipe(z.url({ protocol: /^smtps?$/ })),
-  MAIL_FROM: requiredText,
-  SOLAPI_API_KEY: requiredText,
-  SOLAPI_API_SECRET: requiredText,
-  SMS_FROM: requiredText,
-});
+const productionSettingsSchema = settingsSchema
+  .extend({
+    SMTP_URL: requiredText.pipe(z.url({ protocol: /^smtps?$/ })),
+    MAIL_FROM: requiredText,
+    SOLAPI_API_KEY: requiredText,
+    SOLAPI_API_SECRET: requiredText,
+    SMS_FROM: requiredText,
+    LIVE_RTMP_URL: createBaseUrlSchema(/^rtmps?$/).optional(),
+    LIVE_HLS_URL: createBaseUrlSchema(/^https?$/).optional(),
+    MEDIAMTX_API_URL: createBaseUrlSchema(/^https?$/).default('http://127.0.0.1:9997'),
+    MEDIAMTX_PLAYBACK_URL: createBaseUrlSchema(/^https?$/).default('http://127.0.0.1:9996'),
+  })
+  .refine((settings) => (settings.LIVE_RTMP_URL === undefined) === (settings.LIVE_HLS_URL === undefined), {
+    path: ['LIVE_HLS_URL'],
+    error: 'must be set together with LIVE_RTMP_URL',
+  });
 
 type Environment = Record<string, string | undefined>;
 

@@ -4,6 +4,7 @@ import { seedBanners } from './banners.ts';
 import { seedCardBenefits } from './card-benefits.ts';
 import { seedCatalog } from './catalog.ts';
 import { seedCoupons } from './coupons.ts';
+import { refreshLiveStreams } from './live.ts';
 import { seedOrders } from './orders.ts';
 import { refreshSchedule, seedChannels } from './schedule.ts';
 import { markSeedComplete, markSeedStarted, readSeedState } from './seed-state.ts';
@@ -22,7 +23,7 @@ const initialSteps: SeedStep[] = [
 ];
 
 /** Run at every start, because their data follows the present. Each must be safe to repeat. */
-const refreshSteps: SeedStep[] = [refreshSchedule];
+const refreshSteps: SeedStep[] = [refreshSchedule, refreshLiveStreams];
 
 async function isMallEmpty({ db }: Context): Promise<boolean> {
   const rows = await db

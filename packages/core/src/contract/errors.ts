@@ -6,6 +6,7 @@ import { cartErrorStatuses } from './errors/cart.ts';
 import { checkoutErrorStatuses } from './errors/checkout.ts';
 import { commonErrorStatuses } from './errors/common.ts';
 import { couponErrorStatuses } from './errors/coupons.ts';
+import { liveErrorStatuses } from './errors/live.ts';
 import { orderErrorStatuses } from './errors/orders.ts';
 import { wishlistErrorStatuses } from './errors/wishlist.ts';
 
@@ -21,6 +22,7 @@ export const errorStatuses = {
   ...afterSalesErrorStatuses,
   ...broadcastErrorStatuses,
   ...wishlistErrorStatuses,
+  ...liveErrorStatuses,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

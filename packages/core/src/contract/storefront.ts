@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { airingSchema, scheduleSchema } from './broadcasts.ts';
 import { categorySchema, sellerDetailsSchema } from './catalog.ts';
+import { liveMomentSchema, liveSummarySchema } from './live.ts';
 import { productOfferSchema } from './offers.ts';
 import { productPageSchema } from './search.ts';
 
@@ -19,6 +20,7 @@ export const homeSchema = z
   .object({
     schedule: scheduleSchema,
     banners: z.array(bannerSchema),
+    liveStreams: z.array(liveSummarySchema),
     categories: z.array(categorySchema),
     deals: productPageSchema.describe('The first page of /products?sort=discount'),
   })
@@ -29,6 +31,7 @@ export const productDetailSchema = z
   .object({
     offer: productOfferSchema,
     airing: airingSchema.nullable(),
+    liveMoment: liveMomentSchema.nullable(),
     code: z.string(),
     description: z.string(),
     images: z.array(z.string()),

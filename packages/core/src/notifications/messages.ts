@@ -1,6 +1,7 @@
 import { afterSalesMessages } from './messages/after-sales.ts';
 import { alertMessages } from './messages/alerts.ts';
 import { couponMessages } from './messages/coupons.ts';
+import { liveMessages } from './messages/live.ts';
 import { orderMessages } from './messages/orders.ts';
 
 /** Every message that the server can send. Inboxes store the keys, so a released key is never renamed or removed. */
@@ -8,6 +9,7 @@ export const notificationMessages = {
   ...afterSalesMessages,
   ...alertMessages,
   ...couponMessages,
+  ...liveMessages,
   ...orderMessages,
 };
 

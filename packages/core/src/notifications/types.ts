@@ -12,6 +12,7 @@ export type NotificationKind = (typeof notificationKinds)[number];
 /** The `type` of a payload. It decides what the payload's `id` names, and so which screen a tap opens. */
 export const notificationTypes = [
   'broadcastStart', // broadcast id
+  'liveStart', // live stream id
   'orderStatus', // order id
   'chatReply', // thread id
   'coupon', // coupon id
@@ -21,6 +22,7 @@ export type NotificationType = (typeof notificationTypes)[number];
 
 export const kindsByType: Record<NotificationType, NotificationKind> = {
   broadcastStart: 'broadcasts',
+  liveStart: 'broadcasts',
   orderStatus: 'orders',
   chatReply: 'support',
   coupon: 'benefits',

@@ -13,6 +13,10 @@ export const notificationTargets: Record<NotificationType, NotificationTarget> =
     open: (broadcastId) => navigationRef.navigate('Broadcast', { broadcastId }),
     queryKeys: [['broadcast-alarms'], ['broadcasts']],
   },
+  liveStart: {
+    open: (streamId) => navigationRef.navigate('LivePlayer', { streamId }),
+    queryKeys: [['live-alarms'], ['live-streams']],
+  },
   orderStatus: {
     open: (orderId) => navigationRef.navigate('OrderDetail', { orderId }),
     queryKeys: [['orders']],

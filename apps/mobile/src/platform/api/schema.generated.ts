@@ -1170,6 +1170,369 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/live-streams": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List live streams, scheduled ones or replays */
+        get: operations["listLiveStreams"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/live-streams/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a stream and its products */
+        get: operations["getLiveStream"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/live-streams/{id}/recording/{fileName}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the HLS playlist or a segment of a stream's recording */
+        get: operations["getLiveRecordingFile"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/live-alarms": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the member's alarms for scheduled streams */
+        get: operations["listLiveAlarms"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/live-streams/{id}/alarm": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Ask to be told when a stream goes live */
+        put: operations["setLiveAlarm"];
+        post?: never;
+        /** Remove a stream's alarm */
+        delete: operations["removeLiveAlarm"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/live-streams/{id}/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a stream's latest chat messages */
+        get: operations["listLiveMessages"];
+        put?: never;
+        /** Send a chat message */
+        post: operations["postLiveMessage"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/live-streams/{id}/drops/{couponId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Tell whether the member can claim the current coupon drop */
+        get: operations["getLiveDrop"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/live-streams/{id}/drops/{couponId}/claim": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Claim a coupon from the current drop */
+        post: operations["claimLiveDrop"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/live-ingest/authorize": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Check a publisher's stream key for MediaMTX */
+        post: operations["authorizePublisher"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/live-streams": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List streams to edit */
+        get: operations["listStaffLiveStreams"];
+        put?: never;
+        /** Schedule a stream */
+        post: operations["createLiveStream"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/live-streams/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a stream with its ingest address and key */
+        get: operations["getStaffLiveStream"];
+        /** Edit a stream */
+        put: operations["updateLiveStream"];
+        post?: never;
+        /** Delete a stream with its chat and recording */
+        delete: operations["deleteLiveStream"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/live-streams/{id}/start": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Start a stream that has its own HLS address */
+        post: operations["startLiveStream"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/live-streams/{id}/end": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** End a stream now */
+        post: operations["endLiveStream"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/live-streams/{id}/rotate-key": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Replace the stream key */
+        post: operations["rotateLiveStreamKey"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/live-streams/{id}/controls": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /** Set the pinned product, the notice or slow mode */
+        patch: operations["updateLiveControls"];
+        trace?: never;
+    };
+    "/api/staff/live-streams/{id}/drops": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Drop a first-come coupon */
+        post: operations["dropLiveCoupon"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/live-streams/{id}/report": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get viewers, orders and sales by the minute, with drops and muted members */
+        get: operations["getLiveReport"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/live-streams/{id}/messages/{messageId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Delete a chat message */
+        delete: operations["deleteLiveMessage"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/live-streams/{id}/messages/{messageId}/mute": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Delete a chat message and mute its author */
+        post: operations["muteLiveAuthor"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/live-streams/{id}/mutes/{userId}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Let a muted member chat again */
+        delete: operations["unmuteLiveMember"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/live-word-list": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the chat's word list */
+        get: operations["getLiveWordList"];
+        /** Edit the chat's word list */
+        put: operations["updateLiveWordList"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/checkout/quote": {
         parameters: {
             query?: never;
@@ -2275,6 +2638,70 @@ export interface components {
             /** @enum {string} */
             status: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
         };
+        LiveSummaryInput: {
+            id: string;
+            title: string;
+            hostName: string;
+            /** @enum {string} */
+            status: "live" | "scheduled" | "ended";
+            /** Format: date-time */
+            startsAt: string;
+            mainProduct: components["schemas"]["ProductCardInput"] | null;
+        };
+        LiveStateInput: {
+            id: string;
+            title: string;
+            hostName: string;
+            /** @enum {string} */
+            status: "live" | "scheduled" | "ended";
+            /** Format: date-time */
+            startsAt: string;
+            /** @description The stream while it is live, and otherwise its replay */
+            videoUrl: string | null;
+            isReconnecting: boolean;
+            isReplayPending: boolean;
+            productIds: string[];
+            pinnedProductId: string | null;
+            notice: string;
+            slowModeSeconds: number;
+            /** @description The latest drop, while the stream is live */
+            coupon: components["schemas"]["CouponInput"] | null;
+            chapters: {
+                productId: string;
+                startSeconds: number;
+            }[];
+        };
+        LiveMomentInput: {
+            liveStreamId: string;
+            title: string;
+            /** @description The product's chapter in the replay; null while the stream is live */
+            startSeconds: number | null;
+        };
+        LiveMessageInput: {
+            id: string;
+            sequence: number;
+            /** @description Masked */
+            authorName: string;
+            isHost: boolean;
+            text: string;
+        };
+        StaffLiveStreamInput: {
+            id: string;
+            title: string;
+            hostName: string;
+            /** @enum {string} */
+            status: "live" | "scheduled" | "ended";
+            /** Format: date-time */
+            startsAt: string;
+            productIds: string[];
+            streamUrl: string | null;
+            replayUrl: string | null;
+            ingest: {
+                url: string;
+                key: string;
+            } | null;
+            version: number;
+        };
         MembershipInput: {
             /** @enum {string} */
             level: "welcome" | "silver" | "gold" | "vip";
@@ -2306,7 +2733,7 @@ export interface components {
         };
         NotificationInput: {
             /** @enum {string} */
-            type: "broadcastStart" | "orderStatus" | "chatReply" | "coupon" | "restock";
+            type: "broadcastStart" | "liveStart" | "orderStatus" | "chatReply" | "coupon" | "restock";
             id: string;
             sequence: number;
             message: string;
@@ -2350,6 +2777,7 @@ export interface components {
         HomeInput: {
             schedule: components["schemas"]["ScheduleInput"];
             banners: components["schemas"]["BannerInput"][];
+            liveStreams: components["schemas"]["LiveSummaryInput"][];
             categories: components["schemas"]["CategoryInput"][];
             /** @description The first page of /products?sort=discount */
             deals: {
@@ -2362,6 +2790,7 @@ export interface components {
         ProductDetailInput: {
             offer: components["schemas"]["ProductOfferInput"];
             airing: components["schemas"]["AiringInput"] | null;
+            liveMoment: components["schemas"]["LiveMomentInput"] | null;
             code: string;
             description: string;
             images: string[];
@@ -3010,6 +3439,70 @@ export interface components {
             /** @enum {string} */
             status: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
         };
+        LiveSummary: {
+            id: string;
+            title: string;
+            hostName: string;
+            /** @enum {string} */
+            status: "live" | "scheduled" | "ended";
+            /** Format: date-time */
+            startsAt: string;
+            mainProduct: components["schemas"]["ProductCard"] | null;
+        };
+        LiveState: {
+            id: string;
+            title: string;
+            hostName: string;
+            /** @enum {string} */
+            status: "live" | "scheduled" | "ended";
+            /** Format: date-time */
+            startsAt: string;
+            /** @description The stream while it is live, and otherwise its replay */
+            videoUrl: string | null;
+            isReconnecting: boolean;
+            isReplayPending: boolean;
+            productIds: string[];
+            pinnedProductId: string | null;
+            notice: string;
+            slowModeSeconds: number;
+            /** @description The latest drop, while the stream is live */
+            coupon: components["schemas"]["Coupon"] | null;
+            chapters: {
+                productId: string;
+                startSeconds: number;
+            }[];
+        };
+        LiveMoment: {
+            liveStreamId: string;
+            title: string;
+            /** @description The product's chapter in the replay; null while the stream is live */
+            startSeconds: number | null;
+        };
+        LiveMessage: {
+            id: string;
+            sequence: number;
+            /** @description Masked */
+            authorName: string;
+            isHost: boolean;
+            text: string;
+        };
+        StaffLiveStream: {
+            id: string;
+            title: string;
+            hostName: string;
+            /** @enum {string} */
+            status: "live" | "scheduled" | "ended";
+            /** Format: date-time */
+            startsAt: string;
+            productIds: string[];
+            streamUrl: string | null;
+            replayUrl: string | null;
+            ingest: {
+                url: string;
+                key: string;
+            } | null;
+            version: number;
+        };
         Membership: {
             /** @enum {string} */
             level: "welcome" | "silver" | "gold" | "vip";
@@ -3041,7 +3534,7 @@ export interface components {
         };
         Notification: {
             /** @enum {string} */
-            type: "broadcastStart" | "orderStatus" | "chatReply" | "coupon" | "restock";
+            type: "broadcastStart" | "liveStart" | "orderStatus" | "chatReply" | "coupon" | "restock";
             id: string;
             sequence: number;
             message: string;
@@ -3085,6 +3578,7 @@ export interface components {
         Home: {
             schedule: components["schemas"]["Schedule"];
             banners: components["schemas"]["Banner"][];
+            liveStreams: components["schemas"]["LiveSummary"][];
             categories: components["schemas"]["Category"][];
             /** @description The first page of /products?sort=discount */
             deals: {
@@ -3097,6 +3591,7 @@ export interface components {
         ProductDetail: {
             offer: components["schemas"]["ProductOffer"];
             airing: components["schemas"]["Airing"] | null;
+            liveMoment: components["schemas"]["LiveMoment"] | null;
             code: string;
             description: string;
             images: string[];
@@ -5358,6 +5853,740 @@ export interface operations {
                             title: string;
                             image: string | null;
                         }[];
+                    };
+                };
+            };
+        };
+    };
+    listLiveStreams: {
+        parameters: {
+            query: {
+                cursor?: string;
+                limit?: number;
+                /** @description `ended` lists only the streams that have a replay */
+                status: "live" | "scheduled" | "ended";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["LiveSummary"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    getLiveStream: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        state: components["schemas"]["LiveState"];
+                        products: components["schemas"]["ProductCard"][];
+                    };
+                };
+            };
+        };
+    };
+    getLiveRecordingFile: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                fileName: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+        };
+    };
+    listLiveAlarms: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            id: string;
+                            title: string;
+                            hostName: string;
+                            /** @enum {string} */
+                            status: "live" | "scheduled" | "ended";
+                            /** Format: date-time */
+                            startsAt: string;
+                        }[];
+                    };
+                };
+            };
+        };
+    };
+    setLiveAlarm: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    removeLiveAlarm: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listLiveMessages: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["LiveMessage"][];
+                    };
+                };
+            };
+        };
+    };
+    postLiveMessage: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    text: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["LiveMessage"];
+                };
+            };
+        };
+    };
+    getLiveDrop: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                couponId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ClaimableCoupon"];
+                };
+            };
+        };
+    };
+    claimLiveDrop: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                couponId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ClaimableCoupon"];
+                };
+            };
+        };
+    };
+    authorizePublisher: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    action: string;
+                    path: string;
+                    password: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listStaffLiveStreams: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                search?: string;
+                status?: "live" | "scheduled" | "ended";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            id: string;
+                            title: string;
+                            hostName: string;
+                            /** @enum {string} */
+                            status: "live" | "scheduled" | "ended";
+                            /** Format: date-time */
+                            startsAt: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    createLiveStream: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    title: string;
+                    hostName: string;
+                    /** Format: date-time */
+                    startsAt: string;
+                    /** @description The first is the main product */
+                    productIds: string[];
+                    /** @description An HLS address, or null to publish to the mall's media server */
+                    streamUrl: string | null;
+                    /** @description Takes precedence over the recording */
+                    replayUrl: string | null;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffLiveStream"];
+                };
+            };
+        };
+    };
+    getStaffLiveStream: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffLiveStream"];
+                };
+            };
+        };
+    };
+    updateLiveStream: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    title: string;
+                    hostName: string;
+                    /** Format: date-time */
+                    startsAt: string;
+                    /** @description The first is the main product */
+                    productIds: string[];
+                    /** @description An HLS address, or null to publish to the mall's media server */
+                    streamUrl: string | null;
+                    /** @description Takes precedence over the recording */
+                    replayUrl: string | null;
+                    version: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffLiveStream"];
+                };
+            };
+        };
+    };
+    deleteLiveStream: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    startLiveStream: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    endLiveStream: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    rotateLiveStreamKey: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    updateLiveControls: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    notice?: string;
+                    pinnedProductId?: string | null;
+                    slowModeSeconds?: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    dropLiveCoupon: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @description The discount in won */
+                    value: number;
+                    minOrder: number;
+                    totalLimit: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    getLiveReport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        minutes: {
+                            /** Format: date-time */
+                            startsAt: string;
+                            viewerCount: number;
+                            orderCount: number;
+                            salesWon: number;
+                        }[];
+                        drops: {
+                            id: string;
+                            value: number;
+                            totalLimit: number | null;
+                            claimedCount: number;
+                        }[];
+                        mutedMembers: {
+                            id: string;
+                            /** @description Masked */
+                            name: string;
+                        }[];
+                    };
+                };
+            };
+        };
+    };
+    deleteLiveMessage: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                messageId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    muteLiveAuthor: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                messageId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    unmuteLiveMember: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+                userId: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    getLiveWordList: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @description Separated by commas or line breaks */
+                        bannedWords: string;
+                        /** @description Separated by commas or line breaks */
+                        allowedWords: string;
+                        version: number;
+                    };
+                };
+            };
+        };
+    };
+    updateLiveWordList: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @description Separated by commas or line breaks */
+                    bannedWords: string;
+                    /** @description Separated by commas or line breaks */
+                    allowedWords: string;
+                    version: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @description Separated by commas or line breaks */
+                        bannedWords: string;
+                        /** @description Separated by commas or line breaks */
+                        allowedWords: string;
+                        version: number;
                     };
                 };
             };

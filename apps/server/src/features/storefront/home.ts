@@ -4,6 +4,7 @@ import type { Context } from '../../platform/context.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
 import { getHomeSchedule } from '../broadcasts/schedule.ts';
 import { categoriesCache } from '../catalog/categories.ts';
+import { listHomeStreams } from '../live/list-streams.ts';
 import { listProducts } from '../search/list-products.ts';
 import { listCurrentBanners } from './banners.ts';
 
@@ -11,11 +12,12 @@ const dealsQuery = productListQuerySchema.parse({ sort: 'discount' });
 
 /** Every section of Home, so that the app draws it after one round trip. */
 export async function getHome(context: Context, viewer: Viewer | null): Promise<Home> {
-  const [schedule, banners, categories, deals] = await Promise.all([
+  const [schedule, banners, liveStreams, categories, deals] = await Promise.all([
     getHomeSchedule(context, viewer),
     listCurrentBanners(context),
+    listHomeStreams(context),
     categoriesCache.get(context),
     listProducts(context, viewer, dealsQuery),
   ]);
-  return { schedule, banners, categories, deals };
+  return { schedule, banners, liveStreams, categories, deals };
 }

@@ -6,6 +6,7 @@ import type { Context } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/expressions.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
 import { findProductAiring } from '../broadcasts/product-airings.ts';
+import { findLiveMoment } from '../live/product-moments.ts';
 import { getProductOffer } from '../offers/product-offer.ts';
 
 /** The part of Product Detail that depends on neither the viewer nor the time. */
@@ -39,10 +40,11 @@ export async function getProductDetail(
   productId: string,
   broadcastId: string | undefined,
 ): Promise<ProductDetail> {
-  const [offer, airing, content] = await Promise.all([
+  const [offer, airing, liveMoment, content] = await Promise.all([
     getProductOffer(context, viewer, productId, broadcastId),
     findProductAiring(context, productId, broadcastId),
+    findLiveMoment(context, productId),
     productContentCache.get(context, productId),
   ]);
-  return { offer, airing, ...requireFound(content, 'Product') };
+  return { offer, airing, liveMoment, ...requireFound(content, 'Product') };
 }

@@ -12,6 +12,8 @@ export function getTopicId(topic: Topic): string {
 /** This process's subscribers to one topic. Each event is read and serialised once for all of them. */
 export function createRoom(context: Context, handler: TopicHandler, topic: Topic, initialSequence: number) {
   const sockets = new Set<WebSocket>();
+  const laggingSockets = new WeakSet<WebSocket>();
+  const subscribedFrame: ServerFrame = { type: 'subscribed', topic };
   let pendingEvents: TopicEvent[] = [];
   let flushTimer: NodeJS.Timeout | undefined;
   let sentSequence = initialSequence;
@@ -24,8 +26,11 @@ export function createRoom(context: Context, handler: TopicHandler, topic: Topic
     pendingEvents = [];
     flushTimer = undefined;
     for (const socket of sockets) {
-      if (socket.bufferedAmount <= MAX_BUFFERED_BYTES) socket.send(data, { binary: false });
-      else if (!handler.isLossy) socket.terminate();
+      if (socket.bufferedAmount <= MAX_BUFFERED_BYTES) {
+        if (laggingSockets.delete(socket)) socket.send(JSON.stringify(subscribedFrame));
+        socket.send(data, { binary: false });
+      } else if (handler.isLossy) laggingSockets.add(socket);
+      else socket.terminate();
     }
   }
 
@@ -55,7 +60,12 @@ export function createRoom(context: Context, handler: TopicHandler, topic: Topic
     }
   }
 
-  return { sockets, sendEvents, advanceTo };
+  const onClose = handler.onRoomOpen?.(context, getTopicId(topic), {
+    countSubscribers: () => sockets.size,
+    sendEvents,
+  });
+
+  return { sockets, sendEvents, advanceTo, onClose };
 }
 
 export type Room = ReturnType<typeof createRoom>;

@@ -41,7 +41,9 @@ export function createRoomRegistry(context: Context) {
   function leaveRoom(socket: WebSocket, topic: Topic) {
     const room = rooms.get(topic);
     room?.sockets.delete(socket);
-    if (room?.sockets.size === 0) rooms.delete(topic);
+    if (room?.sockets.size !== 0) return;
+    rooms.delete(topic);
+    room.onClose?.();
   }
 
   context.bus.subscribe(sequenceChannel, ({ topic, sequence }) => void rooms.get(topic)?.advanceTo(sequence));
