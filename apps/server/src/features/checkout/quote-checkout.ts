@@ -78,10 +78,8 @@ export async function quoteCheckout(
   input: QuoteInput,
 ): Promise<CheckoutQuote> {
   const now = context.clock.now();
-  const productIds = input.lines.map((line) => line.productId);
-  const [requestedLines, coupons, history, benefits, holidays] = await Promise.all([
+  const [requestedLines, history, benefits, holidays] = await Promise.all([
     loadCheckoutLines(context, input.lines),
-    loadUsableCoupons(context, member, productIds),
     loadPaymentHistory(context, member.id),
     cardBenefitsCache.get(context),
     getHolidays(context),
@@ -90,6 +88,8 @@ export async function quoteCheckout(
     throw new ApiError('notFound', 'A line names an unknown product or option, or lacks its optionId');
   }
   const { lines, shortLines } = await separateShortLines(context, member.id, requestedLines);
+  const productIds = lines.map((line) => line.productId);
+  const coupons = lines.length > 0 ? await loadUsableCoupons(context, member, productIds) : [];
   const basket = { lines, coupons, benefits, now };
 
   const methods = listOfferedMethods(context).filter((method) => input.deviceMethods.includes(method));
