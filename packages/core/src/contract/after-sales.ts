@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { STATUSES_UNDER_WAY } from '../orders/order-status.ts';
 import { addressSchema } from './addresses.ts';
 import { reasonBodySchema, staffListQuerySchema } from './console.ts';
 import { daySchema, idSchema, instantSchema, wonSchema } from './fields.ts';
@@ -46,7 +47,7 @@ export const staffClaimInputSchema = claimInputSchema.extend(reasonBodySchema.sh
 export const staffAddressChangeSchema = addressSchema.extend(reasonBodySchema.shape);
 
 export const shipmentQuerySchema = staffListQuerySchema.extend({
-  status: orderStatusSchema.extract(['paid', 'preparing', 'shipped']).default('paid'),
+  status: z.enum(STATUSES_UNDER_WAY).default('paid'),
 });
 export type ShipmentQuery = z.infer<typeof shipmentQuerySchema>;
 
@@ -74,7 +75,7 @@ export const shipmentTrackingsSchema = z.object({
 });
 
 export const claimQuerySchema = staffListQuerySchema.extend({
-  status: claimStatusSchema.optional().describe('Open returns and exchanges when left out'),
+  status: z.enum(['open', ...claimStatusSchema.options]).default('open').describe('`open` is requested or received'),
 });
 export type ClaimQuery = z.infer<typeof claimQuerySchema>;
 

@@ -1,6 +1,8 @@
 import type { OrderStatus } from '../contract/orders.ts';
 import type { AttemptStatus } from '../contract/payments.ts';
 
+export const STATUSES_UNDER_WAY = ['paid', 'preparing', 'shipped'] as const;
+
 const STATUSES_BY_PRECEDENCE: OrderStatus[] = [
   'pending',
   'paid',

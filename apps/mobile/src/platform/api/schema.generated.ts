@@ -7269,8 +7269,8 @@ export interface operations {
                 cursor?: string;
                 limit?: number;
                 search?: string;
-                /** @description Open returns and exchanges when left out */
-                status?: "stopping" | "requested" | "received" | "completed" | "withdrawn" | "rejected";
+                /** @description `open` is requested or received */
+                status?: "open" | "stopping" | "requested" | "received" | "completed" | "withdrawn" | "rejected";
             };
             header?: never;
             path?: never;

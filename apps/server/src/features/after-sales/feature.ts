@@ -22,6 +22,6 @@ export const afterSalesFeature: Feature = {
       selectWaiting: (context) => selectAddressedShipments(context, 'paid'),
     },
     { name: 'stops', access: 'staff', selectWaiting: (context) => selectClaims(context, 'stopping') },
-    { name: 'returns', access: 'staff', selectWaiting: (context) => selectClaims(context) },
+    { name: 'returns', access: 'staff', selectWaiting: (context) => selectClaims(context, 'open') },
   ],
 };

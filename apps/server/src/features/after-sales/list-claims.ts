@@ -1,6 +1,5 @@
 import type { ClaimQuery } from '@mall/core/contract/after-sales';
 import { idSchema, instantSchema } from '@mall/core/contract/fields';
-import type { ClaimStatus } from '@mall/core/contract/order-claims';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
@@ -14,12 +13,11 @@ const claimTitle = sql<string>`(
   where claim_id = order_claims.id order by order_lines.position limit 1
 )`;
 
-/** Without `status`, selects the returns and exchanges that are still open. */
-export function selectClaims({ db }: Context, status?: ClaimStatus) {
+export function selectClaims({ db }: Context, status: ClaimQuery['status']) {
   return db
     .selectFrom('orderClaims')
     .select('orderClaims.id')
-    .where('orderClaims.status', 'in', status ? [status] : ['requested', 'received']);
+    .where('orderClaims.status', 'in', status === 'open' ? ['requested', 'received'] : [status]);
 }
 
 /** Lists claims, oldest first. */

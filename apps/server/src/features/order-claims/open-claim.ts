@@ -118,7 +118,8 @@ export async function openClaim(
   if (kind === 'cancellation') {
     await removeUnits(tx, order, claim.units, 'cancel');
     if (pricedClaim.shipments.every(({ status }) => status === 'paid')) {
-      await completeClaim(tx, { order, claim }, { isResellable: true });
+      // Units that the seller cannot supply must not go on sale again.
+      await completeClaim(tx, { order, claim }, { isResellable: request.cause !== 'unavailable' });
       return;
     }
   }

@@ -2,6 +2,7 @@ import { roleSchema } from '@mall/core/contract/fields';
 import { roleChangeSchema } from '@mall/core/contract/members';
 import { api, type ApiResponse } from '../../../platform/api';
 import { refreshSession, useSession } from '../../../platform/session';
+import { Button } from '../../../ui/button';
 import { useFormat } from '../../../ui/format';
 import { KeyValue } from '../../../ui/key-value';
 import { Divider, Row, Stack } from '../../../ui/layout';
@@ -10,6 +11,7 @@ import { Notice } from '../../../ui/notice';
 import { Text } from '../../../ui/text';
 import { FormAction, ReasonAction } from '../../console/actions';
 import { ConsolePage } from '../../console/console-page';
+import { useConsole } from '../../console/use-console';
 import { useLevelName } from '../../coupons/use-level-name';
 import { useAccountStrings } from '../strings';
 import { useMemberStrings } from './strings';
@@ -21,6 +23,7 @@ interface MemberProps {
 function MemberActions({ member }: MemberProps) {
   const t = useMemberStrings();
   const { user } = useSession();
+  const { openSection } = useConsole();
   const params = { path: { id: member.id } };
   const roleOptions = roleSchema.options.map((role) => ({
     value: role,
@@ -30,6 +33,7 @@ function MemberActions({ member }: MemberProps) {
 
   return (
     <Row wrap gap={8}>
+      <Button variant="secondary" size="small" label={t('viewOrders')} onPress={() => openSection('orders', { search: member.email ?? member.id })} />
       {user?.role === 'merchandiser' && (
         <FormAction
           label={t('changeRole')}

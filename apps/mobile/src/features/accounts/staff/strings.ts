@@ -15,6 +15,7 @@ export const useMemberStrings = defineStrings('members', {
     deletionRequested: '{{date}}에 데이터 삭제를 요청한 회원이에요.',
     changeRole: '권한 변경',
     changeRoleMessage: '로그인한 모든 기기에 바로 적용돼요.',
+    viewOrders: '주문 보기',
     releasePhone: '휴대폰 번호 해제',
     releasePhoneMessage:
       '번호의 주인이 바뀐 것을 확인했을 때만 해제해 주세요. 새 주인은 이 번호로 가입할 수 있고, 이 회원은 이메일로 계속 로그인할 수 있어요.',
@@ -36,6 +37,7 @@ export const useMemberStrings = defineStrings('members', {
     deletionRequested: 'This member requested deletion on {{date}}.',
     changeRole: 'Change role',
     changeRoleMessage: 'It applies at once on every signed-in device.',
+    viewOrders: 'View orders',
     releasePhone: 'Release number',
     releasePhoneMessage:
       'Do this only after confirming that the number has a new owner. They can then sign up with it, and this member still signs in by email.',
