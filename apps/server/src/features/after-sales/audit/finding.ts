@@ -1,0 +1,5 @@
+/** A row of an audit query. */
+export interface Finding {
+  subject: string;
+  problem: string;
+}
