@@ -75,7 +75,10 @@ export const shipmentTrackingsSchema = z.object({
 });
 
 export const claimQuerySchema = staffListQuerySchema.extend({
-  status: z.enum(['open', ...claimStatusSchema.options]).default('open').describe('`open` is requested or received'),
+  status: z
+    .enum(['open', ...claimStatusSchema.options])
+    .default('open')
+    .describe('`open` is requested or received'),
 });
 export type ClaimQuery = z.infer<typeof claimQuerySchema>;
 

@@ -20,5 +20,12 @@ export function AddressEditorSheet({ address, onSaved, onClose }: AddressEditorS
     onSaved?.(savedAddress);
   }
 
-  return <AddressFormSheet title={t(address.id ? 'edit' : 'add')} address={address} onSubmit={submitAddress} onClose={onClose} />;
+  return (
+    <AddressFormSheet
+      title={t(address.id ? 'edit' : 'add')}
+      address={address}
+      onSubmit={submitAddress}
+      onClose={onClose}
+    />
+  );
 }

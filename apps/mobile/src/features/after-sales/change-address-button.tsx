@@ -22,7 +22,12 @@ export function ChangeAddressButton({ orderId, address }: { orderId: string; add
     <>
       <Button variant="outline" size="small" label={t('changeAddress')} onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <AddressFormSheet title={t('changeAddress')} address={address} onSubmit={changeAddress} onClose={() => setIsOpen(false)} />
+        <AddressFormSheet
+          title={t('changeAddress')}
+          address={address}
+          onSubmit={changeAddress}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -28,7 +28,10 @@ function LoadedClaimScreen({ order, kind, title }: { order: Order; kind: ClaimFo
   if (claimForm.lines.length === 0) {
     return (
       <Screen title={title}>
-        <EmptyState title={t('form.nothingLeft')} action={{ label: tOrder('viewOrder'), onPress: showOrder }} />
+        <EmptyState
+          title={t('form.nothingLeft')}
+          action={{ label: tOrder('viewOrder'), onPress: showOrder }}
+        />
       </Screen>
     );
   }

@@ -15,7 +15,8 @@ import { useClaimTitle } from './use-claim-title';
 function StatusNotice({ claim: { status, dueOn, rejectionReason } }: { claim: Claim }) {
   const t = useAfterSalesStrings();
   const format = useFormat();
-  if (status === 'stopping' || status === 'requested') return <Notice tone="brand" message={t(`nextSteps.${status}`)} />;
+  if (status === 'stopping' || status === 'requested')
+    return <Notice tone="brand" message={t(`nextSteps.${status}`)} />;
   if (status === 'received' && dueOn) {
     return <Notice tone="brand" message={t('nextSteps.received', { day: format.day(dueOn) })} />;
   }

@@ -44,7 +44,13 @@ function CancelUnpaidButton({ order }: { order: Order }) {
   }
 
   return (
-    <Button variant="neutral" requiresNetwork label={t('cancelOrder')} loading={cancelOrder.isPending} onPress={confirmCancellation} />
+    <Button
+      variant="neutral"
+      requiresNetwork
+      label={t('cancelOrder')}
+      loading={cancelOrder.isPending}
+      onPress={confirmCancellation}
+    />
   );
 }
 
@@ -55,10 +61,20 @@ function ClaimButtons({ order }: { order: Order }) {
   return (
     <Row gap={8} align="stretch">
       {hasClaimableLines(order, 'cancellation') && (
-        <Button flex variant="neutral" label={t('cancelOrder')} onPress={() => navigation.navigate('CancelOrder', params)} />
+        <Button
+          flex
+          variant="neutral"
+          label={t('cancelOrder')}
+          onPress={() => navigation.navigate('CancelOrder', params)}
+        />
       )}
       {hasClaimableLines(order, 'return') && (
-        <Button flex variant="neutral" label={t('returnOrder')} onPress={() => navigation.navigate('ReturnOrder', params)} />
+        <Button
+          flex
+          variant="neutral"
+          label={t('returnOrder')}
+          onPress={() => navigation.navigate('ReturnOrder', params)}
+        />
       )}
     </Row>
   );

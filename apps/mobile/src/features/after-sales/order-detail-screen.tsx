@@ -50,7 +50,11 @@ export default function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>)
   const t = useOrderStrings();
   const orderQuery = useOrder(route.params.orderId);
   return (
-    <Screen title={t('detailTitle')} onRefresh={orderQuery.refetch} bottomBar={orderQuery.data && renderOrderActions(orderQuery.data)}>
+    <Screen
+      title={t('detailTitle')}
+      onRefresh={orderQuery.refetch}
+      bottomBar={orderQuery.data && renderOrderActions(orderQuery.data)}
+    >
       <QueryView query={orderQuery}>{(order) => <OrderDetail order={order} />}</QueryView>
     </Screen>
   );

@@ -38,4 +38,3 @@ export function OrderHeader({ order }: { order: Order }) {
     </Section>
   );
 }
-

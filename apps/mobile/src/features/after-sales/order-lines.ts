@@ -32,8 +32,13 @@ export function listClaimableLines(order: Order, kind: ClaimKind): ClaimableLine
   const holdingClaims = order.claims.filter(isHoldingUnits);
   return order.shipments
     .filter(({ status }) => isClaimKindAllowed(kind, status))
-    .filter(({ deliveredAt }) => !deliveredAt || isReturnWindowOpen(new Date(deliveredAt), 'faulty', getServerNow()))
-    .flatMap((shipment) => subtractClaimedUnits(shipment.lines, holdingClaims).map((line) => ({ ...line, shipment })));
+    .filter(
+      ({ deliveredAt }) =>
+        !deliveredAt || isReturnWindowOpen(new Date(deliveredAt), 'faulty', getServerNow()),
+    )
+    .flatMap((shipment) =>
+      subtractClaimedUnits(shipment.lines, holdingClaims).map((line) => ({ ...line, shipment })),
+    );
 }
 
 export function hasClaimableLines(order: Order, kind: ClaimKind): boolean {

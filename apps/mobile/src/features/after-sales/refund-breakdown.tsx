@@ -13,7 +13,9 @@ export function RefundBreakdown({ refund, isSent = false }: { refund: Refund; is
       {refund.adjustments.map(({ kind, sourceId, amountWon }) => (
         <KeyValue
           key={`${kind}:${sourceId}`}
-          label={t(amountWon < 0 ? 'refund.deducted' : 'refund.restored', { name: t(`refund.adjustments.${kind}`) })}
+          label={t(amountWon < 0 ? 'refund.deducted' : 'refund.restored', {
+            name: t(`refund.adjustments.${kind}`),
+          })}
           value={format.won(amountWon)}
         />
       ))}

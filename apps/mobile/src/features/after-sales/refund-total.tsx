@@ -7,6 +7,10 @@ import { useAfterSalesStrings } from './strings';
 export function RefundTotal({ order }: { order: Order }) {
   const t = useAfterSalesStrings();
   const format = useFormat();
-  const totalWon = sumAmounts(order.claims, ({ status, refundWon }) => (status === 'completed' ? refundWon : 0));
-  return totalWon > 0 ? <KeyValue label={t('refund.total')} value={format.won(totalWon)} color="brand" /> : null;
+  const totalWon = sumAmounts(order.claims, ({ status, refundWon }) =>
+    status === 'completed' ? refundWon : 0,
+  );
+  return totalWon > 0 ? (
+    <KeyValue label={t('refund.total')} value={format.won(totalWon)} color="brand" />
+  ) : null;
 }

@@ -37,7 +37,11 @@ export function ShipmentTimeline({ shipment, paidAt }: { shipment: Shipment; pai
               {reachedAt !== null && <Icon icon={Check} size={12} color="onBrand" strokeWidth={3} />}
             </Stack>
             <Row flex wrap justify="space-between">
-              <Text variant="caption" bold={status === shipment.status} color={reachedAt ? 'text' : 'textMuted'}>
+              <Text
+                variant="caption"
+                bold={status === shipment.status}
+                color={reachedAt ? 'text' : 'textMuted'}
+              >
                 {tOrder(`status.${status}`)}
               </Text>
               {reachedAt !== null && (

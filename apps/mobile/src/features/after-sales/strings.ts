@@ -9,7 +9,10 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
     progress: '배송 진행 상황',
     changeAddress: '배송지 변경',
     addressChanged: '배송지를 변경했어요',
-    cancelUnpaid: { title: '입금 전 주문을 취소할까요?', message: '취소한 뒤에는 안내된 계좌로 입금하지 마세요.' },
+    cancelUnpaid: {
+      title: '입금 전 주문을 취소할까요?',
+      message: '취소한 뒤에는 안내된 계좌로 입금하지 마세요.',
+    },
     keepOrder: '주문 유지',
     kinds: { cancellation: '취소', return: '반품', exchange: '교환' },
     causes: {
@@ -32,7 +35,12 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
       received: '{{day}}까지 처리해 드려요.',
     },
     replacement: '교환 옵션: {{label}}',
-    withdraw: { action: '신청 철회', title: '신청을 철회할까요?', keep: '신청 유지', done: '신청을 철회했어요' },
+    withdraw: {
+      action: '신청 철회',
+      title: '신청을 철회할까요?',
+      keep: '신청 유지',
+      done: '신청을 철회했어요',
+    },
     refund: {
       title: '환불 안내',
       goods: '상품 결제 금액',
@@ -68,7 +76,8 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
       exchangeFee: '교환 배송비 {{fee}}은 상품을 가지러 온 기사님께 내 주세요.',
       stopNeeded: '이미 준비 중인 상품이 있어요. 판매자의 출고 중지가 확인되면 환불해 드려요.',
       notAlone: '이 상품만 따로 신청할 수 없어요',
-      notAloneMessage: '남은 상품이 혜택의 최소 주문 금액에 못 미치는데, 차감할 혜택이 환불 금액보다 {{excess}} 커요.',
+      notAloneMessage:
+        '남은 상품이 혜택의 최소 주문 금액에 못 미치는데, 차감할 혜택이 환불 금액보다 {{excess}} 커요.',
       selectRest: '나머지 상품도 함께 선택',
       restUnavailable: '나머지 상품의 배송이 끝난 뒤 그 상품부터 반품하거나, 고객센터에 문의해 주세요.',
       nothingLeft: '지금 신청할 수 있는 상품이 없어요',
@@ -85,7 +94,10 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
     progress: 'Delivery progress',
     changeAddress: 'Change address',
     addressChanged: 'Address changed',
-    cancelUnpaid: { title: 'Cancel this unpaid order?', message: "Please don't send the transfer afterwards." },
+    cancelUnpaid: {
+      title: 'Cancel this unpaid order?',
+      message: "Please don't send the transfer afterwards.",
+    },
     keepOrder: 'Keep order',
     kinds: { cancellation: 'Cancellation', return: 'Return', exchange: 'Exchange' },
     causes: {
@@ -147,7 +159,8 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
       closed: 'This period ended on {{day}}',
       reason: 'Details (optional)',
       exchangeFee: 'Please pay the {{fee}} for shipping to the courier who collects the items.',
-      stopNeeded: 'Some of this is already being prepared. The refund follows once the seller has stopped it.',
+      stopNeeded:
+        'Some of this is already being prepared. The refund follows once the seller has stopped it.',
       notAlone: "These items can't go on their own",
       notAloneMessage:
         "The rest of the order would fall below a benefit's minimum, and that benefit exceeds this refund by {{excess}}.",

@@ -3,5 +3,6 @@ import { useAfterSalesStrings } from './strings';
 
 export function useClaimTitle() {
   const t = useAfterSalesStrings();
-  return ({ kind, status }: Pick<Claim, 'kind' | 'status'>) => t(`statuses.${status}`, { kind: t(`kinds.${kind}`) });
+  return ({ kind, status }: Pick<Claim, 'kind' | 'status'>) =>
+    t(`statuses.${status}`, { kind: t(`kinds.${kind}`) });
 }

@@ -12,7 +12,13 @@ import { LineRow } from './line-row';
 import type { Order } from './queries';
 import { useOrderStrings } from './strings';
 
-export function ShipmentFrame({ shipment, children }: { shipment: Order['shipments'][number]; children: ReactNode }) {
+export function ShipmentFrame({
+  shipment,
+  children,
+}: {
+  shipment: Order['shipments'][number];
+  children: ReactNode;
+}) {
   const t = useOrderStrings();
   const format = useFormat();
   const statusName = t(`status.${shipment.status}`);

@@ -33,7 +33,12 @@ function MemberActions({ member }: MemberProps) {
 
   return (
     <Row wrap gap={8}>
-      <Button variant="secondary" size="small" label={t('viewOrders')} onPress={() => openSection('orders', { search: member.email ?? member.id })} />
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('viewOrders')}
+        onPress={() => openSection('orders', { search: member.email ?? member.id })}
+      />
       {user?.role === 'merchandiser' && (
         <FormAction
           label={t('changeRole')}

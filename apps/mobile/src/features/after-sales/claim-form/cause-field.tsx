@@ -31,7 +31,11 @@ export function CauseField({ claimForm, shipments }: { claimForm: ClaimForm; shi
     <FieldGroup title={t('form.cause')}>
       <RadioGroup
         label={t('form.cause')}
-        options={causes.map((cause) => ({ value: cause, label: t(`causes.${cause}`), description: describeTerms(cause) }))}
+        options={causes.map((cause) => ({
+          value: cause,
+          label: t(`causes.${cause}`),
+          description: describeTerms(cause),
+        }))}
         value={claimForm.selection.cause}
         onChange={claimForm.setCause}
       />

@@ -36,7 +36,11 @@ export function ClaimFields({ claimForm, reasonLabel }: { claimForm: ClaimForm; 
       )}
       <FieldGroup title={t('form.items')}>
         {lines.length > 1 && (
-          <Checkbox label={t('form.selectAll')} value={claimForm.isEverythingSelected} onChange={claimForm.setEverythingSelected} />
+          <Checkbox
+            label={t('form.selectAll')}
+            value={claimForm.isEverythingSelected}
+            onChange={claimForm.setEverythingSelected}
+          />
         )}
         <Stack gap={16}>
           {lines.map((line) => (
@@ -49,13 +53,20 @@ export function ClaimFields({ claimForm, reasonLabel }: { claimForm: ClaimForm; 
       {kind !== 'exchange' && (
         <FieldGroup title={t('refund.title')}>
           <RefundPreview claimForm={claimForm} />
-          {selectedShipments.some(({ status }) => status === 'preparing') && <Notice message={t('form.stopNeeded')} />}
+          {selectedShipments.some(({ status }) => status === 'preparing') && (
+            <Notice message={t('form.stopNeeded')} />
+          )}
         </FieldGroup>
       )}
       {kind === 'exchange' && cause === 'changeOfMind' && (
         <Notice message={t('form.exchangeFee', { fee: format.won(RETURN_SHIPPING_FEE_WON) })} />
       )}
-      <TextField label={reasonLabel} multiline characterLimit={MAX_CLAIM_REASON_LENGTH} {...form.field('reason')} />
+      <TextField
+        label={reasonLabel}
+        multiline
+        characterLimit={MAX_CLAIM_REASON_LENGTH}
+        {...form.field('reason')}
+      />
     </Stack>
   );
 }

@@ -39,10 +39,13 @@ export function RefusalNotice({ claimForm }: { claimForm: ClaimForm }) {
 
 export function RefundPreview({ claimForm: { selection, refundQuery } }: { claimForm: ClaimForm }) {
   const t = useAfterSalesStrings();
-  if (selection.lines.length === 0 || refundQuery.isError) return <Text color="textMuted">{t('form.selectItems')}</Text>;
+  if (selection.lines.length === 0 || refundQuery.isError)
+    return <Text color="textMuted">{t('form.selectItems')}</Text>;
   if (!refundQuery.data) return <Skeleton height={108} />;
 
-  const isBenefitLost = refundQuery.data.adjustments.some(({ kind, amountWon }) => kind !== 'returnShipping' && amountWon < 0);
+  const isBenefitLost = refundQuery.data.adjustments.some(
+    ({ kind, amountWon }) => kind !== 'returnShipping' && amountWon < 0,
+  );
   return (
     <>
       <RefundBreakdown refund={refundQuery.data} />

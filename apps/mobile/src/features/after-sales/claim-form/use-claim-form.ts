@@ -39,10 +39,13 @@ function useClaimSelection(lines: ClaimableLine[], initialKind: ClaimKind) {
   });
   return {
     selection: { kind, cause, lines: selectedLines },
-    isEverythingSelected: lines.every((line) => selectedLines.some(({ lineId, qty }) => lineId === line.id && qty === line.qty)),
+    isEverythingSelected: lines.every((line) =>
+      selectedLines.some(({ lineId, qty }) => lineId === line.id && qty === line.qty),
+    ),
     setKind,
     setCause,
-    setLineChoice: (choice: LineChoice) => setChoices([...choices.filter(({ lineId }) => lineId !== choice.lineId), choice]),
+    setLineChoice: (choice: LineChoice) =>
+      setChoices([...choices.filter(({ lineId }) => lineId !== choice.lineId), choice]),
     setEverythingSelected: (isSelected: boolean) => setChoices(isSelected ? chooseWholeLines(lines) : []),
   };
 }
@@ -59,7 +62,8 @@ export function useClaimForm({ order, initialKind, isStaff, reasonSchema, onDone
 
   const refundQuery = useQuery({
     queryKey: ['refund-preview', orderPath, path, selection],
-    queryFn: ({ signal }) => api.post(`${orderPath}/refund-preview`, { params: { path }, body: selection, signal }),
+    queryFn: ({ signal }) =>
+      api.post(`${orderPath}/refund-preview`, { params: { path }, body: selection, signal }),
     enabled: selection.lines.length > 0,
     placeholderData: keepPreviousData,
     gcTime: 0,
@@ -75,7 +79,9 @@ export function useClaimForm({ order, initialKind, isStaff, reasonSchema, onDone
     if (!shownRefund) return;
     const body = { ...selection, reason, expectedRefundWon: shownRefund.refundWon };
     try {
-      await withIdempotencyKey(body, (header) => api.post(`${orderPath}/claims`, { params: { header, path }, body }));
+      await withIdempotencyKey(body, (header) =>
+        api.post(`${orderPath}/claims`, { params: { header, path }, body }),
+      );
     } catch (error) {
       if (hasErrorCode(error, 'refundChanged')) void refundQuery.refetch();
       throw error;

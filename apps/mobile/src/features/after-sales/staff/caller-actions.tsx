@@ -26,14 +26,25 @@ interface ClaimActionProps {
 
 function ClaimSheet({ order, kind, label, onClose }: ClaimActionProps & { onClose: () => void }) {
   const t = useStaffOrderStrings();
-  const claimForm = useClaimForm({ order, initialKind: kind, isStaff: true, reasonSchema: reasonBodySchema, onDone: onClose });
+  const claimForm = useClaimForm({
+    order,
+    initialKind: kind,
+    isStaff: true,
+    reasonSchema: reasonBodySchema,
+    onDone: onClose,
+  });
 
   async function closeSheet() {
     if (!claimForm.form.hasUnsavedChanges || (await confirmDiscard())) onClose();
   }
 
   return (
-    <Sheet visible title={label} onClose={() => void closeSheet()} footer={<ClaimSubmitBar claimForm={claimForm} />}>
+    <Sheet
+      visible
+      title={label}
+      onClose={() => void closeSheet()}
+      footer={<ClaimSubmitBar claimForm={claimForm} />}
+    >
       <ClaimFields claimForm={claimForm} reasonLabel={t('reason')} />
     </Sheet>
   );
@@ -64,7 +75,13 @@ function ChangeAddressAction({ orderId, address }: { orderId: string; address: A
       initialValues={{ ...address, reason: '' }}
       fields={[
         { name: 'recipientName', type: 'text', label: tAddress('recipientName'), half: true },
-        { name: 'recipientPhone', type: 'text', kind: 'phone', label: tAddress('recipientPhone'), half: true },
+        {
+          name: 'recipientPhone',
+          type: 'text',
+          kind: 'phone',
+          label: tAddress('recipientPhone'),
+          half: true,
+        },
         { name: 'address', type: 'text', label: tAddress('address') },
         { name: 'addressDetail', type: 'text', label: tAddress('addressDetail'), half: true },
         { name: 'postcode', type: 'text', kind: 'postcode', label: tAddress('postcode'), half: true },
@@ -87,10 +104,14 @@ export function CallerActions({ order }: { order: Order }) {
         <ReasonAction
           variant="outline"
           label={t('cancelOrder')}
-          run={(body) => api.post('/api/staff/orders/{id}/cancel-unpaid', { params: { path: { id: order.id } }, body })}
+          run={(body) =>
+            api.post('/api/staff/orders/{id}/cancel-unpaid', { params: { path: { id: order.id } }, body })
+          }
         />
       )}
-      {order.address && isAddressChangeable(order.shipments) && <ChangeAddressAction orderId={order.id} address={order.address} />}
+      {order.address && isAddressChangeable(order.shipments) && (
+        <ChangeAddressAction orderId={order.id} address={order.address} />
+      )}
     </Row>
   );
 }

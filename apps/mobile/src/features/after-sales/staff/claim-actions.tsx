@@ -23,7 +23,12 @@ function RefundAction({ claim }: { claim: Claim }) {
       schema={claimCompletionSchema}
       initialValues={{ isResellable: claim.cause === 'changeOfMind' }}
       fields={[{ name: 'isResellable', type: 'switch', label: t('isResellable') }]}
-      run={(body, header) => api.post('/api/staff/order-claims/{id}/complete', { params: { header, path: { id: claim.id } }, body })}
+      run={(body, header) =>
+        api.post('/api/staff/order-claims/{id}/complete', {
+          params: { header, path: { id: claim.id } },
+          body,
+        })
+      }
     />
   );
 }
@@ -43,7 +48,10 @@ function ShipReplacementAction({ claim }: { claim: Claim }) {
         { name: 'isResellable', type: 'switch', label: t('isResellable') },
       ]}
       run={({ isResellable, ...tracking }, header) =>
-        api.post('/api/staff/order-claims/{id}/complete', { params: { header, path: { id: claim.id } }, body: { isResellable, tracking } })
+        api.post('/api/staff/order-claims/{id}/complete', {
+          params: { header, path: { id: claim.id } },
+          body: { isResellable, tracking },
+        })
       }
     />
   );
@@ -69,7 +77,9 @@ export function ClaimActions({ claim }: { claim: Claim }) {
         <ReasonAction
           variant="outline"
           label={tAfterSales('withdraw.action')}
-          run={(body, header) => api.post('/api/staff/order-claims/{id}/withdraw', { params: { header, path }, body })}
+          run={(body, header) =>
+            api.post('/api/staff/order-claims/{id}/withdraw', { params: { header, path }, body })
+          }
         />
       )}
       {isAllowed('reject') && (
@@ -77,7 +87,9 @@ export function ClaimActions({ claim }: { claim: Claim }) {
           variant="danger"
           label={t('reject')}
           message={t('rejectMessage')}
-          run={(body, header) => api.post('/api/staff/order-claims/{id}/reject', { params: { header, path }, body })}
+          run={(body, header) =>
+            api.post('/api/staff/order-claims/{id}/reject', { params: { header, path }, body })
+          }
         />
       )}
     </Row>

@@ -8,5 +8,10 @@ export function DueBadge({ day }: { day: Day }) {
   const t = useStaffOrderStrings();
   const format = useFormat();
   const isOverdue = day < getKstDay(getServerNow());
-  return <Badge tone={isOverdue ? 'warning' : 'neutral'} label={t(isOverdue ? 'overdue' : 'due', { day: format.day(day) })} />;
+  return (
+    <Badge
+      tone={isOverdue ? 'warning' : 'neutral'}
+      label={t(isOverdue ? 'overdue' : 'due', { day: format.day(day) })}
+    />
+  );
 }

@@ -62,7 +62,11 @@ function LoadedOrderPage({ order }: { order: ApiResponse<'/api/staff/orders/{id}
 /** `id` is that of the order, or of one of its shipments or claims. */
 export function OrderPage({ id }: { id: string }) {
   return (
-    <RecordDetail id={id} queryKey={['staff', 'orders']} load={() => api.get('/api/staff/orders/{id}', { params: { path: { id } } })}>
+    <RecordDetail
+      id={id}
+      queryKey={['staff', 'orders']}
+      load={() => api.get('/api/staff/orders/{id}', { params: { path: { id } } })}
+    >
       {(order) => <LoadedOrderPage order={order} />}
     </RecordDetail>
   );

@@ -11,7 +11,10 @@ export default function OrdersSection() {
   const t = useStaffOrderStrings();
   const tOrder = useOrderStrings();
   const format = useFormat();
-  const statusOptions = orderStatusSchema.options.map((value) => ({ value, label: tOrder(`status.${value}`) }));
+  const statusOptions = orderStatusSchema.options.map((value) => ({
+    value,
+    label: tOrder(`status.${value}`),
+  }));
   return (
     <RecordList
       queryKey={['staff', 'orders']}
@@ -26,9 +29,18 @@ export default function OrdersSection() {
         { title: t('item'), flex: 3, render: (order) => order.title },
         { title: tOrder('number'), flex: 2, render: (order) => order.orderNumber },
         { title: t('buyer'), render: (order) => order.buyerName },
-        { title: t('orderedAt'), flex: 2, tableOnly: true, render: (order) => format.dateTime(order.createdAt) },
+        {
+          title: t('orderedAt'),
+          flex: 2,
+          tableOnly: true,
+          render: (order) => format.dateTime(order.createdAt),
+        },
         { title: tOrder('total'), flex: 1.3, align: 'right', render: (order) => format.won(order.total) },
-        { title: t('status'), flex: 1.3, render: (order) => <Badge label={tOrder(`status.${order.status}`)} /> },
+        {
+          title: t('status'),
+          flex: 1.3,
+          render: (order) => <Badge label={tOrder(`status.${order.status}`)} />,
+        },
       ]}
       renderDetail={(id) => <OrderPage id={id} />}
     />

@@ -20,7 +20,11 @@ const shipFormSchema = z.object({
   parcels: z.array(z.object({ id: z.string(), trackingNumber: trackingSchema.shape.trackingNumber })),
 });
 
-function ShipAction({ shipments, isCorrection, onSuccess }: ShipmentActionsProps & { isCorrection?: boolean }) {
+function ShipAction({
+  shipments,
+  isCorrection,
+  onSuccess,
+}: ShipmentActionsProps & { isCorrection?: boolean }) {
   const t = useStaffOrderStrings();
   const carrierOptions = useCarrierOptions();
   const getFieldPath = (index: number) => `parcels.${index}.trackingNumber`;
@@ -29,7 +33,9 @@ function ShipAction({ shipments, isCorrection, onSuccess }: ShipmentActionsProps
       label={t(isCorrection ? 'correctTracking' : 'ship')}
       variant={isCorrection ? 'outline' : 'secondary'}
       schema={shipFormSchema}
-      messages={Object.fromEntries(shipments.map((_, index) => [getFieldPath(index), t('invalidTrackingNumber')]))}
+      messages={Object.fromEntries(
+        shipments.map((_, index) => [getFieldPath(index), t('invalidTrackingNumber')]),
+      )}
       initialValues={{
         carrier: shipments[0]?.carrier ?? null,
         parcels: shipments.map(({ id, trackingNumber }) => ({ id, trackingNumber: trackingNumber ?? '' })),
@@ -45,14 +51,23 @@ function ShipAction({ shipments, isCorrection, onSuccess }: ShipmentActionsProps
               {form.values.parcels.map(({ id }, index) => {
                 const shipment = shipments.find((candidate) => candidate.id === id);
                 const label = [shipment?.orderNumber, shipment?.sellerName].join(' · ');
-                return <TextField key={id} kind="digits" label={label} {...form.fieldAt<string>(getFieldPath(index))} />;
+                return (
+                  <TextField
+                    key={id}
+                    kind="digits"
+                    label={label}
+                    {...form.fieldAt<string>(getFieldPath(index))}
+                  />
+                );
               })}
             </Stack>
           ),
         },
       ]}
       run={({ carrier, parcels }) =>
-        api.post('/api/staff/shipments/ship', { body: { shipments: parcels.map((parcel) => ({ ...parcel, carrier })) } })
+        api.post('/api/staff/shipments/ship', {
+          body: { shipments: parcels.map((parcel) => ({ ...parcel, carrier })) },
+        })
       }
       onSuccess={onSuccess}
     />
@@ -67,12 +82,22 @@ export function ShipmentActions({ shipments, onSuccess }: ShipmentActionsProps) 
   return (
     <Row wrap gap={8}>
       {status === 'paid' && (
-        <ActionButton label={t('prepare')} message={t('prepareMessage')} run={() => api.post('/api/staff/shipments/prepare', { body })} onSuccess={onSuccess} />
+        <ActionButton
+          label={t('prepare')}
+          message={t('prepareMessage')}
+          run={() => api.post('/api/staff/shipments/prepare', { body })}
+          onSuccess={onSuccess}
+        />
       )}
       {status === 'preparing' && <ShipAction shipments={shipments} onSuccess={onSuccess} />}
       {status === 'shipped' && (
         <>
-          <ActionButton label={t('deliver')} message={t('deliverMessage')} run={() => api.post('/api/staff/shipments/deliver', { body })} onSuccess={onSuccess} />
+          <ActionButton
+            label={t('deliver')}
+            message={t('deliverMessage')}
+            run={() => api.post('/api/staff/shipments/deliver', { body })}
+            onSuccess={onSuccess}
+          />
           <ShipAction isCorrection shipments={shipments} onSuccess={onSuccess} />
         </>
       )}

@@ -26,7 +26,9 @@ export default function ShipmentsSection() {
         { title: t('seller'), flex: 1.5, render: (shipment) => shipment.sellerName },
         { title: t('deliveryDate'), flex: 2, render: (shipment) => <DueBadge day={shipment.deliveryDate} /> },
       ]}
-      renderBulkActions={(shipments, clearSelection) => <ShipmentActions shipments={shipments} onSuccess={clearSelection} />}
+      renderBulkActions={(shipments, clearSelection) => (
+        <ShipmentActions shipments={shipments} onSuccess={clearSelection} />
+      )}
       renderDetail={(id) => <OrderPage id={id} />}
     />
   );

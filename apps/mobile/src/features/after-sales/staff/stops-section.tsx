@@ -13,7 +13,9 @@ export default function StopsSection() {
       queryKey={['staff', 'stops']}
       searchLabel={t('searchOrders')}
       emptyTitle={t('noStops')}
-      fetchPage={(query) => api.get('/api/staff/order-claims', { params: { query: { ...query, status: 'stopping' } } })}
+      fetchPage={(query) =>
+        api.get('/api/staff/order-claims', { params: { query: { ...query, status: 'stopping' } } })
+      }
       columns={columns}
       renderDetail={(id) => <OrderPage id={id} />}
     />

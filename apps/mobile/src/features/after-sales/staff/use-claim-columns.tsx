@@ -20,7 +20,8 @@ export function useClaimColumns(): Column<ApiResponse<'/api/staff/order-claims'>
     {
       title: t('dueOn'),
       flex: 2,
-      render: ({ status, dueOn }) => (status === 'stopping' || status === 'received') && dueOn !== null && <DueBadge day={dueOn} />,
+      render: ({ status, dueOn }) =>
+        (status === 'stopping' || status === 'received') && dueOn !== null && <DueBadge day={dueOn} />,
     },
   ];
 }

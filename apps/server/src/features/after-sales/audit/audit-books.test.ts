@@ -28,7 +28,10 @@ async function listFailedChecks(subjectId: string) {
 }
 
 function insertCouponCopy(userId: string, couponId: string, issueKey: string) {
-  return db.insertInto('userCoupons').values({ userId, couponId, issueKey, claimedAt: context.clock.now() }).execute();
+  return db
+    .insertInto('userCoupons')
+    .values({ userId, couponId, issueKey, claimedAt: context.clock.now() })
+    .execute();
 }
 
 test('finds a unit that was cancelled without a refund', async () => {
@@ -50,7 +53,11 @@ test('finds a second charge', async () => {
 
 test("finds a total that is not the sum of the order's units", async () => {
   const { order } = await arrangeOrder();
-  await db.updateTable('orders').set({ subtotal: 50_001, total: 45_001 }).where('id', '=', order.id).execute();
+  await db
+    .updateTable('orders')
+    .set({ subtotal: 50_001, total: 45_001 })
+    .where('id', '=', order.id)
+    .execute();
   expect(await listFailedChecks(order.number)).toEqual(['orderTotal']);
 });
 

@@ -1,0 +1,290 @@
+import { randomUUID } from 'node:crypto';
+import type { ClaimSelection } from '@mall/core/contract/order-claims';
+import { createProduct, createSeller } from '@mall/dev-server/fixtures/catalog';
+import { createHeldCoupon, type CouponOverrides } from '@mall/dev-server/fixtures/coupons';
+import { buildClaimSelection } from '@mall/dev-server/fixtures/order-claims';
+import { createOrder } from '@mall/dev-server/fixtures/orders';
+import { createUser } from '@mall/dev-server/fixtures/users';
+import { createAfterSalesClient, SAMPLE_TRACKING } from '@mall/dev-server/testing/after-sales-client';
+import { createCheckoutClient } from '@mall/dev-server/testing/checkout-client';
+import { startTestServer, TEST_START_TIME } from '@mall/dev-server/testing/test-server';
+import { range } from 'es-toolkit';
+import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import { sendRefundJob } from '../payments/refunds.ts';
+import { auditBooks } from './audit/audit-books.ts';
+
+const server = await startTestServer();
+afterAll(server.close);
+const { context, db, request } = server;
+const { getStock, listCharges, listLedgerEntries } = createCheckoutClient(server);
+const { merchandiser, getOrder, sendClaim, withdrawClaim, moveClaim } = await createAfterSalesClient(server);
+
+afterEach(async () => {
+  server.clock.set(TEST_START_TIME);
+  expect(await auditBooks(context)).toEqual([]);
+});
+
+interface OrderOptions {
+  qty?: number;
+  coupon?: CouponOverrides;
+  status?: 'paid' | 'preparing' | 'shipped' | 'delivered';
+}
+
+/** One shipment, with a line for each of `prices`. */
+async function arrangeOrder(prices: number[], { qty = 1, coupon, status }: OrderOptions = {}) {
+  const member = await createUser(context);
+  const { id: sellerId } = await createSeller(context);
+  const products = await Promise.all(
+    prices.map((salePrice) => createProduct(context, { salePrice, sellerId })),
+  );
+  if (coupon) await createHeldCoupon(context, member.id, coupon);
+  const lines = products.map(({ id }) => ({ productId: id, qty }));
+  const order = await createOrder(context, member, lines, { status });
+
+  const claim = (overrides?: Partial<ClaimSelection>) =>
+    sendClaim(member, order.id, buildClaimSelection(order, overrides));
+  const selectUnitOfLine = (index: number) =>
+    buildClaimSelection(order)
+      .lines.slice(index, index + 1)
+      .map((line) => ({ ...line, qty: 1 }));
+  const listStocks = () => Promise.all(products.map(({ id }) => getStock(id)));
+  return { member, order, claim, selectUnitOfLine, listStocks };
+}
+
+async function listRefunds(orderId: string) {
+  return (await listLedgerEntries(orderId))
+    .filter(({ kind }) => kind === 'refund')
+    .map(({ amountWon }) => amountWon);
+}
+
+async function countUsedCoupons(orderId: string) {
+  return (await db.selectFrom('userCoupons').select('id').where('usedOrderId', '=', orderId).execute())
+    .length;
+}
+
+describe('cancelling', () => {
+  test('a whole order returns its money, stock and coupon', async () => {
+    const { member, order, claim, listStocks } = await arrangeOrder([20_000], { coupon: {} });
+    await claim();
+    await server.runQueuedJobs();
+
+    expect(await listCharges(member)).toMatchObject([{ amountWon: 18_000, refundedWon: 18_000 }]);
+    expect(await listStocks()).toEqual([100]);
+    expect(await countUsedCoupons(order.id)).toBe(0);
+    expect(await getOrder(member, order.id)).toMatchObject({
+      status: 'cancelled',
+      claims: [{ status: 'completed', refundWon: 18_000, refundSentAt: expect.any(String) }],
+    });
+  });
+
+  test('the ledger records a deduction, which the last cancellation gives back', async () => {
+    const { order, claim, selectUnitOfLine } = await arrangeOrder([25_000, 10_000]);
+    await claim({ lines: selectUnitOfLine(1) });
+    await claim({ lines: selectUnitOfLine(0) });
+    expect(await listLedgerEntries(order.id)).toEqual([
+      { kind: 'charge', amountWon: 35_000 },
+      { kind: 'deduction', amountWon: 3000 },
+      { kind: 'refund', amountWon: 7000 },
+      { kind: 'refund', amountWon: 28_000 },
+    ]);
+  });
+
+  test('a line cannot go alone where the lost coupon exceeds its refund', async () => {
+    const coupon = { appliesTo: 'cart', value: 10_000, minOrder: 50_000 } as const;
+    const { claim, selectUnitOfLine } = await arrangeOrder([45_000, 5000], { coupon });
+    expect(await claim({ lines: selectUnitOfLine(1) })).toMatchObject({ code: 'deductionExceedsRefund' });
+  });
+
+  test.each(['line', 'cart'] as const)('a %s coupon returns only with its last unit', async (appliesTo) => {
+    const { order, claim, selectUnitOfLine } = await arrangeOrder([40_000], {
+      qty: 2,
+      coupon: { appliesTo },
+    });
+    await claim({ lines: selectUnitOfLine(0) });
+    expect(await countUsedCoupons(order.id)).toBe(1);
+    await claim({ lines: selectUnitOfLine(0) });
+    expect(await countUsedCoupons(order.id)).toBe(0);
+  });
+
+  test('nothing is cancelled unless the refund is the one that was shown', async () => {
+    const { member, order } = await arrangeOrder([50_000]);
+    const body = { ...buildClaimSelection(order), expectedRefundWon: 50_001 };
+    const response = await request('POST', `/api/orders/${order.id}/claims`, { as: member, body });
+    expect(response.json().code).toBe('refundChanged');
+    expect(await listRefunds(order.id)).toEqual([]);
+  });
+
+  test('a request that is sent three times cancels one unit', async () => {
+    const { member, order, selectUnitOfLine } = await arrangeOrder([50_000], { qty: 3 });
+    const body = { ...buildClaimSelection(order, { lines: selectUnitOfLine(0) }), expectedRefundWon: 50_000 };
+    const options = { as: member, body, idempotencyKey: randomUUID() };
+    await Promise.all(range(3).map(() => request('POST', `/api/orders/${order.id}/claims`, options)));
+    expect(await listRefunds(order.id)).toEqual([50_000]);
+  });
+
+  test('concurrent cancellations of one order refund and restock it once', async () => {
+    const { order, claim, listStocks } = await arrangeOrder([50_000]);
+    await Promise.all(range(4).map(() => claim()));
+    expect(await listRefunds(order.id)).toEqual([50_000]);
+    expect(await listStocks()).toEqual([100]);
+  });
+
+  test('a refund whose reply is lost is paid once after its retry', async () => {
+    const { member, order, claim, selectUnitOfLine } = await arrangeOrder([50_000], { qty: 2 });
+    await claim({ lines: selectUnitOfLine(0) });
+    const refund = await db
+      .selectFrom('refunds')
+      .select('id')
+      .where('attemptId', '=', order.attemptId)
+      .executeTakeFirstOrThrow();
+
+    server.gateway.faults.lostReplyRate = 1;
+    await expect(sendRefundJob.handle(context, { refundId: refund.id })).rejects.toThrow('lost its reply');
+    server.gateway.faults.lostReplyRate = 0;
+    await server.runQueuedJobs();
+    expect(await listCharges(member)).toMatchObject([{ refundedWon: 50_000 }]);
+  });
+
+  test('a preparing shipment is refunded only when staff confirm the stop', async () => {
+    const { order, claim } = await arrangeOrder([50_000], { status: 'preparing' });
+    const { id } = await claim();
+    const queue = await request('GET', '/api/staff/order-claims?status=stopping', { as: merchandiser });
+    expect(queue.json().items).toMatchObject([{ id, orderNumber: order.number, dueOn: '2027-01-14' }]);
+    expect(await listRefunds(order.id)).toEqual([]);
+
+    await moveClaim(id, 'complete', { isResellable: true });
+    expect(await listRefunds(order.id)).toEqual([50_000]);
+  });
+
+  test('a shipped order is refused', async () => {
+    const { claim } = await arrangeOrder([50_000], { status: 'shipped' });
+    expect(await claim()).toMatchObject({ code: 'shipmentMoveNotAllowed' });
+  });
+
+  test('a member cannot avoid deductions by blaming the seller', async () => {
+    const { claim } = await arrangeOrder([50_000]);
+    expect(await claim({ cause: 'unavailable' })).toMatchObject({ code: 'invalidInput' });
+  });
+
+  test("another member's order is not found", async () => {
+    const { order } = await arrangeOrder([50_000]);
+    const result = await sendClaim(await createUser(context), order.id, buildClaimSelection(order));
+    expect(result).toMatchObject({ code: 'notFound', refundWon: 0 });
+  });
+});
+
+describe('returning', () => {
+  test('the refund is due 3 business days after the goods are back', async () => {
+    const { member, order, claim } = await arrangeOrder([50_000], { status: 'delivered' });
+    const { id } = await claim({ kind: 'return' });
+    server.clock.set('2027-01-15T10:00:00+09:00');
+    await moveClaim(id, 'receive');
+    expect((await getOrder(member, order.id)).claims).toMatchObject([
+      { status: 'received', dueOn: '2027-01-20' },
+    ]);
+  });
+
+  test.each([
+    { cause: 'changeOfMind', isResellable: true, expectedRefundWon: 47_000, expectedStock: 100 },
+    { cause: 'faulty', isResellable: false, expectedRefundWon: 50_000, expectedStock: 99 },
+  ] as const)(
+    'a completed $cause return refunds $expectedRefundWon',
+    async ({ cause, isResellable, expectedRefundWon, expectedStock }) => {
+      const { member, order, claim, listStocks } = await arrangeOrder([50_000], { status: 'delivered' });
+      const { id } = await claim({ kind: 'return', cause });
+      await moveClaim(id, 'receive');
+      await Promise.all(range(2).map(() => moveClaim(id, 'complete', { isResellable })));
+
+      expect(await listRefunds(order.id)).toEqual([expectedRefundWon]);
+      expect(await listStocks()).toEqual([expectedStock]);
+      expect((await getOrder(member, order.id)).status).toBe('returned');
+    },
+  );
+
+  test('on the eighth day, only faulty goods can be returned', async () => {
+    const { claim } = await arrangeOrder([50_000], { status: 'delivered' });
+    server.clock.set('2027-01-19T00:00:00+09:00');
+    expect(await claim({ kind: 'return' })).toMatchObject({ code: 'returnWindowClosed' });
+    expect(await claim({ kind: 'return', cause: 'faulty' })).toHaveProperty('id');
+  });
+
+  test('units under an open request can be claimed again once it is withdrawn', async () => {
+    const { member, claim } = await arrangeOrder([50_000], { status: 'delivered' });
+    const { id } = await claim({ kind: 'return' });
+    expect(await claim({ kind: 'return' })).toMatchObject({ code: 'unitsNotClaimable' });
+    await withdrawClaim(member, id);
+    expect(await claim({ kind: 'return' })).toHaveProperty('id');
+  });
+
+  test('a return cannot be withdrawn while a later refund gives its deduction back', async () => {
+    const { member, claim, selectUnitOfLine } = await arrangeOrder([25_000, 10_000], { status: 'delivered' });
+    const { id } = await claim({ kind: 'return', lines: selectUnitOfLine(1) });
+    await claim({ kind: 'return', lines: selectUnitOfLine(0) });
+    expect((await withdrawClaim(member, id)).json().code).toBe('claimHasDependents');
+  });
+
+  test('each step notifies the member', async () => {
+    const { member, claim } = await arrangeOrder([50_000], { status: 'delivered' });
+    const { id } = await claim({ kind: 'return' });
+    await moveClaim(id, 'receive');
+    await moveClaim(id, 'reject', { reason: '사용 흔적이 있어요' });
+
+    const notices = await db
+      .selectFrom('notifications')
+      .select('message')
+      .where('userId', '=', member.id)
+      .orderBy('sequence')
+      .execute();
+    expect(notices.map(({ message }) => message)).toEqual([
+      'orderPaid',
+      'returnRequested',
+      'claimReceived',
+      'claimRejected',
+    ]);
+  });
+});
+
+describe('exchanging', () => {
+  /** A delivered size M. Size L costs the same, and size XL more. */
+  async function arrangeExchange(replacementLabel: string) {
+    const member = await createUser(context);
+    const { id: productId, options } = await createProduct(context, {
+      options: [{ label: 'M' }, { label: 'L' }, { label: 'XL', extraPrice: 1000 }],
+    });
+    const order = await createOrder(context, member, [{ productId, optionId: options[0]?.id }], {
+      status: 'delivered',
+    });
+    const replacementSkuId = options.find(({ label }) => label === replacementLabel)?.id;
+    const lines = buildClaimSelection(order).lines.map((line) => ({ ...line, replacementSkuId }));
+    const exchange = await sendClaim(
+      member,
+      order.id,
+      buildClaimSelection(order, { kind: 'exchange', lines }),
+    );
+    return { member, order, exchange, listStocks: () => Promise.all(options.map(({ id }) => getStock(id))) };
+  }
+
+  test('an option of another price is refused', async () => {
+    const { exchange } = await arrangeExchange('XL');
+    expect(exchange.code).toBe('replacementUnavailable');
+  });
+
+  test('the replacement is held until the request is withdrawn', async () => {
+    const { member, exchange, listStocks } = await arrangeExchange('L');
+    expect(await listStocks()).toEqual([99, 99, 100]);
+    await withdrawClaim(member, exchange.id);
+    expect(await listStocks()).toEqual([99, 100, 100]);
+  });
+
+  test('returning an exchanged unit restocks the replacement', async () => {
+    const { member, order, exchange, listStocks } = await arrangeExchange('L');
+    await moveClaim(exchange.id, 'receive');
+    await moveClaim(exchange.id, 'complete', { isResellable: true, tracking: SAMPLE_TRACKING });
+    expect(await listStocks()).toEqual([100, 99, 100]);
+
+    const { id } = await sendClaim(member, order.id, buildClaimSelection(order, { kind: 'return' }));
+    await moveClaim(id, 'receive');
+    await moveClaim(id, 'complete', { isResellable: true });
+    expect(await listStocks()).toEqual([100, 100, 100]);
+  });
+});

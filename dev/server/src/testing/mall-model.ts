@@ -1,0 +1,203 @@
+import { deepStrictEqual, strictEqual } from 'node:assert/strict';
+import type { ClaimCause } from '@mall/core/contract/order-claims';
+import { countDaysBetween, getKstDay, type Day } from '@mall/core/time/kst';
+import { createSession } from '@mall/server/platform/sessions/sessions';
+import { createCardBenefit } from '../fixtures/card-benefits.ts';
+import { createProduct } from '../fixtures/catalog.ts';
+import { createCoupon, createHeldCoupon } from '../fixtures/coupons.ts';
+import { buildOrderInput } from '../fixtures/orders.ts';
+import { createUser } from '../fixtures/users.ts';
+import { createAfterSalesClient } from './after-sales-client.ts';
+import { createCheckoutClient } from './checkout-client.ts';
+import type { TestServer } from './test-server.ts';
+
+const INITIAL_STOCK = 1000;
+
+const SHIPMENT_STEPS = {
+  paid: { event: 'prepare', nextStatus: 'preparing' },
+  preparing: { event: 'ship', nextStatus: 'shipped' },
+  shipped: { event: 'deliver', nextStatus: 'delivered' },
+} as const;
+
+interface ModelOrder {
+  id: string;
+  attemptId: string;
+  amountWon: number;
+  refundedWon: number;
+}
+
+interface ModelShipment {
+  id: string;
+  status: 'paid' | 'preparing' | 'shipped' | 'delivered';
+  movedOn: Day;
+}
+
+interface ModelLine {
+  id: string;
+  productId: string;
+  order: ModelOrder;
+  shipment: ModelShipment;
+  claimableQty: number;
+  /** The units that are not back in stock. */
+  takenQty: number;
+}
+
+interface ModelClaim {
+  id: string;
+  kind: 'cancellation' | 'return';
+  line: ModelLine;
+  qty: number;
+  refundWon: number;
+}
+
+function pickItem<Item>(items: Item[], index: number): Item | undefined {
+  return items[index % items.length];
+}
+
+/** Three products in two delivery groups, with a line coupon, a cart coupon and a card benefit that have minimums. */
+async function arrangeMall({ context }: TestServer) {
+  const member = await createUser(context);
+  const pan = await createProduct(context, { salePrice: 24_990, stock: INITIAL_STOCK });
+  const lid = await createProduct(context, { salePrice: 7000, stock: INITIAL_STOCK, sellerId: pan.sellerId });
+  const kettle = await createProduct(context, { salePrice: 41_300, stock: INITIAL_STOCK });
+  await createCoupon(context, {
+    productScope: [pan.id],
+    kind: 'percent',
+    value: 15,
+    minOrder: 40_000,
+    perUserLimit: 2,
+  });
+  await createHeldCoupon(context, member.id, { appliesTo: 'cart', value: 10_000, minOrder: 50_000 });
+  await createCardBenefit(context, { minOrder: 60_000 });
+  return { member, productIds: [pan.id, lid.id, kettle.id] };
+}
+
+/**
+ * One member's dealings with the mall. Each action goes to the real server and to a small model, which predicts
+ * whether it is accepted, the stock and the gateway's record. An `index` picks among whatever exists by then.
+ */
+export async function createMallModel(server: TestServer) {
+  const { context, clock } = server;
+  const checkout = createCheckoutClient(server);
+  const afterSales = await createAfterSalesClient(server);
+  const { member, productIds } = await arrangeMall(server);
+  const orders: ModelOrder[] = [];
+  const lines: ModelLine[] = [];
+  const openClaims = new Set<ModelClaim>();
+  const getToday = () => getKstDay(clock.now());
+
+  async function addPaidOrder(orderId: string) {
+    const { attemptId, total, shipments } = await afterSales.getOrder(member, orderId);
+    const order = { id: orderId, attemptId, amountWon: total, refundedWon: 0 };
+    orders.push(order);
+    for (const { id: shipmentId, lines: shipmentLines } of shipments) {
+      const shipment: ModelShipment = { id: shipmentId, status: 'paid', movedOn: getToday() };
+      for (const { id, productId, qty } of shipmentLines) {
+        lines.push({ id, productId, order, shipment, claimableQty: qty, takenQty: qty });
+      }
+    }
+  }
+
+  async function buyProducts(quantities: number[], authorization: string) {
+    const orderLines = productIds
+      .map((productId, index) => ({ productId, qty: quantities[index] ?? 0 }))
+      .filter(({ qty }) => qty > 0);
+    const attempt = await checkout.payOrder(
+      member,
+      await buildOrderInput(context, member, orderLines),
+      authorization,
+    );
+    strictEqual(attempt.status, authorization === 'decline' ? 'declined' : 'paid');
+    if (attempt.status === 'paid') await addPaidOrder(attempt.orderId);
+  }
+
+  async function advanceShipment(index: number, stepCount: number) {
+    const shipment = pickItem(
+      lines.filter((line) => line.claimableQty > 0),
+      index,
+    )?.shipment;
+    for (let step = 0; step < stepCount && shipment && shipment.status !== 'delivered'; step += 1) {
+      const { event, nextStatus } = SHIPMENT_STEPS[shipment.status];
+      strictEqual((await afterSales.moveShipments([shipment], event)).statusCode, 204);
+      Object.assign(shipment, { status: nextStatus, movedOn: getToday() });
+    }
+  }
+
+  function predictRefusal({ shipment }: ModelLine, cause: ClaimCause, refundWon: number) {
+    if (shipment.status === 'shipped') return 'shipmentMoveNotAllowed';
+    const isLate = shipment.status === 'delivered' && countDaysBetween(shipment.movedOn, getToday()) > 7;
+    if (isLate && cause === 'changeOfMind') return 'returnWindowClosed';
+    return refundWon < 0 ? 'deductionExceedsRefund' : undefined;
+  }
+
+  function recordRefund({ line, qty, refundWon }: ModelClaim) {
+    line.order.refundedWon += refundWon;
+    line.takenQty -= qty;
+  }
+
+  /** Returns the units if they are delivered, and otherwise cancels them. */
+  async function claimUnits(index: number, maxQty: number, returnCause: ClaimCause) {
+    const line = pickItem(
+      lines.filter(({ claimableQty }) => claimableQty > 0),
+      index,
+    );
+    if (!line) return;
+    const qty = Math.min(maxQty, line.claimableQty);
+    const kind = line.shipment.status === 'delivered' ? 'return' : 'cancellation';
+    const cause = kind === 'return' ? returnCause : 'changeOfMind';
+    const { id, code, refundWon } = await afterSales.sendClaim(member, line.order.id, {
+      kind,
+      cause,
+      lines: [{ lineId: line.id, qty }],
+    });
+    strictEqual(code, predictRefusal(line, cause, refundWon));
+    if (code) return;
+
+    line.claimableQty -= qty;
+    const claim: ModelClaim = { id, kind, line, qty, refundWon };
+    if (line.shipment.status === 'paid') recordRefund(claim);
+    else openClaims.add(claim);
+  }
+
+  async function closeClaim(index: number, rejectsReturn: boolean) {
+    const claim = pickItem([...openClaims], index);
+    if (!claim) return;
+    openClaims.delete(claim);
+    if (claim.kind === 'return') await afterSales.moveClaim(claim.id, 'receive');
+    if (claim.kind === 'return' && rejectsReturn) {
+      strictEqual((await afterSales.moveClaim(claim.id, 'reject', { reason: 'Used' })).statusCode, 200);
+      claim.line.claimableQty += claim.qty;
+    } else {
+      strictEqual((await afterSales.moveClaim(claim.id, 'complete', { isResellable: true })).statusCode, 200);
+      recordRefund(claim);
+    }
+  }
+
+  async function advanceClock(durationMs: number) {
+    clock.advance(durationMs);
+    await server.runDueJobs();
+    for (const user of [member, afterSales.merchandiser])
+      user.token = await createSession(context, user.id, 'Test device');
+  }
+
+  async function assertServerMatches() {
+    await server.runQueuedJobs();
+    for (const productId of productIds) {
+      const takenQty = lines.reduce(
+        (sum, line) => sum + (line.productId === productId ? line.takenQty : 0),
+        0,
+      );
+      strictEqual(await checkout.getStock(productId), INITIAL_STOCK - takenQty);
+    }
+    const expectedCharges = orders.map(({ attemptId, amountWon, refundedWon }) => ({
+      attemptId,
+      amountWon,
+      refundedWon,
+    }));
+    deepStrictEqual(new Set(await checkout.listCharges(member)), new Set(expectedCharges));
+  }
+
+  return { buyProducts, advanceShipment, claimUnits, closeClaim, advanceClock, assertServerMatches };
+}
+
+export type MallModel = Awaited<ReturnType<typeof createMallModel>>;
