@@ -22,6 +22,8 @@ create table orders (
   -- The latest attempt, which for a paid order is the one that paid it.
   attempt_id uuid not null,
   is_preorder boolean not null default false,
+  -- The free order of an experience group's winner, whose review is labelled.
+  is_sponsored boolean not null default false,
   -- Those of the first line that has one.
   broadcast_id uuid,
   live_stream_id uuid,

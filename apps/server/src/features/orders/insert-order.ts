@@ -49,6 +49,7 @@ interface OrderDraft {
   /** A gift has no address until its recipient enters one. */
   destination: { address: Address } | { giftId: string };
   isFromCart: boolean;
+  isSponsored?: boolean;
   holidays: ReadonlySet<Day>;
 }
 
@@ -76,6 +77,7 @@ function buildOrderRow(draft: OrderDraft, now: Date) {
     cardDiscount,
     shippingFee,
     total,
+    isSponsored: draft.isSponsored ?? false,
     isPreorder: lines.some((line) => line.preorderStartsAt),
     broadcastId: lines.find((line) => line.broadcastId)?.broadcastId ?? null,
     liveStreamId: lines.find((line) => line.liveStreamId)?.liveStreamId ?? null,
