@@ -15,6 +15,7 @@ interface PlaybackOptions {
   isVisible: boolean;
   startSeconds?: number;
   startsPaused?: boolean;
+  startsMuted?: boolean;
 }
 
 function subscribeToAppState(onChange: () => void) {
@@ -22,20 +23,21 @@ function subscribeToAppState(onChange: () => void) {
   return () => subscription.remove();
 }
 
-/** The state and controls of one video, which `<Video>` draws. It starts muted and reloads by itself after a failure. */
+/** The state and controls of one video, which `<Video>` draws. It reloads by itself after a failure. */
 export function usePlayback({
   url,
   isLive,
   isVisible,
   startSeconds = 0,
   startsPaused = false,
+  startsMuted = true,
 }: PlaybackOptions) {
   const surfaceRef = useRef<VideoSurfaceHandle>(null);
   const isInForeground = useSyncExternalStore(
     subscribeToAppState,
     () => AppState.currentState !== 'background',
   );
-  const [isMuted, setIsMuted] = useState(true);
+  const [isMuted, setIsMuted] = useState(startsMuted);
   const [isPaused, setIsPaused] = useState(startsPaused);
   const [status, setStatus] = useState<PlaybackStatus>('loading');
   const [progress, setProgress] = useState({ positionSeconds: startSeconds, durationSeconds: 0 });

@@ -13,7 +13,7 @@ import { useTheme } from '../theme';
 import { useVideoStrings } from './strings';
 
 /** A full touch target around a smaller disc, which hides less of the picture. */
-function OverlayButton({ icon, label, onPress }: Action & { icon: IconComponent }) {
+export function OverlayButton({ icon, label, onPress }: Action & { icon: IconComponent }) {
   return (
     <Pressable aria-label={label} onPress={() => void onPress()} padding={6}>
       <Stack padding={8} radius="full" background="scrim">

@@ -2,6 +2,7 @@ import { Divider } from '../../../ui/layout';
 import { Section } from '../../../ui/section';
 import { HomeBroadcasts } from '../../broadcasts/home-broadcasts';
 import { CategoryShortcuts } from '../../catalog/category-shortcuts';
+import { HomeLiveStrip } from '../../live/home-live-strip';
 import { BannerCarousel } from './banner-carousel';
 import type { HomeSectionData } from './queries';
 import { useHomeStrings } from './strings';
@@ -13,6 +14,7 @@ export function HomeSections({ sections, refetch }: { sections: HomeSectionData;
     <>
       <HomeBroadcasts schedule={sections.schedule} refetch={refetch} />
       <BannerCarousel banners={sections.banners} />
+      <HomeLiveStrip streams={sections.liveStreams} />
       <Section bleed>
         <CategoryShortcuts categories={sections.categories} />
       </Section>

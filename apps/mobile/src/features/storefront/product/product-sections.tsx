@@ -4,6 +4,7 @@ import { AiringNotice } from '../../broadcasts/airing-notice';
 import { SellerDetails } from '../../catalog/seller-details';
 import { useSellerStrings } from '../../catalog/seller-strings';
 import { ClaimTicket } from '../../coupons/claim-ticket';
+import { LiveMomentLink } from '../../live/live-moment-link';
 import { PriceBlock } from '../../offers/price-block';
 import { DeliveryTerms } from './delivery-terms';
 import { DescriptionSection } from './description-section';
@@ -28,6 +29,7 @@ export function ProductSections({ product, refetch }: ProductSectionsProps) {
         <ProductHeading product={product} />
         {product.airing && <AiringNotice airing={product.airing} refetch={refetch} />}
         <PriceBlock offer={offer} />
+        {product.liveMoment && <LiveMomentLink moment={product.liveMoment} />}
         <DeliveryTerms offer={offer} />
         {offer.coupons.map((coupon) => (
           <ClaimTicket key={coupon.id} coupon={coupon} onClaimed={refetch} />

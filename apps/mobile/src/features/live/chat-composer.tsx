@@ -1,0 +1,24 @@
+import { MAX_LIVE_MESSAGE_LENGTH } from '@mall/core/live/chat';
+import { api, useIdempotencyKey } from '../../platform/api';
+import { MessageComposer } from '../../ui/message-composer';
+import type { LiveState } from './queries';
+import { useLiveStrings } from './strings';
+
+export function ChatComposer({ state: { id, slowModeSeconds } }: { state: LiveState }) {
+  const t = useLiveStrings();
+  const withIdempotencyKey = useIdempotencyKey();
+  return (
+    <MessageComposer
+      label={t('chat.input')}
+      placeholder={
+        slowModeSeconds > 0 ? t('chat.slowMode', { seconds: slowModeSeconds }) : t('chat.placeholder')
+      }
+      characterLimit={MAX_LIVE_MESSAGE_LENGTH}
+      onSend={(text) =>
+        withIdempotencyKey(text, (header) =>
+          api.post('/api/live-streams/{id}/messages', { params: { path: { id }, header }, body: { text } }),
+        )
+      }
+    />
+  );
+}
