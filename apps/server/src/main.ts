@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { createBankTransferGateway } from './features/bank-transfers/gateway.ts';
 import { systemClock } from './platform/clock.ts';
 import { createLogger } from './platform/logger.ts';
 import { createSmtpMailSender } from './platform/mail.ts';
@@ -32,7 +33,7 @@ async function startServer() {
       mail: createSmtpMailSender(settings.SMTP_URL, settings.MAIL_FROM),
       media: createDiskMediaStore(settings.MEDIA_DIRECTORY),
       mediaServer: createMediaServer(settings),
-      payments: {},
+      payments: settings.BANK_NAME ? { bankTransfer: createBankTransferGateway(settings.BANK_NAME) } : {},
     },
     { webDirectory: WEB_DIRECTORY },
   );

@@ -1,3 +1,4 @@
+import { createBankTransferGateway } from '@mall/server/features/bank-transfers/gateway';
 import type { Services } from '@mall/server/platform/context';
 import { createLogger } from '@mall/server/platform/logger';
 import { createDiskMediaStore } from '@mall/server/platform/media/media-store';
@@ -6,12 +7,14 @@ import { buildServer, type ServerOptions } from '@mall/server/server';
 import { registerDevRoutes } from './dev-routes.ts';
 import { createOutbox } from './stand-ins/outbox.ts';
 import { createSettableClock, type SettableClock } from './stand-ins/settable-clock.ts';
+import { registerTestBankRoutes, TEST_BANK_SETTINGS } from './stand-ins/test-bank.ts';
 import { createTestGateway } from './stand-ins/test-gateway.ts';
 import { registerTestGatewayRoutes } from './stand-ins/test-gateway-routes.ts';
 
 const DEV_ENVIRONMENT = {
   PUBLIC_URL: 'http://localhost:8081',
   SECRET_KEY: 'development-only-secret-key-0123456789',
+  ...TEST_BANK_SETTINGS,
   // A made-up business.
   MALL_COMPANY_NAME: '(주)온샵 (가상의 회사)',
   MALL_REPRESENTATIVE: '홍길동',
@@ -50,13 +53,18 @@ export async function buildDevServer({
       sms: outbox.sms,
       mail: outbox.mail,
       media: createDiskMediaStore(settings.MEDIA_DIRECTORY),
-      payments: { applePay: gateway, card: gateway },
+      payments: {
+        applePay: gateway,
+        card: gateway,
+        bankTransfer: createBankTransferGateway(TEST_BANK_SETTINGS.BANK_NAME),
+      },
       ...services,
     },
     options,
   );
   registerDevRoutes(server, { clock, outbox });
   registerTestGatewayRoutes(server.app.withTypeProvider(), gateway);
+  registerTestBankRoutes(server);
   server.app.addHook('onClose', gateway.close);
   return { ...server, clock, outbox, gateway };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { accountRangeSchema } from './account-ranges.ts';
 
 const requiredText = z.string({ error: 'is required' }).trim().min(1, 'is required');
 
@@ -27,6 +28,9 @@ const settingsSchema = z.object({
   MALL_PHONE: requiredText.regex(/^\+?\d[\d -]+$/, 'must be a phone number, such as 1588-0000'),
   MALL_SERVICE_HOURS: requiredText.optional(),
   MALL_PRIVACY_OFFICER: requiredText.optional(),
+  BANK_NAME: requiredText.optional(),
+  BANK_ACCOUNT_NUMBERS: commaSeparatedList.pipe(z.array(accountRangeSchema)),
+  BANK_NOTICE_SECRET: requiredText.min(32, 'must have at least 32 characters').optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
@@ -68,7 +72,11 @@ export function parseSettings(environment: Environment) {
 }
 
 export function parseProductionSettings(environment: Environment) {
-  return parseEnvironment(productionSettingsSchema, environment);
+  const schema = productionSettingsSchema.refine(
+    (settings) => (settings.BANK_NAME === undefined) === (settings.BANK_ACCOUNT_NUMBERS.length === 0),
+    { path: ['BANK_NAME'], error: 'must be set together with BANK_ACCOUNT_NUMBERS' },
+  );
+  return parseEnvironment(schema, environment);
 }
 
 /** For commands that only open the database. */

@@ -10,6 +10,7 @@ import {
   shippingTypeSchema,
   wonSchema,
 } from './fields.ts';
+import { giftInputSchema } from './gifts.ts';
 import { lineSummarySchema, orderAmountsSchema } from './orders.ts';
 import { attemptStatusSchema } from './payments.ts';
 
@@ -96,18 +97,25 @@ export const checkoutQuoteSchema = orderAmountsSchema
   .meta({ id: 'CheckoutQuote' });
 export type CheckoutQuote = z.infer<typeof checkoutQuoteSchema>;
 
-export const placeOrderInputSchema = z.object({
-  lines: requestedLinesSchema,
-  coupons: couponChoicesSchema.default([]),
-  /** May be null only for a total of 0. */
-  paymentMethod: paymentMethodSchema.nullable(),
-  /** The total that the shopper saw. Nothing is charged if the server's differs. */
-  expectedTotal: wonSchema,
-  addressId: idSchema,
-  isFromCart: z.boolean().default(false),
-  /** A pending order to pay again. If it has been deleted meanwhile, a new order is placed. */
-  orderId: idSchema.optional(),
-});
+export const placeOrderInputSchema = z
+  .object({
+    lines: requestedLinesSchema,
+    coupons: couponChoicesSchema.default([]),
+    /** May be null only for a total of 0. */
+    paymentMethod: paymentMethodSchema.nullable(),
+    /** The total that the shopper saw. Nothing is charged if the server's differs. */
+    expectedTotal: wonSchema,
+    addressId: idSchema.optional(),
+    /** Given instead of `addressId`. The recipient enters the address later. */
+    gift: giftInputSchema.optional(),
+    isFromCart: z.boolean().default(false),
+    /** A pending order to pay again. If it has been deleted meanwhile, a new order is placed. */
+    orderId: idSchema.optional(),
+  })
+  .refine(({ addressId, gift }) => (addressId === undefined) !== (gift === undefined), {
+    path: ['addressId'],
+    error: 'Exactly one of addressId and gift is required',
+  });
 export type PlaceOrderInput = z.infer<typeof placeOrderInputSchema>;
 
 export const attemptResultSchema = z

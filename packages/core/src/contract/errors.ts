@@ -1,11 +1,13 @@
 import { accountErrorStatuses } from './errors/accounts.ts';
 import { addressErrorStatuses } from './errors/addresses.ts';
 import { afterSalesErrorStatuses } from './errors/after-sales.ts';
+import { bankTransferErrorStatuses } from './errors/bank-transfers.ts';
 import { broadcastErrorStatuses } from './errors/broadcasts.ts';
 import { cartErrorStatuses } from './errors/cart.ts';
 import { checkoutErrorStatuses } from './errors/checkout.ts';
 import { commonErrorStatuses } from './errors/common.ts';
 import { couponErrorStatuses } from './errors/coupons.ts';
+import { giftErrorStatuses } from './errors/gifts.ts';
 import { liveErrorStatuses } from './errors/live.ts';
 import { orderErrorStatuses } from './errors/orders.ts';
 import { wishlistErrorStatuses } from './errors/wishlist.ts';
@@ -19,6 +21,8 @@ export const errorStatuses = {
   ...addressErrorStatuses,
   ...orderErrorStatuses,
   ...checkoutErrorStatuses,
+  ...bankTransferErrorStatuses,
+  ...giftErrorStatuses,
   ...afterSalesErrorStatuses,
   ...broadcastErrorStatuses,
   ...wishlistErrorStatuses,

@@ -1,6 +1,8 @@
 import { afterSalesMessages } from './messages/after-sales.ts';
 import { alertMessages } from './messages/alerts.ts';
+import { bankTransferMessages } from './messages/bank-transfers.ts';
 import { couponMessages } from './messages/coupons.ts';
+import { giftMessages } from './messages/gifts.ts';
 import { liveMessages } from './messages/live.ts';
 import { orderMessages } from './messages/orders.ts';
 
@@ -8,7 +10,9 @@ import { orderMessages } from './messages/orders.ts';
 export const notificationMessages = {
   ...afterSalesMessages,
   ...alertMessages,
+  ...bankTransferMessages,
   ...couponMessages,
+  ...giftMessages,
   ...liveMessages,
   ...orderMessages,
 };

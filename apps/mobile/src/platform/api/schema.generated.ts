@@ -858,6 +858,380 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/orders/{id}/bank-transfer": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The account, deadline, cash receipt and refund account of my order */
+        get: operations["getMemberTransfer"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/orders/{id}/refund-account": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Name the account that refunds of my order go to */
+        put: operations["setRefundAccount"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/orders/{id}/cash-receipt": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Request a cash receipt for my order */
+        put: operations["requestCashReceipt"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/account-pool": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** How many virtual account numbers are available */
+        get: operations["getAccountPool"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/bank-transfers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Transfers that await a deposit, or any by account number, order number or buyer */
+        get: operations["listTransfers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/bank-transfers/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** One transfer */
+        get: operations["getTransfer"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/bank-transfers/{id}/refund-account": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Enter the refund account for a caller. The staff log keeps the reason */
+        put: operations["setRefundAccountForMember"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/bank-transfers/{id}/deposits": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record a deposit to the account of a transfer; safe to repeat */
+        post: operations["confirmDeposit"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/unmatched-deposits": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Deposits that paid no order */
+        get: operations["listUnmatchedDeposits"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/unmatched-deposits/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** One unmatched deposit, with the account to return it to */
+        get: operations["getUnmatchedDeposit"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/unmatched-deposits/{id}/resolution": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Record that a deposit was returned, or needs no return */
+        put: operations["resolveDeposit"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/refunds": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Refunds of bank transfers that have yet to be sent, oldest first */
+        get: operations["listUnsentRefunds"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/refunds/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** One refund, with the account to send it to */
+        get: operations["getRefund"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/refunds/{id}/sent": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record that a refund was transferred; safe to repeat */
+        post: operations["confirmRefundSent"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/cash-receipts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Cash receipt requests of paid orders */
+        get: operations["listCashReceipts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/cash-receipts/issued": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Record that cash receipts were issued; safe to repeat */
+        post: operations["markCashReceiptsIssued"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/gifts/sent": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The gifts that I sent, newest first */
+        get: operations["listSentGifts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/gifts/received": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The gifts sent to my mobile number, newest first */
+        get: operations["listReceivedGifts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/orders/{id}/gift": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The gift of my order */
+        get: operations["getSentGift"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/gift-links/{code}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The gift that a link names */
+        get: operations["getGiftByCode"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/gift-links/{code}/address": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Enter the address of a gift, once */
+        post: operations["acceptGift"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/gift-links/{code}/decline": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Decline a gift, which refunds its sender */
+        post: operations["declineGift"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/membership": {
         parameters: {
             query?: never;
@@ -1992,6 +2366,23 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/bank/deposit-notices": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** The bank reports a deposit; safe to repeat */
+        post: operations["receiveDepositNotice"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -2450,6 +2841,34 @@ export interface components {
                 phone: string | null;
             };
         };
+        BankTransferInput: {
+            bankName: string;
+            accountNumber: string;
+            amountWon: number;
+            /** Format: date-time */
+            dueAt: string;
+            holderName: string;
+            /** @description Refunds and unmatched deposits that the mall has yet to send */
+            owedWon: number;
+            unmatchedDeposits: {
+                /** Format: uuid */
+                id: string;
+                amountWon: number;
+                /** @enum {string} */
+                outcome: "matched" | "wrongAmount" | "late" | "second" | "unknownAccount";
+            }[];
+            refundAccount: {
+                bankName: string;
+                holderName: string;
+                lastDigits: string;
+            } | null;
+            cashReceipt: {
+                /** @enum {string} */
+                purpose: "incomeDeduction" | "expenseProof";
+                lastDigits: string;
+                isIssued: boolean;
+            } | null;
+        };
         AiringInput: {
             id: string;
             title: string;
@@ -2546,6 +2965,52 @@ export interface components {
             address: string;
             phone: string;
             email: string;
+        };
+        ReceivedGiftInput: {
+            code: string;
+            /** @enum {string} */
+            status: "unpaid" | "sent" | "addressed" | "declined" | "expired" | "cancelled";
+            /** @enum {string} */
+            orderStatus: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+            message: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** @description Null until the order is paid */
+            expiresAt: string | null;
+            /** @description Null unless the status is addressed */
+            deliveryDate: (string & (unknown & unknown)) | null;
+            lines: {
+                title: string;
+                optionLabel: string | null;
+                image: string | null;
+                qty: number;
+            }[];
+            senderName: string;
+        };
+        SentGiftInput: {
+            code: string;
+            /** @enum {string} */
+            status: "unpaid" | "sent" | "addressed" | "declined" | "expired" | "cancelled";
+            /** @enum {string} */
+            orderStatus: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+            message: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** @description Null until the order is paid */
+            expiresAt: string | null;
+            /** @description Null unless the status is addressed */
+            deliveryDate: (string & (unknown & unknown)) | null;
+            lines: {
+                title: string;
+                optionLabel: string | null;
+                image: string | null;
+                qty: number;
+            }[];
+            /** Format: uuid */
+            orderId: string;
+            recipientName: string;
+            recipientPhone: string;
+            url: string;
         };
         CheckoutQuoteInput: {
             subtotal: number;
@@ -3251,6 +3716,34 @@ export interface components {
                 phone: string | null;
             };
         };
+        BankTransfer: {
+            bankName: string;
+            accountNumber: string;
+            amountWon: number;
+            /** Format: date-time */
+            dueAt: string;
+            holderName: string;
+            /** @description Refunds and unmatched deposits that the mall has yet to send */
+            owedWon: number;
+            unmatchedDeposits: {
+                /** Format: uuid */
+                id: string;
+                amountWon: number;
+                /** @enum {string} */
+                outcome: "matched" | "wrongAmount" | "late" | "second" | "unknownAccount";
+            }[];
+            refundAccount: {
+                bankName: string;
+                holderName: string;
+                lastDigits: string;
+            } | null;
+            cashReceipt: {
+                /** @enum {string} */
+                purpose: "incomeDeduction" | "expenseProof";
+                lastDigits: string;
+                isIssued: boolean;
+            } | null;
+        };
         Airing: {
             id: string;
             title: string;
@@ -3347,6 +3840,52 @@ export interface components {
             address: string;
             phone: string;
             email: string;
+        };
+        ReceivedGift: {
+            code: string;
+            /** @enum {string} */
+            status: "unpaid" | "sent" | "addressed" | "declined" | "expired" | "cancelled";
+            /** @enum {string} */
+            orderStatus: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+            message: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** @description Null until the order is paid */
+            expiresAt: string | null;
+            /** @description Null unless the status is addressed */
+            deliveryDate: (string & (unknown & unknown)) | null;
+            lines: {
+                title: string;
+                optionLabel: string | null;
+                image: string | null;
+                qty: number;
+            }[];
+            senderName: string;
+        };
+        SentGift: {
+            code: string;
+            /** @enum {string} */
+            status: "unpaid" | "sent" | "addressed" | "declined" | "expired" | "cancelled";
+            /** @enum {string} */
+            orderStatus: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+            message: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** @description Null until the order is paid */
+            expiresAt: string | null;
+            /** @description Null unless the status is addressed */
+            deliveryDate: (string & (unknown & unknown)) | null;
+            lines: {
+                title: string;
+                optionLabel: string | null;
+                image: string | null;
+                qty: number;
+            }[];
+            /** Format: uuid */
+            orderId: string;
+            recipientName: string;
+            recipientPhone: string;
+            url: string;
         };
         CheckoutQuote: {
             subtotal: number;
@@ -5185,7 +5724,13 @@ export interface operations {
                     paymentMethod: ("applePay" | "card" | "bankTransfer") | null;
                     expectedTotal: number;
                     /** Format: uuid */
-                    addressId: string;
+                    addressId?: string;
+                    gift?: {
+                        recipientName: string;
+                        recipientPhone: string;
+                        /** @default  */
+                        message?: string;
+                    };
                     /** @default false */
                     isFromCart?: boolean;
                     /** Format: uuid */
@@ -5209,6 +5754,689 @@ export interface operations {
                             amountWon: number;
                         } | null;
                     };
+                };
+            };
+        };
+    };
+    getMemberTransfer: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["BankTransfer"];
+                };
+            };
+        };
+    };
+    setRefundAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    bankName: string;
+                    accountNumber: string;
+                    holderName: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    requestCashReceipt: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    purpose: "incomeDeduction" | "expenseProof";
+                    /** @description A mobile number for incomeDeduction, a business number for expenseProof */
+                    identifier: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    getAccountPool: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        totalCount: number;
+                        availableCount: number;
+                        isLow: boolean;
+                    };
+                };
+            };
+        };
+    };
+    listTransfers: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            bankName: string;
+                            accountNumber: string;
+                            amountWon: number;
+                            /** Format: date-time */
+                            dueAt: string;
+                            orderNumber: string | null;
+                            buyerName: string | null;
+                            /** Format: uuid */
+                            id: string;
+                            /** @enum {string} */
+                            status: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    getTransfer: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        bankName: string;
+                        accountNumber: string;
+                        amountWon: number;
+                        /** Format: date-time */
+                        dueAt: string;
+                        orderNumber: string | null;
+                        buyerName: string | null;
+                        /** Format: uuid */
+                        id: string;
+                        /** @enum {string} */
+                        status: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
+                    };
+                };
+            };
+        };
+    };
+    setRefundAccountForMember: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    bankName: string;
+                    accountNumber: string;
+                    holderName: string;
+                    reason: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    confirmDeposit: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    amountWon: number;
+                    /** Format: date-time */
+                    depositedAt: string;
+                    /** @default  */
+                    depositorName?: string;
+                    /** @default null */
+                    transactionId?: string | null;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        result: "matched" | "wrongAmount" | "late" | "second" | "unknownAccount" | "alreadyRecorded";
+                    };
+                };
+            };
+        };
+    };
+    listUnmatchedDeposits: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                status?: "open" | "returned" | "dismissed";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            orderNumber: string | null;
+                            buyerName: string | null;
+                            /** Format: uuid */
+                            id: string;
+                            attemptId: string | null;
+                            accountNumber: string;
+                            amountWon: number;
+                            depositorName: string;
+                            /** Format: date-time */
+                            depositedAt: string;
+                            /** @enum {string} */
+                            outcome: "matched" | "wrongAmount" | "late" | "second" | "unknownAccount";
+                            resolution: ("returned" | "dismissed") | null;
+                            /** Format: date */
+                            dueOn: string & (unknown & unknown);
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    getUnmatchedDeposit: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        orderNumber: string | null;
+                        buyerName: string | null;
+                        /** Format: uuid */
+                        id: string;
+                        attemptId: string | null;
+                        accountNumber: string;
+                        amountWon: number;
+                        depositorName: string;
+                        /** Format: date-time */
+                        depositedAt: string;
+                        /** @enum {string} */
+                        outcome: "matched" | "wrongAmount" | "late" | "second" | "unknownAccount";
+                        resolution: ("returned" | "dismissed") | null;
+                        /** Format: date */
+                        dueOn: string & (unknown & unknown);
+                        refundAccount: {
+                            bankName: string;
+                            accountNumber: string;
+                            holderName: string;
+                        } | null;
+                    };
+                };
+            };
+        };
+    };
+    resolveDeposit: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    reason: string;
+                    /** @enum {string} */
+                    status: "returned" | "dismissed";
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listUnsentRefunds: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            orderNumber: string | null;
+                            buyerName: string | null;
+                            /** Format: uuid */
+                            id: string;
+                            /** Format: uuid */
+                            attemptId: string;
+                            amountWon: number;
+                            hasAccount: boolean;
+                            /** Format: date */
+                            dueOn: string & (unknown & unknown);
+                            sentAt: string | null;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    getRefund: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        orderNumber: string | null;
+                        buyerName: string | null;
+                        /** Format: uuid */
+                        id: string;
+                        /** Format: uuid */
+                        attemptId: string;
+                        amountWon: number;
+                        hasAccount: boolean;
+                        /** Format: date */
+                        dueOn: string & (unknown & unknown);
+                        sentAt: string | null;
+                        refundAccount: {
+                            bankName: string;
+                            accountNumber: string;
+                            holderName: string;
+                        } | null;
+                        isCashReceiptIssued: boolean;
+                    };
+                };
+            };
+        };
+    };
+    confirmRefundSent: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listCashReceipts: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                status?: "requested" | "issued";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            orderNumber: string | null;
+                            buyerName: string | null;
+                            /** Format: uuid */
+                            id: string;
+                            /** @enum {string} */
+                            purpose: "incomeDeduction" | "expenseProof";
+                            identifier: string;
+                            /** @description What was paid, less refunds */
+                            amountWon: number;
+                            /** Format: date-time */
+                            requestedAt: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    markCashReceiptsIssued: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    ids: string[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listSentGifts: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["SentGift"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    listReceivedGifts: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["ReceivedGift"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    getSentGift: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SentGift"];
+                };
+            };
+        };
+    };
+    getGiftByCode: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                code: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReceivedGift"];
+                };
+            };
+        };
+    };
+    acceptGift: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                code: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    recipientName: string;
+                    recipientPhone: string;
+                    address: string;
+                    /** @default  */
+                    addressDetail?: string;
+                    /** @default  */
+                    postcode?: string;
+                    /** @default  */
+                    deliveryNote?: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReceivedGift"];
+                };
+            };
+        };
+    };
+    declineGift: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                code: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReceivedGift"];
                 };
             };
         };
@@ -7483,6 +8711,44 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ProductDetail"];
+                };
+            };
+        };
+    };
+    receiveDepositNotice: {
+        parameters: {
+            query?: never;
+            header: {
+                /** @description HMAC-SHA256 of the body under BANK_NOTICE_SECRET, in hex */
+                "x-signature": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    accountNumber: string;
+                    amountWon: number;
+                    /** Format: date-time */
+                    depositedAt: string;
+                    /** @default  */
+                    depositorName?: string;
+                    transactionId: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @enum {string} */
+                        result: "matched" | "wrongAmount" | "late" | "second" | "unknownAccount" | "alreadyRecorded";
+                    };
                 };
             };
         };

@@ -9,6 +9,7 @@ import { markAddressUsed } from '../addresses/address-book.ts';
 import { moveStock } from '../catalog/move-stock.ts';
 import { holdCoupons } from '../coupons/hold-coupons.ts';
 import { loadUsableCoupons } from '../coupons/usable-coupons.ts';
+import { insertGift } from '../gifts/send-gift.ts';
 import { insertOrder } from '../orders/insert-order.ts';
 import { deleteOrderForRetry } from '../orders/pending-orders.ts';
 import { openAttempt, type Attempt } from '../payments/attempts.ts';
@@ -61,10 +62,10 @@ async function priceOrder(tx: TransactionContext, request: OrderRequest) {
   return { quote, coupons };
 }
 
-async function resolveDestination(tx: TransactionContext, { userId, addressId }: OrderRequest) {
-  const address = await markAddressUsed(tx, userId, addressId);
+async function resolveAddress(tx: TransactionContext, { userId, addressId }: OrderRequest) {
+  const address = addressId && (await markAddressUsed(tx, userId, addressId));
   if (!address) throw new ApiError('addressNotFound', 'addressId is not in the address book of this member');
-  return { address };
+  return address;
 }
 
 /**
@@ -75,6 +76,7 @@ export async function holdOrder(tx: TransactionContext, request: OrderRequest): 
   const { userId, attemptId, paymentMethod, isFromCart, holidays, lines } = request;
   const retriedOrder = request.orderId ? await deleteOrderForRetry(tx, userId, request.orderId) : undefined;
   const orderId = retriedOrder?.id ?? randomUUID();
+  const gift = request.gift && { ...request.gift, id: randomUUID(), orderId, senderId: userId };
 
   await assertWithinMemberLimits(tx, request);
   const { quote, coupons } = await priceOrder(tx, request);
@@ -86,10 +88,11 @@ export async function holdOrder(tx: TransactionContext, request: OrderRequest): 
     quote,
     couponNames: new Map(coupons.map((coupon) => [coupon.id, coupon.name])),
     paymentMethod,
-    destination: await resolveDestination(tx, request),
+    destination: gift ? { giftId: gift.id } : { address: await resolveAddress(tx, request) },
     isFromCart,
     holidays,
   });
+  if (gift) await insertGift(tx, gift);
   if (!(await holdCoupons(tx, { userId, orderId, coupons }))) {
     throw new ApiError('quoteChanged', 'A coupon is no longer available');
   }

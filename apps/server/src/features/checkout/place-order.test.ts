@@ -62,6 +62,7 @@ describe('the quote', () => {
       methods: [
         { method: 'applePay', cardDiscount: 3000 },
         { method: 'card', cardDiscount: 0 },
+        { method: 'bankTransfer', cardDiscount: 0 },
       ],
       total: 42_000,
     });

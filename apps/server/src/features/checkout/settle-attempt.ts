@@ -5,6 +5,7 @@ import type { LookupOutcome } from '../../platform/payment-gateway.ts';
 import { removeCartLines } from '../cart/cart-lines.ts';
 import { moveStock } from '../catalog/move-stock.ts';
 import { releaseCoupons } from '../coupons/hold-coupons.ts';
+import { sendGift } from '../gifts/send-gift.ts';
 import { notifyMember } from '../notifications/notify.ts';
 import { cancelUnpaidOrder } from '../orders/cancel-unpaid-order.ts';
 import { sendConfirmationMailJob } from '../orders/confirmation-mail.ts';
@@ -40,6 +41,7 @@ async function completeOrder(tx: TransactionContext, attempt: Attempt) {
   await recordPayment(tx, attempt);
   if (attempt.status === 'awaitingDeposit') await rescheduleDelivery(tx, orderId);
   else await removeOrderFromCart(tx, userId, order);
+  if (order.giftId !== null) await sendGift(tx, order.giftId);
 
   await notifyMember(tx, userId, {
     message: 'orderPaid',

@@ -1,3 +1,10 @@
 import type { Feature } from '../../platform/feature.ts';
+import { enqueueGiftRemindersJob, expireGiftsJob } from './deadlines.ts';
+import { registerGiftRoutes } from './routes.ts';
+import { sendGiftLinkJob } from './send-gift.ts';
 
-export const giftsFeature: Feature = {};
+export const giftsFeature: Feature = {
+  routes: [registerGiftRoutes],
+  jobs: [sendGiftLinkJob],
+  recurringJobs: [enqueueGiftRemindersJob, expireGiftsJob],
+};

@@ -2,6 +2,7 @@ import { idSchema, type PaymentMethod } from '@mall/core/contract/fields';
 import { getDayParts } from '@mall/core/time/kst';
 import { z } from 'zod';
 import { defineJob } from '../../platform/jobs/define-job.ts';
+import { formatWon } from '../../platform/korean-format.ts';
 import { getOrder, type Order } from './read-orders.ts';
 
 const METHOD_NAMES: Record<PaymentMethod, string> = {
@@ -9,12 +10,6 @@ const METHOD_NAMES: Record<PaymentMethod, string> = {
   card: '신용·체크카드',
   bankTransfer: '무통장 입금',
 };
-
-const numberFormat = new Intl.NumberFormat('ko-KR');
-
-function formatWon(amountWon: number): string {
-  return `${numberFormat.format(amountWon)}원`;
-}
 
 function describeShipment({ sellerName, deliveryDate, lines }: Order['shipments'][number]): string[] {
   const { month, day } = getDayParts(deliveryDate);

@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { TransactionContext } from '../../platform/context.ts';
 import type { LedgerEntries } from '../../platform/database/tables.generated.ts';
 import type { Attempt } from './attempts.ts';
@@ -14,6 +14,18 @@ export async function appendLedgerEntry(
     .onConflict((conflict) => conflict.column('causeKey').doNothing())
     .executeTakeFirstOrThrow();
   return numInsertedOrUpdatedRows === 1n;
+}
+
+/** Records money that arrived but paid no order. */
+export async function recordUnmatchedDeposits(
+  tx: TransactionContext,
+  deposits: readonly { id: string; amountWon: number }[],
+): Promise<void> {
+  await sql`
+    insert into ledger_entries (cause_key, kind, amount_won, created_at)
+    select 'deposit:' || id, 'deposit', amount_won, ${tx.clock.now()}
+    from unnest(${deposits.map(({ id }) => id)}::uuid[], ${deposits.map(({ amountWon }) => amountWon)}::int[])
+      as given (id, amount_won)`.execute(tx.db);
 }
 
 /** Records the money that `attempt` brought in. */

@@ -15,7 +15,7 @@ interface RefundRequest {
   amountWon: number;
 }
 
-async function markRefundSent({ db, clock }: Context, refundId: string): Promise<void> {
+export async function markRefundSent({ db, clock }: Context, refundId: string): Promise<void> {
   await db
     .updateTable('refunds')
     .set({ sentAt: clock.now() })

@@ -1,0 +1,1 @@
+export const giftErrorStatuses = { giftNotOpen: 409 } as const;
