@@ -10,6 +10,8 @@ import { couponErrorStatuses } from './errors/coupons.ts';
 import { giftErrorStatuses } from './errors/gifts.ts';
 import { liveErrorStatuses } from './errors/live.ts';
 import { orderErrorStatuses } from './errors/orders.ts';
+import { photoErrorStatuses } from './errors/photos.ts';
+import { reviewErrorStatuses } from './errors/reviews.ts';
 import { wishlistErrorStatuses } from './errors/wishlist.ts';
 
 /** Every error code of the API, with its HTTP status. The app translates the code. */
@@ -26,6 +28,8 @@ export const errorStatuses = {
   ...afterSalesErrorStatuses,
   ...broadcastErrorStatuses,
   ...wishlistErrorStatuses,
+  ...photoErrorStatuses,
+  ...reviewErrorStatuses,
   ...liveErrorStatuses,
 } as const;
 

@@ -1,3 +1,4 @@
 import type { Feature } from '../../platform/navigation';
+import { photoErrorStrings } from './error-strings';
 
-export const photosFeature: Feature = {};
+export const photosFeature: Feature = { errorStrings: photoErrorStrings };

@@ -8,7 +8,7 @@ import { syncServerClock } from './server-clock';
 
 const READ_TIMEOUT_MS = 15_000;
 /** Writes include photo uploads and payments that wait for a gateway. */
-const WRITE_TIMEOUT_MS = 60_000;
+export const WRITE_TIMEOUT_MS = 60_000;
 const MAX_OVERLOAD_RETRIES = 3;
 const MAX_RETRY_AFTER_SECONDS = 5;
 
@@ -40,7 +40,7 @@ function waitForRetry(response: Response): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, seconds * 1000 * (1 + Math.random() / 2)));
 }
 
-function isErrorBody(body: unknown): body is ErrorBody {
+export function isErrorBody(body: unknown): body is ErrorBody {
   return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
 }
 

@@ -1,0 +1,4 @@
+export const reviewErrorStatuses = {
+  alreadyReviewed: 409,
+  notReviewable: 409,
+} as const;
