@@ -3,13 +3,8 @@ import { STATUSES_UNDER_WAY } from '../orders/order-status.ts';
 import { addressSchema } from './addresses.ts';
 import { reasonBodySchema, staffListQuerySchema } from './console.ts';
 import { daySchema, idSchema, instantSchema, wonSchema } from './fields.ts';
-import {
-  claimCauseSchema,
-  claimInputSchema,
-  claimKindSchema,
-  claimStatusSchema,
-  orderDetailSchema,
-} from './order-claims.ts';
+import { claimKindSchema, claimStatusSchema } from './claim-states.ts';
+import { claimCauseSchema, claimInputSchema, orderDetailSchema } from './order-claims.ts';
 import { carrierSchema, orderStatusSchema, trackingSchema } from './orders.ts';
 import { createPageSchema } from './pagination.ts';
 

@@ -1,25 +1,12 @@
 import { z } from 'zod';
 import { MAX_CART_LINE_COUNT, MAX_LINE_QTY } from '../cart/cart-lines.ts';
+import { claimKindSchema, claimStatusSchema } from './claim-states.ts';
 import { createTextSchema, daySchema, idSchema, instantSchema, wonSchema } from './fields.ts';
 import { carrierSchema, lineSummarySchema, orderSchema } from './orders.ts';
-
-/** A claim undoes or replaces some units of a paid order. */
-export const claimKindSchema = z.enum(['cancellation', 'return', 'exchange']);
-export type ClaimKind = z.infer<typeof claimKindSchema>;
 
 /** Every cause but `changeOfMind` is the seller's fault and costs the member nothing. */
 export const claimCauseSchema = z.enum(['changeOfMind', 'faulty', 'notAsDescribed', 'unavailable']);
 export type ClaimCause = z.infer<typeof claimCauseSchema>;
-
-export const claimStatusSchema = z.enum([
-  'stopping',
-  'requested',
-  'received',
-  'completed',
-  'withdrawn',
-  'rejected',
-]);
-export type ClaimStatus = z.infer<typeof claimStatusSchema>;
 
 const refundAdjustmentSchema = z.object({
   kind: z.enum(['lineCoupon', 'cartCoupon', 'cardBenefit', 'freeShipping', 'shippingFee', 'returnShipping']),

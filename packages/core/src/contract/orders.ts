@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { addressSchema } from './addresses.ts';
+import { claimKindSchema, claimStatusSchema } from './claim-states.ts';
 import {
   daySchema,
   idSchema,
@@ -95,7 +96,14 @@ const orderHeaderSchema = z.object({
 });
 
 export const orderPageSchema = createPageSchema(
-  orderHeaderSchema.extend({ firstLine: lineSummarySchema, lineCount: z.int() }).meta({ id: 'OrderSummary' }),
+  orderHeaderSchema
+    .extend({
+      firstLine: lineSummarySchema,
+      lineCount: z.int(),
+      /** The latest cancellation, return or exchange that is under way. */
+      openClaim: z.object({ kind: claimKindSchema, status: claimStatusSchema }).nullable(),
+    })
+    .meta({ id: 'OrderSummary' }),
 );
 
 export const orderSchema = orderHeaderSchema.extend({

@@ -1,5 +1,5 @@
 import { setup, transition } from 'xstate';
-import type { ClaimStatus } from '../contract/order-claims.ts';
+import type { ClaimStatus } from '../contract/claim-states.ts';
 
 export type ClaimEvent = 'receive' | 'complete' | 'withdraw' | 'reject';
 

@@ -1,4 +1,5 @@
-import type { ClaimCause, ClaimKind, ClaimStatus } from '../contract/order-claims.ts';
+import type { ClaimKind, ClaimStatus } from '../contract/claim-states.ts';
+import type { ClaimCause } from '../contract/order-claims.ts';
 import type { OrderStatus } from '../contract/orders.ts';
 import { getNextShipmentStatus } from '../orders/shipment-machine.ts';
 import { CHANGE_OF_MIND_DAYS, FAULTY_GOODS_MONTHS } from '../returns/return-terms.ts';

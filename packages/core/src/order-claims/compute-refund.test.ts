@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import type { ClaimCause, ClaimKind } from '../contract/order-claims.ts';
+import type { ClaimKind } from '../contract/claim-states.ts';
+import type { ClaimCause } from '../contract/order-claims.ts';
 import { createInputArbitrary } from '../pricing/arbitraries.ts';
 import { chooseCoupons } from '../pricing/choose-coupons.ts';
 import { sumAmounts } from '../pricing/discounts.ts';

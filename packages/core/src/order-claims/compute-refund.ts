@@ -1,4 +1,5 @@
-import type { ClaimCause, ClaimKind, Refund, RefundAdjustment } from '../contract/order-claims.ts';
+import type { ClaimKind } from '../contract/claim-states.ts';
+import type { ClaimCause, Refund, RefundAdjustment } from '../contract/order-claims.ts';
 import { FREE_SHIPPING_MINIMUM_WON, SHIPPING_FEE_WON } from '../pricing/delivery-groups.ts';
 import { sumAmounts } from '../pricing/discounts.ts';
 import type { UnitShare } from '../pricing/unit-shares.ts';

@@ -11,6 +11,7 @@ import { useOrderStrings } from '../orders/strings';
 import { hasClaimableLines } from './order-lines';
 import { refreshOrders } from './refresh-orders';
 import { useAfterSalesStrings } from './strings';
+import { useBuyAgain } from './use-buy-again';
 
 function PayAgainButton({ order }: { order: Order }) {
   const t = useOrderStrings();
@@ -22,6 +23,13 @@ function PayAgainButton({ order }: { order: Order }) {
   }
 
   return <Button label={t('payAgain')} requiresNetwork onPress={openCheckout} />;
+}
+
+function BuyAgainButton({ order }: { order: Order }) {
+  const t = useAfterSalesStrings();
+  const buyAgain = useBuyAgain();
+  const lines = order.shipments.flatMap((shipment) => shipment.lines);
+  return <Button variant="secondary" label={t('buyAgain')} onPress={() => buyAgain(lines)} />;
 }
 
 function CancelUnpaidButton({ order }: { order: Order }) {
@@ -84,6 +92,7 @@ function ClaimButtons({ order }: { order: Order }) {
 export function renderOrderActions(order: Order) {
   if (order.deleteAt !== null) return <PayAgainButton order={order} />;
   if (order.paymentStatus === 'awaitingDeposit') return <CancelUnpaidButton order={order} />;
+  if (order.status === 'cancelled' || order.status === 'returned') return <BuyAgainButton order={order} />;
   const canClaim = hasClaimableLines(order, 'cancellation') || hasClaimableLines(order, 'return');
   return canClaim ? <ClaimButtons order={order} /> : null;
 }

@@ -1,4 +1,4 @@
-import type { ClaimKind } from '@mall/core/contract/order-claims';
+import type { ClaimKind } from '@mall/core/contract/claim-states';
 import { isClaimKindAllowed, isHoldingUnits, isReturnWindowOpen } from '@mall/core/order-claims/claim-rules';
 import { sumAmounts } from '@mall/core/pricing/discounts';
 import { getServerNow } from '../../platform/api';

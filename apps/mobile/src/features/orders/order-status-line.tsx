@@ -2,10 +2,11 @@ import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import type { ColorName } from '../../ui/theme';
-import type { Order } from './queries';
+import type { Order, OrderSummary } from './queries';
 import { useOrderStrings } from './strings';
 
-type OrderHeader = Pick<Order, 'status' | 'paymentStatus' | 'isPreorder' | 'giftId'>;
+type OrderHeader = Pick<Order, 'status' | 'paymentStatus' | 'isPreorder' | 'giftId'> &
+  Partial<Pick<OrderSummary, 'openClaim'>>;
 
 const statusColors: Record<Order['status'], ColorName> = {
   pending: 'warning',
@@ -32,6 +33,7 @@ export function OrderStatusLine({ order }: { order: OrderHeader }) {
       </Text>
       {order.isPreorder && <Badge label={t('preorder')} />}
       {order.giftId !== null && <Badge label={t('gift')} />}
+      {order.openClaim && <Badge tone="brand" label={t(`openClaim.${order.openClaim.kind}`)} />}
     </Row>
   );
 }

@@ -2524,6 +2524,12 @@ export interface components {
                 qty: number;
             };
             lineCount: number;
+            openClaim: {
+                /** @enum {string} */
+                kind: "cancellation" | "return" | "exchange";
+                /** @enum {string} */
+                status: "stopping" | "requested" | "received" | "completed" | "withdrawn" | "rejected";
+            } | null;
         };
         RefundInput: {
             /** @description What the units cost after their share of the discounts */
@@ -3399,6 +3405,12 @@ export interface components {
                 qty: number;
             };
             lineCount: number;
+            openClaim: {
+                /** @enum {string} */
+                kind: "cancellation" | "return" | "exchange";
+                /** @enum {string} */
+                status: "stopping" | "requested" | "received" | "completed" | "withdrawn" | "rejected";
+            } | null;
         };
         Refund: {
             /** @description What the units cost after their share of the discounts */

@@ -4,8 +4,9 @@ import type { Context } from '../../platform/context.ts';
 import type { DB } from '../../platform/database/tables.generated.ts';
 import { getOrder, getOrderForStaff } from '../orders/read-orders.ts';
 
-function selectClaimLines({ selectFrom }: ExpressionBuilder<DB, 'orderClaims'>) {
-  return selectFrom('orderClaimUnits')
+function selectClaimLines(eb: ExpressionBuilder<DB, 'orderClaims'>) {
+  return eb
+    .selectFrom('orderClaimUnits')
     .innerJoin('orderLines', 'orderLines.id', 'orderLineId')
     .select(({ fn }) => [
       'orderLines.id as lineId',

@@ -17,14 +17,15 @@ function selectUnits({ db }: Context, orderId: string) {
 function selectClaims({ db }: Context, orderId: string) {
   return db
     .selectFrom('orderClaims')
-    .select(({ selectFrom }) => [
+    .select((eb) => [
       'id',
       'position',
       'kind',
       'status',
       'refundWon',
       jsonArrayFrom(
-        selectFrom('orderClaimUnits')
+        eb
+          .selectFrom('orderClaimUnits')
           .innerJoin('orderLines', 'orderLines.id', 'orderLineId')
           .selectAll('orderClaimUnits')
           .select('title')
@@ -32,7 +33,8 @@ function selectClaims({ db }: Context, orderId: string) {
           .orderBy('orderLines.position'),
       ).as('units'),
       jsonArrayFrom(
-        selectFrom('orderClaimAdjustments')
+        eb
+          .selectFrom('orderClaimAdjustments')
           .selectAll('orderClaimAdjustments')
           .whereRef('claimId', '=', 'orderClaims.id'),
       ).as('adjustments'),

@@ -1,4 +1,5 @@
-import type { ClaimInput, ClaimSelection, ClaimStatus, Refund } from '@mall/core/contract/order-claims';
+import type { ClaimStatus } from '@mall/core/contract/claim-states';
+import type { ClaimInput, ClaimSelection, Refund } from '@mall/core/contract/order-claims';
 import { omit } from 'es-toolkit';
 import { sql } from 'kysely';
 import { ApiError } from '../../platform/api-error.ts';

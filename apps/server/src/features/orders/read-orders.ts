@@ -30,13 +30,22 @@ function selectOrders({ db }: Context) {
 
 export async function listOrders(context: Context, userId: string, { cursor, limit }: PageQuery) {
   let query = selectOrders(context)
-    .select(({ selectFrom, fn }) => {
-      const lines = selectFrom('orderLines').whereRef('orderLines.orderId', '=', 'orders.id');
+    .select((eb) => {
+      const lines = eb.selectFrom('orderLines').whereRef('orderLines.orderId', '=', 'orders.id');
       return [
         jsonObjectFrom(lines.select(LINE_SUMMARY_COLUMNS).where('position', '=', 0))
           .$notNull()
           .as('firstLine'),
-        lines.select(fn.countAll<number>().as('count')).$asScalar().$notNull().as('lineCount'),
+        lines.select(eb.fn.countAll<number>().as('count')).$asScalar().$notNull().as('lineCount'),
+        jsonObjectFrom(
+          eb
+            .selectFrom('orderClaims')
+            .select(['kind', 'orderClaims.status'])
+            .whereRef('orderClaims.orderId', '=', 'orders.id')
+            .where('closedAt', 'is', null)
+            .orderBy('position', 'desc')
+            .limit(1),
+        ).as('openClaim'),
       ];
     })
     .where('orders.userId', '=', userId)
@@ -46,15 +55,14 @@ export async function listOrders(context: Context, userId: string, { cursor, lim
 
   const after = decodeCursor(cursorSchema, cursor);
   if (after) {
-    query = query.where(({ eb, refTuple, tuple }) =>
-      eb(refTuple('orders.createdAt', 'orders.id'), '<', tuple(...after)),
-    );
+    query = query.where((eb) => eb(eb.refTuple('orders.createdAt', 'orders.id'), '<', eb.tuple(...after)));
   }
   return buildPage(await query.execute(), limit, (order) => [order.createdAt, order.id]);
 }
 
-function selectShipments({ selectFrom }: ExpressionBuilder<DB, 'orders'>) {
-  return selectFrom('shipments')
+function selectShipments(eb: ExpressionBuilder<DB, 'orders'>) {
+  return eb
+    .selectFrom('shipments')
     .innerJoin('sellers', 'sellers.id', 'shipments.sellerId')
     .select([
       'shipments.id',

@@ -50,7 +50,7 @@ export function ClaimFields({ claimForm, reasonLabel }: { claimForm: ClaimForm; 
         {kind === 'exchange' && <ErrorNotice error={claimForm.exchangeOptionsQuery.error} />}
       </FieldGroup>
       <CauseField claimForm={claimForm} shipments={selectedShipments} />
-      {kind !== 'exchange' && (
+      {kind !== 'exchange' && !claimForm.refundQuery.isError && (
         <FieldGroup title={t('refund.title')}>
           <RefundPreview claimForm={claimForm} />
           {selectedShipments.some(({ status }) => status === 'preparing') && (

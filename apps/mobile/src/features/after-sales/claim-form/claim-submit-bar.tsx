@@ -2,7 +2,7 @@ import { Button } from '../../../ui/button';
 import { FormError } from '../../../ui/form/form-error';
 import { useFormat } from '../../../ui/format';
 import { useAfterSalesStrings } from '../strings';
-import { RefusalNotice } from './refund-preview';
+import { RefusalNotice } from './refusal-notice';
 import type { ClaimForm } from './use-claim-form';
 
 /** The button carries the refund, so that it is seen even where the breakdown is scrolled out of view. */

@@ -1,7 +1,8 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { z } from 'zod';
-import type { ClaimCause, ClaimKind, ClaimSelection } from '@mall/core/contract/order-claims';
+import type { ClaimKind } from '@mall/core/contract/claim-states';
+import type { ClaimCause, ClaimSelection } from '@mall/core/contract/order-claims';
 import { api, hasErrorCode, useIdempotencyKey } from '../../../platform/api';
 import { useForm } from '../../../ui/form/use-form';
 import { showToast } from '../../../ui/toast';
