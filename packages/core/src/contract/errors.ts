@@ -4,10 +4,13 @@ import { afterSalesErrorStatuses } from './errors/after-sales.ts';
 import { bankTransferErrorStatuses } from './errors/bank-transfers.ts';
 import { broadcastErrorStatuses } from './errors/broadcasts.ts';
 import { cartErrorStatuses } from './errors/cart.ts';
+import { chatErrorStatuses } from './errors/chat.ts';
 import { checkoutErrorStatuses } from './errors/checkout.ts';
 import { commonErrorStatuses } from './errors/common.ts';
 import { couponErrorStatuses } from './errors/coupons.ts';
 import { giftErrorStatuses } from './errors/gifts.ts';
+import { eventErrorStatuses } from './errors/events.ts';
+import { inquiryErrorStatuses } from './errors/inquiries.ts';
 import { liveErrorStatuses } from './errors/live.ts';
 import { orderErrorStatuses } from './errors/orders.ts';
 import { photoErrorStatuses } from './errors/photos.ts';
@@ -26,6 +29,9 @@ export const errorStatuses = {
   ...bankTransferErrorStatuses,
   ...giftErrorStatuses,
   ...afterSalesErrorStatuses,
+  ...inquiryErrorStatuses,
+  ...chatErrorStatuses,
+  ...eventErrorStatuses,
   ...broadcastErrorStatuses,
   ...wishlistErrorStatuses,
   ...photoErrorStatuses,

@@ -3,8 +3,10 @@ import { alertMessages } from './messages/alerts.ts';
 import { bankTransferMessages } from './messages/bank-transfers.ts';
 import { couponMessages } from './messages/coupons.ts';
 import { giftMessages } from './messages/gifts.ts';
+import { eventMessages } from './messages/events.ts';
 import { liveMessages } from './messages/live.ts';
 import { orderMessages } from './messages/orders.ts';
+import { supportMessages } from './messages/support.ts';
 
 /** Every message that the server can send. Inboxes store the keys, so a released key is never renamed or removed. */
 export const notificationMessages = {
@@ -15,6 +17,8 @@ export const notificationMessages = {
   ...giftMessages,
   ...liveMessages,
   ...orderMessages,
+  ...eventMessages,
+  ...supportMessages,
 };
 
 type Messages = typeof notificationMessages;

@@ -15,6 +15,9 @@ export const notificationTypes = [
   'liveStart', // live stream id
   'orderStatus', // order id
   'chatReply', // thread id
+  'chatWaiting', // thread id, for staff
+  'inquiryAnswer', // inquiry id
+  'eventResult', // event id
   'coupon', // coupon id
   'restock', // product id
 ] as const;
@@ -25,6 +28,9 @@ export const kindsByType: Record<NotificationType, NotificationKind> = {
   liveStart: 'broadcasts',
   orderStatus: 'orders',
   chatReply: 'support',
+  chatWaiting: 'support',
+  inquiryAnswer: 'support',
+  eventResult: 'benefits',
   coupon: 'benefits',
   restock: 'restocks',
 };

@@ -1,0 +1,70 @@
+import type { SavedReplyInput } from '@mall/core/contract/chat';
+import { idSchema } from '@mall/core/contract/fields';
+import type { PageQuery } from '@mall/core/contract/pagination';
+import { z } from 'zod';
+import { ApiError, requireFound } from '../../platform/api-error.ts';
+import type { Context } from '../../platform/context.ts';
+import { containsText } from '../../platform/database/expressions.ts';
+import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { runTransaction } from '../../platform/database/transaction.ts';
+import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
+
+export async function listSavedReplies(
+  { db }: Context,
+  { search, cursor, limit }: PageQuery & { search?: string },
+) {
+  const after = decodeCursor(z.tuple([z.string(), idSchema]), cursor);
+  let query = db.selectFrom('chatSavedReplies').selectAll();
+  if (search)
+    query = query.where((eb) =>
+      eb.or([containsText(eb.ref('title'), search), containsText(eb.ref('text'), search)]),
+    );
+  if (after) query = query.where((eb) => eb(eb.refTuple('title', 'id'), '>', eb.tuple(...after)));
+  const rows = await query
+    .orderBy('title')
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  return buildPage(rows, limit, (reply) => [reply.title, reply.id]);
+}
+
+export async function getSavedReply({ db }: Context, replyId: string) {
+  const reply = await db
+    .selectFrom('chatSavedReplies')
+    .selectAll()
+    .where('id', '=', replyId)
+    .executeTakeFirst();
+  return requireFound(reply, 'Saved reply');
+}
+
+export function createSavedReply(context: Context, intent: Intent, input: SavedReplyInput) {
+  return runTransaction(context, async (tx) => {
+    const { id, isNew } = await claimIntent(tx, intent);
+    if (isNew)
+      await tx.db
+        .insertInto('chatSavedReplies')
+        .values({ id, ...input })
+        .execute();
+    return getSavedReply(tx, id);
+  });
+}
+
+export async function updateSavedReply(
+  context: Context,
+  replyId: string,
+  { version, ...input }: SavedReplyInput & { version: number },
+) {
+  const { numUpdatedRows } = await context.db
+    .updateTable('chatSavedReplies')
+    .set({ ...input, version: version + 1 })
+    .where('id', '=', replyId)
+    .where('version', '=', version)
+    .executeTakeFirstOrThrow();
+  const reply = await getSavedReply(context, replyId);
+  if (numUpdatedRows === 0n) throw new ApiError('versionConflict', `The current version is ${reply.version}`);
+  return reply;
+}
+
+export async function deleteSavedReply({ db }: Context, replyId: string): Promise<void> {
+  await db.deleteFrom('chatSavedReplies').where('id', '=', replyId).execute();
+}

@@ -1,0 +1,133 @@
+import type { EventInput } from '@mall/core/contract/events';
+import type { PageQuery } from '@mall/core/contract/pagination';
+import { getEventPhase } from '@mall/core/events/eligibility';
+import { sql } from 'kysely';
+import { ApiError, requireFound } from '../../platform/api-error.ts';
+import type { Context, TransactionContext } from '../../platform/context.ts';
+import { containsText } from '../../platform/database/expressions.ts';
+import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { runTransaction } from '../../platform/database/transaction.ts';
+import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
+import { createFieldError } from './field-error.ts';
+import { deadlineCursorSchema } from './read-events.ts';
+
+function selectStaffEvents({ db }: Context) {
+  return db
+    .selectFrom('events')
+    .selectAll()
+    .select([
+      sql<number>`(select count(*) from event_entries where event_id = events.id)`.as('entryCount'),
+      sql<number>`(select count(*) from event_entries where event_id = events.id and is_picked)`.as(
+        'pickedCount',
+      ),
+    ]);
+}
+
+export async function listStaffEvents(
+  context: Context,
+  { search, cursor, limit }: PageQuery & { search?: string },
+) {
+  const after = decodeCursor(deadlineCursorSchema, cursor);
+  let query = selectStaffEvents(context);
+  if (search) query = query.where((eb) => containsText(eb.ref('title'), search));
+  if (after) query = query.where((eb) => eb(eb.refTuple('applyUntil', 'id'), '<', eb.tuple(...after)));
+  const rows = await query
+    .orderBy('applyUntil', 'desc')
+    .orderBy('id', 'desc')
+    .limit(limit + 1)
+    .execute();
+  const events = rows.map((row) => ({ ...row, phase: getEventPhase(row, context.clock.now()) }));
+  return buildPage(events, limit, (event) => [event.applyUntil, event.id]);
+}
+
+export async function getStaffEvent(context: Context, eventId: string) {
+  const event = requireFound(
+    await selectStaffEvents(context).where('id', '=', eventId).executeTakeFirst(),
+    'Event',
+  );
+  return { ...event, phase: getEventPhase(event, context.clock.now()) };
+}
+
+export type StaffEvent = Awaited<ReturnType<typeof getStaffEvent>>;
+
+/** Locks an event that can still change, and then counts its entries. */
+export async function lockUnannouncedEvent(tx: TransactionContext, eventId: string): Promise<StaffEvent> {
+  await tx.db.selectFrom('events').select('id').where('id', '=', eventId).forUpdate().execute();
+  const event = await getStaffEvent(tx, eventId);
+  if (event.announcedAt) throw new ApiError('eventAlreadyAnnounced', `Event ${eventId} has its results`);
+  return event;
+}
+
+async function resolveReferences({ db }: Context, input: EventInput): Promise<EventInput> {
+  const productId = input.type === 'experienceGroup' ? input.productId : null;
+  if (productId) {
+    const product = await db
+      .selectFrom('products')
+      .select('status')
+      .where('id', '=', productId)
+      .executeTakeFirst();
+    if (!product || product.status === 'draft')
+      throw createFieldError('productId', 'productId is not a published product');
+  }
+  if (input.couponId) {
+    const coupon = await db
+      .selectFrom('coupons')
+      .select('source')
+      .where('id', '=', input.couponId)
+      .executeTakeFirst();
+    if (coupon?.source !== 'event')
+      throw createFieldError('couponId', 'couponId is not a coupon whose source is event');
+  }
+  return { ...input, productId };
+}
+
+export function createEvent(context: Context, intent: Intent, input: EventInput): Promise<StaffEvent> {
+  return runTransaction(context, async (tx) => {
+    const { id, isNew } = await claimIntent(tx, intent);
+    if (isNew) {
+      const columns = await resolveReferences(tx, input);
+      await tx.db
+        .insertInto('events')
+        .values({ id, ...columns })
+        .execute();
+    }
+    return getStaffEvent(tx, id);
+  });
+}
+
+export function updateEvent(
+  context: Context,
+  eventId: string,
+  { version, ...input }: EventInput & { version: number },
+): Promise<StaffEvent> {
+  return runTransaction(context, async (tx) => {
+    const event = await lockUnannouncedEvent(tx, eventId);
+    if (event.version !== version)
+      throw new ApiError('versionConflict', `The current version is ${event.version}`);
+    const columns = await resolveReferences(tx, input);
+    const changesPrize = (['productId', 'couponId', 'couponTiming'] as const).some(
+      (name) => columns[name] !== event[name],
+    );
+    if (changesPrize && event.entryCount > 0) {
+      throw new ApiError('eventHasEntries', 'The product and the coupon cannot change after the first entry');
+    }
+    if (columns.capacity < event.pickedCount) {
+      throw new ApiError('eventCapacityExceeded', `${event.pickedCount} entries are already picked`);
+    }
+    await tx.db
+      .updateTable('events')
+      .set({ ...columns, version: version + 1 })
+      .where('id', '=', eventId)
+      .execute();
+    return getStaffEvent(tx, eventId);
+  });
+}
+
+export function deleteEvent(context: Context, eventId: string): Promise<void> {
+  return runTransaction(context, async (tx) => {
+    const event = await lockUnannouncedEvent(tx, eventId);
+    if (event.entryCount > 0)
+      throw new ApiError('eventHasEntries', 'An event with entries cannot be deleted');
+    await tx.db.deleteFrom('events').where('id', '=', eventId).execute();
+  });
+}

@@ -1,0 +1,114 @@
+import type { EventListQuery } from '@mall/core/contract/events';
+import { idSchema, instantSchema } from '@mall/core/contract/fields';
+import type { PageQuery } from '@mall/core/contract/pagination';
+import { findEntryRefusal, getEventPhase } from '@mall/core/events/eligibility';
+import { maskName } from '@mall/core/accounts/mask-name';
+import { z } from 'zod';
+import { requireFound } from '../../platform/api-error.ts';
+import type { Context } from '../../platform/context.ts';
+import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import type { Viewer } from '../../platform/sessions/sessions.ts';
+
+export const deadlineCursorSchema = z.tuple([instantSchema, idSchema]);
+
+/** The events that have opened, each with the entry of `userId`. */
+function selectEvents({ db, clock }: Context, userId: string | null) {
+  return db
+    .selectFrom('events')
+    .leftJoin('products', 'products.id', 'events.productId')
+    .leftJoin('eventEntries as entry', (join) =>
+      join.onRef('entry.eventId', '=', 'events.id').on('entry.userId', '=', userId),
+    )
+    .selectAll('events')
+    .select(['products.images', 'entry.status as entryStatus'])
+    .where('opensAt', '<=', clock.now());
+}
+
+type EventRow = Awaited<ReturnType<ReturnType<typeof selectEvents>['executeTakeFirstOrThrow']>>;
+
+function toSummary<Row extends EventRow>({ clock }: Context, row: Row) {
+  return { ...row, image: row.images?.[0] ?? null, phase: getEventPhase(row, clock.now()) };
+}
+
+/** Current events that close soonest come first, and past ones that closed last. */
+export async function listEvents(
+  context: Context,
+  viewer: Viewer | null,
+  { period, cursor, limit }: EventListQuery,
+) {
+  const isCurrent = period === 'current';
+  const direction = isCurrent ? 'asc' : 'desc';
+  const after = decodeCursor(deadlineCursorSchema, cursor);
+  let query = selectEvents(context, viewer?.id ?? null).where(
+    'applyUntil',
+    isCurrent ? '>' : '<=',
+    context.clock.now(),
+  );
+  if (after)
+    query = query.where((eb) =>
+      eb(eb.refTuple('applyUntil', 'events.id'), isCurrent ? '>' : '<', eb.tuple(...after)),
+    );
+  const rows = await query
+    .orderBy('applyUntil', direction)
+    .orderBy('events.id', direction)
+    .limit(limit + 1)
+    .execute();
+  return buildPage(
+    rows.map((row) => toSummary(context, row)),
+    limit,
+    (event) => [event.applyUntil, event.id],
+  );
+}
+
+export async function listEnteredEvents(context: Context, userId: string, { cursor, limit }: PageQuery) {
+  const [before] = decodeCursor(z.tuple([z.int()]), cursor) ?? [Number.MAX_SAFE_INTEGER];
+  const rows = await selectEvents(context, userId)
+    .select((eb) => eb.ref('entry.position').$notNull().as('position'))
+    .where('entry.position', '<', before)
+    .orderBy('entry.position', 'desc')
+    .limit(limit + 1)
+    .execute();
+  return buildPage(
+    rows.map((row) => toSummary(context, row)),
+    limit,
+    (event) => [event.position],
+  );
+}
+
+export function listProductOptions({ db }: Context, productId: string) {
+  return db
+    .selectFrom('productOptions')
+    .select(['id', 'label'])
+    .where('productId', '=', productId)
+    .where('isRemoved', '=', false)
+    .orderBy('position')
+    .execute();
+}
+
+async function listWinnerNames({ db }: Context, eventId: string): Promise<string[]> {
+  const winners = await db
+    .selectFrom('eventEntries')
+    .innerJoin('users', 'users.id', 'eventEntries.userId')
+    .select('users.name')
+    .where('eventId', '=', eventId)
+    .where('isPicked', '=', true)
+    .orderBy('position')
+    .execute();
+  return winners.map((winner) => maskName(winner.name));
+}
+
+export async function getEvent(context: Context, viewer: Viewer | null, eventId: string) {
+  const row = await selectEvents(context, viewer?.id ?? null)
+    .leftJoin('coupons', 'coupons.id', 'events.couponId')
+    .select(['products.title as productTitle', 'coupons.name as couponName', 'entry.orderId'])
+    .where('events.id', '=', eventId)
+    .executeTakeFirst();
+  const event = toSummary(context, requireFound(row, 'Event'));
+  const hasApplied = event.entryStatus !== null;
+  return {
+    ...event,
+    refusal: viewer && findEntryRefusal(event, { level: viewer.level, hasApplied }, context.clock.now()),
+    options: event.productId ? await listProductOptions(context, event.productId) : [],
+    winnerNames: event.announcedAt ? await listWinnerNames(context, eventId) : [],
+  };
+}

@@ -1,0 +1,4 @@
+export const inquiryErrorStatuses = {
+  inquiryAlreadyAnswered: 409,
+  inquiryFull: 409,
+} as const;
