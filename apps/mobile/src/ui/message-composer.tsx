@@ -1,5 +1,5 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { useState, type ReactNode } from 'react';
+import { useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { FieldError } from './form/field';
 import { Input } from './form/input';
 import { useFormStrings } from './form/strings';
@@ -13,6 +13,10 @@ import { TOUCH_TARGET } from './tokens';
 // Keeps the focus after sending: phones read `submitBehavior` and react-native-web reads `blurOnSubmit`.
 const keepFocusProps = { submitBehavior: 'submit', blurOnSubmit: false } as const;
 
+export interface MessageComposerHandle {
+  appendText: (text: string) => void;
+}
+
 interface MessageComposerProps {
   label: string;
   placeholder?: string;
@@ -25,6 +29,7 @@ interface MessageComposerProps {
   disabled?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
+  ref?: Ref<MessageComposerHandle>;
 }
 
 export function MessageComposer({
@@ -37,6 +42,7 @@ export function MessageComposer({
   disabled,
   leading,
   trailing,
+  ref,
 }: MessageComposerProps) {
   const t = useUiStrings();
   const tForm = useFormStrings();
@@ -44,6 +50,11 @@ export function MessageComposer({
   const text = draft.trim();
   const isTooLong = text.length > characterLimit;
   const canSend = !disabled && !isTooLong && (text !== '' || canSendEmpty);
+
+  useImperativeHandle(ref, () => ({
+    // The field has one line, which would drop a line break and join the words around it.
+    appendText: (addedText) => setDraft((current) => `${current} ${addedText}`.replace(/\s+/g, ' ').trim()),
+  }));
 
   async function sendDraft() {
     if (!canSend) return;

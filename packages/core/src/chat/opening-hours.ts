@@ -21,5 +21,7 @@ export function isChatOpen(hours: OpeningHours, holidays: ReadonlySet<Day>, now:
 
 /** 570 is `09:30`. */
 export function formatMinuteOfDay(minuteOfDay: number): string {
-  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60].map((part) => String(part).padStart(2, '0')).join(':');
+  return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
+    .map((part) => String(part).padStart(2, '0'))
+    .join(':');
 }

@@ -27,7 +27,8 @@ export function createThreadSync(fetchAfter: (sequence: number) => Promise<Messa
   }
 
   function advanceReadSequence(side: ChatSide, sequence: number) {
-    if (sequence > state.readSequences[side]) updateState({ readSequences: { ...state.readSequences, [side]: sequence } });
+    if (sequence > state.readSequences[side])
+      updateState({ readSequences: { ...state.readSequences, [side]: sequence } });
   }
 
   function applyPage({ thread, messages }: MessagePageJson) {

@@ -11,11 +11,17 @@ const threadStatusSchema = z.enum(['waiting', 'active', 'closed']);
 const versionFields = { version: z.int().min(1).max(1e9) };
 
 export const chatMessageInputSchema = subjectInputSchema
-  .extend({ text: createTextSchema(MAX_CHAT_TEXT_LENGTH, 0).default(''), photoIds: photoIdsSchema.default([]) })
-  .refine(({ text, photoIds, productId, orderId }) => [text, photoIds.length, productId, orderId].some(Boolean), {
-    path: ['text'],
-    error: 'A message needs text, a photo, a product or an order',
-  });
+  .extend({
+    text: createTextSchema(MAX_CHAT_TEXT_LENGTH, 0).default(''),
+    photoIds: photoIdsSchema.default([]),
+  })
+  .refine(
+    ({ text, photoIds, productId, orderId }) => [text, photoIds.length, productId, orderId].some(Boolean),
+    {
+      path: ['text'],
+      error: 'A message needs text, a photo, a product or an order',
+    },
+  );
 export type ChatMessageInput = z.infer<typeof chatMessageInputSchema>;
 
 export const chatMessageSchema = subjectSchema
@@ -41,7 +47,10 @@ export const messagePageSchema = z.object({
     status: threadStatusSchema,
     consultantId: idSchema.nullable(),
     consultantName: z.string().nullable(),
-    queuePosition: z.int().nullable().describe('1 for the next thread to be taken. Null unless it is waiting'),
+    queuePosition: z
+      .int()
+      .nullable()
+      .describe('1 for the next thread to be taken. Null unless it is waiting'),
     memberReadSequence: z.int(),
     consultantReadSequence: z.int(),
   }),
@@ -75,16 +84,23 @@ export const threadSummarySchema = z
   })
   .meta({ id: 'ThreadSummary' });
 
-export const staffThreadSummarySchema = threadSummarySchema.extend({ memberName: z.string().describe('Masked') });
+export const staffThreadSummarySchema = threadSummarySchema.extend({
+  memberName: z.string().describe('Masked'),
+});
 
 export const threadQueueQuerySchema = pageQuerySchema.extend({
-  view: z.enum(['inbox', 'active', 'closed']).default('inbox').describe("inbox has the waiting threads and the caller's own"),
+  view: z
+    .enum(['inbox', 'active', 'closed'])
+    .default('inbox')
+    .describe("inbox has the waiting threads and the caller's own"),
 });
 export type ThreadQueueQuery = z.infer<typeof threadQueueQuerySchema>;
 
 export const handOverSchema = z.object({ consultantId: idSchema });
 
-export const consultantListSchema = z.object({ items: z.array(z.object({ id: idSchema, name: z.string() })) });
+export const consultantListSchema = z.object({
+  items: z.array(z.object({ id: idSchema, name: z.string() })),
+});
 
 const chatHoursFieldsSchema = z.object({
   openingMinute: z.int().min(0).max(MINUTES_PER_DAY).describe('Minutes after 00:00 KST'),
@@ -94,10 +110,13 @@ const chatHoursFieldsSchema = z.object({
   afterHoursMessage: createTextSchema(MAX_CHAT_TEXT_LENGTH, 0),
 });
 
-export const chatHoursInputSchema = chatHoursFieldsSchema.refine((hours) => hours.closingMinute > hours.openingMinute, {
-  path: ['closingMinute'],
-  error: 'Must be after openingMinute',
-});
+export const chatHoursInputSchema = chatHoursFieldsSchema.refine(
+  (hours) => hours.closingMinute > hours.openingMinute,
+  {
+    path: ['closingMinute'],
+    error: 'Must be after openingMinute',
+  },
+);
 
 export const chatHoursSchema = chatHoursInputSchema.safeExtend(versionFields);
 export type ChatHours = z.infer<typeof chatHoursSchema>;
@@ -108,7 +127,10 @@ export const chatStatusSchema = z.object({
   threadId: idSchema.nullable().describe("The caller's latest thread"),
 });
 
-export const savedReplyInputSchema = z.object({ title: createTextSchema(50), text: createTextSchema(MAX_CHAT_TEXT_LENGTH) });
+export const savedReplyInputSchema = z.object({
+  title: createTextSchema(50),
+  text: createTextSchema(MAX_CHAT_TEXT_LENGTH),
+});
 export type SavedReplyInput = z.infer<typeof savedReplyInputSchema>;
 
 export const savedReplyUpdateSchema = savedReplyInputSchema.extend(versionFields);

@@ -25,7 +25,10 @@ const eventFieldsSchema = z.object({
 });
 
 export const eventInputSchema = eventFieldsSchema
-  .refine((event) => event.applyUntil > event.opensAt, { path: ['applyUntil'], error: 'Must be after opensAt' })
+  .refine((event) => event.applyUntil > event.opensAt, {
+    path: ['applyUntil'],
+    error: 'Must be after opensAt',
+  })
   .refine((event) => event.type === 'event' || event.productId !== null, {
     path: ['productId'],
     error: 'Required for an experience group',
@@ -39,10 +42,18 @@ export type EventInput = z.infer<typeof eventInputSchema>;
 export const eventUpdateSchema = eventInputSchema.safeExtend({ version: z.int().min(1).max(1e9) });
 
 export const staffEventSchema = eventFieldsSchema
-  .extend({ id: idSchema, version: z.int(), phase: z.enum(eventPhases), entryCount: z.int(), pickedCount: z.int() })
+  .extend({
+    id: idSchema,
+    version: z.int(),
+    phase: z.enum(eventPhases),
+    entryCount: z.int(),
+    pickedCount: z.int(),
+  })
   .meta({ id: 'StaffEvent' });
 
-export const eventListQuerySchema = pageQuerySchema.extend({ period: z.enum(['current', 'past']).default('current') });
+export const eventListQuerySchema = pageQuerySchema.extend({
+  period: z.enum(['current', 'past']).default('current'),
+});
 export type EventListQuery = z.infer<typeof eventListQuerySchema>;
 
 export const eventSummarySchema = eventFieldsSchema
@@ -57,7 +68,8 @@ export const eventSummarySchema = eventFieldsSchema
 
 export const eventDetailSchema = eventSummarySchema
   .extend({
-    ...eventFieldsSchema.pick({ description: true, opensAt: true, couponTiming: true, productId: true }).shape,
+    ...eventFieldsSchema.pick({ description: true, opensAt: true, couponTiming: true, productId: true })
+      .shape,
     productTitle: z.string().nullable(),
     options: z.array(z.object({ id: idSchema, label: z.string() })),
     couponName: z.string().nullable(),

@@ -13,9 +13,16 @@ export type SubjectInput = z.infer<typeof subjectInputSchema>;
 
 const subjectProductSchema = z.object({ id: idSchema, title: z.string(), image: z.string().nullable() });
 
-const subjectOrderSchema = subjectProductSchema.extend({ number: z.string(), status: orderStatusSchema, total: wonSchema });
+const subjectOrderSchema = subjectProductSchema.extend({
+  number: z.string(),
+  status: orderStatusSchema,
+  total: wonSchema,
+});
 
-export const subjectSchema = z.object({ product: subjectProductSchema.nullable(), order: subjectOrderSchema.nullable() });
+export const subjectSchema = z.object({
+  product: subjectProductSchema.nullable(),
+  order: subjectOrderSchema.nullable(),
+});
 export type Subject = z.infer<typeof subjectSchema>;
 
 /** What a consultant sees beside a chat or an inquiry. */
@@ -38,7 +45,10 @@ export type InquiryPostInput = z.infer<typeof inquiryPostInputSchema>;
 export const inquiryInputSchema = inquiryPostInputSchema.extend({
   ...subjectInputSchema.shape,
   title: createTextSchema(MAX_INQUIRY_TITLE_LENGTH),
-  isPrivate: z.boolean().default(true).describe('Only a question with a productId and no orderId can be public'),
+  isPrivate: z
+    .boolean()
+    .default(true)
+    .describe('Only a question with a productId and no orderId can be public'),
 });
 export type InquiryInput = z.infer<typeof inquiryInputSchema>;
 
@@ -60,12 +70,20 @@ export const inquirySchema = inquirySummarySchema
   .extend({
     ...subjectSchema.shape,
     posts: z.array(
-      z.object({ id: idSchema, isAnswer: z.boolean(), body: z.string(), photoIds: z.array(idSchema), createdAt: instantSchema }),
+      z.object({
+        id: idSchema,
+        isAnswer: z.boolean(),
+        body: z.string(),
+        photoIds: z.array(idSchema),
+        createdAt: instantSchema,
+      }),
     ),
   })
   .meta({ id: 'Inquiry' });
 
 export const staffInquirySchema = inquirySchema.extend({ member: memberOverviewSchema });
 
-export const inquiryQueueQuerySchema = pageQuerySchema.extend({ status: inquiryStatusSchema.default('open') });
+export const inquiryQueueQuerySchema = pageQuerySchema.extend({
+  status: inquiryStatusSchema.default('open'),
+});
 export type InquiryQueueQuery = z.infer<typeof inquiryQueueQuerySchema>;

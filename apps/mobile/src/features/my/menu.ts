@@ -3,6 +3,10 @@ import Award from 'lucide-react-native/icons/award';
 import FileText from 'lucide-react-native/icons/file-text';
 import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import Headset from 'lucide-react-native/icons/headset';
+import PartyPopper from 'lucide-react-native/icons/party-popper';
+import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Settings from 'lucide-react-native/icons/settings';
 import type { Language } from '../../platform/i18n';
@@ -26,7 +30,17 @@ export const menuGroups = {
     { route: 'RestockAlerts', icon: PackagePlus, ko: '재입고 알림', en: 'Restock alerts' },
     { route: 'Addresses', icon: MapPin, ko: '배송지 관리', en: 'Address book' },
   ],
-  activity: [{ route: 'Membership', icon: Award, ko: '등급 혜택', en: 'Membership' }],
-  support: [{ route: 'Policies', icon: FileText, ko: '약관 및 정책', en: 'Terms and policies' }],
-  general: [{ route: 'Settings', icon: Settings, ko: '설정', en: 'Settings' }],
+  activity: [
+    { route: 'Membership', icon: Award, ko: '등급 혜택', en: 'Membership' },
+    { route: 'Events', icon: PartyPopper, ko: '이벤트·체험단', en: 'Events' },
+    { route: 'EventEntries', icon: TicketCheck, ko: '응모 내역', en: 'My entries' },
+  ],
+  support: [
+    { route: 'Chat', icon: Headset, ko: '채팅 상담', en: 'Chat with a consultant' },
+    { route: 'Inquiries', icon: MessageCircleQuestionMark, ko: '1:1 문의', en: 'My inquiries' },
+  ],
+  general: [
+    { route: 'Policies', icon: FileText, ko: '약관 및 정책', en: 'Terms and policies' },
+    { route: 'Settings', icon: Settings, ko: '설정', en: 'Settings' },
+  ],
 } satisfies Record<string, MenuRow[]>;

@@ -21,7 +21,16 @@ export const notificationTargets: Record<NotificationType, NotificationTarget> =
     open: (orderId) => navigationRef.navigate('OrderDetail', { orderId }),
     queryKeys: [['orders']],
   },
-  chatReply: { open: () => navigationRef.navigate('Inbox'), queryKeys: [['chat']] },
+  chatReply: { open: (threadId) => navigationRef.navigate('Chat', { threadId }), queryKeys: [['chat']] },
+  chatWaiting: { open: (id) => navigationRef.navigate('Console', { section: 'chats', id }), queryKeys: [] },
+  inquiryAnswer: {
+    open: (inquiryId) => navigationRef.navigate('Inquiry', { inquiryId }),
+    queryKeys: [['inquiries']],
+  },
+  eventResult: {
+    open: (eventId) => navigationRef.navigate('Event', { eventId }),
+    queryKeys: [['events'], ['orders'], ['coupons']],
+  },
   coupon: { open: () => navigationRef.navigate('CouponWallet'), queryKeys: [['coupons']] },
   restock: {
     open: (productId) => navigationRef.navigate('Product', { productId }),

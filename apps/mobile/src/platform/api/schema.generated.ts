@@ -1941,6 +1941,560 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/products/{id}/inquiries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a product's questions */
+        get: operations["listProductInquiries"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/inquiries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the caller's inquiries */
+        get: operations["listMyInquiries"];
+        put?: never;
+        /** Ask about a product, an order or anything else */
+        post: operations["createInquiry"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/inquiries/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a public inquiry, or the caller's own */
+        get: operations["getInquiry"];
+        put?: never;
+        post?: never;
+        /** Delete an inquiry that has no answer */
+        delete: operations["deleteInquiry"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/inquiries/{id}/posts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Add a follow-up, which reopens the inquiry */
+        post: operations["addInquiryFollowUp"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/inquiries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List open or answered inquiries */
+        get: operations["listInquiryQueue"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/inquiries/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get an inquiry with its member's recent orders */
+        get: operations["getStaffInquiry"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/inquiries/{id}/answers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Answer an inquiry and notify its member */
+        post: operations["answerInquiry"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/inquiries/{id}/make-private": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Hide a public question from other shoppers */
+        post: operations["makeInquiryPrivate"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/chat": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the opening hours and the caller's latest thread */
+        get: operations["getChatStatus"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/chat/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Send a message, opening a thread where the caller has no open one */
+        post: operations["sendChatMessage"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/chat/threads": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the caller's threads */
+        get: operations["listChatThreads"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/chat/threads/{id}/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a thread and its messages after a sequence number */
+        get: operations["listChatMessages"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/chat/threads/{id}/close": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** End a consultation */
+        post: operations["closeMyChatThread"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/chat/threads": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List waiting, active or closed threads */
+        get: operations["listChatQueue"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/chat/threads/{id}/member": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a thread's member with their recent orders */
+        get: operations["getChatMember"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/chat/threads/{id}/messages": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a thread and its messages after a sequence number */
+        get: operations["listStaffChatMessages"];
+        put?: never;
+        /** Reply in a thread that the caller has taken */
+        post: operations["sendStaffChatMessage"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/chat/threads/{id}/take": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Take a waiting thread */
+        post: operations["takeChatThread"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/chat/threads/{id}/hand-over": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Assign a thread to another consultant */
+        post: operations["handOverChatThread"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/chat/threads/{id}/close": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Close a thread */
+        post: operations["closeChatThread"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/chat/consultants": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the staff who can take a thread */
+        get: operations["listConsultants"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/chat/hours": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the opening hours to edit */
+        get: operations["getChatHours"];
+        /** Edit the opening hours and the after-hours message */
+        put: operations["updateChatHours"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/chat/saved-replies": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List saved replies */
+        get: operations["listSavedReplies"];
+        put?: never;
+        /** Create a saved reply */
+        post: operations["createSavedReply"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/chat/saved-replies/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a saved reply */
+        get: operations["getSavedReply"];
+        /** Edit a saved reply */
+        put: operations["updateSavedReply"];
+        post?: never;
+        /** Delete a saved reply */
+        delete: operations["deleteSavedReply"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List current or past events */
+        get: operations["listEvents"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/events/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get an event with the caller's eligibility and the results */
+        get: operations["getEvent"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/events/{id}/entries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Apply to an event */
+        post: operations["applyToEvent"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/event-entries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the events that the caller applied to */
+        get: operations["listEnteredEvents"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/events": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List events to edit */
+        get: operations["listStaffEvents"];
+        put?: never;
+        /** Create an event or an experience group */
+        post: operations["createEvent"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/events/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get an event to edit */
+        get: operations["getStaffEvent"];
+        /** Edit an event */
+        put: operations["updateEvent"];
+        post?: never;
+        /** Delete an event that has no entries */
+        delete: operations["deleteEvent"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/events/{id}/entries": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List an event's applicants */
+        get: operations["listEventEntries"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/event-entries/{id}/pick": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Pick an applicant, or undo that, before the announcement */
+        put: operations["pickEventEntry"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/events/{id}/results": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Announce the picked applicants, or a random draw, as the winners */
+        post: operations["announceEventResults"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/checkout/quote": {
         parameters: {
             query?: never;
@@ -3006,6 +3560,109 @@ export interface components {
             phone: string;
             email: string;
         };
+        InquirySummaryInput: {
+            /** Format: uuid */
+            id: string;
+            /** @description Null for another member's private inquiry */
+            title: string | null;
+            /** @enum {string} */
+            status: "open" | "answered";
+            isPrivate: boolean;
+            isMine: boolean;
+            /** @description Masked */
+            authorName: string;
+            /** @enum {string} */
+            kind: "product" | "order" | "general";
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            statusChangedAt: string;
+        };
+        InquiryInput: {
+            /** Format: uuid */
+            id: string;
+            /** @description Null for another member's private inquiry */
+            title: string | null;
+            /** @enum {string} */
+            status: "open" | "answered";
+            isPrivate: boolean;
+            isMine: boolean;
+            /** @description Masked */
+            authorName: string;
+            /** @enum {string} */
+            kind: "product" | "order" | "general";
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            statusChangedAt: string;
+            product: {
+                /** Format: uuid */
+                id: string;
+                title: string;
+                image: string | null;
+            } | null;
+            order: {
+                /** Format: uuid */
+                id: string;
+                title: string;
+                image: string | null;
+                number: string;
+                /** @enum {string} */
+                status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+                total: number;
+            } | null;
+            posts: {
+                /** Format: uuid */
+                id: string;
+                isAnswer: boolean;
+                body: string;
+                photoIds: string[];
+                /** Format: date-time */
+                createdAt: string;
+            }[];
+        };
+        ChatMessageInput: {
+            product: {
+                /** Format: uuid */
+                id: string;
+                title: string;
+                image: string | null;
+            } | null;
+            order: {
+                /** Format: uuid */
+                id: string;
+                title: string;
+                image: string | null;
+                number: string;
+                /** @enum {string} */
+                status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+                total: number;
+            } | null;
+            /** Format: uuid */
+            threadId: string;
+            sequence: number;
+            /** @enum {string} */
+            kind: "member" | "consultant" | "afterHours" | "joined" | "closed";
+            senderName: string | null;
+            /** @description The idempotency-key that it was sent with */
+            clientKey: string | null;
+            text: string;
+            photoIds: string[];
+            /** Format: date-time */
+            sentAt: string;
+        };
+        ThreadSummaryInput: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            status: "waiting" | "active" | "closed";
+            consultantName: string | null;
+            /** @description Empty where the last message is only an attachment */
+            lastText: string;
+            /** Format: date-time */
+            lastMessageAt: string;
+            unreadCount: number;
+        };
         ReceivedGiftInput: {
             code: string;
             /** @enum {string} */
@@ -3143,6 +3800,85 @@ export interface components {
             /** @enum {string} */
             status: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
         };
+        StaffEventInput: {
+            /** @enum {string} */
+            type: "event" | "experienceGroup";
+            title: string;
+            description: string;
+            levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+            /** @description The number of winners */
+            capacity: number;
+            /** Format: date-time */
+            opensAt: string;
+            /** Format: date-time */
+            applyUntil: string;
+            /** @description Ignored unless the type is experienceGroup */
+            productId: string | null;
+            couponId: string | null;
+            /** @enum {string} */
+            couponTiming: "entry" | "selection";
+            /** Format: uuid */
+            id: string;
+            version: number;
+            /** @enum {string} */
+            phase: "upcoming" | "open" | "closed" | "announced";
+            entryCount: number;
+            pickedCount: number;
+        };
+        EventSummaryInput: {
+            /** @enum {string} */
+            type: "event" | "experienceGroup";
+            title: string;
+            levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+            /** @description The number of winners */
+            capacity: number;
+            /** Format: date-time */
+            applyUntil: string;
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            phase: "upcoming" | "open" | "closed" | "announced";
+            image: string | null;
+            /** @description The caller's */
+            entryStatus: ("applied" | "selected" | "notSelected") | null;
+        };
+        EventDetailInput: {
+            /** @enum {string} */
+            type: "event" | "experienceGroup";
+            title: string;
+            levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+            /** @description The number of winners */
+            capacity: number;
+            /** Format: date-time */
+            applyUntil: string;
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            phase: "upcoming" | "open" | "closed" | "announced";
+            image: string | null;
+            /** @description The caller's */
+            entryStatus: ("applied" | "selected" | "notSelected") | null;
+            description: string;
+            /** Format: date-time */
+            opensAt: string;
+            /** @enum {string} */
+            couponTiming: "entry" | "selection";
+            /** @description Ignored unless the type is experienceGroup */
+            productId: string | null;
+            productTitle: string | null;
+            options: {
+                /** Format: uuid */
+                id: string;
+                label: string;
+            }[];
+            couponName: string | null;
+            /** @description The order that the caller won */
+            orderId: string | null;
+            /** @description Why the caller cannot apply. Null for a guest */
+            refusal: ("eventAlreadyApplied" | "eventNotOpen" | "eventLevelTooLow") | null;
+            /** @description Masked. Empty before the announcement */
+            winnerNames: string[];
+        };
         LiveSummaryInput: {
             id: string;
             title: string;
@@ -3238,7 +3974,7 @@ export interface components {
         };
         NotificationInput: {
             /** @enum {string} */
-            type: "broadcastStart" | "liveStart" | "orderStatus" | "chatReply" | "coupon" | "restock";
+            type: "broadcastStart" | "liveStart" | "orderStatus" | "chatReply" | "chatWaiting" | "inquiryAnswer" | "eventResult" | "coupon" | "restock";
             id: string;
             sequence: number;
             message: string;
@@ -3887,6 +4623,109 @@ export interface components {
             phone: string;
             email: string;
         };
+        InquirySummary: {
+            /** Format: uuid */
+            id: string;
+            /** @description Null for another member's private inquiry */
+            title: string | null;
+            /** @enum {string} */
+            status: "open" | "answered";
+            isPrivate: boolean;
+            isMine: boolean;
+            /** @description Masked */
+            authorName: string;
+            /** @enum {string} */
+            kind: "product" | "order" | "general";
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            statusChangedAt: string;
+        };
+        Inquiry: {
+            /** Format: uuid */
+            id: string;
+            /** @description Null for another member's private inquiry */
+            title: string | null;
+            /** @enum {string} */
+            status: "open" | "answered";
+            isPrivate: boolean;
+            isMine: boolean;
+            /** @description Masked */
+            authorName: string;
+            /** @enum {string} */
+            kind: "product" | "order" | "general";
+            /** Format: date-time */
+            createdAt: string;
+            /** Format: date-time */
+            statusChangedAt: string;
+            product: {
+                /** Format: uuid */
+                id: string;
+                title: string;
+                image: string | null;
+            } | null;
+            order: {
+                /** Format: uuid */
+                id: string;
+                title: string;
+                image: string | null;
+                number: string;
+                /** @enum {string} */
+                status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+                total: number;
+            } | null;
+            posts: {
+                /** Format: uuid */
+                id: string;
+                isAnswer: boolean;
+                body: string;
+                photoIds: string[];
+                /** Format: date-time */
+                createdAt: string;
+            }[];
+        };
+        ChatMessage: {
+            product: {
+                /** Format: uuid */
+                id: string;
+                title: string;
+                image: string | null;
+            } | null;
+            order: {
+                /** Format: uuid */
+                id: string;
+                title: string;
+                image: string | null;
+                number: string;
+                /** @enum {string} */
+                status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+                total: number;
+            } | null;
+            /** Format: uuid */
+            threadId: string;
+            sequence: number;
+            /** @enum {string} */
+            kind: "member" | "consultant" | "afterHours" | "joined" | "closed";
+            senderName: string | null;
+            /** @description The idempotency-key that it was sent with */
+            clientKey: string | null;
+            text: string;
+            photoIds: string[];
+            /** Format: date-time */
+            sentAt: string;
+        };
+        ThreadSummary: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            status: "waiting" | "active" | "closed";
+            consultantName: string | null;
+            /** @description Empty where the last message is only an attachment */
+            lastText: string;
+            /** Format: date-time */
+            lastMessageAt: string;
+            unreadCount: number;
+        };
         ReceivedGift: {
             code: string;
             /** @enum {string} */
@@ -4024,6 +4863,85 @@ export interface components {
             /** @enum {string} */
             status: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
         };
+        StaffEvent: {
+            /** @enum {string} */
+            type: "event" | "experienceGroup";
+            title: string;
+            description: string;
+            levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+            /** @description The number of winners */
+            capacity: number;
+            /** Format: date-time */
+            opensAt: string;
+            /** Format: date-time */
+            applyUntil: string;
+            /** @description Ignored unless the type is experienceGroup */
+            productId: string | null;
+            couponId: string | null;
+            /** @enum {string} */
+            couponTiming: "entry" | "selection";
+            /** Format: uuid */
+            id: string;
+            version: number;
+            /** @enum {string} */
+            phase: "upcoming" | "open" | "closed" | "announced";
+            entryCount: number;
+            pickedCount: number;
+        };
+        EventSummary: {
+            /** @enum {string} */
+            type: "event" | "experienceGroup";
+            title: string;
+            levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+            /** @description The number of winners */
+            capacity: number;
+            /** Format: date-time */
+            applyUntil: string;
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            phase: "upcoming" | "open" | "closed" | "announced";
+            image: string | null;
+            /** @description The caller's */
+            entryStatus: ("applied" | "selected" | "notSelected") | null;
+        };
+        EventDetail: {
+            /** @enum {string} */
+            type: "event" | "experienceGroup";
+            title: string;
+            levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+            /** @description The number of winners */
+            capacity: number;
+            /** Format: date-time */
+            applyUntil: string;
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            phase: "upcoming" | "open" | "closed" | "announced";
+            image: string | null;
+            /** @description The caller's */
+            entryStatus: ("applied" | "selected" | "notSelected") | null;
+            description: string;
+            /** Format: date-time */
+            opensAt: string;
+            /** @enum {string} */
+            couponTiming: "entry" | "selection";
+            /** @description Ignored unless the type is experienceGroup */
+            productId: string | null;
+            productTitle: string | null;
+            options: {
+                /** Format: uuid */
+                id: string;
+                label: string;
+            }[];
+            couponName: string | null;
+            /** @description The order that the caller won */
+            orderId: string | null;
+            /** @description Why the caller cannot apply. Null for a guest */
+            refusal: ("eventAlreadyApplied" | "eventNotOpen" | "eventLevelTooLow") | null;
+            /** @description Masked. Empty before the announcement */
+            winnerNames: string[];
+        };
         LiveSummary: {
             id: string;
             title: string;
@@ -4119,7 +5037,7 @@ export interface components {
         };
         Notification: {
             /** @enum {string} */
-            type: "broadcastStart" | "liveStart" | "orderStatus" | "chatReply" | "coupon" | "restock";
+            type: "broadcastStart" | "liveStart" | "orderStatus" | "chatReply" | "chatWaiting" | "inquiryAnswer" | "eventResult" | "coupon" | "restock";
             id: string;
             sequence: number;
             message: string;
@@ -7907,6 +8825,1338 @@ export interface operations {
                         allowedWords: string;
                         version: number;
                     };
+                };
+            };
+        };
+    };
+    listProductInquiries: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["InquirySummary"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    listMyInquiries: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["InquirySummary"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    createInquiry: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    body: string;
+                    /** @default [] */
+                    photoIds?: string[];
+                    productId?: string | null;
+                    orderId?: string | null;
+                    title: string;
+                    /**
+                     * @description Only a question with a productId and no orderId can be public
+                     * @default true
+                     */
+                    isPrivate?: boolean;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    getInquiry: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Inquiry"];
+                };
+            };
+        };
+    };
+    deleteInquiry: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    addInquiryFollowUp: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    body: string;
+                    /** @default [] */
+                    photoIds?: string[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listInquiryQueue: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                status?: "open" | "answered";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["InquirySummary"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    getStaffInquiry: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                        /** @description Null for another member's private inquiry */
+                        title: string | null;
+                        /** @enum {string} */
+                        status: "open" | "answered";
+                        isPrivate: boolean;
+                        isMine: boolean;
+                        /** @description Masked */
+                        authorName: string;
+                        /** @enum {string} */
+                        kind: "product" | "order" | "general";
+                        /** Format: date-time */
+                        createdAt: string;
+                        /** Format: date-time */
+                        statusChangedAt: string;
+                        product: {
+                            /** Format: uuid */
+                            id: string;
+                            title: string;
+                            image: string | null;
+                        } | null;
+                        order: {
+                            /** Format: uuid */
+                            id: string;
+                            title: string;
+                            image: string | null;
+                            number: string;
+                            /** @enum {string} */
+                            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+                            total: number;
+                        } | null;
+                        posts: {
+                            /** Format: uuid */
+                            id: string;
+                            isAnswer: boolean;
+                            body: string;
+                            photoIds: string[];
+                            /** Format: date-time */
+                            createdAt: string;
+                        }[];
+                        member: {
+                            /** Format: uuid */
+                            id: string;
+                            name: string;
+                            /** @enum {string} */
+                            level: "welcome" | "silver" | "gold" | "vip";
+                            recentOrders: {
+                                /** Format: uuid */
+                                id: string;
+                                title: string;
+                                image: string | null;
+                                number: string;
+                                /** @enum {string} */
+                                status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+                                total: number;
+                            }[];
+                        };
+                    };
+                };
+            };
+        };
+    };
+    answerInquiry: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    body: string;
+                    /** @default [] */
+                    photoIds?: string[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    makeInquiryPrivate: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    reason: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    getChatStatus: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        hours: {
+                            /** @description Minutes after 00:00 KST */
+                            openingMinute: number;
+                            closingMinute: number;
+                            opensOnWeekends: boolean;
+                            opensOnHolidays: boolean;
+                            afterHoursMessage: string;
+                        };
+                        isOpen: boolean;
+                        /** @description The caller's latest thread */
+                        threadId: string | null;
+                    };
+                };
+            };
+        };
+    };
+    sendChatMessage: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    productId?: string | null;
+                    orderId?: string | null;
+                    /** @default  */
+                    text?: string;
+                    /** @default [] */
+                    photoIds?: string[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChatMessage"];
+                };
+            };
+        };
+    };
+    listChatThreads: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["ThreadSummary"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    listChatMessages: {
+        parameters: {
+            query?: {
+                after?: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        thread: {
+                            /** Format: uuid */
+                            id: string;
+                            /** @enum {string} */
+                            status: "waiting" | "active" | "closed";
+                            consultantId: string | null;
+                            consultantName: string | null;
+                            /** @description 1 for the next thread to be taken. Null unless it is waiting */
+                            queuePosition: number | null;
+                            memberReadSequence: number;
+                            consultantReadSequence: number;
+                        };
+                        messages: components["schemas"]["ChatMessage"][];
+                        hasMore: boolean;
+                    };
+                };
+            };
+        };
+    };
+    closeMyChatThread: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listChatQueue: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                /** @description inbox has the waiting threads and the caller's own */
+                view?: "inbox" | "active" | "closed";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            /** Format: uuid */
+                            id: string;
+                            /** @enum {string} */
+                            status: "waiting" | "active" | "closed";
+                            consultantName: string | null;
+                            /** @description Empty where the last message is only an attachment */
+                            lastText: string;
+                            /** Format: date-time */
+                            lastMessageAt: string;
+                            unreadCount: number;
+                            /** @description Masked */
+                            memberName: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    getChatMember: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                        name: string;
+                        /** @enum {string} */
+                        level: "welcome" | "silver" | "gold" | "vip";
+                        recentOrders: {
+                            /** Format: uuid */
+                            id: string;
+                            title: string;
+                            image: string | null;
+                            number: string;
+                            /** @enum {string} */
+                            status: "pending" | "paid" | "preparing" | "shipped" | "delivered" | "cancelled" | "returned";
+                            total: number;
+                        }[];
+                    };
+                };
+            };
+        };
+    };
+    listStaffChatMessages: {
+        parameters: {
+            query?: {
+                after?: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        thread: {
+                            /** Format: uuid */
+                            id: string;
+                            /** @enum {string} */
+                            status: "waiting" | "active" | "closed";
+                            consultantId: string | null;
+                            consultantName: string | null;
+                            /** @description 1 for the next thread to be taken. Null unless it is waiting */
+                            queuePosition: number | null;
+                            memberReadSequence: number;
+                            consultantReadSequence: number;
+                        };
+                        messages: components["schemas"]["ChatMessage"][];
+                        hasMore: boolean;
+                    };
+                };
+            };
+        };
+    };
+    sendStaffChatMessage: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    productId?: string | null;
+                    orderId?: string | null;
+                    /** @default  */
+                    text?: string;
+                    /** @default [] */
+                    photoIds?: string[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ChatMessage"];
+                };
+            };
+        };
+    };
+    takeChatThread: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    handOverChatThread: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** Format: uuid */
+                    consultantId: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    closeChatThread: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listConsultants: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            /** Format: uuid */
+                            id: string;
+                            name: string;
+                        }[];
+                    };
+                };
+            };
+        };
+    };
+    getChatHours: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @description Minutes after 00:00 KST */
+                        openingMinute: number;
+                        closingMinute: number;
+                        opensOnWeekends: boolean;
+                        opensOnHolidays: boolean;
+                        afterHoursMessage: string;
+                        version: number;
+                    };
+                };
+            };
+        };
+    };
+    updateChatHours: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @description Minutes after 00:00 KST */
+                    openingMinute: number;
+                    closingMinute: number;
+                    opensOnWeekends: boolean;
+                    opensOnHolidays: boolean;
+                    afterHoursMessage: string;
+                    version: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @description Minutes after 00:00 KST */
+                        openingMinute: number;
+                        closingMinute: number;
+                        opensOnWeekends: boolean;
+                        opensOnHolidays: boolean;
+                        afterHoursMessage: string;
+                        version: number;
+                    };
+                };
+            };
+        };
+    };
+    listSavedReplies: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            title: string;
+                            text: string;
+                            version: number;
+                            /** Format: uuid */
+                            id: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    createSavedReply: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    title: string;
+                    text: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        title: string;
+                        text: string;
+                        version: number;
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    getSavedReply: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        title: string;
+                        text: string;
+                        version: number;
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    updateSavedReply: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    title: string;
+                    text: string;
+                    version: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        title: string;
+                        text: string;
+                        version: number;
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    deleteSavedReply: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listEvents: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                period?: "current" | "past";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["EventSummary"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    getEvent: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["EventDetail"];
+                };
+            };
+        };
+    };
+    applyToEvent: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @default  */
+                    comment?: string;
+                    /** @description Required for an experience group */
+                    addressId?: string | null;
+                    /** @description Required for an experience group whose product has options */
+                    optionId?: string | null;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listEnteredEvents: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["EventSummary"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    listStaffEvents: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["StaffEvent"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    createEvent: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    type: "event" | "experienceGroup";
+                    title: string;
+                    description: string;
+                    levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+                    /** @description The number of winners */
+                    capacity: number;
+                    /** Format: date-time */
+                    opensAt: string;
+                    /** Format: date-time */
+                    applyUntil: string;
+                    /** @description Ignored unless the type is experienceGroup */
+                    productId: string | null;
+                    couponId: string | null;
+                    /** @enum {string} */
+                    couponTiming: "entry" | "selection";
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffEvent"];
+                };
+            };
+        };
+    };
+    getStaffEvent: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffEvent"];
+                };
+            };
+        };
+    };
+    updateEvent: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    type: "event" | "experienceGroup";
+                    title: string;
+                    description: string;
+                    levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+                    /** @description The number of winners */
+                    capacity: number;
+                    /** Format: date-time */
+                    opensAt: string;
+                    /** Format: date-time */
+                    applyUntil: string;
+                    /** @description Ignored unless the type is experienceGroup */
+                    productId: string | null;
+                    couponId: string | null;
+                    /** @enum {string} */
+                    couponTiming: "entry" | "selection";
+                    version: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["StaffEvent"];
+                };
+            };
+        };
+    };
+    deleteEvent: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listEventEntries: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            /** Format: uuid */
+                            id: string;
+                            memberName: string;
+                            /** @enum {string} */
+                            level: "welcome" | "silver" | "gold" | "vip";
+                            comment: string;
+                            /** @enum {string} */
+                            status: "applied" | "selected" | "notSelected";
+                            isPicked: boolean;
+                            /** Format: date-time */
+                            appliedAt: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    pickEventEntry: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    isPicked: boolean;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    announceEventResults: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    kind: "draw" | "selection";
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
                 };
             };
         };

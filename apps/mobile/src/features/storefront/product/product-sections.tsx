@@ -3,6 +3,7 @@ import { Section } from '../../../ui/section';
 import { AiringNotice } from '../../broadcasts/airing-notice';
 import { SellerDetails } from '../../catalog/seller-details';
 import { useSellerStrings } from '../../catalog/seller-strings';
+import { SupportLinks } from '../../chat/support-links';
 import { ClaimTicket } from '../../coupons/claim-ticket';
 import { LiveMomentLink } from '../../live/live-moment-link';
 import { PriceBlock } from '../../offers/price-block';
@@ -37,6 +38,8 @@ export function ProductSections({ product, refetch }: ProductSectionsProps) {
       </Section>
       <Divider band />
       <DescriptionSection product={product} />
+      <Divider band />
+      <SupportLinks subject={{ productId: offer.id }} />
       <Divider band />
       <Section title={translateSeller('title')}>
         <SellerDetails seller={product.seller} />
