@@ -37,13 +37,13 @@ const PAST_ORDERS: PastOrder[] = [
   { ageDays: 0.1, lineCount: 2, events: [] },
 ];
 
-function rewindClock(context: Context, dayCount: number): Context {
+export function rewindClock(context: Context, dayCount: number): Context {
   const now = addDuration(context.clock.now(), -dayCount * DAY_MS);
   return { ...context, clock: { now: () => now } };
 }
 
 /** One inexpensive, well-stocked product without options from each category. */
-function listPurchasableLines({ db }: Context) {
+export function listPurchasableLines({ db }: Context) {
   return db
     .selectFrom('products')
     .innerJoin('stockLevels', 'stockLevels.skuId', 'products.id')

@@ -1,10 +1,12 @@
 import type { Context } from '@mall/server/platform/context';
 import { seedAccounts } from './accounts.ts';
+import { seedBankTransfers } from './bank-transfers.ts';
 import { seedBanners } from './banners.ts';
 import { seedCardBenefits } from './card-benefits.ts';
 import { seedCatalog } from './catalog.ts';
 import { seedCoupons } from './coupons.ts';
 import { refreshLiveStreams } from './live.ts';
+import { seedGifts } from './gifts.ts';
 import { seedOrders } from './orders.ts';
 import { refreshSchedule, seedChannels } from './schedule.ts';
 import { markSeedComplete, markSeedStarted, readSeedState } from './seed-state.ts';
@@ -20,6 +22,8 @@ const initialSteps: SeedStep[] = [
   seedChannels,
   seedCardBenefits,
   seedOrders,
+  seedBankTransfers,
+  seedGifts,
 ];
 
 /** Run at every start, because their data follows the present. Each must be safe to repeat. */

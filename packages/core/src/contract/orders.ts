@@ -74,6 +74,8 @@ const shipmentSchema = z.object({
   shippingType: shippingTypeSchema,
   shippingFee: wonSchema,
   deliveryDate: daySchema,
+  /** True for a gift until its recipient enters an address, from which `deliveryDate` is counted again. */
+  isAwaitingAddress: z.boolean(),
   /** Both are null for a gift's sender, since tracking would show the address. */
   carrier: carrierSchema.nullable(),
   trackingNumber: z.string().nullable(),

@@ -7,6 +7,7 @@ import { afterSalesErrorStrings } from './error-strings';
 
 declare module '../../platform/navigation/routes' {
   interface RouteParams {
+    OrderComplete: { orderId: string };
     OrderDetail: { orderId: string };
     CancelOrder: { orderId: string };
     ReturnOrder: { orderId: string };
@@ -15,6 +16,12 @@ declare module '../../platform/navigation/routes' {
 
 export const afterSalesFeature: Feature = {
   screens: {
+    OrderComplete: {
+      path: 'orders/:orderId/complete',
+      access: 'member',
+      preload: true,
+      load: () => import('./order-complete-screen'),
+    },
     OrderDetail: { path: 'orders/:orderId', access: 'member', load: () => import('./order-detail-screen') },
     CancelOrder: { path: 'orders/:orderId/cancel', access: 'member', load: () => import('./cancel-screen') },
     ReturnOrder: { path: 'orders/:orderId/return', access: 'member', load: () => import('./return-screen') },

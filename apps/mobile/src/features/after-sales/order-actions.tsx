@@ -19,7 +19,12 @@ function PayAgainButton({ order }: { order: Order }) {
 
   function openCheckout() {
     const lines = encodeCheckoutLines(order.shipments.flatMap((shipment) => shipment.lines));
-    navigation.push('Checkout', { lines, fromCart: order.isFromCart, orderId: order.id });
+    navigation.push('Checkout', {
+      lines,
+      fromCart: order.isFromCart,
+      isGift: order.giftId !== null,
+      orderId: order.id,
+    });
   }
 
   return <Button label={t('payAgain')} requiresNetwork onPress={openCheckout} />;

@@ -3,6 +3,8 @@ import { isAddressChangeable } from '@mall/core/order-claims/claim-rules';
 import type { ScreenProps } from '../../platform/navigation';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
+import { BankTransferSection } from '../bank-transfers/bank-transfer-section';
+import { GiftSection } from '../gifts/gift-section';
 import { AddressSection, PaymentSection } from '../orders/order-sections';
 import { useOrder, type Order } from '../orders/queries';
 import { useOrderStrings } from '../orders/strings';
@@ -19,6 +21,8 @@ function OrderDetail({ order }: { order: Order }) {
   return (
     <>
       <OrderHeader order={order} />
+      <BankTransferSection order={order} />
+      <GiftSection order={order} />
       {order.claims.map((claim) => (
         <ClaimSection key={claim.id} claim={claim}>
           {getNextClaimStatus(claim.status, 'withdraw') !== null && <WithdrawButton claimId={claim.id} />}

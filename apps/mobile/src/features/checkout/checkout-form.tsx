@@ -1,15 +1,18 @@
 import { useState, type ComponentProps } from 'react';
 import { getSkuId } from '@mall/core/cart/cart-lines';
+import type { PlaceOrderInput } from '@mall/core/contract/checkout';
 import type { PaymentMethod } from '@mall/core/contract/fields';
 import { decodeCheckoutLines } from '@mall/core/orders/checkout-params';
 import type { CouponChoice } from '@mall/core/pricing/types';
 import { useIsOnline } from '../../platform/api';
 import type { RouteParams } from '../../platform/navigation/routes';
+import { FormError } from '../../ui/form/form-error';
 import { Divider } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { RecipientSection, useRecipientForm } from '../gifts/recipient-section';
 import { AmountBreakdown } from '../orders/amount-breakdown';
 import { UnfinishedPaymentNotice } from '../orders/unfinished-payment-notice';
 import { AddressSection, useAddressChoice } from './address-section';
@@ -43,19 +46,25 @@ export function CheckoutForm({ params, ...screenProps }: CheckoutFormProps) {
     setLines(lines.map((line) => (getSkuId(line) === skuId ? { ...line, qty } : line)));
   }
 
-  function payQuote(quote: Quote) {
-    if (!addressChoice.address) {
-      addressChoice.openSheet();
-      return;
-    }
+  function payQuote(quote: Quote, destination: Pick<PlaceOrderInput, 'addressId' | 'gift'>) {
     payment.payOrder({
       lines: lines.filter((line) => !quote.shortLines.some(({ skuId }) => skuId === getSkuId(line))),
       coupons: quote.coupons,
       paymentMethod: quote.paymentMethod,
       expectedTotal: quote.total,
-      addressId: addressChoice.address.id,
       isFromCart: params.fromCart ?? false,
+      ...destination,
     });
+  }
+
+  const recipientForm = useRecipientForm((gift) => {
+    if (quoteQuery.data) payQuote(quoteQuery.data, { gift });
+  });
+
+  function handlePay(quote: Quote) {
+    if (params.isGift) recipientForm.submit();
+    else if (addressChoice.address) payQuote(quote, { addressId: addressChoice.address.id });
+    else addressChoice.openSheet();
   }
 
   return (
@@ -63,12 +72,15 @@ export function CheckoutForm({ params, ...screenProps }: CheckoutFormProps) {
       {...screenProps}
       title={t('title')}
       bottomBar={
-        <PayBar
-          quote={quoteQuery.data}
-          isQuoteOutdated={isQuoteOutdated}
-          payment={payment}
-          onPay={payQuote}
-        />
+        <>
+          <FormError form={recipientForm} />
+          <PayBar
+            quote={quoteQuery.data}
+            isQuoteOutdated={isQuoteOutdated}
+            payment={payment}
+            onPay={handlePay}
+          />
+        </>
       }
     >
       <QueryView query={quoteQuery}>
@@ -88,7 +100,11 @@ export function CheckoutForm({ params, ...screenProps }: CheckoutFormProps) {
             )}
             {quote.groups.length > 0 && (
               <>
-                <AddressSection choice={addressChoice} disabled={isLocked} />
+                {params.isGift ? (
+                  <RecipientSection form={recipientForm} disabled={isLocked} />
+                ) : (
+                  <AddressSection choice={addressChoice} disabled={isLocked} />
+                )}
                 <Divider band />
                 <ItemsSection
                   groups={quote.groups}

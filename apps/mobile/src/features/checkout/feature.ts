@@ -16,7 +16,6 @@ declare module '../../platform/navigation/routes' {
     Checkout: CheckoutParams;
     /** The same checkout as a sheet, over a screen that keeps playing video. */
     CheckoutSheet: CheckoutParams;
-    OrderComplete: { orderId: string };
   }
 }
 
@@ -38,12 +37,6 @@ export const checkoutFeature: Feature = {
       access: 'member',
       presentation: 'transparentModal',
       load: () => import('./checkout-sheet-screen'),
-    },
-    OrderComplete: {
-      path: 'orders/:orderId/complete',
-      access: 'member',
-      preload: true,
-      load: () => import('./order-complete-screen'),
     },
   },
   errorStrings: checkoutErrorStrings,

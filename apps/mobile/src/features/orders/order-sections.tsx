@@ -22,7 +22,8 @@ export function ShipmentFrame({
   const t = useOrderStrings();
   const format = useFormat();
   const statusName = t(`status.${shipment.status}`);
-  const isUnderWay = STATUSES_UNDER_WAY.some((status) => status === shipment.status);
+  const isUnderWay =
+    !shipment.isAwaitingAddress && STATUSES_UNDER_WAY.some((status) => status === shipment.status);
   return (
     <>
       <Divider band />

@@ -3196,6 +3196,7 @@ export interface components {
                 shippingFee: number;
                 /** Format: date */
                 deliveryDate: string & (unknown & unknown);
+                isAwaitingAddress: boolean;
                 carrier: ("cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong") | null;
                 trackingNumber: string | null;
                 preparingAt: string | null;
@@ -3406,6 +3407,7 @@ export interface components {
                 shippingFee: number;
                 /** Format: date */
                 deliveryDate: string & (unknown & unknown);
+                isAwaitingAddress: boolean;
                 carrier: ("cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong") | null;
                 trackingNumber: string | null;
                 preparingAt: string | null;
@@ -4259,6 +4261,7 @@ export interface components {
                 shippingFee: number;
                 /** Format: date */
                 deliveryDate: string & (unknown & unknown);
+                isAwaitingAddress: boolean;
                 carrier: ("cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong") | null;
                 trackingNumber: string | null;
                 preparingAt: string | null;
@@ -4469,6 +4472,7 @@ export interface components {
                 shippingFee: number;
                 /** Format: date */
                 deliveryDate: string & (unknown & unknown);
+                isAwaitingAddress: boolean;
                 carrier: ("cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong") | null;
                 trackingNumber: string | null;
                 preparingAt: string | null;

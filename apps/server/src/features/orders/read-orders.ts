@@ -125,6 +125,7 @@ export async function getOrderForStaff(context: Context, orderId: string) {
   const order = requireFound(row, 'Order');
   const shipments = order.shipments.map((shipment) => ({
     ...shipment,
+    isAwaitingAddress: order.address === null,
     preparingAt: parseInstant(shipment.preparingAt),
     shippedAt: parseInstant(shipment.shippedAt),
     deliveredAt: parseInstant(shipment.deliveredAt),

@@ -7,11 +7,13 @@ import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { GUTTER } from '../../ui/tokens';
+import { BankTransferSection } from '../bank-transfers/bank-transfer-section';
+import { useCheckoutStrings } from '../checkout/strings';
+import { GiftSection } from '../gifts/gift-section';
 import { OrderSections } from '../orders/order-sections';
 import { OrderStatusLine } from '../orders/order-status-line';
 import { useOrder, type Order } from '../orders/queries';
 import { useOrderStrings } from '../orders/strings';
-import { useCheckoutStrings } from './strings';
 
 /** Null where a link reopens the screen for an order that is unpaid or has moved on. */
 function getHeadlineKey({ status, paymentStatus, isPreorder }: Order) {
@@ -76,6 +78,8 @@ export default function OrderCompleteScreen({ route, navigation }: ScreenProps<'
         {(order) => (
           <>
             <Headline order={order} />
+            <BankTransferSection order={order} />
+            <GiftSection order={order} />
             <OrderSections order={order} />
           </>
         )}
