@@ -6,6 +6,7 @@ import { getFeedUrl } from '@mall/dev-server/looping-feed/routes';
 import type { TestServer } from '@mall/dev-server/testing/test-server';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, signIn, test } from './support/index.ts';
+import { expectFramesToAdvance } from './support/video.ts';
 
 async function scheduleProduct({ context }: TestServer, title: string, startsInMinutes: number) {
   const product = await createProduct(context, { title });
@@ -25,12 +26,6 @@ async function payByCard(page: Page) {
 
 function listOrders({ db }: TestServer) {
   return db.selectFrom('orders').select(['status', 'isPreorder', 'broadcastId']).execute();
-}
-
-function countDecodedFrames(page: Page) {
-  return page.evaluate(
-    () => document.querySelector('video')?.getVideoPlaybackQuality().totalVideoFrames ?? 0,
-  );
 }
 
 test('acceptance 7: pre-ordering from an upcoming broadcast creates a paid order marked pre-order', async ({
@@ -97,7 +92,7 @@ test("Home plays the channel's stream once it is reachable, and unloads it when 
   await expect(page.getByText('Reconnecting')).toBeVisible();
 
   await page.unroute('**/live.m3u8');
-  await expect.poll(() => countDecodedFrames(page)).toBeGreaterThan(12);
+  await expectFramesToAdvance(page.locator('video'));
 
   await page.getByRole('tab', { name: 'Search' }).click();
   await expect(page.locator('video')).toHaveCount(0);

@@ -3,24 +3,13 @@ import { createBankTransferGateway } from './features/bank-transfers/gateway.ts'
 import { systemClock } from './platform/clock.ts';
 import { createLogger } from './platform/logger.ts';
 import { createSmtpMailSender } from './platform/mail.ts';
-import { createMediaMtxClient } from './platform/media-server.ts';
+import { createMediaServer } from './platform/media-server.ts';
 import { createDiskMediaStore } from './platform/media/media-store.ts';
 import { parseProductionSettings, SettingsError } from './platform/settings.ts';
 import { createSolapiSmsSender } from './platform/sms.ts';
 import { buildServer } from './server.ts';
 
 const WEB_DIRECTORY = path.join(import.meta.dirname, '../../mobile/dist');
-
-function createMediaServer(settings: ReturnType<typeof parseProductionSettings>) {
-  const { LIVE_RTMP_URL: rtmpUrl, LIVE_HLS_URL: hlsUrl } = settings;
-  if (rtmpUrl === undefined || hlsUrl === undefined) return undefined;
-  return createMediaMtxClient({
-    rtmpUrl,
-    hlsUrl,
-    apiUrl: settings.MEDIAMTX_API_URL,
-    playbackUrl: settings.MEDIAMTX_PLAYBACK_URL,
-  });
-}
 
 async function startServer() {
   const settings = parseProductionSettings(process.env);

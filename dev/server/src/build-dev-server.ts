@@ -1,6 +1,7 @@
 import { createBankTransferGateway } from '@mall/server/features/bank-transfers/gateway';
 import type { Services } from '@mall/server/platform/context';
 import { createLogger } from '@mall/server/platform/logger';
+import { createMediaServer } from '@mall/server/platform/media-server';
 import { createDiskMediaStore } from '@mall/server/platform/media/media-store';
 import { parseSettings } from '@mall/server/platform/settings';
 import { buildServer, type ServerOptions } from '@mall/server/server';
@@ -53,6 +54,7 @@ export async function buildDevServer({
       sms: outbox.sms,
       mail: outbox.mail,
       media: createDiskMediaStore(settings.MEDIA_DIRECTORY),
+      mediaServer: createMediaServer(settings),
       payments: {
         applePay: gateway,
         card: gateway,

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@mall/core/time/durations';
 import type { RecordingSpan } from '@mall/core/live/chapters';
 import { z } from 'zod';
+import type { Settings } from './settings.ts';
 
 const API_TIMEOUT_MS = 5 * SECOND_MS;
 
@@ -93,4 +94,16 @@ export function createMediaMtxClient({ rtmpUrl, hlsUrl, apiUrl, playbackUrl }: M
       return body;
     },
   };
+}
+
+/** Undefined unless `settings` name a MediaMTX. */
+export function createMediaServer(settings: Settings): MediaServer | undefined {
+  const { LIVE_RTMP_URL: rtmpUrl, LIVE_HLS_URL: hlsUrl } = settings;
+  if (rtmpUrl === undefined || hlsUrl === undefined) return undefined;
+  return createMediaMtxClient({
+    rtmpUrl,
+    hlsUrl,
+    apiUrl: settings.MEDIAMTX_API_URL,
+    playbackUrl: settings.MEDIAMTX_PLAYBACK_URL,
+  });
 }

@@ -8,6 +8,10 @@ const commaSeparatedList = z
   .default('')
   .transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
+function createBaseUrlSchema(protocol: RegExp) {
+  return z.url({ protocol }).transform((url) => url.replace(/\/$/, ''));
+}
+
 const settingsSchema = z.object({
   DATABASE_URL: requiredText.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(20),
@@ -19,6 +23,10 @@ const settingsSchema = z.object({
   SECRET_KEY: requiredText.min(32, 'must have at least 32 characters'),
   MEDIA_DIRECTORY: requiredText,
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  LIVE_RTMP_URL: createBaseUrlSchema(/^rtmps?$/).optional(),
+  LIVE_HLS_URL: createBaseUrlSchema(/^https?$/).optional(),
+  MEDIAMTX_API_URL: createBaseUrlSchema(/^https?$/).default('http://127.0.0.1:9997'),
+  MEDIAMTX_PLAYBACK_URL: createBaseUrlSchema(/^https?$/).default('http://127.0.0.1:9996'),
   MALL_COMPANY_NAME: requiredText,
   MALL_REPRESENTATIVE: requiredText,
   MALL_REGISTRATION_NUMBER: requiredText,
@@ -34,10 +42,6 @@ const settingsSchema = z.object({
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-function createBaseUrlSchema(protocol: RegExp) {
-  return z.url({ protocol }).transform((url) => url.replace(/\/$/, ''));
-}
-
 /** Adds the outside services, which only the production entry connects to. */
 const productionSettingsSchema = settingsSchema
   .extend({
@@ -46,10 +50,6 @@ const productionSettingsSchema = settingsSchema
     SOLAPI_API_KEY: requiredText,
     SOLAPI_API_SECRET: requiredText,
     SMS_FROM: requiredText,
-    LIVE_RTMP_URL: createBaseUrlSchema(/^rtmps?$/).optional(),
-    LIVE_HLS_URL: createBaseUrlSchema(/^https?$/).optional(),
-    MEDIAMTX_API_URL: createBaseUrlSchema(/^https?$/).default('http://127.0.0.1:9997'),
-    MEDIAMTX_PLAYBACK_URL: createBaseUrlSchema(/^https?$/).default('http://127.0.0.1:9996'),
   })
   .refine((settings) => (settings.LIVE_RTMP_URL === undefined) === (settings.LIVE_HLS_URL === undefined), {
     path: ['LIVE_HLS_URL'],

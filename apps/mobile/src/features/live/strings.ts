@@ -32,6 +32,7 @@ export const useLiveStrings = defineStrings('live', {
     jumpToChapter: '{{time}} {{title}} 장면으로 이동',
     sendHeart: '하트 보내기',
     coupon: '쿠폰',
+    openDrop: '선착순 혜택 받기',
     couponDrop: '선착순 라이브 쿠폰',
     chat: {
       title: '실시간 채팅',
@@ -75,6 +76,7 @@ export const useLiveStrings = defineStrings('live', {
     jumpToChapter: 'Jump to {{title}} at {{time}}',
     sendHeart: 'Send a heart',
     coupon: 'Coupon',
+    openDrop: 'Open the first-come offer',
     couponDrop: 'First-come live coupon',
     chat: {
       title: 'Live chat',

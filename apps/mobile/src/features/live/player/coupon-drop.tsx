@@ -38,7 +38,7 @@ export function CouponDrop(props: CouponDropProps) {
     <>
       <SideButton
         icon={Ticket}
-        label={t('couponDrop')}
+        label={t('openDrop')}
         caption={t('coupon')}
         isHighlighted
         onPress={() => requireSignIn(() => setIsOpen(true))}

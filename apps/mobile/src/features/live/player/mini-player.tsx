@@ -25,6 +25,7 @@ export default function MiniPlayer({
   useEffect(() => session.onProgress(playback.positionSeconds), [session, playback.positionSeconds]);
 
   if (!isVisible) return null;
+  const status = session.isLive ? 'live' : 'ended';
   return (
     <Stack
       role="complementary"
@@ -36,13 +37,13 @@ export default function MiniPlayer({
     >
       <Video playback={playback} />
       <Pressable
-        aria-label={t('returnToStream')}
+        aria-label={`${t('returnToStream')}, ${t(`status.${status}`)}`}
         justify="flex-end"
         padding={6}
         style={StyleSheet.absoluteFill}
         onPress={session.returnToPlayer}
       >
-        <StatusBadge status={session.isLive ? 'live' : 'ended'} />
+        <StatusBadge status={status} />
       </Pressable>
       <OverlayButton icon={X} label={t('closeMiniPlayer')} onPress={closeMiniPlayer} />
     </Stack>

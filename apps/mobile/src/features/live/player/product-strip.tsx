@@ -3,10 +3,11 @@ import { useWindowDimensions, type ScrollViewInstance } from 'react-native';
 import { Button } from '../../../ui/button';
 import { Row, Stack } from '../../../ui/layout';
 import { Picture } from '../../../ui/picture';
+import { Pressable } from '../../../ui/pressable';
 import { Strip } from '../../../ui/strip';
 import { Text } from '../../../ui/text';
+import { useTheme } from '../../../ui/theme';
 import { usePurchase } from '../../cart/use-purchase';
-import { ProductLink } from '../../offers/product-link';
 import type { ProductCardData } from '../../offers/queries';
 import { useOfferStrings } from '../../offers/strings';
 import { SalePrice } from '../sale-price';
@@ -15,6 +16,8 @@ import { useLiveStrings } from '../strings';
 const MAX_CARD_WIDTH = 380;
 /** Leaves the gutter and the edge of the next card in view. */
 const CARD_MARGIN = 56;
+/** In a narrower card, the price needs the picture's space. */
+const MIN_WIDTH_WITH_PICTURE = 260;
 
 interface StripCardProps {
   product: ProductCardData;
@@ -26,12 +29,15 @@ interface StripCardProps {
 function StripCard({ product, isPinned, onOpen, onBuy }: StripCardProps) {
   const t = useLiveStrings();
   const tOffers = useOfferStrings();
-  const width = Math.min(useWindowDimensions().width - CARD_MARGIN, MAX_CARD_WIDTH);
+  const { textScale } = useTheme();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = Math.min(windowWidth - CARD_MARGIN, MAX_CARD_WIDTH);
+  const hasPicture = width >= MIN_WIDTH_WITH_PICTURE * textScale * fontScale;
   const buyLabel = product.isSoldOut ? tOffers('soldOut') : t('buy');
   return (
     <Row gap={8} padding={8} radius="medium" background="background" style={{ width }}>
-      <ProductLink product={product} onPress={onOpen} flex direction="row" gap={8}>
-        <Picture path={product.image} width={64} radius="small" />
+      <Pressable role="link" onPress={onOpen} flex direction="row" gap={8}>
+        {hasPicture && <Picture path={product.image} width={64} radius="small" />}
         <Stack flex>
           <Row wrap style={{ columnGap: 6 }}>
             {isPinned && (
@@ -50,7 +56,7 @@ function StripCard({ product, isPinned, onOpen, onBuy }: StripCardProps) {
           </Text>
           <SalePrice product={product} />
         </Stack>
-      </ProductLink>
+      </Pressable>
       <Button
         size="small"
         label={buyLabel}

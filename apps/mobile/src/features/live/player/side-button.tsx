@@ -15,7 +15,7 @@ export function SideButton({ icon, label, caption, isHighlighted, onPress }: Sid
   const color = isHighlighted ? 'onBrand' : 'onScrim';
   return (
     <Pressable
-      aria-label={label}
+      aria-label={`${label}, ${caption}`}
       align="center"
       justify="center"
       padding={4}
