@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
-import { listSearchConditions } from './order-search.ts';
+import { matchOrderId } from './order-search.ts';
 
 const cursorSchema = z.tuple([instantSchema, idSchema]);
 
@@ -39,7 +39,7 @@ export async function listClaims(context: Context, { status, search, cursor, lim
     .orderBy('orderClaims.createdAt')
     .orderBy('orderClaims.id')
     .limit(limit + 1);
-  if (search) query = query.where((eb) => eb.or(listSearchConditions(search)));
+  if (search) query = query.where((eb) => matchOrderId(eb.ref('orderId'), search));
   const lastKey = decodeCursor(cursorSchema, cursor);
   if (lastKey) {
     query = query.where((eb) =>

@@ -3,9 +3,9 @@ import { daySchema, idSchema } from '@mall/core/contract/fields';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
-import { containsText } from '../../platform/database/expressions.ts';
+import { anyOf, containsText } from '../../platform/database/expressions.ts';
 import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
-import { listSearchConditions } from './order-search.ts';
+import { matchOrderId } from './order-search.ts';
 
 const cursorSchema = z.tuple([daySchema, idSchema]);
 
@@ -24,6 +24,11 @@ export function selectAddressedShipments({ db }: Context, status: ShipmentQuery[
     .select('shipments.id')
     .where('shipments.status', '=', status)
     .where('orders.address', 'is not', null);
+}
+
+async function findSellerIds({ db }: Context, search: string): Promise<string[]> {
+  const sellers = await db.selectFrom('sellers').select('id').where((eb) => containsText(eb.ref('name'), search)).execute();
+  return sellers.map((seller) => seller.id);
 }
 
 /** Lists the shipments under way, the soonest due first. */
@@ -45,9 +50,12 @@ export async function listShipments(context: Context, { status, search, cursor, 
     .orderBy('shipments.id')
     .limit(limit + 1);
   if (search) {
-    query = query.where((eb) =>
-      eb.or([containsText(eb.ref('sellers.name'), search), ...listSearchConditions(search)]),
-    );
+    // Read apart, so that a search that names no seller is planned as a lookup by order.
+    const sellerIds = await findSellerIds(context, search);
+    query = query.where((eb) => {
+      const isOrderMatch = matchOrderId(eb.ref('orderId'), search);
+      return sellerIds.length > 0 ? eb.or([isOrderMatch, eb('sellerId', '=', anyOf(sellerIds))]) : isOrderMatch;
+    });
   }
   const lastKey = decodeCursor(cursorSchema, cursor);
   if (lastKey) {

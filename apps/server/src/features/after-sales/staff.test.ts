@@ -29,6 +29,10 @@ function convertToGift(orderId: string, address: typeof SAMPLE_ADDRESS | null) {
 }
 
 describe('shipments', () => {
+  async function findShipments(search: string) {
+    return (await request('GET', '/api/staff/shipments', { as: merchandiser, query: { search } })).json<{ items: object[] }>().items;
+  }
+
   test('each step notifies the member once, even when it is sent twice', async () => {
     const { member, order } = await arrangeOrder();
     for (const event of ['prepare', 'prepare', 'ship', 'ship', 'deliver', 'deliver'] as const) {
@@ -66,6 +70,16 @@ describe('shipments', () => {
     }));
     await request('POST', '/api/staff/shipments/ship', { as: merchandiser, body: { shipments } });
     expect((await getOrder(member, order.id)).shipments).toMatchObject([SAMPLE_TRACKING]);
+  });
+
+  test('one is found by its order number', async () => {
+    const { order } = await arrangeOrder();
+    expect(await findShipments(order.number)).toMatchObject([{ orderNumber: order.number }]);
+  });
+
+  test("one is found by its seller's name", async () => {
+    const { order } = await arrangeOrder();
+    expect(await findShipments(order.shipments[0]?.sellerName ?? '')).toMatchObject([{ orderNumber: order.number }]);
   });
 
   test('a consultant cannot move one', async () => {
