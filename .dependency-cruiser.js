@@ -1,6 +1,6 @@
 import featureOrder from './feature-order.json' with { type: 'json' };
 
-const TEST_FILE = '\\.(test|spec)\\.tsx?$';
+const TEST_FILE = '(\\.test|\\.spec|/arbitraries)\\.tsx?$';
 const APP_SOURCE = '^apps/[^/]+/src';
 
 const DEVICE_MODULES = [

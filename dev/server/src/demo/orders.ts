@@ -5,7 +5,7 @@ import { moveShipments, setTrackings } from '@mall/server/features/orders/move-s
 import type { Context } from '@mall/server/platform/context';
 import { runTransaction } from '@mall/server/platform/database/transaction';
 import { createAddress } from '../fixtures/addresses.ts';
-import { buildClaimSelection, createClaim } from '../fixtures/order-claims.ts';
+import { createClaim } from '../fixtures/order-claims.ts';
 import { createOrder } from '../fixtures/orders.ts';
 import { demoAccounts } from './accounts.ts';
 

@@ -1,7 +1,10 @@
 import { deepStrictEqual, strictEqual } from 'node:assert/strict';
+import { MAX_OPEN_TRANSFERS } from '@mall/core/bank-transfers/transfer-terms';
 import type { ClaimCause } from '@mall/core/contract/order-claims';
+import { addDuration, DAY_MS } from '@mall/core/time/durations';
 import { countDaysBetween, getKstDay, type Day } from '@mall/core/time/kst';
 import { createSession } from '@mall/server/platform/sessions/sessions';
+import { makeDeposit } from '../fixtures/bank-transfers.ts';
 import { createCardBenefit } from '../fixtures/card-benefits.ts';
 import { createProduct } from '../fixtures/catalog.ts';
 import { createCoupon, createHeldCoupon } from '../fixtures/coupons.ts';
@@ -13,6 +16,13 @@ import type { TestServer } from './test-server.ts';
 
 const INITIAL_STOCK = 1000;
 
+const ATTEMPT_STATUSES = {
+  approve: 'paid',
+  loseReply: 'paid',
+  decline: 'declined',
+  transfer: 'awaitingDeposit',
+} as const;
+
 const SHIPMENT_STEPS = {
   paid: { event: 'prepare', nextStatus: 'preparing' },
   preparing: { event: 'ship', nextStatus: 'shipped' },
@@ -22,6 +32,8 @@ const SHIPMENT_STEPS = {
 interface ModelOrder {
   id: string;
   attemptId: string;
+  isTransfer: boolean;
+  placedAt: Date;
   amountWon: number;
   refundedWon: number;
 }
@@ -84,31 +96,68 @@ export async function createMallModel(server: TestServer) {
   const orders: ModelOrder[] = [];
   const lines: ModelLine[] = [];
   const openClaims = new Set<ModelClaim>();
+  const unpaidOrders = new Set<ModelOrder>();
+  const listTransferOrders = () => orders.filter((order) => order.isTransfer);
+  const isRecent = (order: ModelOrder) => clock.now() < addDuration(order.placedAt, DAY_MS);
+  const canOpenTransfer = () => listTransferOrders().filter(isRecent).length < MAX_OPEN_TRANSFERS;
   const getToday = () => getKstDay(clock.now());
 
-  async function addPaidOrder(orderId: string) {
+  async function addOrder(orderId: string, isTransfer: boolean) {
     const { attemptId, total, shipments } = await afterSales.getOrder(member, orderId);
-    const order = { id: orderId, attemptId, amountWon: total, refundedWon: 0 };
+    const order = {
+      id: orderId,
+      attemptId,
+      isTransfer,
+      placedAt: clock.now(),
+      amountWon: total,
+      refundedWon: 0,
+    };
     orders.push(order);
+    if (isTransfer) unpaidOrders.add(order);
     for (const { id: shipmentId, lines: shipmentLines } of shipments) {
       const shipment: ModelShipment = { id: shipmentId, status: 'paid', movedOn: getToday() };
       for (const { id, productId, qty } of shipmentLines) {
-        lines.push({ id, productId, order, shipment, claimableQty: qty, takenQty: qty });
+        lines.push({ id, productId, order, shipment, claimableQty: isTransfer ? 0 : qty, takenQty: qty });
       }
     }
   }
 
-  async function buyProducts(quantities: number[], authorization: string) {
+  async function buyProducts(quantities: number[], payment: keyof typeof ATTEMPT_STATUSES) {
+    const isTransfer = payment === 'transfer';
+    if (isTransfer && !canOpenTransfer()) return;
     const orderLines = productIds
       .map((productId, index) => ({ productId, qty: quantities[index] ?? 0 }))
       .filter(({ qty }) => qty > 0);
-    const attempt = await checkout.payOrder(
-      member,
-      await buildOrderInput(context, member, orderLines),
-      authorization,
-    );
-    strictEqual(attempt.status, authorization === 'decline' ? 'declined' : 'paid');
-    if (attempt.status === 'paid') await addPaidOrder(attempt.orderId);
+    const input = await buildOrderInput(context, member, orderLines, {
+      paymentMethod: isTransfer ? 'bankTransfer' : 'card',
+    });
+    const attempt = await checkout.payOrder(member, input, payment);
+    strictEqual(attempt.status, ATTEMPT_STATUSES[payment]);
+    if (payment !== 'decline') await addOrder(attempt.orderId, isTransfer);
+  }
+
+  function endTransfer(order: ModelOrder, { isPaid }: { isPaid: boolean }) {
+    unpaidOrders.delete(order);
+    for (const line of lines.filter((candidate) => candidate.order === order)) {
+      if (isPaid) line.claimableQty = line.takenQty;
+      else line.takenQty = 0;
+    }
+  }
+
+  /** A wrong, late or second deposit pays for nothing. */
+  async function depositMoney(index: number, surplusWon: number) {
+    const order = pickItem(listTransferOrders(), index);
+    if (!order) return;
+    await makeDeposit(context, order.id, { amountWon: order.amountWon + surplusWon });
+    if (surplusWon === 0 && unpaidOrders.has(order)) endTransfer(order, { isPaid: true });
+  }
+
+  async function cancelUnpaidOrder(index: number) {
+    const order = pickItem([...unpaidOrders], index);
+    if (!order) return;
+    const response = await server.request('POST', `/api/orders/${order.id}/cancel-unpaid`, { as: member });
+    strictEqual(response.statusCode, 204);
+    endTransfer(order, { isPaid: false });
   }
 
   async function advanceShipment(index: number, stepCount: number) {
@@ -176,6 +225,9 @@ export async function createMallModel(server: TestServer) {
   async function advanceClock(durationMs: number) {
     clock.advance(durationMs);
     await server.runDueJobs();
+    for (const order of unpaidOrders) {
+      if (!isRecent(order)) endTransfer(order, { isPaid: false });
+    }
     for (const user of [member, afterSales.merchandiser])
       user.token = await createSession(context, user.id, 'Test device');
   }
@@ -189,15 +241,26 @@ export async function createMallModel(server: TestServer) {
       );
       strictEqual(await checkout.getStock(productId), INITIAL_STOCK - takenQty);
     }
-    const expectedCharges = orders.map(({ attemptId, amountWon, refundedWon }) => ({
-      attemptId,
-      amountWon,
-      refundedWon,
-    }));
+    const expectedCharges = orders
+      .filter((order) => !order.isTransfer)
+      .map(({ attemptId, amountWon, refundedWon }) => ({
+        attemptId,
+        amountWon,
+        refundedWon,
+      }));
     deepStrictEqual(new Set(await checkout.listCharges(member)), new Set(expectedCharges));
   }
 
-  return { buyProducts, advanceShipment, claimUnits, closeClaim, advanceClock, assertServerMatches };
+  return {
+    buyProducts,
+    depositMoney,
+    cancelUnpaidOrder,
+    advanceShipment,
+    claimUnits,
+    closeClaim,
+    advanceClock,
+    assertServerMatches,
+  };
 }
 
 export type MallModel = Awaited<ReturnType<typeof createMallModel>>;

@@ -148,7 +148,10 @@ describe('cancelling', () => {
   test('a preparing shipment is refunded only when staff confirm the stop', async () => {
     const { order, claim } = await arrangeOrder([50_000], { status: 'preparing' });
     const { id } = await claim();
-    const queue = await request('GET', '/api/staff/order-claims', { as: merchandiser, query: { status: 'stopping', search: order.number } });
+    const queue = await request('GET', '/api/staff/order-claims', {
+      as: merchandiser,
+      query: { status: 'stopping', search: order.number },
+    });
     expect(queue.json().items).toMatchObject([{ id, orderNumber: order.number, dueOn: '2027-01-14' }]);
     expect(await listRefunds(order.id)).toEqual([]);
 

@@ -27,7 +27,11 @@ export function selectAddressedShipments({ db }: Context, status: ShipmentQuery[
 }
 
 async function findSellerIds({ db }: Context, search: string): Promise<string[]> {
-  const sellers = await db.selectFrom('sellers').select('id').where((eb) => containsText(eb.ref('name'), search)).execute();
+  const sellers = await db
+    .selectFrom('sellers')
+    .select('id')
+    .where((eb) => containsText(eb.ref('name'), search))
+    .execute();
   return sellers.map((seller) => seller.id);
 }
 
@@ -54,7 +58,9 @@ export async function listShipments(context: Context, { status, search, cursor, 
     const sellerIds = await findSellerIds(context, search);
     query = query.where((eb) => {
       const isOrderMatch = matchOrderId(eb.ref('orderId'), search);
-      return sellerIds.length > 0 ? eb.or([isOrderMatch, eb('sellerId', '=', anyOf(sellerIds))]) : isOrderMatch;
+      return sellerIds.length > 0
+        ? eb.or([isOrderMatch, eb('sellerId', '=', anyOf(sellerIds))])
+        : isOrderMatch;
     });
   }
   const lastKey = decodeCursor(cursorSchema, cursor);

@@ -34,8 +34,10 @@ const actionArbitrary = fc.oneof(
   defineAction(
     3,
     (model) => model.buyProducts,
-    fc.tuple(quantities, fc.constantFrom('approve', 'loseReply', 'decline')),
+    fc.tuple(quantities, fc.constantFrom('approve', 'loseReply', 'decline', 'transfer', 'transfer')),
   ),
+  defineAction(2, (model) => model.depositMoney, fc.tuple(index, fc.constantFrom(0, 0, -100, 100))),
+  defineAction(1, (model) => model.cancelUnpaidOrder, fc.tuple(index)),
   defineAction(4, (model) => model.advanceShipment, fc.tuple(index, count)),
   defineAction(
     6,

@@ -41,6 +41,8 @@ export function listSearchConditions(search: string): Condition[] {
 
 /** Tests whether `orderId` is that of an order that `search` names. The orders are found first, by their indexes. */
 export function matchOrderId(orderId: Expression<string>, search: string): Condition {
-  const selections = listSearchConditions(search).map((condition) => sql`select id from orders where ${condition}`);
+  const selections = listSearchConditions(search).map(
+    (condition) => sql`select id from orders where ${condition}`,
+  );
   return sql`${orderId} = any(array(${sql.join(selections, sql` union all `)}))`;
 }

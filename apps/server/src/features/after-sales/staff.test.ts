@@ -30,7 +30,9 @@ function convertToGift(orderId: string, address: typeof SAMPLE_ADDRESS | null) {
 
 describe('shipments', () => {
   async function findShipments(search: string) {
-    return (await request('GET', '/api/staff/shipments', { as: merchandiser, query: { search } })).json<{ items: object[] }>().items;
+    return (await request('GET', '/api/staff/shipments', { as: merchandiser, query: { search } })).json<{
+      items: object[];
+    }>().items;
   }
 
   test('each step notifies the member once, even when it is sent twice', async () => {
@@ -79,7 +81,9 @@ describe('shipments', () => {
 
   test("one is found by its seller's name", async () => {
     const { order } = await arrangeOrder();
-    expect(await findShipments(order.shipments[0]?.sellerName ?? '')).toMatchObject([{ orderNumber: order.number }]);
+    expect(await findShipments(order.shipments[0]?.sellerName ?? '')).toMatchObject([
+      { orderNumber: order.number },
+    ]);
   });
 
   test('a consultant cannot move one', async () => {
