@@ -44,7 +44,10 @@ create table products (
   created_at timestamptz not null,
   version integer not null default 1
 );
-create index products_by_category on products (category_id);
+create index products_by_creation on products (created_at, id);
+create index products_by_code_prefix on products (upper(code) text_pattern_ops);
+create index products_by_status on products (status, created_at, id);
+create index products_by_category on products (category_id, created_at, id);
 create index products_by_seller on products (seller_id);
 
 create table product_options (
@@ -75,3 +78,26 @@ create table stock_movements (
   created_at timestamptz not null,
   primary key (sku_id, cause_key)
 );
+
+-- Leaves out removed options, and a product's own SKU while it has options.
+create view current_skus as
+select sku_id, stock_levels.product_id, label as option_label, stock
+from stock_levels
+left join product_options on product_options.id = sku_id
+where coalesce(
+  not is_removed,
+  (select count(*) = 0 from product_options where product_id = stock_levels.product_id and not is_removed)
+);
+
+-- Who changed stock in the console, and why. Each row has a stock movement.
+create table stock_adjustments (
+  id bigint generated always as identity primary key,
+  product_id uuid not null references products,
+  sku_id uuid not null,
+  delta integer not null,
+  stock_after integer not null,
+  reason text not null,
+  staff_id uuid not null references users,
+  created_at timestamptz not null
+);
+create index stock_adjustments_by_product on stock_adjustments (product_id, id);

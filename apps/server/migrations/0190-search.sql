@@ -58,6 +58,10 @@ create index product_listings_by_category_price on product_listings (category_id
 create index product_listings_by_category_discount on product_listings (category_id, discount_basis_points, product_id);
 create index product_listings_by_category_age on product_listings (category_id, created_at_ms, product_id);
 
+-- Staff also search the products that have no listing.
+create index products_unlisted_by_gram on products using gin (list_search_grams(build_search_text(title)))
+  with (gin_pending_list_limit = 512) where status in ('draft', 'hidden');
+
 create function sync_product_listings() returns trigger
   language plpgsql
 as $$

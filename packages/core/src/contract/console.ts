@@ -24,6 +24,7 @@ const recordKindSchema = z.enum([
   'coupons',
   'broadcasts',
   'liveStreams',
+  'events',
 ]);
 export type RecordKind = z.infer<typeof recordKindSchema>;
 
@@ -69,3 +70,12 @@ export const staffLogEntrySchema = z.object({
   statusCode: z.int().nullable().describe('Null when the server stopped before it replied'),
   createdAt: instantSchema,
 });
+
+export const versionedRecordSchema = z.object({ id: z.string(), version: z.int() });
+
+export const versionBodySchema = z.object({
+  version: z.int32().min(1).describe('The version that the editor loaded'),
+});
+
+/** Lower positions come first. */
+export const positionSchema = z.int().min(0).max(9999);

@@ -4,9 +4,11 @@ import { afterSalesErrorStatuses } from './errors/after-sales.ts';
 import { bankTransferErrorStatuses } from './errors/bank-transfers.ts';
 import { broadcastErrorStatuses } from './errors/broadcasts.ts';
 import { cartErrorStatuses } from './errors/cart.ts';
+import { catalogErrorStatuses } from './errors/catalog.ts';
 import { chatErrorStatuses } from './errors/chat.ts';
 import { checkoutErrorStatuses } from './errors/checkout.ts';
 import { commonErrorStatuses } from './errors/common.ts';
+import { consoleErrorStatuses } from './errors/console.ts';
 import { couponErrorStatuses } from './errors/coupons.ts';
 import { giftErrorStatuses } from './errors/gifts.ts';
 import { eventErrorStatuses } from './errors/events.ts';
@@ -21,6 +23,8 @@ import { wishlistErrorStatuses } from './errors/wishlist.ts';
 export const errorStatuses = {
   ...commonErrorStatuses,
   ...accountErrorStatuses,
+  ...consoleErrorStatuses,
+  ...catalogErrorStatuses,
   ...couponErrorStatuses,
   ...cartErrorStatuses,
   ...addressErrorStatuses,

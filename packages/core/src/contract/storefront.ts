@@ -1,20 +1,10 @@
 import { z } from 'zod';
+import { bannerSchema } from './banners.ts';
 import { airingSchema, scheduleSchema } from './broadcasts.ts';
 import { categorySchema, sellerDetailsSchema } from './catalog.ts';
 import { liveMomentSchema, liveSummarySchema } from './live.ts';
 import { productOfferSchema } from './offers.ts';
 import { productPageSchema } from './search.ts';
-
-const bannerSchema = z
-  .object({
-    id: z.string(),
-    title: z.string(),
-    subtitle: z.string(),
-    image: z.string(),
-    linkKind: z.enum(['product', 'category', 'event']),
-    linkId: z.string(),
-  })
-  .meta({ id: 'Banner' });
 
 export const homeSchema = z
   .object({

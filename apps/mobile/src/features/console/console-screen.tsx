@@ -1,22 +1,24 @@
+import { useNavigationState } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { lazy, Suspense, type ComponentType } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useLanguage } from '../../platform/i18n';
 import type { ScreenProps } from '../../platform/navigation';
 import { useSession } from '../../platform/session';
 import { EmptyState } from '../../ui/empty-state';
+import { confirmDiscard } from '../../ui/form/use-unsaved-changes-guard';
 import { Divider, Row, Stack } from '../../ui/layout';
 import { Screen } from '../../ui/screen';
 import { SkeletonList } from '../../ui/skeleton';
 import { ConsoleMenu } from './console-menu';
 import { ConsolePage } from './console-page';
+import { ConsoleSidebar } from './console-sidebar';
 import { sectionGroups, type ConsoleSection } from './section';
 import { useConsoleStrings } from './strings';
 import { ConsoleContext, type ConsoleState } from './use-console';
 import { useConsoleLocation } from './use-console-location';
 
 const WIDE_MIN_WINDOW_WIDTH = 1024;
-const MENU_WIDTH = 240;
 
 type LazySection = ConsoleSection & { Content: ComponentType };
 
@@ -29,9 +31,19 @@ function ConsoleScreen({
   const language = useLanguage();
   const { user } = useSession();
   const isWide = useWindowDimensions().width >= WIDE_MIN_WINDOW_WIDTH;
-  const { sectionName, ...location } = useConsoleLocation({ route, navigation });
+  const { sectionName, isBlocked, ...location } = useConsoleLocation({ route, navigation });
   const allowedSections = sections.filter(({ roles }) => roles.some((role) => role === user?.role));
   const section = sectionName ? allowedSections.find(({ name }) => name === sectionName) : allowedSections[0];
+  const isUnderAnotherSection = useNavigationState(
+    ({ routes }) => routes[routes.findIndex(({ key }) => key === route.key) + 1]?.name === 'Console',
+  );
+
+  // Each section is a screen of its own, so that Back steps through them.
+  async function openSection(name: string, { id, search }: { id?: string; search?: string } = {}) {
+    const params = { section: name, id, search };
+    if (isWide && name === section?.name) navigation.setParams(params);
+    else if (!isWide || !isBlocked || (await confirmDiscard())) navigation.push('Console', params);
+  }
 
   function closeRecord() {
     const previousParams = navigation.getState().routes.at(-2)?.params;
@@ -46,16 +58,16 @@ function ConsoleScreen({
     sections,
     sectionTitle: section?.title[language] ?? t('title'),
     isWide,
-    openSection: (name, { id, search } = {}) => {
-      if (isWide) navigation.setParams({ section: name, id, search });
-      else navigation.push('Console', { section: name, id, search });
-    },
+    openSection: (name, params) => void openSection(name, params),
     openRecord: (id) => {
       if (isWide || location.recordId !== undefined) navigation.setParams({ section: section?.name, id });
       else navigation.push('Console', { section: section?.name, id });
     },
     closeRecord,
   };
+
+  // A day's work leaves many sections in the history, and none of them may keep polling or listening.
+  if (isWide && isUnderAnotherSection) return null;
 
   if (!isWide && !sectionName) {
     return (
@@ -94,14 +106,14 @@ function ConsoleScreen({
     <Screen wide hideHeader scroll={false} title={state.sectionTitle}>
       <Row flex align="stretch">
         {isWide && (
-          <ScrollView style={{ width: MENU_WIDTH, flexGrow: 0, flexShrink: 0 }}>
+          <ConsoleSidebar>
             <ConsoleMenu
               isSidebar
               sections={allowedSections}
               selectedName={section?.name}
               onSelect={state.openSection}
             />
-          </ScrollView>
+          </ConsoleSidebar>
         )}
         {isWide && <Divider vertical />}
         <Stack flex>{content}</Stack>

@@ -1,5 +1,6 @@
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { Feature } from '../../platform/navigation';
+import { consoleErrorStrings } from './error-strings';
 import type { ConsoleSection } from './section';
 
 declare module '../../platform/navigation/routes' {
@@ -22,6 +23,7 @@ const staffLogSection: ConsoleSection = {
 export function createConsoleFeature(features: Feature[]): Feature {
   const sections = [...features.flatMap((feature) => feature.consoleSections ?? []), staffLogSection];
   return {
+    errorStrings: consoleErrorStrings,
     screens: {
       Console: {
         path: 'staff/:section?/:id?',

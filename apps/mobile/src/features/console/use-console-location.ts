@@ -5,8 +5,8 @@ import { confirmDiscard } from '../../ui/form/use-unsaved-changes-guard';
 type ConsoleLocation = NonNullable<ScreenProps<'Console'>['route']['params']>;
 
 /**
- * The section and record to show. A wide console moves by changing its params, which React Navigation cannot
- * prevent, so a location with unsaved changes stays on screen until the user agrees to leave it.
+ * The section and record to show. A wide console opens a record by changing its params, which React Navigation
+ * cannot prevent, so a location with unsaved changes stays on screen until the user agrees to leave it.
  */
 export function useConsoleLocation({ route, navigation }: ScreenProps<'Console'>) {
   const [blockedLocations, setBlockedLocations] = useState<ConsoleLocation[]>([]);
@@ -28,5 +28,5 @@ export function useConsoleLocation({ route, navigation }: ScreenProps<'Console'>
     return () => setBlockedLocations((locations) => locations.filter((other) => other !== location));
   }, [section, id, search]);
 
-  return { sectionName: section, recordId: id, initialSearch: search ?? '', blockNavigation };
+  return { sectionName: section, recordId: id, initialSearch: search ?? '', isBlocked: blockedLocation !== undefined, blockNavigation };
 }

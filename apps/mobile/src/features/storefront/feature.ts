@@ -1,3 +1,4 @@
+import GalleryHorizontal from 'lucide-react-native/icons/gallery-horizontal';
 import type { Feature } from '../../platform/navigation';
 
 export const storefrontFeature: Feature = {
@@ -9,6 +10,11 @@ export const storefrontFeature: Feature = {
       preload: true,
       load: () => import('./product/product-screen'),
     },
+    ProductPreview: {
+ path: 'products/:productId/preview',
+ access: ['merchandiser'],
+ load: () => import('./staff/product-preview-screen'),
+ },
     Category: {
       path: 'categories/:categoryId',
       access: 'guest',
@@ -16,4 +22,19 @@ export const storefrontFeature: Feature = {
       load: () => import('./category-screen'),
     },
   },
+consoleSections: [
+{
+name: 'banners',
+group: 'marketing',
+roles: ['merchandiser'],
+icon: GalleryHorizontal,
+title: { ko: '배너', en: 'Banners' },
+logActions: {
+createBanner: { ko: '배너 등록', en: 'Create banner' },
+updateBanner: { ko: '배너 수정', en: 'Edit banner' },
+deleteBanner: { ko: '배너 삭제', en: 'Delete banner' },
+},
+load: () => import('./staff/banners-section'),
+},
+],
 };

@@ -1,10 +1,14 @@
 import type { Feature } from '../../platform/feature.ts';
 import { onCatalogChange } from './catalog-changes.ts';
 import { categoriesCache } from './categories.ts';
+import { registerCategoryEditor } from './category-editor.ts';
+import { registerProductEditor } from './product-editor.ts';
 import { registerCatalogRoutes } from './routes.ts';
+import { registerSellerEditor } from './seller-editor.ts';
+import { registerStaffCatalogRoutes } from './staff-routes.ts';
 
 export const catalogFeature: Feature = {
-  routes: [registerCatalogRoutes],
+  routes: [registerCatalogRoutes, registerStaffCatalogRoutes, registerProductEditor, registerCategoryEditor, registerSellerEditor],
   onStart(context) {
     onCatalogChange(context, (changeContext, productIds) => {
       if (productIds === 'all') categoriesCache.invalidate(changeContext);

@@ -1,13 +1,13 @@
 import type { RecordKind, RecordOption, RecordOptionsQuery } from '@mall/core/contract/console';
-import { idSchema } from '@mall/core/contract/fields';
+import type { Page } from '@mall/core/contract/pagination';
 import { sql, type AliasableExpression } from 'kysely';
-import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
-import { anyOf, containsText } from '../../platform/database/expressions.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { anyOf } from '../../platform/database/expressions.ts';
+import { searchProducts } from './search-products.ts';
+import { fetchSortedPage, matchesSearch, type SortedRow } from './sorted-page.ts';
 
 interface RecordSource {
-  select: (db: Context['db']) => AliasableExpression<RecordOption & { sortKey: string | Date }>;
+  select: (db: Context['db']) => AliasableExpression<RecordOption & SortedRow>;
   /** `sortKey` is an instant and the latest comes first. Otherwise it is text, in ascending order. */
   isChronological?: boolean;
 }
@@ -15,19 +15,7 @@ interface RecordSource {
 const nullText = sql<null>`null::text`;
 const kstStartText = sql<string>`to_char(starts_at at time zone 'Asia/Seoul', 'YYYY-MM-DD HH24:MI')`;
 
-const sources: Record<RecordKind, RecordSource> = {
-  products: {
-    select: (db) =>
-      db
-        .selectFrom('products')
-        .select([
-          'id',
-          'title as label',
-          'code as description',
-          sql<string | null>`images[1]`.as('image'),
-          'code as sortKey',
-        ]),
-  },
+const sources: Record<Exclude<RecordKind, 'products'>, RecordSource> = {
   categories: {
     select: (db) =>
       db
@@ -72,6 +60,10 @@ const sources: Record<RecordKind, RecordSource> = {
           'startsAt as sortKey',
         ]),
   },
+  events: {
+    isChronological: true,
+    select: (db) => db.selectFrom('events').select(['id', 'title as label', nullText.as('description'), nullText.as('image'), 'applyUntil as sortKey']),
+  },
   liveStreams: {
     isChronological: true,
     select: (db) =>
@@ -87,31 +79,24 @@ const sources: Record<RecordKind, RecordSource> = {
   },
 };
 
-/** The options of a record picker. Every word of `search` must occur in the label or the description. */
-export async function listRecordOptions(
-  { db }: Context,
-  kind: RecordKind,
-  { search = '', ids, cursor, limit }: RecordOptionsQuery,
-) {
-  const { select, isChronological } = sources[kind];
-  const direction = isChronological ? 'desc' : 'asc';
-  const lastKey = decodeCursor(z.tuple([isChronological ? z.iso.datetime() : z.string(), idSchema]), cursor);
+function listProductOptions(context: Context, { ids, ...query }: RecordOptionsQuery) {
+  let products = context.db
+    .selectFrom('products')
+    .select(['id', 'code', 'title', 'createdAt as sortKey'])
+    .select(['title as label', 'code as description', sql<string | null>`images[1]`.as('image')]);
+  if (ids) products = products.where('id', '=', anyOf(ids));
+  return searchProducts(context, products, query);
+}
 
-  let query = db
-    .selectFrom(select(db).as('options'))
+/** The options of a record picker. */
+export function listRecordOptions(context: Context, kind: RecordKind, query: RecordOptionsQuery): Promise<Page<RecordOption>> {
+  if (kind === 'products') return listProductOptions(context, query);
+
+  const { select, isChronological } = sources[kind];
+  let options = context.db
+    .selectFrom(select(context.db).as('options'))
     .selectAll()
-    .orderBy('sortKey', direction)
-    .orderBy('id', direction)
-    .limit(limit + 1);
-  if (ids) query = query.where('id', '=', anyOf(ids));
-  if (lastKey)
-    query = query.where((eb) =>
-      eb(eb.refTuple('sortKey', 'id'), isChronological ? '<' : '>', eb.tuple(...lastKey)),
-    );
-  for (const word of search.match(/\S+/g) ?? []) {
-    query = query.where((eb) =>
-      eb.or([containsText(eb.ref('label'), word), containsText(eb.ref('description'), word)]),
-    );
-  }
-  return buildPage(await query.execute(), limit, (option) => [option.sortKey, option.id]);
+    .where(matchesSearch(['label', 'description'], query.search));
+  if (query.ids) options = options.where('id', '=', anyOf(query.ids));
+  return fetchSortedPage(context, options, isChronological ? 'latestFirst' : 'byText', query);
 }

@@ -1,4 +1,5 @@
 import type { Feature } from '../../platform/feature.ts';
+import { registerCouponEditor } from './coupon-editor.ts';
 import { registerCouponRoutes } from './routes.ts';
 
-export const couponsFeature: Feature = { routes: [registerCouponRoutes] };
+export const couponsFeature: Feature = { routes: [registerCouponRoutes, registerCouponEditor] };

@@ -1,8 +1,8 @@
 import type { ProductOffer } from '@mall/core/contract/offers';
 import { getDeliveryDate } from '@mall/core/delivery/delivery-date';
-import { ApiError } from '../../platform/api-error.ts';
+import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
-import { productSummariesCache, type ProductSummary } from './product-summaries.ts';
+import { findPreviewSummary, productSummariesCache, type ProductSummary } from './product-summaries.ts';
 import { toClaimableCoupon, type Shopper } from '../coupons/viewer-coupons.ts';
 import { getHolidays } from '../delivery/holidays.ts';
 import { loadPreorderStarts } from './preorders.ts';
@@ -24,16 +24,8 @@ function listOptions(product: ProductSummary): ProductOffer['options'] {
   });
 }
 
-/** The product's card with its options and coupons. An upcoming `broadcastId` makes it a pre-order. */
-export async function getProductOffer(
-  context: Context,
-  viewer: Shopper,
-  productId: string,
-  broadcastId: string | null = null,
-): Promise<ProductOffer> {
-  const product = await productSummariesCache.get(context, productId);
-  if (!product?.isListed) throw new ApiError('notFound', 'Product not found');
-
+async function buildProductOffer(context: Context, viewer: Shopper, product: ProductSummary, broadcastId: string | null): Promise<ProductOffer> {
+  const productId = product.id;
   const terms = await loadOfferTerms(context, viewer, [product]);
   const card = buildProductCard(product, terms);
   const findPreorderStart = await loadPreorderStarts(context, [{ productId, broadcastId }]);
@@ -53,4 +45,22 @@ export async function getProductOffer(
       .filter(({ claimState }) => claimState !== 'outsideValidity')
       .map(toClaimableCoupon),
   };
+}
+
+/** The product's card with its options and coupons. An upcoming `broadcastId` makes it a pre-order. */
+export async function getProductOffer(
+  context: Context,
+  viewer: Shopper,
+  productId: string,
+  broadcastId: string | null = null,
+): Promise<ProductOffer> {
+  const product = await productSummariesCache.get(context, productId);
+  if (!product?.isListed) throw new ApiError('notFound', 'Product not found');
+  return buildProductOffer(context, viewer, product, broadcastId);
+}
+
+/** For staff only: it also shows a draft or hidden product, as if it were on sale. */
+export async function getPreviewOffer(context: Context, viewer: Shopper, productId: string): Promise<ProductOffer> {
+  const product = requireFound(await findPreviewSummary(context, productId), 'Product');
+  return buildProductOffer(context, viewer, product, null);
 }

@@ -39,9 +39,10 @@ export async function getProductDetail(
   viewer: Viewer | null,
   productId: string,
   broadcastId: string | undefined,
+  getOffer = getProductOffer,
 ): Promise<ProductDetail> {
   const [offer, airing, liveMoment, content] = await Promise.all([
-    getProductOffer(context, viewer, productId, broadcastId),
+    getOffer(context, viewer, productId, broadcastId),
     findProductAiring(context, productId, broadcastId),
     findLiveMoment(context, productId),
     productContentCache.get(context, productId),

@@ -3,4 +3,6 @@ export const couponErrorStatuses = {
   couponOutsideValidity: 409,
   couponLevelTooLow: 409,
   couponExhausted: 409,
+  couponTermsLocked: 409,
+  couponLimitBelowIssued: 409,
 } as const;

@@ -53,10 +53,14 @@ export function FieldControl<Values>({ form, field, path }: FieldControlProps<Va
       return <DateField {...pickerProps} />;
     case 'dateTime':
       return <DateTimeField {...pickerProps} />;
-    case 'select':
-      return (
-        <SelectField {...pickerProps} {...form.fieldAt<string | number>(path)} options={field.options} />
-      );
+    case 'select': {
+      const binding = form.fieldAt<string | number>(path);
+      const selectValue = (value: string | number) => {
+        if (field.clears !== undefined && value !== binding.value) form.fieldAt(field.clears).onChange(null);
+        binding.onChange(value);
+      };
+      return <SelectField {...pickerProps} {...binding} options={field.options} onChange={selectValue} />;
+    }
     case 'record':
       return <RecordField {...pickerProps} kind={field.kind} />;
     case 'records': {

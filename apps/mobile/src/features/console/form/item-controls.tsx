@@ -1,3 +1,4 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
 import { IconButton } from '../../../ui/icon-button';
@@ -9,11 +10,12 @@ interface ItemControlsProps<Item> {
   label: string;
   items: Item[];
   index: number;
+  isHorizontal?: boolean;
   onChange: (items: Item[]) => void;
 }
 
 /** Moves up or removes one item of an ordered value. */
-export function ItemControls<Item>({ label, items, index, onChange }: ItemControlsProps<Item>) {
+export function ItemControls<Item>({ label, items, index, isHorizontal, onChange }: ItemControlsProps<Item>) {
   const t = useConsoleStrings();
   const moveItemUp = () =>
     onChange([
@@ -26,10 +28,10 @@ export function ItemControls<Item>({ label, items, index, onChange }: ItemContro
     <Row>
       {index > 0 && (
         <IconButton
-          icon={ArrowUp}
+          icon={isHorizontal ? ArrowLeft : ArrowUp}
           size={18}
           color="textMuted"
-          label={t('form.moveUp', { label })}
+          label={t(isHorizontal ? 'form.moveLeft' : 'form.moveUp', { label })}
           onPress={moveItemUp}
         />
       )}

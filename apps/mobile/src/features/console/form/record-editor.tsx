@@ -7,9 +7,9 @@ import { askConfirmation } from '../../../ui/confirm';
 import { FormError } from '../../../ui/form/form-error';
 import { useForm, type Form } from '../../../ui/form/use-form';
 import { Row, Stack } from '../../../ui/layout';
-import { Notice } from '../../../ui/notice';
+import { ErrorNotice, Notice } from '../../../ui/notice';
 import { useUiStrings } from '../../../ui/strings';
-import { showErrorToast, showToast } from '../../../ui/toast';
+import { showToast } from '../../../ui/toast';
 import type { IdempotencyHeader } from '../actions';
 import { ConsolePage } from '../console-page';
 import { useConsoleStrings } from '../strings';
@@ -17,7 +17,7 @@ import { useConsole, useConsoleGuard } from '../use-console';
 import { ConflictNotice } from './conflict-notice';
 import { resolveFields, type FieldList } from './field-descriptor';
 import { FormFields } from './form-fields';
-import { mergeEdits } from './merge-edits';
+import { isSameValue, mergeEdits } from './merge-edits';
 
 export interface EditorDescription<Item, Values, Body> {
   /** The contract's schema of the request body, without `version`. */
@@ -32,10 +32,19 @@ export interface EditorDescription<Item, Values, Body> {
   /** Sends `record.version` with `body`. */
   update: (body: NoInfer<Body>, record: Item) => Promise<unknown>;
   remove?: (record: Item) => Promise<unknown>;
+  /** Says why a deletion was refused with `recordInUse`, and what to do instead. */
+  inUseMessage?: string;
+  /** The names of the fields that can no longer change in `record`. */
+  listLockedFields?: (record: Item) => readonly string[];
   /** Buttons for the header of an existing record. */
   renderActions?: (record: Item) => ReactNode;
   renderHeader?: (record: Item | undefined, form: Form<Values>) => ReactNode;
   renderFooter?: (record: Item | undefined, form: Form<Values>) => ReactNode;
+}
+
+function DeletionError({ error, inUseMessage }: { error: Error; inUseMessage: string | undefined }) {
+  if (inUseMessage !== undefined && hasErrorCode(error, 'recordInUse')) return <Notice tone="warning" message={inUseMessage} />;
+  return <ErrorNotice error={error} />;
 }
 
 export function RecordEditor<Item, Values extends object, Body>({
@@ -48,6 +57,8 @@ export function RecordEditor<Item, Values extends object, Body>({
   create,
   update,
   remove,
+  inUseMessage,
+  listLockedFields,
   renderActions,
   renderHeader,
   renderFooter,
@@ -109,7 +120,6 @@ export function RecordEditor<Item, Values extends object, Body>({
 
   const deletion = useMutation({
     mutationFn: async (deletedRecord: Item) => remove?.(deletedRecord),
-    onError: showErrorToast,
     onSuccess: () => {
       closeRecord();
       showToast(t('form.deleted'));
@@ -117,6 +127,11 @@ export function RecordEditor<Item, Values extends object, Body>({
     },
   });
   useConsoleGuard(form.hasUnsavedChanges && !deletion.isPending && !deletion.isSuccess);
+
+  function saveRecord() {
+ deletion.reset();
+ form.submit();
+ }
 
   async function confirmDeletion(deletedRecord: Item) {
     const isConfirmed = await askConfirmation({
@@ -128,7 +143,14 @@ export function RecordEditor<Item, Values extends object, Body>({
     if (isConfirmed) deletion.mutate(deletedRecord);
   }
 
-  const descriptors = resolveFields(fields, form.values);
+  const storedValues = toValues(record);
+  const lockedNames = record !== undefined && listLockedFields ? listLockedFields(record) : [];
+  // A field that was edited before it became locked stays enabled, so that the edit can be undone.
+  const descriptors = resolveFields(fields, form.values).map((field) =>
+    lockedNames.includes(field.name) && isSameValue(form.values[field.name], storedValues[field.name])
+      ? { ...field, disabled: true }
+      : field,
+  );
   const changedFields = descriptors.filter(({ name }) => conflict?.changedNames.includes(name));
 
   return (
@@ -142,6 +164,7 @@ export function RecordEditor<Item, Values extends object, Body>({
           ) : (
             <FormError form={form} />
           )}
+          {deletion.isError && <DeletionError error={deletion.error} inUseMessage={inUseMessage} />}
           <Row gap={8} justify="flex-end">
             {remove && record !== undefined && (
               <Button
@@ -159,7 +182,7 @@ export function RecordEditor<Item, Values extends object, Body>({
                 label={tUi('save')}
                 loading={form.isSubmitting}
                 requiresNetwork
-                onPress={form.submit}
+                onPress={saveRecord}
               />
             </Stack>
           </Row>
@@ -167,7 +190,7 @@ export function RecordEditor<Item, Values extends object, Body>({
       }
     >
       {changedFields.length > 0 && (
-        <ConflictNotice form={form} fields={changedFields} remoteValues={toValues(record)} />
+        <ConflictNotice form={form} fields={changedFields} remoteValues={storedValues} />
       )}
       {renderHeader?.(record, form)}
       <FormFields form={form} fields={descriptors} />

@@ -1,0 +1,38 @@
+import { defineStrings } from '../../../platform/i18n';
+
+export const useStorefrontEditorStrings = defineStrings('storefrontEditor', {
+  ko: {
+    create: '배너 등록',
+    search: '배너 제목 검색',
+    title: '제목',
+    subtitle: '부제',
+    picture: '사진',
+    pictureHint: '글자가 없는 정사각형 사진을 써 주세요. 제목과 부제는 사진 옆에 표시돼요.',
+    linkKind: '연결 대상',
+    linkKinds: { product: '상품', category: '카테고리', event: '이벤트' },
+    productLinkHint: '상품이 임시 저장이나 숨김 상태이면 배너도 보이지 않아요.',
+    startsAt: '시작',
+    endsAt: '종료',
+    endsAtHint: '비워 두면 계속 보여요.',
+    invalidEnd: '종료는 시작보다 늦어야 해요.',
+    preview: '미리보기',
+    previewNotice: '저장된 내용을 판매 중일 때 고객이 보는 모습이에요.',
+  },
+  en: {
+    create: 'New banner',
+    search: 'Search banner titles',
+    title: 'Title',
+    subtitle: 'Subtitle',
+    picture: 'Picture',
+    pictureHint: 'Use a square picture without text. The title and subtitle appear beside it.',
+    linkKind: 'Links to',
+    linkKinds: { product: 'Product', category: 'Category', event: 'Event' },
+    productLinkHint: "The banner isn't shown while the product is a draft or hidden.",
+    startsAt: 'Starts',
+    endsAt: 'Ends',
+    endsAtHint: 'Leave empty to keep showing it.',
+    invalidEnd: 'The end must be after the start.',
+    preview: 'Preview',
+    previewNotice: 'This is the saved product as shoppers see it when it is on sale.',
+  },
+});

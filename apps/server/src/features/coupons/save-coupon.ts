@@ -1,0 +1,75 @@
+import { lockedCouponTerms, type CouponInput } from '@mall/core/contract/coupons-staff';
+import type { ErrorCode, ErrorDetails } from '@mall/core/contract/errors';
+import { isEqual, isSubset } from 'es-toolkit';
+import { ApiError } from '../../platform/api-error.ts';
+import type { Context, TransactionContext } from '../../platform/context.ts';
+import { selectCoupons } from './coupon-queries.ts';
+
+function createFieldError(code: ErrorCode, path: keyof CouponInput, message: string, details?: ErrorDetails) {
+  return new ApiError(code, message, { details, fieldErrors: [{ path, message }] });
+}
+
+export function selectStaffCoupons(context: Context) {
+  return selectCoupons(context).select((eb) => [
+    'broadcastId',
+    'coupons.version',
+    'coupons.createdAt as sortKey',
+    eb
+      .exists(eb.selectFrom('userCoupons').select('couponId').whereRef('couponId', '=', 'coupons.id'))
+      .$castTo<boolean>()
+      .as('isIssued'),
+  ]);
+}
+
+async function applyBroadcastTimes({ db }: Context, input: CouponInput): Promise<CouponInput> {
+  if (input.broadcastId === null) return input;
+  const times = await db
+    .selectFrom('broadcasts')
+    .select(['startsAt as validFrom', 'endsAt as validTo'])
+    .where('id', '=', input.broadcastId)
+    .executeTakeFirst();
+  if (!times) throw createFieldError('invalidInput', 'broadcastId', 'broadcastId refers to no record');
+  return { ...input, ...times };
+}
+
+/** Returns a term whose change would take something from the members who hold the coupon. */
+function findWithdrawnTerm(stored: CouponInput, edited: CouponInput): keyof CouponInput | undefined {
+  const keepsScope =
+    edited.productScope === null ||
+    (stored.productScope !== null && isSubset(edited.productScope, stored.productScope));
+  if (!keepsScope) return 'productScope';
+  // Removing the broadcast is allowed, since staff can then set an end of their own.
+  if (edited.broadcastId !== null && edited.broadcastId !== stored.broadcastId) return 'broadcastId';
+  return lockedCouponTerms.find((term) => !isEqual(stored[term], edited[term]));
+}
+
+async function countCopies({ db }: Context, couponId: string): Promise<number> {
+  const { copyCount } = await db
+    .selectFrom('userCoupons')
+    .select((eb) => eb.fn.countAll<number>().as('copyCount'))
+    .where('couponId', '=', couponId)
+    .executeTakeFirstOrThrow();
+  return copyCount;
+}
+
+export async function insertCoupon(tx: TransactionContext, id: string, input: CouponInput): Promise<void> {
+  const coupon = await applyBroadcastTimes(tx, input);
+  await tx.db.insertInto('coupons').values({ id, ...coupon, createdAt: tx.clock.now() }).execute();
+}
+
+export async function updateCoupon(tx: TransactionContext, id: string, input: CouponInput): Promise<void> {
+  // This lock conflicts with the foreign key of a new copy, so the checks below see every copy.
+  await tx.db.selectFrom('coupons').select('id').where('id', '=', id).forUpdate().execute();
+  const stored = await selectStaffCoupons(tx).where('coupons.id', '=', id).executeTakeFirstOrThrow();
+  const edited = await applyBroadcastTimes(tx, input);
+
+  const term = stored.isIssued ? findWithdrawnTerm(stored, edited) : undefined;
+  if (term) throw createFieldError('couponTermsLocked', term, `${term} is locked because copies are issued`);
+
+  const claimedCount = edited.totalLimit === null ? 0 : await countCopies(tx, id);
+  if (edited.totalLimit !== null && edited.totalLimit < claimedCount) {
+    const message = `totalLimit is below the ${claimedCount} copies issued`;
+    throw createFieldError('couponLimitBelowIssued', 'totalLimit', message, { claimedCount });
+  }
+  await tx.db.updateTable('coupons').set({ ...edited, claimedCount }).where('id', '=', id).execute();
+}

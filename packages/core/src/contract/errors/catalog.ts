@@ -1,0 +1,3 @@
+export const catalogErrorStatuses = {
+  stockBelowZero: 409,
+} as const;

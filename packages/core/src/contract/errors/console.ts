@@ -1,0 +1,4 @@
+export const consoleErrorStatuses = {
+  duplicateValue: 409,
+  recordInUse: 409,
+} as const;
