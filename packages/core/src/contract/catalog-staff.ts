@@ -46,7 +46,10 @@ export const categoryInputSchema = z.object({
   position: positionSchema,
 });
 
-export const staffCategorySchema = versionedRecordSchema.extend({ ...categorySchema.shape, position: z.int() });
+export const staffCategorySchema = versionedRecordSchema.extend({
+  ...categorySchema.shape,
+  position: z.int(),
+});
 
 export const productStatusSchema = z.enum(['draft', 'onSale', 'soldOut', 'hidden']);
 export type ProductStatus = z.infer<typeof productStatusSchema>;

@@ -25,12 +25,16 @@ export const couponInputSchema = z
     path: ['value'],
     message: 'A percent value must not exceed 100',
   })
-  .refine(({ broadcastId, validFrom, validTo }) => broadcastId !== null || validTo === null || validTo > validFrom, {
-    path: ['validTo'],
-    message: 'validTo must be after validFrom',
-  })
   .refine(
-    ({ source, broadcastId, validTo, validDays }) => source === 'monthly' || (broadcastId ?? validTo ?? validDays) !== null,
+    ({ broadcastId, validFrom, validTo }) => broadcastId !== null || validTo === null || validTo > validFrom,
+    {
+      path: ['validTo'],
+      message: 'validTo must be after validFrom',
+    },
+  )
+  .refine(
+    ({ source, broadcastId, validTo, validDays }) =>
+      source === 'monthly' || (broadcastId ?? validTo ?? validDays) !== null,
     { path: ['validTo'], message: 'One of validTo, validDays and broadcastId is required' },
   );
 export type CouponInput = z.infer<typeof couponInputSchema>;

@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, type ScrollViewInstance } from 'react-native';
 import { createStore } from 'zustand';
 
 const SIDEBAR_WIDTH = 240;
@@ -8,7 +8,7 @@ const SIDEBAR_WIDTH = 240;
 const scrollStore = createStore(() => ({ y: 0 }));
 
 export function ConsoleSidebar({ children }: { children: ReactNode }) {
-  const scrollViewRef = useRef<ScrollView>(null);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
   useLayoutEffect(() => {
     scrollViewRef.current?.scrollTo({ y: scrollStore.getState().y, animated: false });
   }, []);

@@ -28,5 +28,11 @@ export function useConsoleLocation({ route, navigation }: ScreenProps<'Console'>
     return () => setBlockedLocations((locations) => locations.filter((other) => other !== location));
   }, [section, id, search]);
 
-  return { sectionName: section, recordId: id, initialSearch: search ?? '', isBlocked: blockedLocation !== undefined, blockNavigation };
+  return {
+    sectionName: section,
+    recordId: id,
+    initialSearch: search ?? '',
+    isBlocked: blockedLocation !== undefined,
+    blockNavigation,
+  };
 }

@@ -15,7 +15,8 @@ export const couponErrorStrings: ErrorStrings<typeof couponErrorStatuses> = {
     couponOutsideValidity: "This coupon can't be claimed at this time.",
     couponLevelTooLow: 'This coupon needs a higher membership level.',
     couponExhausted: 'All of these coupons have been claimed.',
-    couponTermsLocked: "Members already have this coupon, so its terms can't change and its products can't be removed.",
+    couponTermsLocked:
+      "Members already have this coupon, so its terms can't change and its products can't be removed.",
     couponLimitBelowIssued: "The limit can't be below the {{claimedCount}} already issued.",
   },
 };

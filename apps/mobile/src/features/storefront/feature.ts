@@ -11,10 +11,10 @@ export const storefrontFeature: Feature = {
       load: () => import('./product/product-screen'),
     },
     ProductPreview: {
- path: 'products/:productId/preview',
- access: ['merchandiser'],
- load: () => import('./staff/product-preview-screen'),
- },
+      path: 'products/:productId/preview',
+      access: ['merchandiser'],
+      load: () => import('./staff/product-preview-screen'),
+    },
     Category: {
       path: 'categories/:categoryId',
       access: 'guest',
@@ -22,19 +22,19 @@ export const storefrontFeature: Feature = {
       load: () => import('./category-screen'),
     },
   },
-consoleSections: [
-{
-name: 'banners',
-group: 'marketing',
-roles: ['merchandiser'],
-icon: GalleryHorizontal,
-title: { ko: '배너', en: 'Banners' },
-logActions: {
-createBanner: { ko: '배너 등록', en: 'Create banner' },
-updateBanner: { ko: '배너 수정', en: 'Edit banner' },
-deleteBanner: { ko: '배너 삭제', en: 'Delete banner' },
-},
-load: () => import('./staff/banners-section'),
-},
-],
+  consoleSections: [
+    {
+      name: 'banners',
+      group: 'marketing',
+      roles: ['merchandiser'],
+      icon: GalleryHorizontal,
+      title: { ko: '배너', en: 'Banners' },
+      logActions: {
+        createBanner: { ko: '배너 등록', en: 'Create banner' },
+        updateBanner: { ko: '배너 수정', en: 'Edit banner' },
+        deleteBanner: { ko: '배너 삭제', en: 'Delete banner' },
+      },
+      load: () => import('./staff/banners-section'),
+    },
+  ],
 };

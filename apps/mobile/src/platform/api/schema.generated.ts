@@ -257,6 +257,60 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/staff/holidays": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the holidays for staff */
+        get: operations["listStaffHolidays"];
+        put?: never;
+        /** Create a holiday */
+        post: operations["createHoliday"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/holidays/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a holiday for editing */
+        get: operations["getStaffHoliday"];
+        /** Update a holiday that is still at the given version */
+        put: operations["updateHoliday"];
+        post?: never;
+        /** Delete a holiday that nothing uses */
+        delete: operations["deleteHoliday"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/holiday-coverage": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Tell how far ahead the holidays are known */
+        get: operations["getHolidayCoverage"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/categories": {
         parameters: {
             query?: never;
@@ -308,6 +362,152 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/staff/pictures": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Upload one public JPEG, PNG or WebP picture of at most 5 MB as multipart/form-data */
+        post: operations["uploadPicture"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/products/{id}/stock-adjustments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a product's stock adjustments, newest first */
+        get: operations["listStockAdjustments"];
+        put?: never;
+        /** Add to or subtract from a SKU's stock */
+        post: operations["adjustStock"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/products": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the products for staff */
+        get: operations["listStaffProducts"];
+        put?: never;
+        /** Create a product */
+        post: operations["createProduct"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/products/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a product for editing */
+        get: operations["getStaffProduct"];
+        /** Update a product that is still at the given version */
+        put: operations["updateProduct"];
+        post?: never;
+        /** Delete a product that nothing uses */
+        delete: operations["deleteProduct"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/categories": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the categories for staff */
+        get: operations["listStaffCategories"];
+        put?: never;
+        /** Create a category */
+        post: operations["createCategory"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/categories/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a category for editing */
+        get: operations["getStaffCategory"];
+        /** Update a category that is still at the given version */
+        put: operations["updateCategory"];
+        post?: never;
+        /** Delete a category that nothing uses */
+        delete: operations["deleteCategory"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/sellers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the sellers for staff */
+        get: operations["listStaffSellers"];
+        put?: never;
+        /** Create a seller */
+        post: operations["createSeller"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/sellers/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a seller for editing */
+        get: operations["getStaffSeller"];
+        /** Update a seller that is still at the given version */
+        put: operations["updateSeller"];
+        post?: never;
+        /** Delete a seller that nothing uses */
+        delete: operations["deleteSeller"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/coupons/{id}/claim": {
         parameters: {
             query?: never;
@@ -354,6 +554,80 @@ export interface paths {
         put?: never;
         post?: never;
         delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/coupons": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the coupons for staff */
+        get: operations["listStaffCoupons"];
+        put?: never;
+        /** Create a coupon */
+        post: operations["createCoupon"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/coupons/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a coupon for editing */
+        get: operations["getStaffCoupon"];
+        /** Update a coupon that is still at the given version */
+        put: operations["updateCoupon"];
+        post?: never;
+        /** Delete a coupon that nothing uses */
+        delete: operations["deleteCoupon"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/card-benefits": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the card benefits for staff */
+        get: operations["listStaffCardBenefits"];
+        put?: never;
+        /** Create a card benefit */
+        post: operations["createCardBenefit"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/card-benefits/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a card benefit for editing */
+        get: operations["getStaffCardBenefit"];
+        /** Update a card benefit that is still at the given version */
+        put: operations["updateCardBenefit"];
+        post?: never;
+        /** Delete a card benefit that nothing uses */
+        delete: operations["deleteCardBenefit"];
         options?: never;
         head?: never;
         patch?: never;
@@ -2954,6 +3228,60 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/staff/products/{id}/preview": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get Product Detail as a guest sees it, with a draft or hidden product as if it were on sale */
+        get: operations["previewProduct"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/banners": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the banners for staff */
+        get: operations["listStaffBanners"];
+        put?: never;
+        /** Create a banner */
+        post: operations["createBanner"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/banners/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a banner for editing */
+        get: operations["getStaffBanner"];
+        /** Update a banner that is still at the given version */
+        put: operations["updateBanner"];
+        post?: never;
+        /** Delete a banner that nothing uses */
+        delete: operations["deleteBanner"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/bank/deposit-notices": {
         parameters: {
             query?: never;
@@ -5149,7 +5477,7 @@ export interface operations {
             };
             header?: never;
             path: {
-                kind: "products" | "categories" | "sellers" | "coupons" | "broadcasts" | "liveStreams";
+                kind: "products" | "categories" | "sellers" | "coupons" | "broadcasts" | "liveStreams" | "events";
             };
             cookie?: never;
         };
@@ -5550,6 +5878,190 @@ export interface operations {
             };
         };
     };
+    listStaffHolidays: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            id: string;
+                            version: number;
+                            /** Format: date */
+                            day: string & (unknown & unknown);
+                            name: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    createHoliday: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** Format: date */
+                    day: string & (unknown & unknown);
+                    name: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        /** Format: date */
+                        day: string & (unknown & unknown);
+                        name: string;
+                    };
+                };
+            };
+        };
+    };
+    getStaffHoliday: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        /** Format: date */
+                        day: string & (unknown & unknown);
+                        name: string;
+                    };
+                };
+            };
+        };
+    };
+    updateHoliday: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** Format: date */
+                    day: string & (unknown & unknown);
+                    name: string;
+                    /** @description The version that the editor loaded */
+                    version: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        /** Format: date */
+                        day: string & (unknown & unknown);
+                        name: string;
+                    };
+                };
+            };
+        };
+    };
+    deleteHoliday: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    getHolidayCoverage: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @description The days from today to the last known holiday */
+                        coveredDayCount: number;
+                        isSufficient: boolean;
+                    };
+                };
+            };
+        };
+    };
     listCategories: {
         parameters: {
             query?: never;
@@ -5611,6 +6123,765 @@ export interface operations {
                     [name: string]: unknown;
                 };
                 content?: never;
+            };
+        };
+    };
+    uploadPicture: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        path: string;
+                    };
+                };
+            };
+        };
+    };
+    listStockAdjustments: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            id: number;
+                            optionLabel: string | null;
+                            delta: number;
+                            stockAfter: number;
+                            reason: string;
+                            staffName: string;
+                            /** Format: date-time */
+                            createdAt: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    adjustStock: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /**
+                     * Format: uuid
+                     * @description The id of an option, or of a product that has none
+                     */
+                    skuId: string;
+                    delta: number;
+                    reason: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        code: string;
+                        title: string;
+                        description: string;
+                        images: string[];
+                        listPrice: number;
+                        salePrice: number;
+                        categoryId: string;
+                        sellerId: string;
+                        /** @enum {string} */
+                        shippingType: "fast" | "standard";
+                        leadDays: number;
+                        /** @enum {string} */
+                        status: "draft" | "onSale" | "soldOut" | "hidden";
+                        perMemberLimit: number | null;
+                        options: {
+                            id: string;
+                            label: string;
+                            extraPrice: number;
+                            stock: number;
+                        }[];
+                        /** @description Of all its options together, where it has any */
+                        stock: number;
+                    };
+                };
+            };
+        };
+    };
+    listStaffProducts: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                search?: string;
+                status?: "draft" | "onSale" | "soldOut" | "hidden";
+                categoryId?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            id: string;
+                            code: string;
+                            title: string;
+                            image: string | null;
+                            sellerName: string;
+                            salePrice: number;
+                            /** @enum {string} */
+                            status: "draft" | "onSale" | "soldOut" | "hidden";
+                            stock: number;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    createProduct: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    code: string;
+                    title: string;
+                    description: string;
+                    images: string[];
+                    listPrice: number;
+                    salePrice: number;
+                    /** Format: uuid */
+                    categoryId: string;
+                    /** Format: uuid */
+                    sellerId: string;
+                    /** @enum {string} */
+                    shippingType: "fast" | "standard";
+                    leadDays: number;
+                    /** @enum {string} */
+                    status: "draft" | "onSale" | "soldOut" | "hidden";
+                    perMemberLimit: number | null;
+                    options: {
+                        /**
+                         * @description Null for a new option
+                         * @default null
+                         */
+                        id?: string | null;
+                        label: string;
+                        extraPrice: number;
+                        /**
+                         * @description Applies only when the request creates the SKU
+                         * @default 0
+                         */
+                        openingStock?: number;
+                    }[];
+                    /**
+                     * @description Applies only when the request creates the SKU
+                     * @default 0
+                     */
+                    openingStock?: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        code: string;
+                        title: string;
+                        description: string;
+                        images: string[];
+                        listPrice: number;
+                        salePrice: number;
+                        categoryId: string;
+                        sellerId: string;
+                        /** @enum {string} */
+                        shippingType: "fast" | "standard";
+                        leadDays: number;
+                        /** @enum {string} */
+                        status: "draft" | "onSale" | "soldOut" | "hidden";
+                        perMemberLimit: number | null;
+                        options: {
+                            id: string;
+                            label: string;
+                            extraPrice: number;
+                            stock: number;
+                        }[];
+                        /** @description Of all its options together, where it has any */
+                        stock: number;
+                    };
+                };
+            };
+        };
+    };
+    getStaffProduct: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        code: string;
+                        title: string;
+                        description: string;
+                        images: string[];
+                        listPrice: number;
+                        salePrice: number;
+                        categoryId: string;
+                        sellerId: string;
+                        /** @enum {string} */
+                        shippingType: "fast" | "standard";
+                        leadDays: number;
+                        /** @enum {string} */
+                        status: "draft" | "onSale" | "soldOut" | "hidden";
+                        perMemberLimit: number | null;
+                        options: {
+                            id: string;
+                            label: string;
+                            extraPrice: number;
+                            stock: number;
+                        }[];
+                        /** @description Of all its options together, where it has any */
+                        stock: number;
+                    };
+                };
+            };
+        };
+    };
+    updateProduct: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    code: string;
+                    title: string;
+                    description: string;
+                    images: string[];
+                    listPrice: number;
+                    salePrice: number;
+                    /** Format: uuid */
+                    categoryId: string;
+                    /** Format: uuid */
+                    sellerId: string;
+                    /** @enum {string} */
+                    shippingType: "fast" | "standard";
+                    leadDays: number;
+                    /** @enum {string} */
+                    status: "draft" | "onSale" | "soldOut" | "hidden";
+                    perMemberLimit: number | null;
+                    options: {
+                        /**
+                         * @description Null for a new option
+                         * @default null
+                         */
+                        id?: string | null;
+                        label: string;
+                        extraPrice: number;
+                        /**
+                         * @description Applies only when the request creates the SKU
+                         * @default 0
+                         */
+                        openingStock?: number;
+                    }[];
+                    /**
+                     * @description Applies only when the request creates the SKU
+                     * @default 0
+                     */
+                    openingStock?: number;
+                    /** @description The version that the editor loaded */
+                    version: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        code: string;
+                        title: string;
+                        description: string;
+                        images: string[];
+                        listPrice: number;
+                        salePrice: number;
+                        categoryId: string;
+                        sellerId: string;
+                        /** @enum {string} */
+                        shippingType: "fast" | "standard";
+                        leadDays: number;
+                        /** @enum {string} */
+                        status: "draft" | "onSale" | "soldOut" | "hidden";
+                        perMemberLimit: number | null;
+                        options: {
+                            id: string;
+                            label: string;
+                            extraPrice: number;
+                            stock: number;
+                        }[];
+                        /** @description Of all its options together, where it has any */
+                        stock: number;
+                    };
+                };
+            };
+        };
+    };
+    deleteProduct: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    listStaffCategories: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            id: string;
+                            version: number;
+                            name: string;
+                            englishName: string;
+                            image: string | null;
+                            position: number;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    createCategory: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    name: string;
+                    englishName: string;
+                    image: string | null;
+                    position: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        name: string;
+                        englishName: string;
+                        image: string | null;
+                        position: number;
+                    };
+                };
+            };
+        };
+    };
+    getStaffCategory: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        name: string;
+                        englishName: string;
+                        image: string | null;
+                        position: number;
+                    };
+                };
+            };
+        };
+    };
+    updateCategory: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    name: string;
+                    englishName: string;
+                    image: string | null;
+                    position: number;
+                    /** @description The version that the editor loaded */
+                    version: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        name: string;
+                        englishName: string;
+                        image: string | null;
+                        position: number;
+                    };
+                };
+            };
+        };
+    };
+    deleteCategory: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    listStaffSellers: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            id: string;
+                            version: number;
+                            name: string;
+                            representative: string;
+                            businessNumber: string;
+                            mailOrderNumber: string;
+                            address: string;
+                            phone: string;
+                            email: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    createSeller: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    name: string;
+                    representative: string;
+                    businessNumber: string;
+                    mailOrderNumber: string;
+                    address: string;
+                    phone: string;
+                    /** Format: email */
+                    email: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        name: string;
+                        representative: string;
+                        businessNumber: string;
+                        mailOrderNumber: string;
+                        address: string;
+                        phone: string;
+                        email: string;
+                    };
+                };
+            };
+        };
+    };
+    getStaffSeller: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        name: string;
+                        representative: string;
+                        businessNumber: string;
+                        mailOrderNumber: string;
+                        address: string;
+                        phone: string;
+                        email: string;
+                    };
+                };
+            };
+        };
+    };
+    updateSeller: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    name: string;
+                    representative: string;
+                    businessNumber: string;
+                    mailOrderNumber: string;
+                    address: string;
+                    phone: string;
+                    /** Format: email */
+                    email: string;
+                    /** @description The version that the editor loaded */
+                    version: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        name: string;
+                        representative: string;
+                        businessNumber: string;
+                        mailOrderNumber: string;
+                        address: string;
+                        phone: string;
+                        email: string;
+                    };
+                };
+            };
+        };
+    };
+    deleteSeller: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
             };
         };
     };
@@ -5682,6 +6953,501 @@ export interface operations {
                         available: number;
                         used: number;
                         expired: number;
+                    };
+                };
+            };
+        };
+    };
+    listStaffCoupons: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                search?: string;
+                source?: "welcome" | "monthly" | "product" | "event";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            id: string;
+                            version: number;
+                            name: string;
+                            /** @enum {string} */
+                            source: "welcome" | "monthly" | "product" | "event";
+                            /** @enum {string} */
+                            appliesTo: "line" | "cart";
+                            /** @enum {string} */
+                            kind: "amount" | "percent";
+                            value: number;
+                            maxDiscount: number | null;
+                            minOrder: number;
+                            levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+                            /** Format: date-time */
+                            validFrom: string;
+                            /** @description Exclusive */
+                            validTo: string | null;
+                            /** @description How many days a copy lasts from its issue */
+                            validDays: number | null;
+                            /** @description Set for a first-come coupon */
+                            totalLimit: number | null;
+                            broadcastId: string | null;
+                            perUserLimit: number;
+                            /** @description Kept only while totalLimit is set */
+                            claimedCount: number;
+                            /** @description Whether any member has had a copy */
+                            isIssued: boolean;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    createCoupon: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    name: string;
+                    /** @enum {string} */
+                    source: "welcome" | "monthly" | "product" | "event";
+                    /** @enum {string} */
+                    appliesTo: "line" | "cart";
+                    /** @enum {string} */
+                    kind: "amount" | "percent";
+                    value: number;
+                    maxDiscount: number | null;
+                    minOrder: number;
+                    /** @description Null for all products */
+                    productScope: string[] | null;
+                    levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+                    /** Format: date-time */
+                    validFrom: string;
+                    /** @description Exclusive */
+                    validTo: string | null;
+                    /** @description The broadcast's times replace validFrom and validTo */
+                    broadcastId: string | null;
+                    validDays: number | null;
+                    perUserLimit: number;
+                    totalLimit: number | null;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        name: string;
+                        /** @enum {string} */
+                        source: "welcome" | "monthly" | "product" | "event";
+                        /** @enum {string} */
+                        appliesTo: "line" | "cart";
+                        /** @enum {string} */
+                        kind: "amount" | "percent";
+                        value: number;
+                        maxDiscount: number | null;
+                        minOrder: number;
+                        levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+                        /** Format: date-time */
+                        validFrom: string;
+                        /** @description Exclusive */
+                        validTo: string | null;
+                        /** @description How many days a copy lasts from its issue */
+                        validDays: number | null;
+                        /** @description Set for a first-come coupon */
+                        totalLimit: number | null;
+                        productScope: string[] | null;
+                        broadcastId: string | null;
+                        perUserLimit: number;
+                        /** @description Kept only while totalLimit is set */
+                        claimedCount: number;
+                        /** @description Whether any member has had a copy */
+                        isIssued: boolean;
+                    };
+                };
+            };
+        };
+    };
+    getStaffCoupon: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        name: string;
+                        /** @enum {string} */
+                        source: "welcome" | "monthly" | "product" | "event";
+                        /** @enum {string} */
+                        appliesTo: "line" | "cart";
+                        /** @enum {string} */
+                        kind: "amount" | "percent";
+                        value: number;
+                        maxDiscount: number | null;
+                        minOrder: number;
+                        levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+                        /** Format: date-time */
+                        validFrom: string;
+                        /** @description Exclusive */
+                        validTo: string | null;
+                        /** @description How many days a copy lasts from its issue */
+                        validDays: number | null;
+                        /** @description Set for a first-come coupon */
+                        totalLimit: number | null;
+                        productScope: string[] | null;
+                        broadcastId: string | null;
+                        perUserLimit: number;
+                        /** @description Kept only while totalLimit is set */
+                        claimedCount: number;
+                        /** @description Whether any member has had a copy */
+                        isIssued: boolean;
+                    };
+                };
+            };
+        };
+    };
+    updateCoupon: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    name: string;
+                    /** @enum {string} */
+                    source: "welcome" | "monthly" | "product" | "event";
+                    /** @enum {string} */
+                    appliesTo: "line" | "cart";
+                    /** @enum {string} */
+                    kind: "amount" | "percent";
+                    value: number;
+                    maxDiscount: number | null;
+                    minOrder: number;
+                    /** @description Null for all products */
+                    productScope: string[] | null;
+                    levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+                    /** Format: date-time */
+                    validFrom: string;
+                    /** @description Exclusive */
+                    validTo: string | null;
+                    /** @description The broadcast's times replace validFrom and validTo */
+                    broadcastId: string | null;
+                    validDays: number | null;
+                    perUserLimit: number;
+                    totalLimit: number | null;
+                    /** @description The version that the editor loaded */
+                    version: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        name: string;
+                        /** @enum {string} */
+                        source: "welcome" | "monthly" | "product" | "event";
+                        /** @enum {string} */
+                        appliesTo: "line" | "cart";
+                        /** @enum {string} */
+                        kind: "amount" | "percent";
+                        value: number;
+                        maxDiscount: number | null;
+                        minOrder: number;
+                        levelRequired: ("welcome" | "silver" | "gold" | "vip") | null;
+                        /** Format: date-time */
+                        validFrom: string;
+                        /** @description Exclusive */
+                        validTo: string | null;
+                        /** @description How many days a copy lasts from its issue */
+                        validDays: number | null;
+                        /** @description Set for a first-come coupon */
+                        totalLimit: number | null;
+                        productScope: string[] | null;
+                        broadcastId: string | null;
+                        perUserLimit: number;
+                        /** @description Kept only while totalLimit is set */
+                        claimedCount: number;
+                        /** @description Whether any member has had a copy */
+                        isIssued: boolean;
+                    };
+                };
+            };
+        };
+    };
+    deleteCoupon: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    listStaffCardBenefits: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            id: string;
+                            version: number;
+                            /** @enum {string} */
+                            paymentMethod: "applePay" | "card" | "bankTransfer";
+                            discountPercent: number;
+                            maxDiscount: number;
+                            minOrder: number;
+                            /**
+                             * Format: date-time
+                             * @description Exclusive
+                             */
+                            validTo: string;
+                            isMethodOffered: boolean;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    createCardBenefit: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    paymentMethod: "applePay" | "card" | "bankTransfer";
+                    discountPercent: number;
+                    maxDiscount: number;
+                    minOrder: number;
+                    /**
+                     * Format: date-time
+                     * @description Exclusive
+                     */
+                    validTo: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        /** @enum {string} */
+                        paymentMethod: "applePay" | "card" | "bankTransfer";
+                        discountPercent: number;
+                        maxDiscount: number;
+                        minOrder: number;
+                        /**
+                         * Format: date-time
+                         * @description Exclusive
+                         */
+                        validTo: string;
+                        isMethodOffered: boolean;
+                    };
+                };
+            };
+        };
+    };
+    getStaffCardBenefit: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        /** @enum {string} */
+                        paymentMethod: "applePay" | "card" | "bankTransfer";
+                        discountPercent: number;
+                        maxDiscount: number;
+                        minOrder: number;
+                        /**
+                         * Format: date-time
+                         * @description Exclusive
+                         */
+                        validTo: string;
+                        isMethodOffered: boolean;
+                    };
+                };
+            };
+        };
+    };
+    updateCardBenefit: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    paymentMethod: "applePay" | "card" | "bankTransfer";
+                    discountPercent: number;
+                    maxDiscount: number;
+                    minOrder: number;
+                    /**
+                     * Format: date-time
+                     * @description Exclusive
+                     */
+                    validTo: string;
+                    /** @description The version that the editor loaded */
+                    version: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        /** @enum {string} */
+                        paymentMethod: "applePay" | "card" | "bankTransfer";
+                        discountPercent: number;
+                        maxDiscount: number;
+                        minOrder: number;
+                        /**
+                         * Format: date-time
+                         * @description Exclusive
+                         */
+                        validTo: string;
+                        isMethodOffered: boolean;
+                    };
+                };
+            };
+        };
+    };
+    deleteCardBenefit: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
                     };
                 };
             };
@@ -11056,6 +12822,234 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["ProductDetail"];
+                };
+            };
+        };
+    };
+    previewProduct: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ProductDetail"];
+                };
+            };
+        };
+    };
+    listStaffBanners: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                search?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            id: string;
+                            version: number;
+                            title: string;
+                            subtitle: string;
+                            image: string;
+                            /** @enum {string} */
+                            linkKind: "product" | "category" | "event";
+                            linkId: string;
+                            /** Format: date-time */
+                            startsAt: string;
+                            endsAt: string | null;
+                            position: number;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    createBanner: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    title: string;
+                    subtitle: string;
+                    image: string;
+                    /** @enum {string} */
+                    linkKind: "product" | "category" | "event";
+                    /** Format: uuid */
+                    linkId: string;
+                    /** Format: date-time */
+                    startsAt: string;
+                    /** @description Exclusive */
+                    endsAt: string | null;
+                    position: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        title: string;
+                        subtitle: string;
+                        image: string;
+                        /** @enum {string} */
+                        linkKind: "product" | "category" | "event";
+                        linkId: string;
+                        /** Format: date-time */
+                        startsAt: string;
+                        endsAt: string | null;
+                        position: number;
+                    };
+                };
+            };
+        };
+    };
+    getStaffBanner: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        title: string;
+                        subtitle: string;
+                        image: string;
+                        /** @enum {string} */
+                        linkKind: "product" | "category" | "event";
+                        linkId: string;
+                        /** Format: date-time */
+                        startsAt: string;
+                        endsAt: string | null;
+                        position: number;
+                    };
+                };
+            };
+        };
+    };
+    updateBanner: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    title: string;
+                    subtitle: string;
+                    image: string;
+                    /** @enum {string} */
+                    linkKind: "product" | "category" | "event";
+                    /** Format: uuid */
+                    linkId: string;
+                    /** Format: date-time */
+                    startsAt: string;
+                    /** @description Exclusive */
+                    endsAt: string | null;
+                    position: number;
+                    /** @description The version that the editor loaded */
+                    version: number;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        id: string;
+                        version: number;
+                        title: string;
+                        subtitle: string;
+                        image: string;
+                        /** @enum {string} */
+                        linkKind: "product" | "category" | "event";
+                        linkId: string;
+                        /** Format: date-time */
+                        startsAt: string;
+                        endsAt: string | null;
+                        position: number;
+                    };
+                };
+            };
+        };
+    };
+    deleteBanner: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
                 };
             };
         };

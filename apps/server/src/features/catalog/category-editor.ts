@@ -21,7 +21,11 @@ export const registerCategoryEditor = defineEditorRoutes({
     return fetchSortedPage(context, categories, 'byPosition', query);
   },
   find: ({ db }, id) => db.selectFrom('categories').selectAll().where('id', '=', id).executeTakeFirst(),
-  insert: ({ db }, id, input) => db.insertInto('categories').values({ id, ...input }).execute(),
+  insert: ({ db }, id, input) =>
+    db
+      .insertInto('categories')
+      .values({ id, ...input })
+      .execute(),
   update: ({ db }, id, input) => db.updateTable('categories').set(input).where('id', '=', id).execute(),
   invalidateCaches(tx) {
     announceCatalogChange(tx, 'all');

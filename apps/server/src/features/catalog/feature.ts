@@ -8,7 +8,13 @@ import { registerSellerEditor } from './seller-editor.ts';
 import { registerStaffCatalogRoutes } from './staff-routes.ts';
 
 export const catalogFeature: Feature = {
-  routes: [registerCatalogRoutes, registerStaffCatalogRoutes, registerProductEditor, registerCategoryEditor, registerSellerEditor],
+  routes: [
+    registerCatalogRoutes,
+    registerStaffCatalogRoutes,
+    registerProductEditor,
+    registerCategoryEditor,
+    registerSellerEditor,
+  ],
   onStart(context) {
     onCatalogChange(context, (changeContext, productIds) => {
       if (productIds === 'all') categoriesCache.invalidate(changeContext);

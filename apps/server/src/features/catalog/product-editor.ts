@@ -25,7 +25,10 @@ export const registerProductEditor = defineEditorRoutes({
   list: listStaffProducts,
   find: findStaffProduct,
   async insert(tx, id, { options, openingStock, ...columns }) {
-    await tx.db.insertInto('products').values({ id, ...columns, createdAt: tx.clock.now() }).execute();
+    await tx.db
+      .insertInto('products')
+      .values({ id, ...columns, createdAt: tx.clock.now() })
+      .execute();
     await saveSkus(tx, id, { options, openingStock });
   },
   async update(tx, id, { options, openingStock, ...columns }) {

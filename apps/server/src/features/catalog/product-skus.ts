@@ -26,12 +26,22 @@ async function assignOptionIds({ db }: TransactionContext, productId: string, op
   }));
 }
 
-async function replaceOptions({ db }: TransactionContext, productId: string, options: (OptionInput & { id: string })[]) {
-  await db.updateTable('productOptions').set({ isRemoved: true }).where('productId', '=', productId).execute();
+async function replaceOptions(
+  { db }: TransactionContext,
+  productId: string,
+  options: (OptionInput & { id: string })[],
+) {
+  await db
+    .updateTable('productOptions')
+    .set({ isRemoved: true })
+    .where('productId', '=', productId)
+    .execute();
   if (options.length === 0) return;
   await db
     .insertInto('productOptions')
-    .values(options.map(({ id, label, extraPrice }, position) => ({ id, productId, label, extraPrice, position })))
+    .values(
+      options.map(({ id, label, extraPrice }, position) => ({ id, productId, label, extraPrice, position })),
+    )
     .onConflict((conflict) =>
       conflict.column('id').doUpdateSet((eb) => ({
         label: eb.ref('excluded.label'),

@@ -22,7 +22,11 @@ export const registerSellerEditor = defineEditorRoutes({
     return fetchSortedPage(context, sellers, 'byText', query);
   },
   find: getSeller,
-  insert: ({ db }, id, input) => db.insertInto('sellers').values({ id, ...input }).execute(),
+  insert: ({ db }, id, input) =>
+    db
+      .insertInto('sellers')
+      .values({ id, ...input })
+      .execute(),
   update: ({ db }, id, input) => db.updateTable('sellers').set(input).where('id', '=', id).execute(),
   invalidateCaches(tx) {
     announceCatalogChange(tx, 'all');

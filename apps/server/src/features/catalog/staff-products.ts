@@ -7,7 +7,10 @@ import { searchProducts } from '../console/search-products.ts';
 
 const totalStock = sql<number>`(select coalesce(sum(stock), 0) from current_skus where product_id = products.id)`;
 
-export async function listStaffProducts(context: Context, { status, categoryId, ...query }: StaffProductQuery) {
+export async function listStaffProducts(
+  context: Context,
+  { status, categoryId, ...query }: StaffProductQuery,
+) {
   let products = context.db.selectFrom('products').select(['id', 'code', 'title', 'createdAt as sortKey']);
   if (status) products = products.where('status', '=', status);
   if (categoryId) products = products.where('categoryId', '=', categoryId);

@@ -1,4 +1,9 @@
-import { staffProductSchema, stockAdjustmentInputSchema, stockAdjustmentSchema, uploadedPictureSchema } from '@mall/core/contract/catalog-staff';
+import {
+  staffProductSchema,
+  stockAdjustmentInputSchema,
+  stockAdjustmentSchema,
+  uploadedPictureSchema,
+} from '@mall/core/contract/catalog-staff';
 import { idParamsSchema } from '@mall/core/contract/fields';
 import { createPageSchema, pageQuerySchema } from '@mall/core/contract/pagination';
 import { requireFound } from '../../platform/api-error.ts';

@@ -29,12 +29,22 @@ export function adjustStock(
     const { stock } = requireFound(level, 'SKU');
     const stockAfter = stock + delta;
     if (stockAfter < 0) {
-      throw new ApiError('stockBelowZero', `delta ${delta} exceeds the stock of ${stock}`, { details: { stock } });
+      throw new ApiError('stockBelowZero', `delta ${delta} exceeds the stock of ${stock}`, {
+        details: { stock },
+      });
     }
 
     await tx.db
       .insertInto('stockAdjustments')
-      .values({ productId, skuId, delta, stockAfter, reason, staffId: intent.userId, createdAt: tx.clock.now() })
+      .values({
+        productId,
+        skuId,
+        delta,
+        stockAfter,
+        reason,
+        staffId: intent.userId,
+        createdAt: tx.clock.now(),
+      })
       .execute();
     await moveStock(tx, `adjustment:${id}`, [{ skuId, delta }]);
   });

@@ -95,7 +95,9 @@ function registerEditorRoutes(api: Api, context: Context, editor: Editor): void 
 }
 
 /** Returns an entry for a feature's `routes`. The editor's functions take their types from its schemas. */
-export function defineEditorRoutes<Input extends object, Item, Query, Row>(editor: Editor<Input, Item, Query, Row>) {
+export function defineEditorRoutes<Input extends object, Item, Query, Row>(
+  editor: Editor<Input, Item, Query, Row>,
+) {
   return (api: Api, context: Context): void => {
     registerEditorRoutes(api, context, editor);
   };

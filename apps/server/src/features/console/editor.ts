@@ -43,7 +43,12 @@ function toFieldError(editor: Editor, error: unknown): unknown {
 }
 
 /** Returns the record's id, which a repeat of `intent` gets too. */
-export async function createRecord(context: Context, editor: Editor, intent: Intent, input: object): Promise<string> {
+export async function createRecord(
+  context: Context,
+  editor: Editor,
+  intent: Intent,
+  input: object,
+): Promise<string> {
   try {
     return await runTransaction(context, async (tx) => {
       const { id, isNew } = await claimIntent(tx, intent);
@@ -83,6 +88,9 @@ export async function deleteRecord(context: Context, editor: Editor, id: string)
     });
   } catch (error) {
     if (!(error instanceof DatabaseError) || error.code !== FOREIGN_KEY_VIOLATION) throw error;
-    throw new ApiError('recordInUse', `${editor.name} ${id} is referenced by ${error.table ?? 'another table'}`);
+    throw new ApiError(
+      'recordInUse',
+      `${editor.name} ${id} is referenced by ${error.table ?? 'another table'}`,
+    );
   }
 }

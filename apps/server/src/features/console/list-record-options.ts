@@ -62,7 +62,16 @@ const sources: Record<Exclude<RecordKind, 'products'>, RecordSource> = {
   },
   events: {
     isChronological: true,
-    select: (db) => db.selectFrom('events').select(['id', 'title as label', nullText.as('description'), nullText.as('image'), 'applyUntil as sortKey']),
+    select: (db) =>
+      db
+        .selectFrom('events')
+        .select([
+          'id',
+          'title as label',
+          nullText.as('description'),
+          nullText.as('image'),
+          'applyUntil as sortKey',
+        ]),
   },
   liveStreams: {
     isChronological: true,
@@ -89,7 +98,11 @@ function listProductOptions(context: Context, { ids, ...query }: RecordOptionsQu
 }
 
 /** The options of a record picker. */
-export function listRecordOptions(context: Context, kind: RecordKind, query: RecordOptionsQuery): Promise<Page<RecordOption>> {
+export function listRecordOptions(
+  context: Context,
+  kind: RecordKind,
+  query: RecordOptionsQuery,
+): Promise<Page<RecordOption>> {
   if (kind === 'products') return listProductOptions(context, query);
 
   const { select, isChronological } = sources[kind];

@@ -1,7 +1,13 @@
 import type { Page, PageQuery } from '@mall/core/contract/pagination';
 import { sql, type Expression } from 'kysely';
 import type { Context } from '../../platform/context.ts';
-import { fetchSortedPage, matchesSearch, selectSortedRows, splitWords, type SortedRow } from './sorted-page.ts';
+import {
+  fetchSortedPage,
+  matchesSearch,
+  selectSortedRows,
+  splitWords,
+  type SortedRow,
+} from './sorted-page.ts';
 
 /** A search counts as common when at least one in this many products matches it. */
 const SCANNED_ROWS_PER_RESULT = 50;

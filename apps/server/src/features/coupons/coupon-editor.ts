@@ -1,4 +1,8 @@
-import { couponInputSchema, staffCouponQuerySchema, staffCouponSchema } from '@mall/core/contract/coupons-staff';
+import {
+  couponInputSchema,
+  staffCouponQuerySchema,
+  staffCouponSchema,
+} from '@mall/core/contract/coupons-staff';
 import { defineEditorRoutes } from '../console/editor-routes.ts';
 import { fetchSortedPage, matchesSearch } from '../console/sorted-page.ts';
 import { productCouponsCache } from './product-coupons.ts';

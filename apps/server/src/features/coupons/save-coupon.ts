@@ -54,7 +54,10 @@ async function countCopies({ db }: Context, couponId: string): Promise<number> {
 
 export async function insertCoupon(tx: TransactionContext, id: string, input: CouponInput): Promise<void> {
   const coupon = await applyBroadcastTimes(tx, input);
-  await tx.db.insertInto('coupons').values({ id, ...coupon, createdAt: tx.clock.now() }).execute();
+  await tx.db
+    .insertInto('coupons')
+    .values({ id, ...coupon, createdAt: tx.clock.now() })
+    .execute();
 }
 
 export async function updateCoupon(tx: TransactionContext, id: string, input: CouponInput): Promise<void> {
@@ -71,5 +74,9 @@ export async function updateCoupon(tx: TransactionContext, id: string, input: Co
     const message = `totalLimit is below the ${claimedCount} copies issued`;
     throw createFieldError('couponLimitBelowIssued', 'totalLimit', message, { claimedCount });
   }
-  await tx.db.updateTable('coupons').set({ ...edited, claimedCount }).where('id', '=', id).execute();
+  await tx.db
+    .updateTable('coupons')
+    .set({ ...edited, claimedCount })
+    .where('id', '=', id)
+    .execute();
 }

@@ -27,7 +27,11 @@ export const registerHolidayEditor = defineEditorRoutes({
     return fetchSortedPage(context, upcomingHolidays, 'byDay', query);
   },
   find: ({ db }, id) => db.selectFrom('holidays').selectAll().where('id', '=', id).executeTakeFirst(),
-  insert: ({ db }, id, input) => db.insertInto('holidays').values({ id, ...input }).execute(),
+  insert: ({ db }, id, input) =>
+    db
+      .insertInto('holidays')
+      .values({ id, ...input })
+      .execute(),
   update: ({ db }, id, input) => db.updateTable('holidays').set(input).where('id', '=', id).execute(),
   invalidateCaches: holidaysCache.invalidate,
 });

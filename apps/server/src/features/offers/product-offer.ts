@@ -24,7 +24,12 @@ function listOptions(product: ProductSummary): ProductOffer['options'] {
   });
 }
 
-async function buildProductOffer(context: Context, viewer: Shopper, product: ProductSummary, broadcastId: string | null): Promise<ProductOffer> {
+async function buildProductOffer(
+  context: Context,
+  viewer: Shopper,
+  product: ProductSummary,
+  broadcastId: string | null,
+): Promise<ProductOffer> {
   const productId = product.id;
   const terms = await loadOfferTerms(context, viewer, [product]);
   const card = buildProductCard(product, terms);
@@ -60,7 +65,11 @@ export async function getProductOffer(
 }
 
 /** For staff only: it also shows a draft or hidden product, as if it were on sale. */
-export async function getPreviewOffer(context: Context, viewer: Shopper, productId: string): Promise<ProductOffer> {
+export async function getPreviewOffer(
+  context: Context,
+  viewer: Shopper,
+  productId: string,
+): Promise<ProductOffer> {
   const product = requireFound(await findPreviewSummary(context, productId), 'Product');
   return buildProductOffer(context, viewer, product, null);
 }

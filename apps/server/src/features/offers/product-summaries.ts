@@ -67,7 +67,10 @@ function toSummary(row: InferResult<ReturnType<typeof selectSummaries>>[number])
 export type ProductSummary = ReturnType<typeof toSummary>;
 
 /** The summary that a draft or hidden product would have on sale, and the current one of any other. */
-export async function findPreviewSummary(context: Context, productId: string): Promise<ProductSummary | undefined> {
+export async function findPreviewSummary(
+  context: Context,
+  productId: string,
+): Promise<ProductSummary | undefined> {
   const row = await selectSummaries(context, [productId]).executeTakeFirst();
   return row && toSummary({ ...row, status: row.status === 'soldOut' ? 'soldOut' : 'onSale' });
 }

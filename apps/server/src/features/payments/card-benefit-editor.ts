@@ -13,7 +13,9 @@ function selectBenefits(context: Context) {
     .selectAll()
     .select((eb) => [
       'validTo as sortKey',
-      eb('paymentMethod', '=', anyOf(listOfferedMethods(context))).$castTo<boolean>().as('isMethodOffered'),
+      eb('paymentMethod', '=', anyOf(listOfferedMethods(context)))
+        .$castTo<boolean>()
+        .as('isMethodOffered'),
     ]);
 }
 
@@ -26,7 +28,11 @@ export const registerCardBenefitEditor = defineEditorRoutes({
   rowSchema: staffCardBenefitSchema,
   list: (context, query) => fetchSortedPage(context, selectBenefits(context), 'latestFirst', query),
   find: (context, id) => selectBenefits(context).where('id', '=', id).executeTakeFirst(),
-  insert: ({ db }, id, input) => db.insertInto('cardBenefits').values({ id, ...input }).execute(),
+  insert: ({ db }, id, input) =>
+    db
+      .insertInto('cardBenefits')
+      .values({ id, ...input })
+      .execute(),
   update: ({ db }, id, input) => db.updateTable('cardBenefits').set(input).where('id', '=', id).execute(),
   invalidateCaches: cardBenefitsCache.invalidate,
 });

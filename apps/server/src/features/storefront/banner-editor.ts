@@ -11,7 +11,11 @@ export const registerBannerEditor = defineEditorRoutes({
   recordSchema: staffBannerSchema,
   querySchema: staffListQuerySchema,
   rowSchema: staffBannerSchema,
-  constraintFields: { banners_product_id_fkey: 'linkId', banners_category_id_fkey: 'linkId', banners_event_id_fkey: 'linkId' },
+  constraintFields: {
+    banners_product_id_fkey: 'linkId',
+    banners_category_id_fkey: 'linkId',
+    banners_event_id_fkey: 'linkId',
+  },
   list(context, query) {
     const banners = context.db
       .selectFrom('banners')
@@ -21,7 +25,11 @@ export const registerBannerEditor = defineEditorRoutes({
     return fetchSortedPage(context, banners, 'byPosition', query);
   },
   find: ({ db }, id) => db.selectFrom('banners').selectAll().where('id', '=', id).executeTakeFirst(),
-  insert: ({ db }, id, input) => db.insertInto('banners').values({ id, ...input }).execute(),
+  insert: ({ db }, id, input) =>
+    db
+      .insertInto('banners')
+      .values({ id, ...input })
+      .execute(),
   update: ({ db }, id, input) => db.updateTable('banners').set(input).where('id', '=', id).execute(),
   invalidateCaches: bannersCache.invalidate,
 });

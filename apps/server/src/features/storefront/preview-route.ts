@@ -12,7 +12,8 @@ export function registerPreviewRoute(api: Api, context: Context): void {
       config: { access: 'merchandiser' },
       schema: {
         operationId: 'previewProduct',
-        summary: 'Get Product Detail as a guest sees it, with a draft or hidden product as if it were on sale',
+        summary:
+          'Get Product Detail as a guest sees it, with a draft or hidden product as if it were on sale',
         params: idParamsSchema,
         response: { 200: productDetailSchema },
       },

@@ -34,11 +34,23 @@ function CategoryForm({ id }: { id: string }) {
       fields={[
         { name: 'name', type: 'text', label: t('category.name'), half: true },
         { name: 'englishName', type: 'text', label: t('category.englishName'), half: true },
-        { name: 'image', type: 'custom', label: t('category.picture'), render: (form, path) => <PictureInput {...form.fieldAt<string | null>(path)} /> },
-        { name: 'position', type: 'number', label: tConsole('form.position'), hint: tConsole('form.positionHint') },
+        {
+          name: 'image',
+          type: 'custom',
+          label: t('category.picture'),
+          render: (form, path) => <PictureInput {...form.fieldAt<string | null>(path)} />,
+        },
+        {
+          name: 'position',
+          type: 'number',
+          label: tConsole('form.position'),
+          hint: tConsole('form.positionHint'),
+        },
       ]}
       create={(body, header) => api.post('/api/staff/categories', { params: { header }, body })}
-      update={(body, { version }) => api.put('/api/staff/categories/{id}', { params, body: { ...body, version } })}
+      update={(body, { version }) =>
+        api.put('/api/staff/categories/{id}', { params, body: { ...body, version } })
+      }
       remove={() => api.delete('/api/staff/categories/{id}', { params })}
     />
   );

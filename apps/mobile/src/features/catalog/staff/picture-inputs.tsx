@@ -40,8 +40,22 @@ function UploadButton({ label, maxCount, onUploaded }: UploadButtonProps) {
   const upload = useMutation({ mutationFn: uploadPictures, onSuccess: (paths) => onUploaded(paths) });
   return (
     <>
-      <Button variant="outline" size="small" icon={ImagePlus} label={label} disabled={maxCount === 0} loading={upload.isPending} requiresNetwork onPress={() => setIsSheetOpen(true)} />
-      <PhotoSourceSheet visible={isSheetOpen} maxCount={maxCount} onPick={(uris) => upload.mutate(uris.slice(0, maxCount))} onClose={() => setIsSheetOpen(false)} />
+      <Button
+        variant="outline"
+        size="small"
+        icon={ImagePlus}
+        label={label}
+        disabled={maxCount === 0}
+        loading={upload.isPending}
+        requiresNetwork
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <PhotoSourceSheet
+        visible={isSheetOpen}
+        maxCount={maxCount}
+        onPick={(uris) => upload.mutate(uris.slice(0, maxCount))}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }
@@ -51,7 +65,11 @@ export function PictureInput({ value, onChange }: FieldBinding<string | null>) {
   return (
     <Row wrap gap={12}>
       {value !== null && <Picture path={value} width={THUMBNAIL_WIDTH} />}
-      <UploadButton label={t(value === null ? 'pictures.add' : 'pictures.replace')} maxCount={1} onUploaded={([path]) => onChange(path ?? value)} />
+      <UploadButton
+        label={t(value === null ? 'pictures.add' : 'pictures.replace')}
+        maxCount={1}
+        onUploaded={([path]) => onChange(path ?? value)}
+      />
     </Row>
   );
 }
@@ -71,7 +89,11 @@ export function PicturesInput({ value: paths, onChange }: FieldBinding<string[]>
           );
         })}
       </Row>
-      <UploadButton label={t('pictures.add')} maxCount={MAX_PRODUCT_PICTURES - paths.length} onUploaded={(newPaths) => onChange([...paths, ...newPaths])} />
+      <UploadButton
+        label={t('pictures.add')}
+        maxCount={MAX_PRODUCT_PICTURES - paths.length}
+        onUploaded={(newPaths) => onChange([...paths, ...newPaths])}
+      />
     </Stack>
   );
 }

@@ -16,8 +16,16 @@ import { useStatusOptions } from './use-status-options';
 function useProductFields(isNew: boolean): FieldList<ProductValues> {
   const t = useCatalogEditorStrings();
   const statusOptions = useStatusOptions();
-  const shippingOptions = shippingTypeSchema.options.map((value) => ({ value, label: t(`shippingTypes.${value}`) }));
-  const openingStockField = { name: 'openingStock', type: 'number', label: t('product.openingStock'), half: true } as const;
+  const shippingOptions = shippingTypeSchema.options.map((value) => ({
+    value,
+    label: t(`shippingTypes.${value}`),
+  }));
+  const openingStockField = {
+    name: 'openingStock',
+    type: 'number',
+    label: t('product.openingStock'),
+    half: true,
+  } as const;
 
   return ({ options }) => [
     { name: 'title', type: 'text', label: t('product.title') },
@@ -27,11 +35,40 @@ function useProductFields(isNew: boolean): FieldList<ProductValues> {
     { name: 'sellerId', type: 'record', kind: 'sellers', label: t('product.seller'), half: true },
     { name: 'listPrice', type: 'won', label: t('product.listPrice'), half: true },
     { name: 'salePrice', type: 'won', label: t('product.salePrice'), half: true },
-    { name: 'images', type: 'custom', label: t('product.pictures'), hint: t('product.picturesHint'), render: (form) => <PicturesInput {...form.field('images')} /> },
-    { name: 'description', type: 'multiline', label: t('product.description'), characterLimit: MAX_DESCRIPTION_LENGTH },
-    { name: 'shippingType', type: 'select', label: t('product.shippingType'), options: shippingOptions, half: true },
-    { name: 'leadDays', type: 'number', label: t('product.leadDays'), unit: t('product.leadDaysUnit'), half: true },
-    { name: 'perMemberLimit', type: 'number', label: t('product.perMemberLimit'), hint: t('product.perMemberLimitHint'), half: true },
+    {
+      name: 'images',
+      type: 'custom',
+      label: t('product.pictures'),
+      hint: t('product.picturesHint'),
+      render: (form) => <PicturesInput {...form.field('images')} />,
+    },
+    {
+      name: 'description',
+      type: 'multiline',
+      label: t('product.description'),
+      characterLimit: MAX_DESCRIPTION_LENGTH,
+    },
+    {
+      name: 'shippingType',
+      type: 'select',
+      label: t('product.shippingType'),
+      options: shippingOptions,
+      half: true,
+    },
+    {
+      name: 'leadDays',
+      type: 'number',
+      label: t('product.leadDays'),
+      unit: t('product.leadDaysUnit'),
+      half: true,
+    },
+    {
+      name: 'perMemberLimit',
+      type: 'number',
+      label: t('product.perMemberLimit'),
+      hint: t('product.perMemberLimitHint'),
+      half: true,
+    },
     { ...openingStockField, hidden: !isNew || options.length > 0 },
     {
       name: 'options',
@@ -65,11 +102,19 @@ export function ProductForm({ id }: { id: string }) {
       getTitle={(product) => product?.title ?? t('product.create')}
       fields={fields}
       renderActions={() => (
-        <Button variant="text" size="small" icon={Eye} label={t('product.preview')} onPress={() => navigation.push('ProductPreview', { productId: id })} />
+        <Button
+          variant="text"
+          size="small"
+          icon={Eye}
+          label={t('product.preview')}
+          onPress={() => navigation.push('ProductPreview', { productId: id })}
+        />
       )}
       renderHeader={(product) => product && <StockPanel product={product} />}
       create={(body, header) => api.post('/api/staff/products', { params: { header }, body })}
-      update={(body, { version }) => api.put('/api/staff/products/{id}', { params, body: { ...body, version } })}
+      update={(body, { version }) =>
+        api.put('/api/staff/products/{id}', { params, body: { ...body, version } })
+      }
       remove={() => api.delete('/api/staff/products/{id}', { params })}
     />
   );

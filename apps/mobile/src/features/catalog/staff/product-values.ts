@@ -20,7 +20,8 @@ export function toProductValues(product: StaffProduct | undefined) {
     leadDays: product?.leadDays ?? DEFAULT_LEAD_DAYS,
     perMemberLimit: product?.perMemberLimit ?? null,
     description: product?.description ?? '',
-    options: product?.options.map(({ id, label, extraPrice }) => ({ ...emptyOption, id, label, extraPrice })) ?? [],
+    options:
+      product?.options.map(({ id, label, extraPrice }) => ({ ...emptyOption, id, label, extraPrice })) ?? [],
     openingStock: 0,
   };
 }

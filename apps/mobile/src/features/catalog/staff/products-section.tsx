@@ -17,7 +17,10 @@ export default function ProductsSection() {
   const getCategoryName = useCategoryName();
   const statusOptions = useStatusOptions();
   const categories = useCategories().data ?? [];
-  const categoryOptions = categories.map((category) => ({ value: category.id, label: getCategoryName(category) }));
+  const categoryOptions = categories.map((category) => ({
+    value: category.id,
+    label: getCategoryName(category),
+  }));
 
   return (
     <RecordList
@@ -29,11 +32,23 @@ export default function ProductsSection() {
       }}
       fetchPage={(query) => api.get('/api/staff/products', { params: { query } })}
       columns={[
-        { title: t('product.title'), flex: 3.5, render: ({ image, title }) => <PictureCell path={image} title={title} /> },
+        {
+          title: t('product.title'),
+          flex: 3.5,
+          render: ({ image, title }) => <PictureCell path={image} title={title} />,
+        },
         { title: t('product.code'), tableOnly: true, render: (product) => product.code },
         { title: t('product.seller'), tableOnly: true, render: (product) => product.sellerName },
-        { title: t('product.status'), render: ({ status }) => <Badge label={t(`statuses.${status}`)} tone={statusTones[status]} /> },
-        { title: t('product.salePrice'), flex: 1.2, align: 'right', render: (product) => format.won(product.salePrice) },
+        {
+          title: t('product.status'),
+          render: ({ status }) => <Badge label={t(`statuses.${status}`)} tone={statusTones[status]} />,
+        },
+        {
+          title: t('product.salePrice'),
+          flex: 1.2,
+          align: 'right',
+          render: (product) => format.won(product.salePrice),
+        },
         { title: t('stock.title'), flex: 0.6, align: 'right', render: (product) => product.stock },
       ]}
       createLabel={t('product.create')}

@@ -37,14 +37,22 @@ function SellerForm({ id }: { id: string }) {
       fields={[
         { name: 'name', type: 'text', label: tSeller('name'), half: true },
         { name: 'representative', type: 'text', label: tSeller('representative'), half: true },
-        { name: 'businessNumber', type: 'text', kind: 'digits', label: tSeller('businessNumber'), half: true },
+        {
+          name: 'businessNumber',
+          type: 'text',
+          kind: 'digits',
+          label: tSeller('businessNumber'),
+          half: true,
+        },
         { name: 'mailOrderNumber', type: 'text', label: tSeller('mailOrderNumber'), half: true },
         { name: 'address', type: 'text', label: tSeller('address') },
         { name: 'phone', type: 'text', kind: 'phone', label: tSeller('phone'), half: true },
         { name: 'email', type: 'text', kind: 'email', label: tSeller('email'), half: true },
       ]}
       create={(body, header) => api.post('/api/staff/sellers', { params: { header }, body })}
-      update={(body, { version }) => api.put('/api/staff/sellers/{id}', { params, body: { ...body, version } })}
+      update={(body, { version }) =>
+        api.put('/api/staff/sellers/{id}', { params, body: { ...body, version } })
+      }
       remove={() => api.delete('/api/staff/sellers/{id}', { params })}
     />
   );

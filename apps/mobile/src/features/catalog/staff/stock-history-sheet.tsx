@@ -14,7 +14,10 @@ export function StockHistorySheet({ productId, onClose }: { productId: string; o
   const query = useInfiniteQuery({
     queryKey: ['staff', 'stock-adjustments', productId],
     queryFn: ({ pageParam, signal }) =>
-      api.get('/api/staff/products/{id}/stock-adjustments', { params: { path: { id: productId }, query: { cursor: pageParam } }, signal }),
+      api.get('/api/staff/products/{id}/stock-adjustments', {
+        params: { path: { id: productId }, query: { cursor: pageParam } },
+        signal,
+      }),
     ...cursorPaging,
   });
 
@@ -28,7 +31,10 @@ export function StockHistorySheet({ productId, onClose }: { productId: string; o
           <ListRow
             title={optionLabel === null ? reason : `${optionLabel} · ${reason}`}
             description={`${staffName} · ${format.dateTime(createdAt)}`}
-            value={t('stock.result', { delta: `${delta > 0 ? '+' : ''}${format.number(delta)}`, stock: format.number(stockAfter) })}
+            value={t('stock.result', {
+              delta: `${delta > 0 ? '+' : ''}${format.number(delta)}`,
+              stock: format.number(stockAfter),
+            })}
           />
         )}
         empty={<EmptyState title={t('stock.noHistory')} />}

@@ -23,11 +23,19 @@ function AdjustStockAction({ product: { id, options } }: { product: StaffProduct
       messages={{ delta: t('stock.zeroDelta') }}
       initialValues={{ skuId: hasOptions ? null : id, delta: null, reason: '' }}
       fields={[
-        { name: 'skuId', type: 'select', label: t('product.option'), options: options.map((option) => ({ value: option.id, label: option.label })), hidden: !hasOptions },
+        {
+          name: 'skuId',
+          type: 'select',
+          label: t('product.option'),
+          options: options.map((option) => ({ value: option.id, label: option.label })),
+          hidden: !hasOptions,
+        },
         { name: 'delta', type: 'number', signed: true, label: t('stock.delta'), hint: t('stock.deltaHint') },
         { name: 'reason', type: 'text', label: tConsole('action.reason') },
       ]}
-      run={(body, header) => api.post('/api/staff/products/{id}/stock-adjustments', { params: { path: { id }, header }, body })}
+      run={(body, header) =>
+        api.post('/api/staff/products/{id}/stock-adjustments', { params: { path: { id }, header }, body })
+      }
     />
   );
 }
@@ -44,7 +52,12 @@ export function StockPanel({ product }: { product: StaffProduct }) {
       ))}
       <Row wrap gap={8}>
         <AdjustStockAction product={product} />
-        <Button variant="text" size="small" label={t('stock.history')} onPress={() => setIsHistoryOpen(true)} />
+        <Button
+          variant="text"
+          size="small"
+          label={t('stock.history')}
+          onPress={() => setIsHistoryOpen(true)}
+        />
       </Row>
       {isHistoryOpen && <StockHistorySheet productId={product.id} onClose={() => setIsHistoryOpen(false)} />}
     </Card>

@@ -28,7 +28,8 @@ export const useCatalogEditorStrings = defineStrings('catalogEditor', {
       duplicateOption: '옵션명은 삭제한 옵션을 포함해 서로 달라야 해요.',
       openingStock: '최초 재고',
       preview: '미리보기',
-      inUse: '주문, 장바구니, 방송, 배너 등에서 쓰고 있어 삭제할 수 없어요. 대신 판매 상태를 숨김으로 바꿔 주세요.',
+      inUse:
+        '주문, 장바구니, 방송, 배너 등에서 쓰고 있어 삭제할 수 없어요. 대신 판매 상태를 숨김으로 바꿔 주세요.',
     },
     statuses: { draft: '임시 저장', onSale: '판매 중', soldOut: '품절', hidden: '숨김' },
     shippingTypes: { fast: '빠른 배송', standard: '일반 배송' },
@@ -88,13 +89,15 @@ export const useCatalogEditorStrings = defineStrings('catalogEditor', {
       duplicateOption: 'Each option needs its own name, counting removed options too.',
       openingStock: 'Opening stock',
       preview: 'Preview',
-      inUse: "Orders, carts, broadcasts or banners use this product, so it can't be deleted. Set its status to Hidden instead.",
+      inUse:
+        "Orders, carts, broadcasts or banners use this product, so it can't be deleted. Set its status to Hidden instead.",
     },
     statuses: { draft: 'Draft', onSale: 'On sale', soldOut: 'Sold out', hidden: 'Hidden' },
     shippingTypes: { fast: 'Fast', standard: 'Standard' },
     stock: {
       title: 'Stock',
-      explanation: 'Stock is only added to or subtracted from, so sales in the meantime are never overwritten.',
+      explanation:
+        'Stock is only added to or subtracted from, so sales in the meantime are never overwritten.',
       current: 'In stock',
       adjust: 'Adjust stock',
       delta: 'Change in units',

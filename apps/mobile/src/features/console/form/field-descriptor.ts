@@ -10,11 +10,11 @@ type Control<Values> =
   | { type: 'number'; unit?: string; signed?: boolean }
   | { type: 'won' | 'switch' | 'date' | 'dateTime' }
   | {
- type: 'select';
- options: readonly Option<string | number>[];
- /** The path of a dependent field, which a different choice empties. */
- clears?: string;
- }
+      type: 'select';
+      options: readonly Option<string | number>[];
+      /** The path of a dependent field, which a different choice empties. */
+      clears?: string;
+    }
   | { type: 'record' | 'records'; kind: RecordKind }
   | RowsControl<Values>
   | { type: 'custom'; render: (form: Form<Values>, path: string) => ReactNode };

@@ -43,7 +43,8 @@ export interface EditorDescription<Item, Values, Body> {
 }
 
 function DeletionError({ error, inUseMessage }: { error: Error; inUseMessage: string | undefined }) {
-  if (inUseMessage !== undefined && hasErrorCode(error, 'recordInUse')) return <Notice tone="warning" message={inUseMessage} />;
+  if (inUseMessage !== undefined && hasErrorCode(error, 'recordInUse'))
+    return <Notice tone="warning" message={inUseMessage} />;
   return <ErrorNotice error={error} />;
 }
 
@@ -129,9 +130,9 @@ export function RecordEditor<Item, Values extends object, Body>({
   useConsoleGuard(form.hasUnsavedChanges && !deletion.isPending && !deletion.isSuccess);
 
   function saveRecord() {
- deletion.reset();
- form.submit();
- }
+    deletion.reset();
+    form.submit();
+  }
 
   async function confirmDeletion(deletedRecord: Item) {
     const isConfirmed = await askConfirmation({

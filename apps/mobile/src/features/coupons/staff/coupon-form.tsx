@@ -54,14 +54,64 @@ function useCouponFields(): FieldList<ReturnType<typeof toValues>> {
       ? { name: 'value', type: 'won', label: t('value'), half: true }
       : { name: 'value', type: 'number', unit: '%', label: t('value'), half: true },
     { name: 'minOrder', type: 'won', label: t('minOrder'), half: true },
-    { name: 'maxDiscount', type: 'won', label: t('maxDiscount'), hint: t('noLimitHint'), hidden: kind === 'amount' && maxDiscount === null, half: true },
-    { name: 'productScope', type: 'records', kind: 'products', label: t('productScope'), hint: t('productScopeHint'), nullable: true },
+    {
+      name: 'maxDiscount',
+      type: 'won',
+      label: t('maxDiscount'),
+      hint: t('noLimitHint'),
+      hidden: kind === 'amount' && maxDiscount === null,
+      half: true,
+    },
+    {
+      name: 'productScope',
+      type: 'records',
+      kind: 'products',
+      label: t('productScope'),
+      hint: t('productScopeHint'),
+      nullable: true,
+    },
     { name: 'validFrom', type: 'dateTime', label: t('validFrom'), hidden: broadcastId !== null, half: true },
-    { name: 'validTo', type: 'dateTime', label: t('validTo'), hidden: broadcastId !== null, nullable: true, half: true },
-    { name: 'broadcastId', type: 'record', kind: 'broadcasts', label: t('broadcast'), hint: t('broadcastHint'), nullable: true, half: true },
-    { name: 'validDays', type: 'number', unit: t('dayUnit'), label: t('validDays'), hint: t('validDaysHint'), half: true },
-    { name: 'levelRequired', type: 'select', label: t(source === 'monthly' ? 'exactLevel' : 'lowestLevel'), hint: t('levelHint'), options: levels, hidden: source === 'welcome' || source === 'event', nullable: true },
-    { name: 'perUserLimit', type: 'number', label: t('perUserLimit'), hidden: source !== 'product', half: true },
+    {
+      name: 'validTo',
+      type: 'dateTime',
+      label: t('validTo'),
+      hidden: broadcastId !== null,
+      nullable: true,
+      half: true,
+    },
+    {
+      name: 'broadcastId',
+      type: 'record',
+      kind: 'broadcasts',
+      label: t('broadcast'),
+      hint: t('broadcastHint'),
+      nullable: true,
+      half: true,
+    },
+    {
+      name: 'validDays',
+      type: 'number',
+      unit: t('dayUnit'),
+      label: t('validDays'),
+      hint: t('validDaysHint'),
+      half: true,
+    },
+    {
+      name: 'levelRequired',
+      type: 'select',
+      label: t(source === 'monthly' ? 'exactLevel' : 'lowestLevel'),
+      hint: t('levelHint'),
+      options: levels,
+      hidden: source === 'welcome' || source === 'event',
+      nullable: true,
+    },
+    {
+      name: 'perUserLimit',
+      type: 'number',
+      label: t('perUserLimit'),
+      hidden: source !== 'product',
+      half: true,
+    },
     { name: 'totalLimit', type: 'number', label: t('totalLimit'), hint: t('noLimitHint'), half: true },
   ];
 }
@@ -84,7 +134,9 @@ export function CouponForm({ id }: { id: string }) {
       listLockedFields={(coupon) => (coupon.isIssued ? lockedCouponTerms : [])}
       renderHeader={(coupon) => coupon?.isIssued && <Notice message={t('issuedNotice')} />}
       create={(body, header) => api.post('/api/staff/coupons', { params: { header }, body })}
-      update={(body, { version }) => api.put('/api/staff/coupons/{id}', { params, body: { ...body, version } })}
+      update={(body, { version }) =>
+        api.put('/api/staff/coupons/{id}', { params, body: { ...body, version } })
+      }
       remove={() => api.delete('/api/staff/coupons/{id}', { params })}
     />
   );

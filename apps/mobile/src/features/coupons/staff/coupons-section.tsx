@@ -22,13 +22,23 @@ export default function CouponsSection() {
       columns={[
         { title: t('name'), render: (coupon) => coupon.name },
         { title: t('source'), tableOnly: true, render: (coupon) => t(`sources.${coupon.source}`) },
-        { title: tConsole('period.status'), flex: 0.7, render: ({ validFrom, validTo }) => <PeriodBadge startsAt={validFrom} endsAt={validTo} /> },
+        {
+          title: tConsole('period.status'),
+          flex: 0.7,
+          render: ({ validFrom, validTo }) => <PeriodBadge startsAt={validFrom} endsAt={validTo} />,
+        },
         { title: t('value'), render: (coupon) => describeDiscount(coupon) },
-        { title: t('validTo'), flex: 1.3, tableOnly: true, render: ({ validTo }) => validTo && format.dateTime(validTo) },
+        {
+          title: t('validTo'),
+          flex: 1.3,
+          tableOnly: true,
+          render: ({ validTo }) => validTo && format.dateTime(validTo),
+        },
         {
           title: t('totalLimit'),
           align: 'right',
-          render: ({ claimedCount, totalLimit }) => totalLimit !== null && `${format.number(claimedCount)} / ${format.number(totalLimit)}`,
+          render: ({ claimedCount, totalLimit }) =>
+            totalLimit !== null && `${format.number(claimedCount)} / ${format.number(totalLimit)}`,
         },
       ]}
       createLabel={t('create')}

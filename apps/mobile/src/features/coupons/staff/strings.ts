@@ -6,7 +6,12 @@ export const useCouponEditorStrings = defineStrings('couponEditor', {
     search: '쿠폰명 검색',
     name: '쿠폰명',
     source: '발급 방식',
-    sources: { product: '고객이 직접 받기', welcome: '가입 축하', monthly: '매월 등급 쿠폰', event: '이벤트' },
+    sources: {
+      product: '고객이 직접 받기',
+      welcome: '가입 축하',
+      monthly: '매월 등급 쿠폰',
+      event: '이벤트',
+    },
     appliesTo: '적용 대상',
     targets: { line: '상품 하나', cart: '장바구니' },
     kind: '할인 방식',
@@ -31,7 +36,8 @@ export const useCouponEditorStrings = defineStrings('couponEditor', {
     perUserLimit: '1인당 받을 수 있는 횟수',
     totalLimit: '선착순 수량',
     noLimitHint: '비워 두면 제한이 없어요.',
-    issuedNotice: '이미 받은 고객이 있어 할인 조건은 바꿀 수 없어요. 대상 상품을 더하거나 종료 일시와 수량은 바꿀 수 있어요.',
+    issuedNotice:
+      '이미 받은 고객이 있어 할인 조건은 바꿀 수 없어요. 대상 상품을 더하거나 종료 일시와 수량은 바꿀 수 있어요.',
     inUse: '받은 고객이나 연결된 이벤트가 있어 삭제할 수 없어요. 대신 종료 일시를 앞당겨 주세요.',
   },
   en: {
@@ -39,7 +45,12 @@ export const useCouponEditorStrings = defineStrings('couponEditor', {
     search: 'Search coupon names',
     name: 'Name',
     source: 'How members get it',
-    sources: { product: 'Members claim it', welcome: 'At sign-up', monthly: 'Monthly, by level', event: 'From an event' },
+    sources: {
+      product: 'Members claim it',
+      welcome: 'At sign-up',
+      monthly: 'Monthly, by level',
+      event: 'From an event',
+    },
     appliesTo: 'Applies to',
     targets: { line: 'One product', cart: 'The cart' },
     kind: 'Type',
@@ -64,7 +75,8 @@ export const useCouponEditorStrings = defineStrings('couponEditor', {
     perUserLimit: 'Claims per member',
     totalLimit: 'First-come limit',
     noLimitHint: 'Leave empty for no limit.',
-    issuedNotice: 'Members already have this coupon, so its discount is locked. You can still add products and change its end and limits.',
+    issuedNotice:
+      'Members already have this coupon, so its discount is locked. You can still add products and change its end and limits.',
     inUse: "Members or an event have this coupon, so it can't be deleted. Bring its end forward instead.",
   },
 });

@@ -28,7 +28,9 @@ function HolidayForm({ id }: { id: string }) {
         { name: 'day', type: 'date', label: t('day'), hint: t('dayHint') },
       ]}
       create={(body, header) => api.post('/api/staff/holidays', { params: { header }, body })}
-      update={(body, { version }) => api.put('/api/staff/holidays/{id}', { params, body: { ...body, version } })}
+      update={(body, { version }) =>
+        api.put('/api/staff/holidays/{id}', { params, body: { ...body, version } })
+      }
       remove={() => api.delete('/api/staff/holidays/{id}', { params })}
     />
   );

@@ -26,14 +26,18 @@ function toValues(benefit: CardBenefit | undefined) {
 
 function useBenefitTitle() {
   const t = usePaymentStrings();
-  return ({ paymentMethod, discountPercent }: CardBenefit) => `${t(`method.${paymentMethod}`)} ${discountPercent}%`;
+  return ({ paymentMethod, discountPercent }: CardBenefit) =>
+    `${t(`method.${paymentMethod}`)} ${discountPercent}%`;
 }
 
 function CardBenefitForm({ id }: { id: string }) {
   const t = useCardBenefitStrings();
   const tPayments = usePaymentStrings();
   const getBenefitTitle = useBenefitTitle();
-  const methods = paymentMethodSchema.options.map((value) => ({ value, label: tPayments(`method.${value}`) }));
+  const methods = paymentMethodSchema.options.map((value) => ({
+    value,
+    label: tPayments(`method.${value}`),
+  }));
   const params = { path: { id } };
   return (
     <RecordForm
@@ -43,7 +47,9 @@ function CardBenefitForm({ id }: { id: string }) {
       schema={cardBenefitInputSchema}
       toValues={toValues}
       getTitle={(benefit) => (benefit ? getBenefitTitle(benefit) : t('create'))}
-      renderHeader={(benefit) => benefit?.isMethodOffered === false && <Notice tone="warning" message={t('notOffered')} />}
+      renderHeader={(benefit) =>
+        benefit?.isMethodOffered === false && <Notice tone="warning" message={t('notOffered')} />
+      }
       fields={[
         { name: 'paymentMethod', type: 'select', label: t('method'), options: methods, half: true },
         { name: 'discountPercent', type: 'number', unit: '%', label: t('percent'), half: true },
@@ -52,7 +58,9 @@ function CardBenefitForm({ id }: { id: string }) {
         { name: 'validTo', type: 'dateTime', label: t('validTo'), hint: t('validToHint') },
       ]}
       create={(body, header) => api.post('/api/staff/card-benefits', { params: { header }, body })}
-      update={(body, { version }) => api.put('/api/staff/card-benefits/{id}', { params, body: { ...body, version } })}
+      update={(body, { version }) =>
+        api.put('/api/staff/card-benefits/{id}', { params, body: { ...body, version } })
+      }
       remove={() => api.delete('/api/staff/card-benefits/{id}', { params })}
     />
   );
@@ -71,7 +79,12 @@ export default function CardBenefitsSection() {
         { title: t('benefit'), render: (benefit) => getBenefitTitle(benefit) },
         { title: tConsole('period.status'), render: ({ validTo }) => <PeriodBadge endsAt={validTo} /> },
         { title: t('validTo'), flex: 1.5, render: ({ validTo }) => format.dateTime(validTo) },
-        { title: t('minOrder'), align: 'right', tableOnly: true, render: ({ minOrder }) => format.won(minOrder) },
+        {
+          title: t('minOrder'),
+          align: 'right',
+          tableOnly: true,
+          render: ({ minOrder }) => format.won(minOrder),
+        },
         { title: t('maxDiscount'), align: 'right', render: ({ maxDiscount }) => format.won(maxDiscount) },
       ]}
       createLabel={t('create')}

@@ -29,12 +29,44 @@ function useBannerFields(): FieldList<ReturnType<typeof toValues>> {
   return ({ linkKind }) => [
     { name: 'title', type: 'text', label: t('title') },
     { name: 'subtitle', type: 'text', label: t('subtitle') },
-    { name: 'image', type: 'custom', label: t('picture'), hint: t('pictureHint'), render: (form) => <PictureInput {...form.field('image')} /> },
-    { name: 'linkKind', type: 'select', label: t('linkKind'), options: linkKinds, clears: 'linkId', half: true },
-    { name: 'linkId', type: 'record', kind: recordKinds[linkKind], label: t(`linkKinds.${linkKind}`), hint: linkKind === 'product' ? t('productLinkHint') : undefined, half: true },
+    {
+      name: 'image',
+      type: 'custom',
+      label: t('picture'),
+      hint: t('pictureHint'),
+      render: (form) => <PictureInput {...form.field('image')} />,
+    },
+    {
+      name: 'linkKind',
+      type: 'select',
+      label: t('linkKind'),
+      options: linkKinds,
+      clears: 'linkId',
+      half: true,
+    },
+    {
+      name: 'linkId',
+      type: 'record',
+      kind: recordKinds[linkKind],
+      label: t(`linkKinds.${linkKind}`),
+      hint: linkKind === 'product' ? t('productLinkHint') : undefined,
+      half: true,
+    },
     { name: 'startsAt', type: 'dateTime', label: t('startsAt'), half: true },
-    { name: 'endsAt', type: 'dateTime', label: t('endsAt'), hint: t('endsAtHint'), nullable: true, half: true },
-    { name: 'position', type: 'number', label: tConsole('form.position'), hint: tConsole('form.positionHint') },
+    {
+      name: 'endsAt',
+      type: 'dateTime',
+      label: t('endsAt'),
+      hint: t('endsAtHint'),
+      nullable: true,
+      half: true,
+    },
+    {
+      name: 'position',
+      type: 'number',
+      label: tConsole('form.position'),
+      hint: tConsole('form.positionHint'),
+    },
   ];
 }
 
@@ -53,7 +85,9 @@ export function BannerForm({ id }: { id: string }) {
       getTitle={(banner) => banner?.title ?? t('create')}
       fields={fields}
       create={(body, header) => api.post('/api/staff/banners', { params: { header }, body })}
-      update={(body, { version }) => api.put('/api/staff/banners/{id}', { params, body: { ...body, version } })}
+      update={(body, { version }) =>
+        api.put('/api/staff/banners/{id}', { params, body: { ...body, version } })
+      }
       remove={() => api.delete('/api/staff/banners/{id}', { params })}
     />
   );

@@ -17,8 +17,15 @@ export default function BannersSection() {
       searchLabel={t('search')}
       fetchPage={(query) => api.get('/api/staff/banners', { params: { query } })}
       columns={[
-        { title: t('title'), flex: 3, render: ({ image, title }) => <PictureCell path={image} title={title} /> },
-        { title: tConsole('period.status'), render: ({ startsAt, endsAt }) => <PeriodBadge startsAt={startsAt} endsAt={endsAt} /> },
+        {
+          title: t('title'),
+          flex: 3,
+          render: ({ image, title }) => <PictureCell path={image} title={title} />,
+        },
+        {
+          title: tConsole('period.status'),
+          render: ({ startsAt, endsAt }) => <PeriodBadge startsAt={startsAt} endsAt={endsAt} />,
+        },
         { title: t('linkKind'), render: ({ linkKind }) => t(`linkKinds.${linkKind}`) },
         { title: t('endsAt'), flex: 1.5, render: ({ endsAt }) => endsAt && format.dateTime(endsAt) },
         { title: tConsole('form.position'), align: 'right', render: (banner) => banner.position },

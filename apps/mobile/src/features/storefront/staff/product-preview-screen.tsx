@@ -12,12 +12,15 @@ export default function ProductPreviewScreen({ route }: ScreenProps<'ProductPrev
   const id = route.params.productId;
   const query = useQuery({
     queryKey: ['staff', 'product-preview', id],
-    queryFn: ({ signal }) => api.get('/api/staff/products/{id}/preview', { params: { path: { id } }, signal }),
+    queryFn: ({ signal }) =>
+      api.get('/api/staff/products/{id}/preview', { params: { path: { id } }, signal }),
     gcTime: 0,
   });
   return (
     <Screen title={t('preview')} bottomBar={<Notice tone="brand" message={t('previewNotice')} />}>
-      <QueryView query={query}>{(product) => <ProductSections product={product} refetch={query.refetch} />}</QueryView>
+      <QueryView query={query}>
+        {(product) => <ProductSections product={product} refetch={query.refetch} />}
+      </QueryView>
     </Screen>
   );
 }
