@@ -18,7 +18,7 @@ export function PurchasedLine({ line, shipment }: { line: OrderLine; shipment: S
       <Pressable role="link" onPress={() => navigation.push('Product', { productId: line.productId })}>
         <LineRow line={line} />
       </Pressable>
-      {shipment.status !== 'pending' && (
+      {shipment.status !== 'pending' && shipment.status !== 'cancelled' && (
         <Row gap={8} align="stretch">
           <Button
             flex
