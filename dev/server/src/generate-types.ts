@@ -3,15 +3,16 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { generate, PostgresDialect } from 'kysely-codegen';
+import { Kysely, PostgresDialect } from 'kysely';
+import { generate, PostgresDialect as PostgresCodegenDialect } from 'kysely-codegen';
 import openapiTypeScript, { astToString } from 'openapi-typescript';
 import { ROOT_DIRECTORY } from './root-directory.ts';
 import { startTestServer, type TestServer } from './testing/test-server.ts';
 
-function generateTableTypes({ db }: TestServer): Promise<string> {
+function generateTableTypes({ context: { pool } }: TestServer): Promise<string> {
   return generate({
-    db: db.withoutPlugins(),
-    dialect: new PostgresDialect(),
+    db: new Kysely({ dialect: new PostgresDialect({ pool }) }),
+    dialect: new PostgresCodegenDialect(),
     camelCase: true,
     includePattern: 'public.*',
     typeMapping: { int8: 'number', numeric: 'number', date: 'string', timestamptz: 'Date' },

@@ -3,6 +3,7 @@ import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
 import { ApiError } from '../../platform/api-error.ts';
 import type { TransactionContext } from '../../platform/context.ts';
+import { toOpaqueArray } from '../../platform/database/expressions.ts';
 import { announceCatalogChange } from './catalog-changes.ts';
 
 interface StockMove {
@@ -42,7 +43,7 @@ export async function moveStock(
     with movements as (
       insert into stock_movements (sku_id, cause_key, delta, created_at)
       select sku_id, ${causeKey}, delta, ${tx.clock.now()}
-      from unnest(${skuIds}::uuid[], ${deltas}::int[]) as moves (sku_id, delta)
+      from unnest(${toOpaqueArray(skuIds, 'uuid')}, ${toOpaqueArray(deltas, 'int')}) as moves (sku_id, delta)
       on conflict do nothing
       returning sku_id, delta
     ), locked as (

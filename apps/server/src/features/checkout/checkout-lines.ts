@@ -1,6 +1,7 @@
 import type { CartLineInput } from '@mall/core/contract/cart';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
+import { toOpaqueArray } from '../../platform/database/expressions.ts';
 import { countPurchasedUnits } from '../orders/count-purchased-units.ts';
 import type { OrderLineDraft } from '../orders/insert-order.ts';
 
@@ -36,11 +37,26 @@ export async function loadCheckoutLines(
         where live_stream_id = requested.live_stream_id and product_id = product.id
       ) as live_stream_id
     from unnest(
-      ${lines.map((line) => line.productId)}::uuid[],
-      ${lines.map((line) => line.optionId)}::uuid[],
-      ${lines.map((line) => line.qty)}::int[],
-      ${lines.map((line) => line.broadcastId)}::uuid[],
-      ${lines.map((line) => line.liveStreamId)}::uuid[]
+      ${toOpaqueArray(
+        lines.map((line) => line.productId),
+        'uuid',
+      )},
+      ${toOpaqueArray(
+        lines.map((line) => line.optionId),
+        'uuid',
+      )},
+      ${toOpaqueArray(
+        lines.map((line) => line.qty),
+        'int',
+      )},
+      ${toOpaqueArray(
+        lines.map((line) => line.broadcastId),
+        'uuid',
+      )},
+      ${toOpaqueArray(
+        lines.map((line) => line.liveStreamId),
+        'uuid',
+      )}
     ) with ordinality as requested (product_id, option_id, qty, broadcast_id, live_stream_id, position)
     join products as product on product.id = requested.product_id and product.status <> 'draft'
     left join product_options as option on option.id = requested.option_id and option.product_id = product.id

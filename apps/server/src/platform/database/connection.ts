@@ -1,7 +1,9 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { Kysely } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
 import type { Logger } from 'pino';
 import type { Settings } from '../settings.ts';
+import { camelCaseResultPlugin, SnakeCaseDialect } from './camel-case.ts';
+import { createPreparingPool } from './prepared-statements.ts';
 import type { DB } from './tables.generated.ts';
 
 const typeParsers = new TypeOverrides();
@@ -30,5 +32,6 @@ export function createPool(
 }
 
 export function createQueryBuilder(pool: Pool): Kysely<DB> {
-  return new Kysely<DB>({ dialect: new PostgresDialect({ pool }), plugins: [new CamelCasePlugin()] });
+  const dialect = new SnakeCaseDialect({ pool: createPreparingPool(pool) });
+  return new Kysely<DB>({ dialect, plugins: [camelCaseResultPlugin] });
 }

@@ -6,6 +6,18 @@ export function anyOf<Value>(values: readonly Value[]): Expression<Value> {
   return sql<Value>`any(${values})`;
 }
 
+/**
+ * An array parameter whose length the planner cannot see. PostgreSQL costs a reusable plan for ten elements, so with a
+ * shorter, visible array it plans every call anew. Use it for key lookups in statements that are slow to plan.
+ */
+export function toOpaqueArray<Value>(
+  values: readonly Value[],
+  elementType: 'uuid' | 'int',
+): Expression<Value[]> {
+  const arrayType = sql.raw(`${elementType}[]`);
+  return sql<Value[]>`(select ${values}::${arrayType})::${arrayType}`;
+}
+
 /** `= any(array(subquery))`. Unlike `in`, it always runs the subquery first and then looks each value up by index. */
 export function anyRowOf<Value>(subquery: Expression<Record<string, Value>>): Expression<Value> {
   return sql<Value>`any(array(${subquery}))`;

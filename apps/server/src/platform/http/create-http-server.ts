@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import websocket from '@fastify/websocket';
 import { MAX_IMAGE_BYTES } from '@mall/core/contract/images';
 import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../context.ts';
 import { listAllowedOrigins } from './access.ts';
 import { handleError } from './error-handler.ts';
 import { registerOpenApi } from './openapi.ts';
+import { addSecurityHeaders } from './security-headers.ts';
+import { compileResponseSerializer } from './serialize-response.ts';
 
 const MAX_JSON_BODY_BYTES = 256 * 1024;
 const MAX_SOCKET_FRAME_BYTES = 1024;
@@ -29,23 +30,10 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
     frameworkErrors: handleError,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileResponseSerializer);
   app.setErrorHandler(handleError);
 
-  // Staff may point a stream at any CDN, and hls.js fetches it and plays it from a blob.
-  const videoSources = ["'self'", 'blob:', new URL(settings.PUBLIC_URL).protocol];
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        connectSrc: [...videoSources, 'data:'],
-        mediaSrc: videoSources,
-        imgSrc: ["'self'", 'blob:', 'data:'],
-        workerSrc: ["'self'", 'blob:'],
-        upgradeInsecureRequests: null,
-      },
-    },
-    crossOriginResourcePolicy: { policy: 'same-site' },
-  });
+  addSecurityHeaders(app, settings);
   await app.register(cors, {
     origin: listAllowedOrigins(settings),
     credentials: true,

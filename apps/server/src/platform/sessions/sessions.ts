@@ -23,6 +23,7 @@ const sessionCache = defineCache({
   name: 'sessions',
   ttlMs: 60_000,
   maxEntries: 50_000,
+  isBatched: true,
   async load({ db }, sessionIds) {
     const rows = await db
       .selectFrom('sessions')
