@@ -7,25 +7,28 @@ create table live_alarms (
 create index live_alarms_by_user on live_alarms (user_id);
 
 create table live_messages (
-  id uuid primary key,
+  id uuid primary key default gen_random_uuid(),
   live_stream_id uuid not null references live_streams on delete cascade,
   sequence integer not null,
   user_id uuid not null references users,
   is_host boolean not null,
   text text not null,
-  -- A deleted message still counts for slow mode.
+  idempotency_key uuid not null,
+  -- The row stays, so that a repeated request cannot bring the message back.
   is_deleted boolean not null default false,
   created_at timestamptz not null,
-  unique (live_stream_id, sequence)
+  unique (live_stream_id, sequence),
+  constraint live_messages_sent_once unique (user_id, idempotency_key)
 );
-create index live_messages_by_user on live_messages (user_id, live_stream_id, created_at);
 
-create table live_mutes (
+create table live_chat_authors (
   live_stream_id uuid not null references live_streams on delete cascade,
   user_id uuid not null references users,
+  last_sent_at timestamptz not null,
+  is_muted boolean not null default false,
   primary key (live_stream_id, user_id)
 );
-create index live_mutes_by_user on live_mutes (user_id);
+create index live_chat_authors_by_user on live_chat_authors (user_id);
 
 create table live_coupon_drops (
   id bigint generated always as identity primary key,

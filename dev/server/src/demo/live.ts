@@ -3,10 +3,10 @@ import { addDuration, MINUTE_MS } from '@mall/core/time/durations';
 import { addDays, getKstDay, getKstInstant } from '@mall/core/time/kst';
 import { updateControls } from '@mall/server/features/live/controls';
 import { dropCoupon } from '@mall/server/features/live/coupon-drops';
+import { postMessage } from '@mall/server/features/live/post-message';
 import { announceStreamChange } from '@mall/server/features/live/stream-changes';
+import { wordFilterCache } from '@mall/server/features/live/word-list';
 import type { Context } from '@mall/server/platform/context';
-import { runTransaction } from '@mall/server/platform/database/transaction';
-import { reserveSequence } from '@mall/server/platform/realtime/publish';
 import { getFeedUrl } from '../looping-feed/routes.ts';
 
 const CHAPTER_SECONDS = 40;
@@ -106,13 +106,13 @@ async function saveChatAuthor({ db, clock }: Context, index: number, name: strin
     })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  return id;
+  return { id, name, role: 'member' } as const;
 }
 
 async function seedRoom(context: Context, liveStreamId: string, pinnedProductId: string | undefined) {
   const host = await context.db
     .selectFrom('users')
-    .select('id')
+    .select(['id', 'name', 'role'])
     .where('role', '=', 'merchandiser')
     .executeTakeFirstOrThrow();
   await updateControls(context, liveStreamId, {
@@ -122,23 +122,12 @@ async function seedRoom(context: Context, liveStreamId: string, pinnedProductId:
   const intent = { userId: host.id, key: randomUUID(), requestHash: '' };
   await dropCoupon(context, intent, liveStreamId, { value: 5000, minOrder: 20_000, totalLimit: 100 });
 
+  const containsBannedWord = await wordFilterCache.get(context);
   for (const [index, [name, text]] of DEMO_CHAT.entries()) {
-    const userId = name === null ? host.id : await saveChatAuthor(context, index, name);
-    await runTransaction(context, async (tx) => {
-      const sequence = await reserveSequence(tx, `live:${liveStreamId}`);
-      await tx.db
-        .insertInto('liveMessages')
-        .values({
-          id: randomUUID(),
-          liveStreamId,
-          sequence,
-          userId,
-          isHost: name === null,
-          text,
-          createdAt: tx.clock.now(),
-        })
-        .execute();
-    });
+    // The word list may have been edited since the last start.
+    if (containsBannedWord(text)) continue;
+    const author = name === null ? host : await saveChatAuthor(context, index, name);
+    await postMessage(context, author, { liveStreamId, idempotencyKey: randomUUID(), text });
   }
 }
 

@@ -18,21 +18,14 @@ export async function deleteMessage(context: Context, liveStreamId: string, id: 
   return userId;
 }
 
+export async function setMuted({ db }: Context, liveStreamId: string, userId: string, isMuted: boolean): Promise<void> {
+  await db.updateTable('liveChatAuthors').set({ isMuted }).where((eb) => eb.and({ liveStreamId, userId })).execute();
+}
+
 /** Deletes the message and mutes its author for the rest of the stream. */
 export function muteAuthor(context: Context, liveStreamId: string, messageId: string): Promise<void> {
   return runTransaction(context, async (tx) => {
     const userId = await deleteMessage(tx, liveStreamId, messageId);
-    await tx.db
-      .insertInto('liveMutes')
-      .values({ liveStreamId, userId })
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
+    await setMuted(tx, liveStreamId, userId, true);
   });
-}
-
-export async function unmuteMember({ db }: Context, liveStreamId: string, userId: string): Promise<void> {
-  await db
-    .deleteFrom('liveMutes')
-    .where((eb) => eb.and({ liveStreamId, userId }))
-    .execute();
 }

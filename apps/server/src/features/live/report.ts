@@ -49,10 +49,11 @@ export async function getReport(context: Context, id: string): Promise<LiveRepor
       .orderBy('liveCouponDrops.id', 'desc')
       .execute(),
     db
-      .selectFrom('liveMutes')
+      .selectFrom('liveChatAuthors')
       .innerJoin('users', 'users.id', 'userId')
       .select(['id', 'name'])
       .where('liveStreamId', '=', id)
+      .where('isMuted', '=', true)
       .orderBy('name')
       .execute(),
   ]);

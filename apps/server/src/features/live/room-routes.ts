@@ -5,9 +5,10 @@ import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { requireViewer } from '../../platform/http/access.ts';
 import type { Api } from '../../platform/http/api.ts';
-import { idempotencyHeadersSchema, readIntent } from '../../platform/http/idempotency.ts';
+import { idempotencyHeadersSchema } from '../../platform/http/idempotency.ts';
 import { claimDrop, getDrop } from './coupon-drops.ts';
-import { listRecentMessages, postMessage } from './messages.ts';
+import { listRecentMessages } from './messages.ts';
+import { postMessage } from './post-message.ts';
 
 const chatRateLimit = { name: 'live-chat', maxRequests: 60, windowSeconds: 60 };
 
@@ -40,7 +41,7 @@ export function registerRoomRoutes(api: Api, context: Context): void {
       },
     },
     (request) =>
-      postMessage(context, requireViewer(request), readIntent(request), request.params.id, request.body.text),
+      postMessage(context, requireViewer(request), { liveStreamId: request.params.id, idempotencyKey: request.headers['idempotency-key'], text: request.body.text }),
   );
 
   api.get(

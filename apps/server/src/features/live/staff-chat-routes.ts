@@ -2,7 +2,7 @@ import { messageParamsSchema, muteParamsSchema, wordListSchema } from '@mall/cor
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import type { Api } from '../../platform/http/api.ts';
-import { deleteMessage, muteAuthor, unmuteMember } from './moderate-chat.ts';
+import { deleteMessage, muteAuthor, setMuted } from './moderate-chat.ts';
 import { getWordList, updateWordList } from './word-list.ts';
 
 export function registerStaffChatRoutes(api: Api, context: Context): void {
@@ -52,7 +52,7 @@ export function registerStaffChatRoutes(api: Api, context: Context): void {
       },
     },
     async ({ params }, reply) => {
-      await unmuteMember(context, params.id, params.userId);
+      await setMuted(context, params.id, params.userId, false);
       return reply.status(204).send();
     },
   );

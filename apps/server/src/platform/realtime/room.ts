@@ -1,9 +1,12 @@
+import { setImmediate } from 'node:timers/promises';
 import type { WebSocket } from '@fastify/websocket';
 import type { ServerFrame, Topic, TopicEvent } from '@mall/core/contract/socket';
 import type { Context } from '../context.ts';
 import type { TopicHandler } from './topic-handler.ts';
 
 const MAX_BUFFERED_BYTES = 128 * 1024;
+/** A flush yields to the event loop after this many writes, so that a large room does not hold up requests. */
+const SOCKETS_PER_SLICE = 200;
 
 export function getTopicId(topic: Topic): string {
   return topic.slice(topic.indexOf(':') + 1);
@@ -15,29 +18,45 @@ export function createRoom(context: Context, handler: TopicHandler, topic: Topic
   const laggingSockets = new WeakSet<WebSocket>();
   const subscribedFrame: ServerFrame = { type: 'subscribed', topic };
   let pendingEvents: TopicEvent[] = [];
-  let flushTimer: NodeJS.Timeout | undefined;
+  let isFlushPending = false;
   let sentSequence = initialSequence;
   let storedSequence = initialSequence;
   let isReading = false;
 
-  function flushEvents() {
+  function sendFrame(socket: WebSocket, data: Buffer) {
+    if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
+      if (handler.isLossy) laggingSockets.add(socket);
+      else socket.terminate();
+      return;
+    }
+    if (laggingSockets.delete(socket)) socket.send(JSON.stringify(subscribedFrame));
+    socket.send(data, { binary: false });
+  }
+
+  async function flushEvents() {
+    const startMs = performance.now();
     const frame: ServerFrame = { type: 'events', topic, events: pendingEvents };
     const data = Buffer.from(JSON.stringify(frame));
     pendingEvents = [];
-    flushTimer = undefined;
-    for (const socket of sockets) {
-      if (socket.bufferedAmount <= MAX_BUFFERED_BYTES) {
-        if (laggingSockets.delete(socket)) socket.send(JSON.stringify(subscribedFrame));
-        socket.send(data, { binary: false });
-      } else if (handler.isLossy) laggingSockets.add(socket);
-      else socket.terminate();
+    for (const [index, socket] of [...sockets].entries()) {
+      if (index > 0 && index % SOCKETS_PER_SLICE === 0) await setImmediate();
+      sendFrame(socket, data);
     }
+    isFlushPending = false;
+    if (pendingEvents.length > 0) scheduleFlush(performance.now() - startMs);
+  }
+
+  /** One flush runs at a time, which keeps each socket's frames in order. */
+  function scheduleFlush(elapsedMs = 0) {
+    if (isFlushPending) return;
+    isFlushPending = true;
+    if (handler.batchIntervalMs === undefined) void flushEvents();
+    else setTimeout(() => void flushEvents(), Math.max(0, handler.batchIntervalMs - elapsedMs));
   }
 
   function sendEvents(events: TopicEvent[]) {
     pendingEvents.push(...events);
-    if (handler.batchIntervalMs === undefined) flushEvents();
-    else flushTimer ??= setTimeout(flushEvents, handler.batchIntervalMs);
+    scheduleFlush();
   }
 
   /** Sends the stored events up to `sequence`. One read runs at a time, which keeps them in order. */
