@@ -14,7 +14,10 @@ function selectMessages({ db }: Context, liveStreamId: string) {
     .where('liveStreamId', '=', liveStreamId);
 }
 
-export function toMessage({ name, ...row }: InferResult<ReturnType<typeof selectMessages>>[number]): LiveMessage {
+export function toMessage({
+  name,
+  ...row
+}: InferResult<ReturnType<typeof selectMessages>>[number]): LiveMessage {
   return { ...row, authorName: maskName(name) };
 }
 

@@ -18,8 +18,17 @@ export async function deleteMessage(context: Context, liveStreamId: string, id: 
   return userId;
 }
 
-export async function setMuted({ db }: Context, liveStreamId: string, userId: string, isMuted: boolean): Promise<void> {
-  await db.updateTable('liveChatAuthors').set({ isMuted }).where((eb) => eb.and({ liveStreamId, userId })).execute();
+export async function setMuted(
+  { db }: Context,
+  liveStreamId: string,
+  userId: string,
+  isMuted: boolean,
+): Promise<void> {
+  await db
+    .updateTable('liveChatAuthors')
+    .set({ isMuted })
+    .where((eb) => eb.and({ liveStreamId, userId }))
+    .execute();
 }
 
 /** Deletes the message and mutes its author for the rest of the stream. */

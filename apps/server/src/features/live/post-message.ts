@@ -55,15 +55,33 @@ async function insertMessage(context: Context, message: NewMessage, slowModeSeco
   }
 }
 
-async function findRepeatedMessage({ db }: Context, { userId, idempotencyKey, liveStreamId, text }: NewMessage) {
-  const stored = await db.selectFrom('liveMessages').selectAll().where((eb) => eb.and({ userId, idempotencyKey })).executeTakeFirst();
+async function findRepeatedMessage(
+  { db }: Context,
+  { userId, idempotencyKey, liveStreamId, text }: NewMessage,
+) {
+  const stored = await db
+    .selectFrom('liveMessages')
+    .selectAll()
+    .where((eb) => eb.and({ userId, idempotencyKey }))
+    .executeTakeFirst();
   if (stored && (stored.liveStreamId !== liveStreamId || stored.text !== text))
-    throw new ApiError('idempotencyKeyReused', `idempotency-key ${idempotencyKey} was used for a different message`);
+    throw new ApiError(
+      'idempotencyKeyReused',
+      `idempotency-key ${idempotencyKey} was used for a different message`,
+    );
   return stored;
 }
 
-async function createRefusal({ db, clock }: Context, { liveStreamId, userId }: NewMessage, slowModeSeconds: number) {
-  const { isMuted, lastSentAt } = await db.selectFrom('liveChatAuthors').selectAll().where((eb) => eb.and({ liveStreamId, userId })).executeTakeFirstOrThrow();
+async function createRefusal(
+  { db, clock }: Context,
+  { liveStreamId, userId }: NewMessage,
+  slowModeSeconds: number,
+) {
+  const { isMuted, lastSentAt } = await db
+    .selectFrom('liveChatAuthors')
+    .selectAll()
+    .where((eb) => eb.and({ liveStreamId, userId }))
+    .executeTakeFirstOrThrow();
   if (isMuted) return new ApiError('chatMuted', 'The member is muted in this stream');
   const elapsedSeconds = (clock.now().getTime() - lastSentAt.getTime()) / SECOND_MS;
   return new ApiError('slowMode', `Slow mode allows one message every ${slowModeSeconds} seconds`, {
@@ -71,7 +89,11 @@ async function createRefusal({ db, clock }: Context, { liveStreamId, userId }: N
   });
 }
 
-export async function postMessage(context: Context, author: Pick<Viewer, 'id' | 'name' | 'role'>, input: MessageInput): Promise<LiveMessage> {
+export async function postMessage(
+  context: Context,
+  author: Pick<Viewer, 'id' | 'name' | 'role'>,
+  input: MessageInput,
+): Promise<LiveMessage> {
   const stream = await getStream(context, input.liveStreamId);
   assertLive(stream);
   // Line breaks would let one message fill the chat.
@@ -82,7 +104,8 @@ export async function postMessage(context: Context, author: Pick<Viewer, 'id' | 
   const isHost = author.role === 'merchandiser';
   const slowModeSeconds = isHost ? 0 : stream.slowModeSeconds;
   const message = { ...input, text, userId: author.id, isHost };
-  const stored = (await insertMessage(context, message, slowModeSeconds)) ?? (await findRepeatedMessage(context, message));
+  const stored =
+    (await insertMessage(context, message, slowModeSeconds)) ?? (await findRepeatedMessage(context, message));
   if (!stored) throw await createRefusal(context, message, slowModeSeconds);
   return toMessage({ id: stored.id, sequence: stored.sequence, name: author.name, isHost, text });
 }

@@ -9,6 +9,7 @@ export const productMomentsCache = defineCache<LiveMoment | null>({
   name: 'live-product-moments',
   ttlMs: MINUTE_MS,
   maxEntries: 20_000,
+  isBatched: true,
   async load({ db }, productIds) {
     const moments = await db
       .selectFrom('liveStreamProducts')

@@ -41,7 +41,11 @@ export function registerRoomRoutes(api: Api, context: Context): void {
       },
     },
     (request) =>
-      postMessage(context, requireViewer(request), { liveStreamId: request.params.id, idempotencyKey: request.headers['idempotency-key'], text: request.body.text }),
+      postMessage(context, requireViewer(request), {
+        liveStreamId: request.params.id,
+        idempotencyKey: request.headers['idempotency-key'],
+        text: request.body.text,
+      }),
   );
 
   api.get(
