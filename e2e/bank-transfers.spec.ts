@@ -46,11 +46,17 @@ test('staff confirm a deposit', async ({ page, server }) => {
   expect(await server.db.selectFrom('orders').select('status').execute()).toEqual([{ status: 'paid' }]);
 });
 
-test('after a declined gift, its sender names an account and staff send the refund', async ({ page, server, openSecondBrowser }) => {
+test('after a declined gift, its sender names an account and staff send the refund', async ({
+  page,
+  server,
+  openSecondBrowser,
+}) => {
   const { context } = server;
   const sender = await createUser(context);
   const product = await createProduct(context);
-  const order = await createGiftOrder(context, sender, [{ productId: product.id }], { paymentMethod: 'bankTransfer' });
+  const order = await createGiftOrder(context, sender, [{ productId: product.id }], {
+    paymentMethod: 'bankTransfer',
+  });
   await makeDeposit(context, order.id);
   await server.request('POST', `/api/gift-links/${order.gift.code}/decline`);
   await signIn(page, sender);

@@ -4,7 +4,11 @@ import { createGiftOrder } from '@mall/dev-server/fixtures/gifts';
 import { createUser } from '@mall/dev-server/fixtures/users';
 import { expect, expectAccessible, setPermissions, signIn, test } from './support/index.ts';
 
-test("acceptance 10: a gift to a contact becomes addressed on the recipient's page", async ({ page, server, openSecondBrowser }) => {
+test("acceptance 10: a gift to a contact becomes addressed on the recipient's page", async ({
+  page,
+  server,
+  openSecondBrowser,
+}) => {
   await signIn(page, await createUser(server.context));
   await setPermissions(page, { contacts: 'granted' });
   const product = await createProduct(server.context);
@@ -55,7 +59,9 @@ test('a member declines a received gift', async ({ page, server }) => {
   const { context } = server;
   await signIn(page, await createUser(context, { phone: '01055500101' }));
   const product = await createProduct(context);
-  await createGiftOrder(context, await createUser(context), [{ productId: product.id }], { recipientPhone: '01055500101' });
+  await createGiftOrder(context, await createUser(context), [{ productId: product.id }], {
+    recipientPhone: '01055500101',
+  });
   await page.goto('/gifts');
 
   await page.getByRole('tab', { name: 'Received' }).click();

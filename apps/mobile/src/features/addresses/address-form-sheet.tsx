@@ -1,8 +1,5 @@
 import type { Address } from '@mall/core/contract/addresses';
-import { Button } from '../../ui/button';
-import { FormError } from '../../ui/form/form-error';
-import { confirmDiscard } from '../../ui/form/use-unsaved-changes-guard';
-import { Sheet } from '../../ui/sheet';
+import { FormSheet } from '../../ui/form/form-sheet';
 import { useUiStrings } from '../../ui/strings';
 import { AddressFields, useAddressForm } from './address-form';
 
@@ -18,23 +15,9 @@ export function AddressFormSheet({ title, address, onSubmit, onClose }: AddressF
   const t = useUiStrings();
   const form = useAddressForm(address, onSubmit);
 
-  async function closeSheet() {
-    if (!form.hasUnsavedChanges || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
-      visible
-      title={title}
-      onClose={() => void closeSheet()}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label={t('save')} loading={form.isSubmitting} requiresNetwork onPress={form.submit} />
-        </>
-      }
-    >
+    <FormSheet title={title} form={form} submitLabel={t('save')} onClose={onClose}>
       <AddressFields form={form} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -5,11 +5,9 @@ import type { z } from 'zod';
 import { useIdempotencyKey } from '../../platform/api';
 import { Button, type ButtonVariant } from '../../ui/button';
 import { askConfirmation } from '../../ui/confirm';
-import { FormError } from '../../ui/form/form-error';
+import { FormSheet } from '../../ui/form/form-sheet';
 import { useForm } from '../../ui/form/use-form';
-import { confirmDiscard } from '../../ui/form/use-unsaved-changes-guard';
 import type { IconComponent } from '../../ui/icon';
-import { Sheet } from '../../ui/sheet';
 import { Text } from '../../ui/text';
 import { showErrorToast, showToast } from '../../ui/toast';
 import { resolveFields, type FieldList } from './form/field-descriptor';
@@ -96,7 +94,7 @@ interface FormActionProps<Values, Body> extends StaffActionProps {
   run: (body: NoInfer<Body>, header: IdempotencyHeader) => Promise<unknown>;
 }
 
-function FormSheet<Values extends object, Body>({
+function ActionSheet<Values extends object, Body>({
   schema,
   messages,
   initialValues,
@@ -118,31 +116,17 @@ function FormSheet<Values extends object, Body>({
     },
   });
 
-  async function confirmAndClose() {
-    if (!form.hasUnsavedChanges || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
-      visible
+    <FormSheet
       title={props.label}
-      onClose={() => void confirmAndClose()}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button
-            label={props.label}
-            variant={props.variant === 'danger' ? 'danger' : 'primary'}
-            loading={form.isSubmitting}
-            requiresNetwork
-            onPress={form.submit}
-          />
-        </>
-      }
+      form={form}
+      submitLabel={props.label}
+      submitVariant={props.variant === 'danger' ? 'danger' : 'primary'}
+      onClose={onClose}
     >
       {props.message !== undefined && <Text color="textMuted">{props.message}</Text>}
       <FormFields form={form} fields={resolveFields(fields, form.values)} />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -152,7 +136,7 @@ export function FormAction<Values extends object, Body>(props: FormActionProps<V
   return (
     <>
       <TriggerButton {...props} onPress={() => setIsOpen(true)} />
-      {isOpen && <FormSheet {...props} onClose={() => setIsOpen(false)} />}
+      {isOpen && <ActionSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

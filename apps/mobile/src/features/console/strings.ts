@@ -46,6 +46,8 @@ export const useConsoleStrings = defineStrings('console', {
       off: '끔',
     },
     period: { status: '상태', scheduled: '예정', active: '진행 중', ended: '종료' },
+    due: '{{day}}까지',
+    overdue: '{{day}} 기한 지남',
     action: {
       done: '처리했어요',
       reason: '사유',
@@ -111,6 +113,8 @@ export const useConsoleStrings = defineStrings('console', {
       off: 'Off',
     },
     period: { status: 'Status', scheduled: 'Scheduled', active: 'Active', ended: 'Ended' },
+    due: 'Due {{day}}',
+    overdue: 'Overdue: {{day}}',
     action: {
       done: 'Done',
       reason: 'Reason',

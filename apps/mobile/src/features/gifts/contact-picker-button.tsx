@@ -6,6 +6,7 @@ import { getDeviceServices, usePermission, type PickedContact } from '../../plat
 import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip';
 import { useFormat } from '../../ui/format';
+import { Stack } from '../../ui/layout';
 import { Text } from '../../ui/text';
 import { showErrorToast, showToast } from '../../ui/toast';
 import { useGiftStrings } from './strings';
@@ -58,13 +59,18 @@ export function ContactPickerButton({ selectedPhone, disabled, onPick }: Contact
         onPress={() => pickContact().catch(showErrorToast)}
       />
       {numberChoices.length > 1 && (
-        <ChipGroup
-          wrap
-          label={t('form.chooseNumber')}
-          options={numberChoices.map((value) => ({ value, label: value }))}
-          value={selectedPhone}
-          onChange={(recipientPhone) => onPick({ recipientPhone })}
-        />
+        <Stack gap={4}>
+          <Text variant="caption" bold color="textMuted">
+            {t('form.chooseNumber')}
+          </Text>
+          <ChipGroup
+            wrap
+            label={t('form.chooseNumber')}
+            options={numberChoices.map((value) => ({ value, label: value }))}
+            value={selectedPhone}
+            onChange={(recipientPhone) => onPick({ recipientPhone })}
+          />
+        </Stack>
       )}
     </>
   );

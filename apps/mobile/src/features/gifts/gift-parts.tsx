@@ -24,8 +24,8 @@ export function GiftStatusBadge({ status }: { status: GiftStatus }) {
 export function GiftMessage({ message }: { message: string }) {
   if (message === '') return null;
   return (
-    <Stack padding={16} radius="medium" background="brandSoft">
-      <Text align="center">{message}</Text>
+    <Stack padding={16} radius="medium" background="surface">
+      <Text align="center">“{message}”</Text>
     </Stack>
   );
 }

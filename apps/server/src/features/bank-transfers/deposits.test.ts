@@ -114,6 +114,13 @@ describe('a deposit counts once', () => {
     ]);
   });
 
+  test('confirmed by staff days after its notice', async () => {
+    const transfer = await arrangeTransfer();
+    await reporters.notice(transfer);
+    clock.advance(3 * DAY_MS);
+    expect((await reporters.staff(transfer)).json()).toEqual({ result: 'alreadyRecorded' });
+  });
+
   test('reported concurrently by every source', async () => {
     const transfer = await arrangeTransfer();
     await Promise.all(Object.values(reporters).flatMap((report) => [report(transfer), report(transfer)]));

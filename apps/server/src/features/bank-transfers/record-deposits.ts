@@ -9,6 +9,7 @@ import { recordUnmatchedDeposits } from '../payments/ledger.ts';
 import { lockAccounts } from './account-pool.ts';
 import { applyDeposits, applyDepositsJob } from './apply-deposits.ts';
 import { planDeposits, type NewDeposit } from './plan-deposits.ts';
+import { getTransfer } from './read-transfers.ts';
 
 const DEPOSITS_PER_JOB = 200;
 
@@ -80,6 +81,23 @@ export async function reportDeposit(
   if (!deposit) return { result: 'alreadyRecorded' };
   await applyDeposits(context, [deposit.id]);
   return { result: deposit.outcome };
+}
+
+/** Staff may confirm days later without correcting the time, so without a `transactionId` the amount alone decides. */
+export async function confirmDeposit(
+  context: Context,
+  attemptId: string,
+  report: Omit<DepositReport, 'accountNumber'>,
+): Promise<{ result: DepositResult }> {
+  const { accountNumber } = await getTransfer(context, attemptId);
+  const equalDeposit = await context.db
+    .selectFrom('deposits')
+    .select('id')
+    .where('attemptId', '=', attemptId)
+    .where('amountWon', '=', report.amountWon)
+    .executeTakeFirst();
+  if (equalDeposit && report.transactionId === null) return { result: 'alreadyRecorded' };
+  return reportDeposit(context, 'staff', { ...report, accountNumber });
 }
 
 /** Returns what `importBankStatement` would, and writes nothing. */

@@ -13,7 +13,7 @@ import type { Context } from '../../platform/context.ts';
 import type { Api } from '../../platform/http/api.ts';
 import { getAccountPool } from './account-pool.ts';
 import { getTransfer, listTransfers } from './read-transfers.ts';
-import { reportDeposit } from './record-deposits.ts';
+import { confirmDeposit } from './record-deposits.ts';
 import { setRefundAccount } from './refund-accounts.ts';
 
 export function registerStaffTransferRoutes(api: Api, context: Context): void {
@@ -88,9 +88,6 @@ export function registerStaffTransferRoutes(api: Api, context: Context): void {
         response: { 200: depositResultSchema },
       },
     },
-    async (request) => {
-      const { accountNumber } = await getTransfer(context, request.params.id);
-      return reportDeposit(context, 'staff', { ...request.body, accountNumber });
-    },
+    (request) => confirmDeposit(context, request.params.id, request.body),
   );
 }

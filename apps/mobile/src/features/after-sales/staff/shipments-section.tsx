@@ -2,7 +2,7 @@ import { STATUSES_UNDER_WAY } from '@mall/core/orders/order-status';
 import { api } from '../../../platform/api';
 import { RecordList } from '../../console/record-list';
 import { useOrderStrings } from '../../orders/strings';
-import { DueBadge } from './due-badge';
+import { DueBadge } from '../../console/due-badge';
 import { OrderPage } from './order-page';
 import { ShipmentActions } from './shipment-actions';
 import { useStaffOrderStrings } from './strings';

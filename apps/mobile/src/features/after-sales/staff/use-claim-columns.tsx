@@ -3,7 +3,7 @@ import { useFormat } from '../../../ui/format';
 import type { Column } from '../../console/list/record-row';
 import { useOrderStrings } from '../../orders/strings';
 import { useClaimTitle } from '../use-claim-title';
-import { DueBadge } from './due-badge';
+import { DueBadge } from '../../console/due-badge';
 import { useStaffOrderStrings } from './strings';
 
 export function useClaimColumns(): Column<ApiResponse<'/api/staff/order-claims'>['items'][number]>[] {

@@ -1,9 +1,5 @@
 import { staffRefundAccountSchema, type RefundAccount } from '@mall/core/contract/bank-transfers';
-import { MINUTE_MS } from '@mall/core/time/durations';
-import { getKstDay, type Day } from '@mall/core/time/kst';
-import { api, useServerNow } from '../../../platform/api';
-import { Badge } from '../../../ui/badge';
-import { useFormat } from '../../../ui/format';
+import { api } from '../../../platform/api';
 import { ListRow } from '../../../ui/list-row';
 import { Notice } from '../../../ui/notice';
 import { FormAction } from '../../console/actions';
@@ -11,18 +7,6 @@ import { useConsole } from '../../console/use-console';
 import { AccountCard } from '../account-card';
 import { useTransferStrings } from '../strings';
 import { useStaffTransferStrings } from './strings';
-
-export function DueBadge({ dueOn }: { dueOn: Day }) {
-  const t = useStaffTransferStrings();
-  const format = useFormat();
-  const isOverdue = getKstDay(useServerNow(MINUTE_MS)) > dueOn;
-  return (
-    <Badge
-      label={t(isOverdue ? 'overdue' : 'dueBy', { day: format.day(dueOn) })}
-      tone={isOverdue ? 'sale' : 'neutral'}
-    />
-  );
-}
 
 export function OrderLinkRow({
   orderNumber,

@@ -5,9 +5,10 @@ import { Row } from '../../../ui/layout';
 import { Notice } from '../../../ui/notice';
 import { ActionButton } from '../../console/actions';
 import { ConsolePage } from '../../console/console-page';
+import { DueBadge } from '../../console/due-badge';
 import { RecordDetail } from '../../console/record-detail';
 import { RecordList } from '../../console/record-list';
-import { DueBadge, EnterAccountAction, OrderLinkRow, PayoutAccount } from './payout-parts';
+import { EnterAccountAction, OrderLinkRow, PayoutAccount } from './payout-parts';
 import { useStaffTransferStrings } from './strings';
 
 const queryKey = ['staff', 'refunds'];
@@ -65,7 +66,7 @@ export default function RefundsSection() {
         { title: t('buyer'), render: (refund) => refund.buyerName },
         { title: t('orderNumber'), tableOnly: true, render: (refund) => refund.orderNumber },
         { title: t('status'), render: (refund) => t(`refunds.statuses.${getRefundStatus(refund)}`) },
-        { title: t('dueOn'), render: (refund) => <DueBadge dueOn={refund.dueOn} /> },
+        { title: t('dueOn'), render: (refund) => <DueBadge day={refund.dueOn} /> },
       ]}
       renderDetail={(id) => (
         <RecordDetail

@@ -8,8 +8,6 @@ export const useStaffTransferStrings = defineStrings('staffBankTransfers', {
     status: '상태',
     amount: '금액',
     dueOn: '처리 기한',
-    overdue: '{{day}} 기한 지남',
-    dueBy: '{{day}}까지',
     depositor: '입금자',
     depositedAt: '입금 일시',
     transfers: {
@@ -73,8 +71,6 @@ export const useStaffTransferStrings = defineStrings('staffBankTransfers', {
     status: 'Status',
     amount: 'Amount',
     dueOn: 'Due',
-    overdue: 'Overdue: {{day}}',
-    dueBy: 'Due {{day}}',
     depositor: 'Depositor',
     depositedAt: 'Deposited at',
     transfers: {

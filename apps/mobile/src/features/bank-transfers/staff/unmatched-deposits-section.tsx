@@ -4,10 +4,11 @@ import { KeyValue } from '../../../ui/key-value';
 import { Row } from '../../../ui/layout';
 import { ReasonAction } from '../../console/actions';
 import { ConsolePage } from '../../console/console-page';
+import { DueBadge } from '../../console/due-badge';
 import { RecordDetail } from '../../console/record-detail';
 import { RecordList } from '../../console/record-list';
 import { useTransferStrings } from '../strings';
-import { DueBadge, EnterAccountAction, OrderLinkRow, PayoutAccount } from './payout-parts';
+import { EnterAccountAction, OrderLinkRow, PayoutAccount } from './payout-parts';
 import { useStaffTransferStrings } from './strings';
 
 const queryKey = ['staff', 'unmatched-deposits'];
@@ -85,7 +86,7 @@ export default function UnmatchedDepositsSection() {
         },
         {
           title: t('dueOn'),
-          render: (deposit) => deposit.resolution === null && <DueBadge dueOn={deposit.dueOn} />,
+          render: (deposit) => deposit.resolution === null && <DueBadge day={deposit.dueOn} />,
         },
       ]}
       renderDetail={(id) => (
