@@ -7,7 +7,7 @@ import { createTextSchema, idSchema, instantSchema, shippingTypeSchema, wonSchem
 
 export const MAX_PRODUCT_PICTURES = 10;
 export const MAX_DESCRIPTION_LENGTH = 10_000;
-const MAX_PRODUCT_OPTIONS = 100;
+export const MAX_PRODUCT_OPTIONS = 100;
 const MAX_STOCK_CHANGE = 1_000_000;
 
 /** The path that an upload returned. */
