@@ -1,0 +1,50 @@
+import { maskName } from '@mall/core/accounts/mask-name';
+import { idSchema } from '@mall/core/contract/fields';
+import type { PageQuery } from '@mall/core/contract/pagination';
+import { z } from 'zod';
+import { ApiError, requireFound } from '../../platform/api-error.ts';
+import type { Context } from '../../platform/context.ts';
+import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+
+const cursorSchema = z.tuple([idSchema]);
+
+export async function hasBlocked({ db }: Context, userId: string, blockedUserId: string): Promise<boolean> {
+  const block = await db
+    .selectFrom('memberBlocks')
+    .select('userId')
+    .where((eb) => eb.and({ userId, blockedUserId }))
+    .executeTakeFirst();
+  return block !== undefined;
+}
+
+export async function blockMember({ db }: Context, userId: string, blockedUserId: string): Promise<void> {
+  if (blockedUserId === userId) throw new ApiError('invalidInput', "id must not be the caller's own");
+  const member = await db.selectFrom('users').select('id').where('id', '=', blockedUserId).executeTakeFirst();
+  await db
+    .insertInto('memberBlocks')
+    .values({ userId, blockedUserId: requireFound(member, 'Member').id })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
+export async function unblockMember({ db }: Context, userId: string, blockedUserId: string): Promise<void> {
+  await db
+    .deleteFrom('memberBlocks')
+    .where((eb) => eb.and({ userId, blockedUserId }))
+    .execute();
+}
+
+export async function listBlockedMembers({ db }: Context, userId: string, { cursor, limit }: PageQuery) {
+  let query = db
+    .selectFrom('memberBlocks')
+    .innerJoin('users', 'users.id', 'blockedUserId')
+    .select(['users.id', 'users.name'])
+    .where('userId', '=', userId)
+    .orderBy('blockedUserId')
+    .limit(limit + 1);
+
+  const after = decodeCursor(cursorSchema, cursor);
+  if (after) query = query.where('blockedUserId', '>', after[0]);
+  const members = (await query.execute()).map(({ id, name }) => ({ id, name: maskName(name) }));
+  return buildPage(members, limit, (member) => [member.id]);
+}

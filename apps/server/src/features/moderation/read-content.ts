@@ -1,0 +1,85 @@
+import { maskName } from '@mall/core/accounts/mask-name';
+import { idSchema, instantSchema } from '@mall/core/contract/fields';
+import type { ContentKind, ModerationQuery } from '@mall/core/contract/moderation';
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { z } from 'zod';
+import { requireFound } from '../../platform/api-error.ts';
+import type { Context } from '../../platform/context.ts';
+import { anyRowOf } from '../../platform/database/expressions.ts';
+import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+
+const cursorSchema = z.tuple([instantSchema, idSchema]);
+
+interface ContentRow {
+  kind: ContentKind;
+  id: string;
+  /** A review's product, a comment's post, or a post itself. */
+  parentId: string;
+  userId: string;
+  text: string;
+  photoIds: string[];
+  hiddenReason: string | null;
+  createdAt: Date;
+}
+
+// PostgreSQL pushes conditions into each branch and merges their index scans in order.
+const allContent = sql<ContentRow>`(
+  select 'review'::text as kind, id, product_id as parent_id, user_id, text, photo_ids, hidden_reason, created_at
+  from reviews
+  union all
+  select 'post'::text, id, id, user_id, text, photo_ids, hidden_reason, created_at from posts
+  union all
+  select 'comment'::text, id, post_id, user_id, text, '{}'::uuid[], hidden_reason, created_at from post_comments
+)`;
+
+const subject = sql<string | null>`case content.kind
+  when 'review' then (select title from products where products.id = content.parent_id)
+  when 'comment' then (select left(posts.text, 100) from posts where posts.id = content.parent_id)
+end`;
+
+function selectContent({ db }: Context) {
+  return db
+    .selectFrom(allContent.as('content'))
+    .innerJoin('users', 'users.id', 'content.userId')
+    .selectAll('content')
+    .select(({ selectFrom, fn }) => [
+      'users.id as authorId',
+      'users.name as authorName',
+      subject.as('subject'),
+      jsonArrayFrom(
+        selectFrom('contentReports')
+          .select(['reason', fn.countAll<number>().as('count')])
+          .whereRef('contentId', '=', 'content.id')
+          .where('isOpen', '=', true)
+          .groupBy('reason'),
+      ).as('openReports'),
+    ]);
+}
+
+function maskAuthor<Row extends { authorName: string }>(row: Row): Row {
+  return { ...row, authorName: maskName(row.authorName) };
+}
+
+export function selectReportedIds({ db }: Context) {
+  return db.selectFrom('contentReports').select('contentId').distinct().where('isOpen', '=', true);
+}
+
+export async function getContent(context: Context, contentId: string) {
+  const content = await selectContent(context).where('content.id', '=', contentId).executeTakeFirst();
+  return maskAuthor(requireFound(content, 'Content'));
+}
+
+export async function listContent(context: Context, { status, kind, cursor, limit }: ModerationQuery) {
+  let query = selectContent(context)
+    .orderBy('content.createdAt', 'desc')
+    .orderBy('content.id', 'desc')
+    .limit(limit + 1);
+  if (status === 'reported') query = query.where('content.id', '=', anyRowOf(selectReportedIds(context)));
+  if (status === 'hidden') query = query.where('hiddenReason', 'is not', null);
+  if (kind) query = query.where('content.kind', '=', kind);
+
+  const after = decodeCursor(cursorSchema, cursor);
+  if (after) query = query.where(sql<boolean>`(content.created_at, content.id) < (${sql.join(after)})`);
+  return buildPage((await query.execute()).map(maskAuthor), limit, (item) => [item.createdAt, item.id]);
+}
