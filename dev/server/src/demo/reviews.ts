@@ -12,7 +12,9 @@ import { composeReviewText } from './reviews/review-texts.ts';
 
 /** Made-up people. */
 const REVIEWER_NAMES =
-  '정미경 최은숙 강동호 윤혜진 임정순 한상철 오경자 서지현 신명희 권태식 황보라 안순옥 송재원 류현주 홍성미 문기영'.split(' ');
+  '정미경 최은숙 강동호 윤혜진 임정순 한상철 오경자 서지현 신명희 권태식 황보라 안순옥 송재원 류현주 홍성미 문기영'.split(
+    ' ',
+  );
 const RATINGS = [5, 5, 4, 5, 5, 5, 4, 5, 3, 5, 4, 5, 5];
 const PHOTO_REVIEW_INTERVAL = 9;
 
@@ -24,7 +26,13 @@ function listReviewedSkus({ db }: Context) {
     .innerJoin('stockLevels', 'stockLevels.productId', 'products.id')
     .leftJoin('productOptions', 'productOptions.id', 'stockLevels.skuId')
     .distinctOn('code')
-    .select(['products.id as productId', 'productOptions.id as optionId', 'categories.name as categoryName', 'title', 'images'])
+    .select([
+      'products.id as productId',
+      'productOptions.id as optionId',
+      'categories.name as categoryName',
+      'title',
+      'images',
+    ])
     .where('status', '=', 'onSale')
     .where('stock', '>=', 30)
     .orderBy('code')
@@ -56,7 +64,10 @@ async function seedReviewer(context: Context, skus: Sku[], name: string, reviewe
   const lines = await listOrderReviewLines(context, reviewer.id, order.id);
 
   for (const { variantIndex, ...sku } of purchases) {
-    const line = requireFound(lines.find(({ productId }) => productId === sku.productId), 'Order line');
+    const line = requireFound(
+      lines.find(({ productId }) => productId === sku.productId),
+      'Order line',
+    );
     const rating = RATINGS[variantIndex % RATINGS.length] ?? 5;
     const picturePaths = variantIndex % PHOTO_REVIEW_INTERVAL === 0 ? sku.images.slice(1, 2) : [];
     await createReview(
@@ -75,5 +86,7 @@ async function seedReviewer(context: Context, skus: Sku[], name: string, reviewe
 /** Every review belongs to an order that went through checkout, so the books balance. */
 export async function seedReviews(context: Context): Promise<void> {
   const skus = await listReviewedSkus(context);
-  await forEachAsync(REVIEWER_NAMES, (name, index) => seedReviewer(context, skus, name, index), { concurrency: 4 });
+  await forEachAsync(REVIEWER_NAMES, (name, index) => seedReviewer(context, skus, name, index), {
+    concurrency: 4,
+  });
 }

@@ -12,8 +12,10 @@ export function createGraphemeTextSchema(maximum: number, minimum = 1) {
     .normalize('NFC')
     .check(({ value: input, issues }) => {
       const count = countCharacters(input);
-      if (count < minimum) issues.push({ code: 'too_small', origin: 'string', inclusive: true, minimum, input });
-      if (count > maximum) issues.push({ code: 'too_big', origin: 'string', inclusive: true, maximum, input });
+      if (count < minimum)
+        issues.push({ code: 'too_small', origin: 'string', inclusive: true, minimum, input });
+      if (count > maximum)
+        issues.push({ code: 'too_big', origin: 'string', inclusive: true, maximum, input });
     })
     .max(maximum * MAX_CODE_UNITS_PER_GRAPHEME);
 }

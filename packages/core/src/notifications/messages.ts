@@ -1,6 +1,7 @@
 import { afterSalesMessages } from './messages/after-sales.ts';
 import { alertMessages } from './messages/alerts.ts';
 import { bankTransferMessages } from './messages/bank-transfers.ts';
+import { communityMessages } from './messages/community.ts';
 import { couponMessages } from './messages/coupons.ts';
 import { giftMessages } from './messages/gifts.ts';
 import { eventMessages } from './messages/events.ts';
@@ -13,6 +14,7 @@ export const notificationMessages = {
   ...afterSalesMessages,
   ...alertMessages,
   ...bankTransferMessages,
+  ...communityMessages,
   ...couponMessages,
   ...giftMessages,
   ...liveMessages,

@@ -20,6 +20,8 @@ export const notificationTypes = [
   'eventResult', // event id
   'coupon', // coupon id
   'restock', // product id
+  'review', // review id
+  'post', // post id
 ] as const;
 export type NotificationType = (typeof notificationTypes)[number];
 
@@ -33,6 +35,8 @@ export const kindsByType: Record<NotificationType, NotificationKind> = {
   eventResult: 'benefits',
   coupon: 'benefits',
   restock: 'restocks',
+  review: 'activity',
+  post: 'activity',
 };
 
 export interface MessageText {

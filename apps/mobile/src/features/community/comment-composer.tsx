@@ -25,7 +25,13 @@ export function CommentComposer({ postId }: { postId: string }) {
   }
 
   if (!user) {
-    return <Button variant="secondary" label={t('signInToComment')} onPress={() => navigation.navigate('SignIn')} />;
+    return (
+      <Button
+        variant="secondary"
+        label={t('signInToComment')}
+        onPress={() => navigation.navigate('SignIn')}
+      />
+    );
   }
   return (
     <MessageComposer

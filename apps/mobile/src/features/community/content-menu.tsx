@@ -75,7 +75,13 @@ export function ContentMenu({ kind, content: { id, author }, onRemoved }: Conten
 
   return (
     <>
-      <IconButton icon={Ellipsis} size={20} color="textMuted" label={t(`${kind}.menu`)} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon={Ellipsis}
+        size={20}
+        color="textMuted"
+        label={t(`${kind}.menu`)}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet visible={isOpen} title={t(`${kind}.title`)} onClose={() => setIsOpen(false)}>
         {user?.id === author.id ? (
           <ListRow icon={Trash} title={tUi('delete')} onPress={confirmAndDelete} />

@@ -28,9 +28,17 @@ export default function FeedScreen({ navigation }: ScreenProps<'Community'>) {
       title={t('title')}
       scroll={false}
       actions={
-        user && <IconButton icon={UserX} label={t('block.title')} onPress={() => navigation.navigate('BlockedMembers')} />
+        user && (
+          <IconButton
+            icon={UserX}
+            label={t('block.title')}
+            onPress={() => navigation.navigate('BlockedMembers')}
+          />
+        )
       }
-      bottomBar={<Button icon={Pencil} label={t('write')} onPress={() => navigation.navigate('PostEditor')} />}
+      bottomBar={
+        <Button icon={Pencil} label={t('write')} onPress={() => navigation.navigate('PostEditor')} />
+      }
     >
       {user && (
         <Tabs
@@ -45,7 +53,9 @@ export default function FeedScreen({ navigation }: ScreenProps<'Community'>) {
         estimatedRowHeight={200}
         query={feedQuery}
         getKey={(post) => post.id}
-        renderItem={(post) => <PostItem post={post} onOpen={() => navigation.navigate('Post', { postId: post.id })} />}
+        renderItem={(post) => (
+          <PostItem post={post} onOpen={() => navigation.navigate('Post', { postId: post.id })} />
+        )}
         empty={<EmptyState icon={MessagesSquare} title={t('empty')} message={t('emptyMessage')} />}
       />
     </Screen>

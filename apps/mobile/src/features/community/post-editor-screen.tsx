@@ -32,7 +32,9 @@ function PostForm() {
     initialValues: postDrafts.readDraft(DRAFT_KEY) ?? EMPTY_VALUES,
     onSubmit: async ({ text }) => {
       const body = { text, photoIds: photos.photoIds };
-      const post = await withIdempotencyKey(body, (header) => api.post('/api/posts', { params: { header }, body }));
+      const post = await withIdempotencyKey(body, (header) =>
+        api.post('/api/posts', { params: { header }, body }),
+      );
       postDrafts.clearDraft(DRAFT_KEY);
       photos.clear();
       void refreshCommunity();

@@ -41,7 +41,11 @@ export default function PostScreen({ route }: ScreenProps<'Post'>) {
     );
   }
   return (
-    <Screen title={t('post.title')} scroll={false} bottomBar={postQuery.data && <CommentComposer postId={postId} />}>
+    <Screen
+      title={t('post.title')}
+      scroll={false}
+      bottomBar={postQuery.data && <CommentComposer postId={postId} />}
+    >
       <QueryView query={postQuery}>
         {(post) => (
           <PagedList

@@ -9,6 +9,8 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import TicketCheck from 'lucide-react-native/icons/ticket-check';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Settings from 'lucide-react-native/icons/settings';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Star from 'lucide-react-native/icons/star';
 import type { Language } from '../../platform/i18n';
 import type { RouteParams } from '../../platform/navigation/routes';
 import type { IconComponent } from '../../ui/icon';
@@ -32,6 +34,8 @@ export const menuGroups = {
   ],
   activity: [
     { route: 'Membership', icon: Award, ko: '등급 혜택', en: 'Membership' },
+    { route: 'MyReviews', icon: Star, ko: '내 리뷰', en: 'My reviews' },
+    { route: 'Community', icon: MessagesSquare, ko: '커뮤니티', en: 'Community' },
     { route: 'Events', icon: PartyPopper, ko: '이벤트·체험단', en: 'Events' },
     { route: 'EventEntries', icon: TicketCheck, ko: '응모 내역', en: 'My entries' },
   ],

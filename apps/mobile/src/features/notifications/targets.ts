@@ -31,6 +31,8 @@ export const notificationTargets: Record<NotificationType, NotificationTarget> =
     open: (eventId) => navigationRef.navigate('Event', { eventId }),
     queryKeys: [['events'], ['orders'], ['coupons']],
   },
+  review: { open: () => navigationRef.navigate('MyReviews', { tab: 'written' }), queryKeys: [['reviews']] },
+  post: { open: (postId) => navigationRef.navigate('Post', { postId }), queryKeys: [['community']] },
   coupon: { open: () => navigationRef.navigate('CouponWallet'), queryKeys: [['coupons']] },
   restock: {
     open: (productId) => navigationRef.navigate('Product', { productId }),

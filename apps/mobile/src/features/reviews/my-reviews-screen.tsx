@@ -55,7 +55,11 @@ function OwnReviewList({ onShowUnreviewed }: { onShowUnreviewed: () => void }) {
       getKey={(review) => review.id}
       renderItem={(review) => <OwnReviewItem review={review} />}
       empty={
-        <EmptyState icon={Star} title={t('mine.nothingWritten')} action={{ label: t('write'), onPress: onShowUnreviewed }} />
+        <EmptyState
+          icon={Star}
+          title={t('mine.nothingWritten')}
+          action={{ label: t('write'), onPress: onShowUnreviewed }}
+        />
       }
     />
   );
@@ -70,7 +74,7 @@ export default function MyReviewsScreen({ route, navigation }: ScreenProps<'MyRe
         label={t('mine.title')}
         options={TABS.map((value) => ({ value, label: t(`mine.${value}`) }))}
         value={selectedTab}
-        onChange={(tab) => navigation.setParams({ tab })}
+        onChange={(tab: (typeof TABS)[number]) => navigation.setParams({ tab })}
       />
       {selectedTab === 'toWrite' ? (
         <UnreviewedLineList />

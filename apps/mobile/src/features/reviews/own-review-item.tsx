@@ -45,7 +45,13 @@ export function OwnReviewItem({ review }: { review: OwnReview }) {
         <ReviewedProduct title={review.title} image={review.image} />
       </Pressable>
       {hiddenReason !== null && (
-        <Notice tone="warning" icon={EyeOff} title={t('mine.hidden')} message={hiddenReason} action={policyAction} />
+        <Notice
+          tone="warning"
+          icon={EyeOff}
+          title={t('mine.hidden')}
+          message={hiddenReason}
+          action={policyAction}
+        />
       )}
       <ReviewItem review={review} />
       <Row gap={8} align="stretch">

@@ -28,14 +28,24 @@ export default function ProductReviewsScreen({ route }: ScreenProps<'ProductRevi
   const sortOptions = reviewSortSchema.options.map((value) => ({ value, label: t(`sort.${value}`) }));
 
   return (
-    <Screen title={t('title')} scroll={false} actions={<Button variant="text" size="small" {...policyAction} />}>
+    <Screen
+      title={t('title')}
+      scroll={false}
+      actions={<Button variant="text" size="small" {...policyAction} />}
+    >
       <PagedList
         dividers
         gap={16}
         query={reviewsQuery}
         getKey={(review) => review.id}
         renderItem={(review) => <ReviewItem review={review} />}
-        empty={<EmptyState icon={Star} title={t(isPhotosOnly ? 'noPhotoReviews' : 'empty')} message={t('emptyMessage')} />}
+        empty={
+          <EmptyState
+            icon={Star}
+            title={t(isPhotosOnly ? 'noPhotoReviews' : 'empty')}
+            message={t('emptyMessage')}
+          />
+        }
         header={
           <Stack gap={8} paddingY={8}>
             {summary && <RatingSummary summary={summary} />}

@@ -10,7 +10,8 @@ export type ReviewLine = ApiResponse<'/api/review-lines/{id}'>;
 export function useReviewSummary(id: string) {
   return useQuery({
     queryKey: ['reviews', 'summary', id],
-    queryFn: ({ signal }) => api.get('/api/products/{id}/review-summary', { params: { path: { id } }, signal }),
+    queryFn: ({ signal }) =>
+      api.get('/api/products/{id}/review-summary', { params: { path: { id } }, signal }),
   });
 }
 

@@ -2215,6 +2215,143 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/products/{id}/review-summary": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a product's ratings with its latest review photos and reviews */
+        get: operations["getReviewSummary"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/products/{id}/reviews": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a product's visible reviews */
+        get: operations["listProductReviews"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/review-lines": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the member's delivered order lines that await a review */
+        get: operations["listUnreviewedLines"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/orders/{id}/review-lines": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List an order's lines with the review of each */
+        get: operations["listOrderReviewLines"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/review-lines/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get an order line with its review */
+        get: operations["getReviewLine"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/review-lines/{id}/review": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Review a delivered order line, once */
+        post: operations["createReview"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/reviews": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the member's reviews, hidden ones included */
+        get: operations["listOwnReviews"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/reviews/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Edit the member's review */
+        put: operations["updateReview"];
+        post?: never;
+        /** Delete the member's review */
+        delete: operations["deleteReview"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/products/{id}/inquiries": {
         parameters: {
             query?: never;
@@ -2613,6 +2750,130 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/posts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the community feed, newest first */
+        get: operations["listPosts"];
+        put?: never;
+        /** Write a post */
+        post: operations["createPost"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/posts/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a post */
+        get: operations["getPost"];
+        put?: never;
+        post?: never;
+        /** Delete the member's post with its comments */
+        delete: operations["deletePost"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/posts/{id}/like": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Like a post */
+        put: operations["likePost"];
+        post?: never;
+        /** Remove the member's like */
+        delete: operations["unlikePost"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/posts/{id}/comments": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a post's comments, newest first */
+        get: operations["listComments"];
+        put?: never;
+        /** Comment on a post */
+        post: operations["createComment"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/comments/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /** Delete the member's comment */
+        delete: operations["deleteComment"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/blocked-members": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the members whom the caller blocked */
+        get: operations["listBlockedMembers"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/blocked-members/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Hide a member's posts and comments from the caller */
+        put: operations["blockMember"];
+        post?: never;
+        /** Unblock a member */
+        delete: operations["unblockMember"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/events": {
         parameters: {
             query?: never;
@@ -2763,6 +3024,108 @@ export interface paths {
         put?: never;
         /** Announce the picked applicants, or a random draw, as the winners */
         post: operations["announceEventResults"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/reports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Report a review, post or comment */
+        post: operations["reportContent"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/moderation": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List reviews, posts and comments, by default the reported ones */
+        get: operations["listModerationItems"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/moderation/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get a review, post or comment with its open reports */
+        get: operations["getModerationItem"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/moderation/{id}/hide": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Hide content, with a reason for its author */
+        post: operations["hideContent"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/moderation/{id}/restore": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Restore hidden content, with a reason for its author */
+        post: operations["restoreContent"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/moderation/{id}/dismiss": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Close the reports and leave the content as it is */
+        post: operations["dismissReports"];
         delete?: never;
         options?: never;
         head?: never;
@@ -4130,6 +4493,40 @@ export interface components {
             /** @enum {string} */
             status: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
         };
+        PostCommentInput: {
+            /** Format: uuid */
+            id: string;
+            author: {
+                /** Format: uuid */
+                id: string;
+                /** @description Masked */
+                name: string;
+            };
+            text: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** @description Only the author receives hidden content */
+            hiddenReason: string | null;
+        };
+        PostInput: {
+            /** Format: uuid */
+            id: string;
+            author: {
+                /** Format: uuid */
+                id: string;
+                /** @description Masked */
+                name: string;
+            };
+            text: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** @description Only the author receives hidden content */
+            hiddenReason: string | null;
+            photoIds: string[];
+            likeCount: number;
+            commentCount: number;
+            isLiked: boolean;
+        };
         StaffEventInput: {
             /** @enum {string} */
             type: "event" | "experienceGroup";
@@ -4302,9 +4699,31 @@ export interface components {
             minimumWon: number;
             monthlyCoupons: components["schemas"]["CouponInput"][];
         };
+        ModerationItemInput: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            kind: "review" | "post" | "comment";
+            /** Format: uuid */
+            authorId: string;
+            /** @description Masked */
+            authorName: string;
+            /** @description A review's product, or the start of a comment's post */
+            subject: string | null;
+            text: string;
+            photoIds: string[];
+            hiddenReason: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            openReports: {
+                /** @enum {string} */
+                reason: "abuse" | "obscenity" | "advertising" | "privacy" | "other";
+                count: number;
+            }[];
+        };
         NotificationInput: {
             /** @enum {string} */
-            type: "broadcastStart" | "liveStart" | "orderStatus" | "chatReply" | "chatWaiting" | "inquiryAnswer" | "eventResult" | "coupon" | "restock";
+            type: "broadcastStart" | "liveStart" | "orderStatus" | "chatReply" | "chatWaiting" | "inquiryAnswer" | "eventResult" | "coupon" | "restock" | "review" | "post";
             id: string;
             sequence: number;
             message: string;
@@ -4335,6 +4754,43 @@ export interface components {
             email: string;
             phone: string;
             serviceHours: string | null;
+        };
+        ReviewInput: {
+            /** Format: uuid */
+            id: string;
+            /** @description Masked */
+            authorName: string;
+            isMine: boolean;
+            rating: number;
+            text: string;
+            photoIds: string[];
+            optionLabel: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            isEdited: boolean;
+        };
+        ReviewLineInput: {
+            /**
+             * Format: uuid
+             * @description The order line
+             */
+            id: string;
+            /** Format: uuid */
+            productId: string;
+            title: string;
+            optionLabel: string | null;
+            image: string | null;
+            isSponsored: boolean;
+            isDelivered: boolean;
+            /** @description Stays true after the review is deleted */
+            wasReviewed: boolean;
+            review: {
+                /** Format: uuid */
+                id: string;
+                rating: number;
+                text: string;
+                photoIds: string[];
+            } | null;
         };
         BannerInput: {
             id: string;
@@ -5195,6 +5651,40 @@ export interface components {
             /** @enum {string} */
             status: "unknown" | "awaitingDeposit" | "paid" | "declined" | "cancelled" | "expired" | "reversed";
         };
+        PostComment: {
+            /** Format: uuid */
+            id: string;
+            author: {
+                /** Format: uuid */
+                id: string;
+                /** @description Masked */
+                name: string;
+            };
+            text: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** @description Only the author receives hidden content */
+            hiddenReason: string | null;
+        };
+        Post: {
+            /** Format: uuid */
+            id: string;
+            author: {
+                /** Format: uuid */
+                id: string;
+                /** @description Masked */
+                name: string;
+            };
+            text: string;
+            /** Format: date-time */
+            createdAt: string;
+            /** @description Only the author receives hidden content */
+            hiddenReason: string | null;
+            photoIds: string[];
+            likeCount: number;
+            commentCount: number;
+            isLiked: boolean;
+        };
         StaffEvent: {
             /** @enum {string} */
             type: "event" | "experienceGroup";
@@ -5367,9 +5857,31 @@ export interface components {
             minimumWon: number;
             monthlyCoupons: components["schemas"]["Coupon"][];
         };
+        ModerationItem: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            kind: "review" | "post" | "comment";
+            /** Format: uuid */
+            authorId: string;
+            /** @description Masked */
+            authorName: string;
+            /** @description A review's product, or the start of a comment's post */
+            subject: string | null;
+            text: string;
+            photoIds: string[];
+            hiddenReason: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            openReports: {
+                /** @enum {string} */
+                reason: "abuse" | "obscenity" | "advertising" | "privacy" | "other";
+                count: number;
+            }[];
+        };
         Notification: {
             /** @enum {string} */
-            type: "broadcastStart" | "liveStart" | "orderStatus" | "chatReply" | "chatWaiting" | "inquiryAnswer" | "eventResult" | "coupon" | "restock";
+            type: "broadcastStart" | "liveStart" | "orderStatus" | "chatReply" | "chatWaiting" | "inquiryAnswer" | "eventResult" | "coupon" | "restock" | "review" | "post";
             id: string;
             sequence: number;
             message: string;
@@ -5400,6 +5912,43 @@ export interface components {
             email: string;
             phone: string;
             serviceHours: string | null;
+        };
+        Review: {
+            /** Format: uuid */
+            id: string;
+            /** @description Masked */
+            authorName: string;
+            isMine: boolean;
+            rating: number;
+            text: string;
+            photoIds: string[];
+            optionLabel: string | null;
+            /** Format: date-time */
+            createdAt: string;
+            isEdited: boolean;
+        };
+        ReviewLine: {
+            /**
+             * Format: uuid
+             * @description The order line
+             */
+            id: string;
+            /** Format: uuid */
+            productId: string;
+            title: string;
+            optionLabel: string | null;
+            image: string | null;
+            isSponsored: boolean;
+            isDelivered: boolean;
+            /** @description Stays true after the review is deleted */
+            wasReviewed: boolean;
+            review: {
+                /** Format: uuid */
+                id: string;
+                rating: number;
+                text: string;
+                photoIds: string[];
+            } | null;
         };
         Banner: {
             id: string;
@@ -10599,6 +11148,270 @@ export interface operations {
             };
         };
     };
+    getReviewSummary: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        reviewCount: number;
+                        average: number | null;
+                        /** @description The number of reviews with 1 star, 2 stars and so on */
+                        ratingCounts: number[];
+                        photoIds: string[];
+                        latestReviews: components["schemas"]["Review"][];
+                    };
+                };
+            };
+        };
+    };
+    listProductReviews: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                sort?: "newest" | "highest" | "lowest";
+                filter?: "all" | "photos";
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["Review"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    listUnreviewedLines: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["ReviewLine"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    listOrderReviewLines: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReviewLine"][];
+                };
+            };
+        };
+    };
+    getReviewLine: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ReviewLine"];
+                };
+            };
+        };
+    };
+    createReview: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    rating: number;
+                    text: string;
+                    photoIds: string[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    listOwnReviews: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            /** Format: uuid */
+                            id: string;
+                            /** @description Masked */
+                            authorName: string;
+                            isMine: boolean;
+                            rating: number;
+                            text: string;
+                            photoIds: string[];
+                            optionLabel: string | null;
+                            /** Format: date-time */
+                            createdAt: string;
+                            isEdited: boolean;
+                            orderLineId: string | null;
+                            /** Format: uuid */
+                            productId: string;
+                            title: string;
+                            image: string | null;
+                            hiddenReason: string | null;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    updateReview: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    rating: number;
+                    text: string;
+                    photoIds: string[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    deleteReview: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
     listProductInquiries: {
         parameters: {
             query?: {
@@ -11564,6 +12377,311 @@ export interface operations {
             };
         };
     };
+    listPosts: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                filter?: "all" | "mine";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["Post"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    createPost: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    text: string;
+                    photoIds: string[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    getPost: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Post"];
+                };
+            };
+        };
+    };
+    deletePost: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    likePost: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    unlikePost: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listComments: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["PostComment"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    createComment: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    text: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
+                };
+            };
+        };
+    };
+    deleteComment: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listBlockedMembers: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            /** Format: uuid */
+                            id: string;
+                            /** @description Masked */
+                            name: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    blockMember: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    unblockMember: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
     listEvents: {
         parameters: {
             query?: {
@@ -11919,6 +13037,166 @@ export interface operations {
                 };
             };
         };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    reportContent: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /**
+                     * Format: uuid
+                     * @description A review, post or comment
+                     */
+                    contentId: string;
+                    /** @enum {string} */
+                    reason: "abuse" | "obscenity" | "advertising" | "privacy" | "other";
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    listModerationItems: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+                status?: "reported" | "hidden" | "all";
+                kind?: "review" | "post" | "comment";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["ModerationItem"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    getModerationItem: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ModerationItem"];
+                };
+            };
+        };
+    };
+    hideContent: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    reason: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    restoreContent: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    reason: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": unknown;
+                };
+            };
+        };
+    };
+    dismissReports: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
         responses: {
             /** @description Default Response */
             204: {

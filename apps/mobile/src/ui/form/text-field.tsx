@@ -31,6 +31,8 @@ export interface TextFieldProps extends FieldProps, Omit<InputProps, 'invalid'> 
   kind?: TextFieldKind;
   /** Shows a character count. The schema enforces the limit. */
   characterLimit?: number;
+  /** Replaces `value.length` where the schema counts graphemes. */
+  characterCount?: number;
 }
 
 export function TextField({
@@ -39,12 +41,14 @@ export function TextField({
   error,
   kind = 'text',
   characterLimit,
+  characterCount,
   ...inputProps
 }: TextFieldProps) {
   const t = useFormStrings();
   const [isRevealed, setIsRevealed] = useState(false);
   const isPassword = kind === 'password' || kind === 'newPassword';
   const { label, value, multiline } = inputProps;
+  const shownCount = characterCount ?? value.length;
 
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error}>
@@ -68,8 +72,8 @@ export function TextField({
         {...inputProps}
       />
       {characterLimit !== undefined && (
-        <Text variant="small" align="right" color={value.length > characterLimit ? 'warning' : 'textMuted'}>
-          {formatNumber(value.length)} / {formatNumber(characterLimit)}
+        <Text variant="small" align="right" color={shownCount > characterLimit ? 'warning' : 'textMuted'}>
+          {formatNumber(shownCount)} / {formatNumber(characterLimit)}
         </Text>
       )}
     </Field>

@@ -13,50 +13,50 @@ const commentRateLimit: RateLimit = { name: 'community-comment', maxRequests: 30
 
 export function registerCommentRoutes(api: Api, context: Context): void {
   api.get(
- '/posts/:id/comments',
- {
- config: { access: 'public' },
- schema: {
- operationId: 'listComments',
- summary: "List a post's comments, newest first",
-params: idParamsSchema,
-querystring: pageQuerySchema,
-response: { 200: createPageSchema(commentSchema) },
-},
-},
-(request) => listComments(context, request.viewer?.id, request.params.id, request.query),
-);
+    '/posts/:id/comments',
+    {
+      config: { access: 'public' },
+      schema: {
+        operationId: 'listComments',
+        summary: "List a post's comments, newest first",
+        params: idParamsSchema,
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(commentSchema) },
+      },
+    },
+    (request) => listComments(context, request.viewer?.id, request.params.id, request.query),
+  );
 
   api.post(
- '/posts/:id/comments',
- {
- config: { access: 'member', rateLimit: commentRateLimit },
- schema: {
- operationId: 'createComment',
- summary: "Comment on a post",
-headers: idempotencyHeadersSchema,
-params: idParamsSchema,
-body: commentInputSchema,
-response: { 200: idParamsSchema },
-},
-},
-(request) => createComment(context, readIntent(request), request.params.id, request.body.text),
-);
+    '/posts/:id/comments',
+    {
+      config: { access: 'member', rateLimit: commentRateLimit },
+      schema: {
+        operationId: 'createComment',
+        summary: 'Comment on a post',
+        headers: idempotencyHeadersSchema,
+        params: idParamsSchema,
+        body: commentInputSchema,
+        response: { 200: idParamsSchema },
+      },
+    },
+    (request) => createComment(context, readIntent(request), request.params.id, request.body.text),
+  );
 
   api.delete(
- '/comments/:id',
- {
- config: { access: 'member' },
- schema: {
- operationId: 'deleteComment',
- summary: "Delete the member's comment",
-params: idParamsSchema,
-response: { 204: z.void() },
-},
-},
-async (request, reply) => {
- await deleteComment(context, requireViewer(request).id, request.params.id);
- return reply.status(204).send();
-},
-);
+    '/comments/:id',
+    {
+      config: { access: 'member' },
+      schema: {
+        operationId: 'deleteComment',
+        summary: "Delete the member's comment",
+        params: idParamsSchema,
+        response: { 204: z.void() },
+      },
+    },
+    async (request, reply) => {
+      await deleteComment(context, requireViewer(request).id, request.params.id);
+      return reply.status(204).send();
+    },
+  );
 }

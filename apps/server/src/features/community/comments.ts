@@ -59,8 +59,16 @@ export function createComment(context: Context, intent: Intent, postId: string, 
 // The comment is read after its post is locked, so it cannot change before the commit.
 async function lockComment({ db }: TransactionContext, commentId: string) {
   const comments = db.selectFrom('postComments').where('postComments.id', '=', commentId);
-  await db.selectFrom('posts').select('id').where('id', '=', comments.select('postId')).forNoKeyUpdate().execute();
-  return requireFound(await comments.select(['postId', 'userId', 'hiddenReason']).executeTakeFirst(), 'Comment');
+  await db
+    .selectFrom('posts')
+    .select('id')
+    .where('id', '=', comments.select('postId'))
+    .forNoKeyUpdate()
+    .execute();
+  return requireFound(
+    await comments.select(['postId', 'userId', 'hiddenReason']).executeTakeFirst(),
+    'Comment',
+  );
 }
 
 export function deleteComment(context: Context, userId: string, commentId: string): Promise<void> {

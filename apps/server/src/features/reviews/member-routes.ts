@@ -15,106 +15,106 @@ const reviewRateLimit: RateLimit = { name: 'review', maxRequests: 30, windowSeco
 
 export function registerReviewMemberRoutes(api: Api, context: Context): void {
   api.get(
- '/review-lines',
- {
- config: { access: 'member' },
- schema: {
- operationId: 'listUnreviewedLines',
- summary: "List the member's delivered order lines that await a review",
-querystring: pageQuerySchema,
-response: { 200: createPageSchema(reviewLineSchema) },
-},
-},
-(request) => listUnreviewedLines(context, requireViewer(request).id, request.query),
-);
+    '/review-lines',
+    {
+      config: { access: 'member' },
+      schema: {
+        operationId: 'listUnreviewedLines',
+        summary: "List the member's delivered order lines that await a review",
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(reviewLineSchema) },
+      },
+    },
+    (request) => listUnreviewedLines(context, requireViewer(request).id, request.query),
+  );
 
   api.get(
- '/orders/:id/review-lines',
- {
- config: { access: 'member' },
- schema: {
- operationId: 'listOrderReviewLines',
- summary: "List an order's lines with the review of each",
-params: idParamsSchema,
-response: { 200: z.array(reviewLineSchema) },
-},
-},
-(request) => listOrderReviewLines(context, requireViewer(request).id, request.params.id),
-);
+    '/orders/:id/review-lines',
+    {
+      config: { access: 'member' },
+      schema: {
+        operationId: 'listOrderReviewLines',
+        summary: "List an order's lines with the review of each",
+        params: idParamsSchema,
+        response: { 200: z.array(reviewLineSchema) },
+      },
+    },
+    (request) => listOrderReviewLines(context, requireViewer(request).id, request.params.id),
+  );
 
   api.get(
- '/review-lines/:id',
- {
- config: { access: 'member' },
- schema: {
- operationId: 'getReviewLine',
- summary: "Get an order line with its review",
-params: idParamsSchema,
-response: { 200: reviewLineSchema },
-},
-},
-(request) => getReviewLine(context, requireViewer(request).id, request.params.id),
-);
+    '/review-lines/:id',
+    {
+      config: { access: 'member' },
+      schema: {
+        operationId: 'getReviewLine',
+        summary: 'Get an order line with its review',
+        params: idParamsSchema,
+        response: { 200: reviewLineSchema },
+      },
+    },
+    (request) => getReviewLine(context, requireViewer(request).id, request.params.id),
+  );
 
   api.post(
- '/review-lines/:id/review',
- {
- config: { access: 'member', rateLimit: reviewRateLimit },
- schema: {
- operationId: 'createReview',
- summary: "Review a delivered order line, once",
-headers: idempotencyHeadersSchema,
-params: idParamsSchema,
-body: reviewInputSchema,
-response: { 200: idParamsSchema },
-},
-},
-(request) => createReview(context, readIntent(request), request.params.id, request.body),
-);
+    '/review-lines/:id/review',
+    {
+      config: { access: 'member', rateLimit: reviewRateLimit },
+      schema: {
+        operationId: 'createReview',
+        summary: 'Review a delivered order line, once',
+        headers: idempotencyHeadersSchema,
+        params: idParamsSchema,
+        body: reviewInputSchema,
+        response: { 200: idParamsSchema },
+      },
+    },
+    (request) => createReview(context, readIntent(request), request.params.id, request.body),
+  );
 
   api.get(
- '/reviews',
- {
- config: { access: 'member' },
- schema: {
- operationId: 'listOwnReviews',
- summary: "List the member's reviews, hidden ones included",
-querystring: pageQuerySchema,
-response: { 200: createPageSchema(ownReviewSchema) },
-},
-},
-(request) => listOwnReviews(context, requireViewer(request).id, request.query),
-);
+    '/reviews',
+    {
+      config: { access: 'member' },
+      schema: {
+        operationId: 'listOwnReviews',
+        summary: "List the member's reviews, hidden ones included",
+        querystring: pageQuerySchema,
+        response: { 200: createPageSchema(ownReviewSchema) },
+      },
+    },
+    (request) => listOwnReviews(context, requireViewer(request).id, request.query),
+  );
 
   api.put(
- '/reviews/:id',
- {
- config: { access: 'member', rateLimit: reviewRateLimit },
- schema: {
- operationId: 'updateReview',
- summary: "Edit the member's review",
-params: idParamsSchema,
-body: reviewInputSchema,
-response: { 200: idParamsSchema },
-},
-},
-(request) => updateReview(context, requireViewer(request).id, request.params.id, request.body),
-);
+    '/reviews/:id',
+    {
+      config: { access: 'member', rateLimit: reviewRateLimit },
+      schema: {
+        operationId: 'updateReview',
+        summary: "Edit the member's review",
+        params: idParamsSchema,
+        body: reviewInputSchema,
+        response: { 200: idParamsSchema },
+      },
+    },
+    (request) => updateReview(context, requireViewer(request).id, request.params.id, request.body),
+  );
 
   api.delete(
- '/reviews/:id',
- {
- config: { access: 'member' },
- schema: {
- operationId: 'deleteReview',
- summary: "Delete the member's review",
-params: idParamsSchema,
-response: { 204: z.void() },
-},
-},
-async (request, reply) => {
- await deleteReview(context, requireViewer(request).id, request.params.id);
- return reply.status(204).send();
-},
-);
+    '/reviews/:id',
+    {
+      config: { access: 'member' },
+      schema: {
+        operationId: 'deleteReview',
+        summary: "Delete the member's review",
+        params: idParamsSchema,
+        response: { 204: z.void() },
+      },
+    },
+    async (request, reply) => {
+      await deleteReview(context, requireViewer(request).id, request.params.id);
+      return reply.status(204).send();
+    },
+  );
 }

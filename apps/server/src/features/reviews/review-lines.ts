@@ -20,7 +20,15 @@ function selectLines({ db }: Context, userId: string) {
     .selectFrom('orderLines')
     .innerJoin('orders', 'orders.id', 'orderLines.orderId')
     .innerJoin('shipments', 'shipments.id', 'orderLines.shipmentId')
-    .select(['orderLines.id', 'productId', 'title', 'optionLabel', 'image', 'isSponsored', 'orders.createdAt'])
+    .select([
+      'orderLines.id',
+      'productId',
+      'title',
+      'optionLabel',
+      'image',
+      'isSponsored',
+      'orders.createdAt',
+    ])
     .select(({ selectFrom }) => [
       isDelivered.as('isDelivered'),
       wasReviewed.as('wasReviewed'),

@@ -52,7 +52,9 @@ export function ModerationPage({ item }: { item: ModerationItem }) {
 
   return (
     <ConsolePage title={t(`kinds.${item.kind}`)}>
-      {item.hiddenReason !== null && <Notice icon={EyeOff} title={t('hiddenReason')} message={item.hiddenReason} />}
+      {item.hiddenReason !== null && (
+        <Notice icon={EyeOff} title={t('hiddenReason')} message={item.hiddenReason} />
+      )}
       <Card gap={12}>
         {item.subject !== null && (
           <Text variant="caption" color="textMuted" numberOfLines={2}>
@@ -69,7 +71,12 @@ export function ModerationPage({ item }: { item: ModerationItem }) {
         onPress={() => openSection('members', { id: item.authorId })}
       />
       {item.openReports.map(({ reason, count }) => (
-        <KeyValue key={reason} color="warning" label={tReport(`reasons.${reason}`)} value={t('reportCount', { count })} />
+        <KeyValue
+          key={reason}
+          color="warning"
+          label={tReport(`reasons.${reason}`)}
+          value={t('reportCount', { count })}
+        />
       ))}
       <ModerationActions item={item} />
     </ConsolePage>

@@ -20,7 +20,10 @@ function StatusBadge({ item }: { item: ModerationItem }) {
 export default function ModerationSection() {
   const t = useModerationStrings();
   const format = useFormat();
-  const statusOptions = moderationFilterSchema.options.map((value) => ({ value, label: t(`filters.${value}`) }));
+  const statusOptions = moderationFilterSchema.options.map((value) => ({
+    value,
+    label: t(`filters.${value}`),
+  }));
   const kindOptions = contentKindSchema.options.map((value) => ({ value, label: t(`kinds.${value}`) }));
 
   return (

@@ -37,12 +37,18 @@ export function ProductHeading({ product: { offer, seller, category } }: { produ
       </Text>
       <Row wrap gap={8}>
         {offer.rating !== null && (
-          <>
+          <Pressable
+            role="link"
+            direction="row"
+            gap={8}
+            onPress={() => navigation.navigate('ProductReviews', { productId: offer.id })}
+            style={{ minHeight: TOUCH_TARGET, marginVertical: -12 }}
+          >
             <Stars value={offer.rating} />
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textMuted" underline>
               {t('reviewCount', { count: offer.reviewCount })}
             </Text>
-          </>
+          </Pressable>
         )}
         <StockBadge isSoldOut={offer.isSoldOut} lowStock={offer.lowStock} />
       </Row>

@@ -7,6 +7,7 @@ import { SupportLinks } from '../../chat/support-links';
 import { ClaimTicket } from '../../coupons/claim-ticket';
 import { LiveMomentLink } from '../../live/live-moment-link';
 import { PriceBlock } from '../../offers/price-block';
+import { ReviewsSection } from '../../reviews/reviews-section';
 import { DeliveryTerms } from './delivery-terms';
 import { DescriptionSection } from './description-section';
 import { PictureCarousel } from './picture-carousel';
@@ -38,6 +39,8 @@ export function ProductSections({ product, refetch }: ProductSectionsProps) {
       </Section>
       <Divider band />
       <DescriptionSection product={product} />
+      <Divider band />
+      <ReviewsSection productId={offer.id} />
       <Divider band />
       <SupportLinks subject={{ productId: offer.id }} />
       <Divider band />
