@@ -67,14 +67,15 @@ function OwnReviewList({ onShowUnreviewed }: { onShowUnreviewed: () => void }) {
 
 export default function MyReviewsScreen({ route, navigation }: ScreenProps<'MyReviews'>) {
   const t = useReviewStrings();
-  const selectedTab = route.params?.tab === 'written' ? 'written' : 'toWrite';
+  const selectedTab: (typeof TABS)[number] = route.params?.tab === 'written' ? 'written' : 'toWrite';
+  const tabOptions = TABS.map((value) => ({ value, label: t(`mine.${value}`) }));
   return (
     <Screen title={t('mine.title')} scroll={false}>
       <Tabs
         label={t('mine.title')}
-        options={TABS.map((value) => ({ value, label: t(`mine.${value}`) }))}
+        options={tabOptions}
         value={selectedTab}
-        onChange={(tab: (typeof TABS)[number]) => navigation.setParams({ tab })}
+        onChange={(tab) => navigation.setParams({ tab })}
       />
       {selectedTab === 'toWrite' ? (
         <UnreviewedLineList />
