@@ -33,7 +33,7 @@ function OrderDetail({ order }: { order: Order }) {
           key={shipment.id}
           order={order}
           shipment={shipment}
-          renderLine={(line) => <PurchasedLine line={line} shipment={shipment} />}
+          renderLine={(line) => <PurchasedLine orderId={order.id} line={line} shipment={shipment} />}
         />
       ))}
       {order.address && (
