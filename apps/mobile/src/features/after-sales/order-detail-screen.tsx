@@ -1,9 +1,11 @@
 import { getNextClaimStatus } from '@mall/core/order-claims/claim-machine';
 import { isAddressChangeable } from '@mall/core/order-claims/claim-rules';
 import type { ScreenProps } from '../../platform/navigation';
+import { Divider } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { BankTransferSection } from '../bank-transfers/bank-transfer-section';
+import { SupportLinks } from '../chat/support-links';
 import { GiftSection } from '../gifts/gift-section';
 import { AddressSection, PaymentSection } from '../orders/order-sections';
 import { useOrder, type Order } from '../orders/queries';
@@ -46,6 +48,8 @@ function OrderDetail({ order }: { order: Order }) {
       <PaymentSection order={order}>
         <RefundTotal order={order} />
       </PaymentSection>
+      <Divider band />
+      <SupportLinks subject={{ orderId: order.id }} />
     </>
   );
 }
