@@ -2,6 +2,7 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Award from 'lucide-react-native/icons/award';
 import FileText from 'lucide-react-native/icons/file-text';
 import Clock from 'lucide-react-native/icons/clock';
+import Gift from 'lucide-react-native/icons/gift';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
 import Headset from 'lucide-react-native/icons/headset';
@@ -27,6 +28,7 @@ interface MenuRow extends Record<Language, string> {
 /** Guests see every row too: a member's screen sends them to sign in and back. */
 export const menuGroups = {
   shopping: [
+    { route: 'Gifts', icon: Gift, ko: '선물함', en: 'Gifts' },
     { route: 'RecentlyViewed', icon: Clock, ko: '최근 본 상품', en: 'Recently viewed' },
     { route: 'BroadcastAlarms', icon: AlarmClock, ko: '방송 알림', en: 'Broadcast alarms' },
     { route: 'RestockAlerts', icon: PackagePlus, ko: '재입고 알림', en: 'Restock alerts' },
