@@ -17,6 +17,7 @@ import { liveErrorStatuses } from './errors/live.ts';
 import { orderErrorStatuses } from './errors/orders.ts';
 import { photoErrorStatuses } from './errors/photos.ts';
 import { reviewErrorStatuses } from './errors/reviews.ts';
+import { spreadsheetErrorStatuses } from './errors/spreadsheets.ts';
 import { wishlistErrorStatuses } from './errors/wishlist.ts';
 
 /** Every error code of the API, with its HTTP status. The app translates the code. */
@@ -41,6 +42,7 @@ export const errorStatuses = {
   ...photoErrorStatuses,
   ...reviewErrorStatuses,
   ...liveErrorStatuses,
+  ...spreadsheetErrorStatuses,
 } as const;
 
 export type ErrorCode = keyof typeof errorStatuses;

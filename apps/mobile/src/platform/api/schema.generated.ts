@@ -3557,6 +3557,144 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/staff/import-templates/{kind}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** An empty .xlsx or CSV file with the headers of an import */
+        get: operations["downloadImportTemplate"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/imports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The imports of the last 30 days, newest first */
+        get: operations["listImports"];
+        put?: never;
+        /** Upload one .xlsx or CSV file and see what it would change */
+        post: operations["previewImport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/imports/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** An import's preview, progress and result */
+        get: operations["getImport"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/imports/{id}/apply": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Start applying all the rows of an import, or none */
+        post: operations["applyImport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/shipment-exports/sellers": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** The sellers that have shipments to export, the soonest due first */
+        get: operations["listSellersToExport"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/shipment-exports": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Exports, newest first */
+        get: operations["listShipmentExports"];
+        put?: never;
+        /** Collect the shipments that are in no export yet, and move them to preparing */
+        post: operations["createShipmentExport"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/shipment-exports/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** One export */
+        get: operations["getShipmentExport"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/shipment-exports/{id}/file": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** An export's order lines and addresses as an .xlsx or CSV file */
+        get: operations["downloadShipmentExport"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/home": {
         parameters: {
             query?: never;
@@ -4792,6 +4930,51 @@ export interface components {
                 photoIds: string[];
             } | null;
         };
+        SpreadsheetImportInput: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            kind: "products" | "trackingNumbers" | "deposits";
+            fileName: string;
+            /** @enum {string} */
+            status: "invalid" | "ready" | "applying" | "applied" | "failed";
+            rowCount: number;
+            processedRowCount: number;
+            /** Format: date-time */
+            createdAt: string;
+            preview: {
+                columns: {
+                    /** @enum {string} */
+                    name: "code" | "title" | "category" | "seller" | "listPrice" | "salePrice" | "shippingType" | "leadDays" | "status" | "perMemberLimit" | "option" | "extraPrice" | "stock" | "description" | "orderNumber" | "shipmentNumber" | "carrier" | "trackingNumber" | "recipientName" | "recipientPhone" | "postcode" | "address" | "deliveryNote" | "qty" | "deliveryDate" | "depositedAt" | "depositTime" | "accountNumber" | "amountWon" | "withdrawalWon" | "depositorName" | "transactionId";
+                    header: string;
+                    letter: string;
+                }[];
+                ignoredHeaders: string[];
+                /** @description The first rows as they were understood, with values in the order of columns */
+                sampleRows: {
+                    rowNumber: number;
+                    values: (string | number | null)[];
+                }[];
+            };
+            report: {
+                outcomeCounts: {
+                    [key: string]: number;
+                };
+                problemCount: number;
+                /** @description The first 200, by row */
+                problems: {
+                    /** @description As Excel numbers it */
+                    rowNumber: number;
+                    /** @enum {string} */
+                    column?: "code" | "title" | "category" | "seller" | "listPrice" | "salePrice" | "shippingType" | "leadDays" | "status" | "perMemberLimit" | "option" | "extraPrice" | "stock" | "description" | "orderNumber" | "shipmentNumber" | "carrier" | "trackingNumber" | "recipientName" | "recipientPhone" | "postcode" | "address" | "deliveryNote" | "qty" | "deliveryDate" | "depositedAt" | "depositTime" | "accountNumber" | "amountWon" | "withdrawalWon" | "depositorName" | "transactionId";
+                    /** @enum {string} */
+                    code: "required" | "invalidFormat" | "notWholeNumber" | "scientificNotation" | "lostLeadingZeros" | "invalidDate" | "ambiguousDate" | "futureDate" | "unknownChoice" | "tooLong" | "tooLarge" | "tooSmall" | "missingColumn" | "duplicateColumn" | "extraCells" | "duplicateRow" | "conflictingRows" | "notFound" | "aboveListPrice" | "productHasNoOptions" | "tooManyOptions" | "severalShipments" | "shipmentNotReady" | "shipmentCancelled" | "shipmentDelivered";
+                    value?: string;
+                    limit?: number;
+                    otherRowNumber?: number;
+                }[];
+            };
+        };
         BannerInput: {
             id: string;
             title: string;
@@ -5949,6 +6132,51 @@ export interface components {
                 text: string;
                 photoIds: string[];
             } | null;
+        };
+        SpreadsheetImport: {
+            /** Format: uuid */
+            id: string;
+            /** @enum {string} */
+            kind: "products" | "trackingNumbers" | "deposits";
+            fileName: string;
+            /** @enum {string} */
+            status: "invalid" | "ready" | "applying" | "applied" | "failed";
+            rowCount: number;
+            processedRowCount: number;
+            /** Format: date-time */
+            createdAt: string;
+            preview: {
+                columns: {
+                    /** @enum {string} */
+                    name: "code" | "title" | "category" | "seller" | "listPrice" | "salePrice" | "shippingType" | "leadDays" | "status" | "perMemberLimit" | "option" | "extraPrice" | "stock" | "description" | "orderNumber" | "shipmentNumber" | "carrier" | "trackingNumber" | "recipientName" | "recipientPhone" | "postcode" | "address" | "deliveryNote" | "qty" | "deliveryDate" | "depositedAt" | "depositTime" | "accountNumber" | "amountWon" | "withdrawalWon" | "depositorName" | "transactionId";
+                    header: string;
+                    letter: string;
+                }[];
+                ignoredHeaders: string[];
+                /** @description The first rows as they were understood, with values in the order of columns */
+                sampleRows: {
+                    rowNumber: number;
+                    values: (string | number | null)[];
+                }[];
+            };
+            report: {
+                outcomeCounts: {
+                    [key: string]: number;
+                };
+                problemCount: number;
+                /** @description The first 200, by row */
+                problems: {
+                    /** @description As Excel numbers it */
+                    rowNumber: number;
+                    /** @enum {string} */
+                    column?: "code" | "title" | "category" | "seller" | "listPrice" | "salePrice" | "shippingType" | "leadDays" | "status" | "perMemberLimit" | "option" | "extraPrice" | "stock" | "description" | "orderNumber" | "shipmentNumber" | "carrier" | "trackingNumber" | "recipientName" | "recipientPhone" | "postcode" | "address" | "deliveryNote" | "qty" | "deliveryDate" | "depositedAt" | "depositTime" | "accountNumber" | "amountWon" | "withdrawalWon" | "depositorName" | "transactionId";
+                    /** @enum {string} */
+                    code: "required" | "invalidFormat" | "notWholeNumber" | "scientificNotation" | "lostLeadingZeros" | "invalidDate" | "ambiguousDate" | "futureDate" | "unknownChoice" | "tooLong" | "tooLarge" | "tooSmall" | "missingColumn" | "duplicateColumn" | "extraCells" | "duplicateRow" | "conflictingRows" | "notFound" | "aboveListPrice" | "productHasNoOptions" | "tooManyOptions" | "severalShipments" | "shipmentNotReady" | "shipmentCancelled" | "shipmentDelivered";
+                    value?: string;
+                    limit?: number;
+                    otherRowNumber?: number;
+                }[];
+            };
         };
         Banner: {
             id: string;
@@ -14056,6 +14284,289 @@ export interface operations {
                         id: string;
                     };
                 };
+            };
+        };
+    };
+    downloadImportTemplate: {
+        parameters: {
+            query?: {
+                format?: "xlsx" | "csv";
+                language?: "ko" | "en";
+            };
+            header?: never;
+            path: {
+                kind: "products" | "trackingNumbers" | "deposits";
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+        };
+    };
+    listImports: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            /** Format: uuid */
+                            id: string;
+                            /** @enum {string} */
+                            kind: "products" | "trackingNumbers" | "deposits";
+                            fileName: string;
+                            /** @enum {string} */
+                            status: "invalid" | "ready" | "applying" | "applied" | "failed";
+                            rowCount: number;
+                            processedRowCount: number;
+                            /** Format: date-time */
+                            createdAt: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    previewImport: {
+        parameters: {
+            query: {
+                kind: "products" | "trackingNumbers" | "deposits";
+                fileName: string;
+                /** @description Ignored for an .xlsx file */
+                encoding?: "utf8" | "cp949" | "utf16";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** @description One file, under any field name */
+        requestBody: {
+            content: {
+                "multipart/form-data": unknown;
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SpreadsheetImport"];
+                };
+            };
+        };
+    };
+    getImport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SpreadsheetImport"];
+                };
+            };
+        };
+    };
+    applyImport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SpreadsheetImport"];
+                };
+            };
+        };
+    };
+    listSellersToExport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        sellers: {
+                            /** Format: uuid */
+                            id: string;
+                            name: string;
+                            shipmentCount: number;
+                        }[];
+                    };
+                };
+            };
+        };
+    };
+    listShipmentExports: {
+        parameters: {
+            query?: {
+                cursor?: string;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: {
+                            /** Format: uuid */
+                            id: string;
+                            sellerName: string | null;
+                            shipmentCount: number;
+                            /** Format: date-time */
+                            createdAt: string;
+                        }[];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+        };
+    };
+    createShipmentExport: {
+        parameters: {
+            query?: never;
+            header: {
+                "idempotency-key": string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @description Null for all sellers */
+                    sellerId: string | null;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                        sellerName: string | null;
+                        shipmentCount: number;
+                        /** Format: date-time */
+                        createdAt: string;
+                    };
+                };
+            };
+        };
+    };
+    getShipmentExport: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                        sellerName: string | null;
+                        shipmentCount: number;
+                        /** Format: date-time */
+                        createdAt: string;
+                    };
+                };
+            };
+        };
+    };
+    downloadShipmentExport: {
+        parameters: {
+            query?: {
+                format?: "xlsx" | "csv";
+                language?: "ko" | "en";
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
         };
     };
