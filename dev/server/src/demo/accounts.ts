@@ -1,3 +1,4 @@
+import type { Role } from '@mall/core/contract/fields';
 import { hashPassword } from '@mall/server/features/accounts/passwords';
 import type { Context } from '@mall/server/platform/context';
 
@@ -23,4 +24,21 @@ export async function seedAccounts({ db, clock }: Context): Promise<void> {
     .insertInto('consents')
     .values(users.flatMap((user) => kinds.map((kind) => ({ userId: user.id, kind, grantedAt: createdAt }))))
     .execute();
+}
+
+export function findDemoAccount({ db }: Context, role: Role) {
+  return db
+    .selectFrom('users')
+    .select(['id', 'name'])
+    .where('email', '=', `${role}@example.com`)
+    .executeTakeFirstOrThrow();
+}
+
+/** A made-up member who has no contact details and cannot sign in. */
+export function createDemoShopper({ db, clock }: Context, name: string) {
+  return db
+    .insertInto('users')
+    .values({ name, createdAt: clock.now() })
+    .returning(['id', 'name'])
+    .executeTakeFirstOrThrow();
 }

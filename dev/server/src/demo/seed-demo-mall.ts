@@ -6,10 +6,12 @@ import { seedCardBenefits } from './card-benefits.ts';
 import { seedCatalog } from './catalog.ts';
 import { seedCoupons } from './coupons.ts';
 import { refreshLiveStreams } from './live.ts';
+import { seedEvents } from './events.ts';
 import { seedGifts } from './gifts.ts';
 import { seedOrders } from './orders.ts';
 import { refreshSchedule, seedChannels } from './schedule.ts';
 import { markSeedComplete, markSeedStarted, readSeedState } from './seed-state.ts';
+import { seedSupport } from './support.ts';
 
 type SeedStep = (context: Context) => Promise<unknown>;
 
@@ -22,6 +24,8 @@ const initialSteps: SeedStep[] = [
   seedChannels,
   seedCardBenefits,
   seedOrders,
+  seedSupport,
+  seedEvents,
   seedBankTransfers,
   seedGifts,
 ];
