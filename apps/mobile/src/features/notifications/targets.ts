@@ -6,6 +6,8 @@ interface NotificationTarget {
   open: (id: string) => void;
   /** What an arriving notification has made out of date. */
   queryKeys: QueryKey[];
+  /** A screen that shows the news as it arrives, so that no alert is needed while it is in front. */
+  liveRouteName?: string;
 }
 
 export const notificationTargets: Record<NotificationType, NotificationTarget> = {
@@ -21,7 +23,11 @@ export const notificationTargets: Record<NotificationType, NotificationTarget> =
     open: (orderId) => navigationRef.navigate('OrderDetail', { orderId }),
     queryKeys: [['orders']],
   },
-  chatReply: { open: (threadId) => navigationRef.navigate('Chat', { threadId }), queryKeys: [['chat']] },
+  chatReply: {
+    open: (threadId) => navigationRef.navigate('Chat', { threadId }),
+    queryKeys: [['chat']],
+    liveRouteName: 'Chat',
+  },
   chatWaiting: { open: (id) => navigationRef.navigate('Console', { section: 'chats', id }), queryKeys: [] },
   inquiryAnswer: {
     open: (inquiryId) => navigationRef.navigate('Inquiry', { inquiryId }),

@@ -1,13 +1,24 @@
 import type { DeliverySignal, NotificationPayload, UserEvent } from '@mall/core/contract/notifications';
 import type { Topic } from '@mall/core/contract/socket';
-import { useMutation } from '@tanstack/react-query';
+import { focusManager, useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { api } from '../../platform/api';
 import { usePermission } from '../../platform/device';
 import { reportError } from '../../platform/error-reports';
+import { navigationRef } from '../../platform/navigation';
 import { sendSignal, useTopic } from '../../platform/socket';
 import { getLocalNotificationId, showOnce } from './device-alarms';
+import { notificationTargets } from './targets';
 import { useMessageText } from './use-message-text';
+
+function isAlreadyOnScreen({ type }: NotificationPayload): boolean {
+  const { liveRouteName } = notificationTargets[type];
+  return (
+    liveRouteName !== undefined &&
+    focusManager.isFocused() &&
+    navigationRef.getCurrentRoute()?.name === liveRouteName
+  );
+}
 
 /** Shows and acknowledges the notifications of `topic`, and keeps this device registered while it permits them. */
 export function useAlerts(topic: Topic): void {
@@ -21,6 +32,7 @@ export function useAlerts(topic: Topic): void {
     const { type, id, sequence, isRead, isMuted } = notification;
     if (isRead || isMuted || alertedSequencesRef.current.has(sequence)) return;
     alertedSequencesRef.current.add(sequence);
+    if (isAlreadyOnScreen(notification)) return;
     showOnce({
       ...getMessageText(notification),
       id: getLocalNotificationId(notification),

@@ -10,6 +10,7 @@ import { publishTransientEvent } from '../../platform/realtime/publish.ts';
 import type { TopicHandler } from '../../platform/realtime/topic-handler.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
 import { announceQueueChange } from '../console/queues.ts';
+import { markTargetRead } from '../notifications/inbox.ts';
 import { listMessagesAfter } from './messages.ts';
 
 async function findParticipants({ db }: Context, threadId: string) {
@@ -51,6 +52,7 @@ async function handleSignal(context: Context, viewer: Viewer, threadId: string, 
   if (!side) return;
   if (signal.type === 'read') {
     await markRead(context, threadId, side, signal.sequence);
+    await markTargetRead(context, viewer.id, threadId);
   } else {
     const event: ThreadEvent = { type: 'typing', side };
     publishTransientEvent(context, `thread:${threadId}`, event);

@@ -76,6 +76,18 @@ export async function markRead(
   publishTransientEvent(context, `user:${userId}`, { type: 'inboxRead' });
 }
 
+/** For a record that the member has seen without opening its notifications. */
+export async function markTargetRead(context: Context, userId: string, targetId: string): Promise<void> {
+  const { numUpdatedRows } = await context.db
+    .updateTable('notifications')
+    .set({ isRead: true })
+    .where('userId', '=', userId)
+    .where('targetId', '=', targetId)
+    .where('isRead', '=', false)
+    .executeTakeFirstOrThrow();
+  if (numUpdatedRows > 0n) publishTransientEvent(context, `user:${userId}`, { type: 'inboxRead' });
+}
+
 export const purgeOldNotificationsJob: RecurringJob = {
   name: 'purge-old-notifications',
   cron: '20 4 * * *',
