@@ -1,10 +1,14 @@
-import { parentPort, workerData } from 'node:worker_threads';
+import type { ErrorBody } from '@mall/core/contract/errors';
 import { ApiError } from '../../../platform/api-error.ts';
-import { readImportFile } from './read-import-file.ts';
-import type { WorkerReply, WorkerTask } from './run-in-worker.ts';
-import { writeSpreadsheet } from './write-spreadsheet.ts';
+import { readImportFile, type ImportFile } from './read-import-file.ts';
+import { writeSpreadsheet, type SpreadsheetContent } from './write-spreadsheet.ts';
 
-async function runTask(task: WorkerTask): Promise<WorkerReply<unknown>> {
+export type WorkerTask = { type: 'read'; file: ImportFile } | { type: 'write'; content: SpreadsheetContent };
+
+/** A thrown ApiError would lose its class and code on the way to the main thread. */
+export type WorkerReply<Result> = { result: Result } | { refusal: ErrorBody };
+
+export default async function runTask(task: WorkerTask): Promise<WorkerReply<unknown>> {
   try {
     return {
       result: task.type === 'read' ? await readImportFile(task.file) : await writeSpreadsheet(task.content),
@@ -14,5 +18,3 @@ async function runTask(task: WorkerTask): Promise<WorkerReply<unknown>> {
     return { refusal: { code: error.code, message: error.message, details: error.details } };
   }
 }
-
-parentPort?.postMessage(await runTask(workerData as WorkerTask));

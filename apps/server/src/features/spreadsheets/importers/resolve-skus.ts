@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { MAX_PRODUCT_OPTIONS } from '@mall/core/contract/catalog-staff';
 import type { ImportProblem } from '@mall/core/contract/spreadsheets';
 import type { ProductRow } from '@mall/core/spreadsheets/product-layout';
 import type { CatalogChanges, ProductValues } from '../../catalog/upsert-products.ts';
 import type { Catalog } from './load-catalog.ts';
-
-const MAX_PRODUCT_OPTIONS = 100;
 
 export interface SkuChange {
   skuId: string;
