@@ -14,7 +14,14 @@ async function insertShoppers({ db, clock }: Context): Promise<string[]> {
   const names = FAMILY_NAMES.flatMap((familyName) => GIVEN_NAMES.map((givenName) => familyName + givenName));
   const shoppers = await db
     .insertInto('users')
-    .values(names.map((name, index) => ({ name, email: `past-shopper${index}@example.com`, phone: `0100088${String(index).padStart(4, '0')}`, createdAt })))
+    .values(
+      names.map((name, index) => ({
+        name,
+        email: `past-shopper${index}@example.com`,
+        phone: `0100088${String(index).padStart(4, '0')}`,
+        createdAt,
+      })),
+    )
     .returning('id')
     .execute();
   return shoppers.map(({ id }) => id);

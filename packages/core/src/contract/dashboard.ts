@@ -11,12 +11,20 @@ const salesSchema = z.object({ orderCount: z.int(), salesWon: z.int() });
 const firstRepliesSchema = z.object({ replyCount: z.int(), totalWaitSeconds: z.int() });
 
 export const dashboardSchema = z.object({
-  days: z.array(salesSchema.extend({ day: daySchema, chats: firstRepliesSchema, inquiries: firstRepliesSchema })),
+  days: z.array(
+    salesSchema.extend({ day: daySchema, chats: firstRepliesSchema, inquiries: firstRepliesSchema }),
+  ),
   coupons: z
     .array(z.object({ id: z.string(), name: z.string(), useCount: z.int(), discountWon: z.int() }))
     .describe('The most used first'),
   lowStock: z.array(
-    z.object({ skuId: z.string(), productId: z.string(), title: z.string(), optionLabel: z.string().nullable(), stock: z.int() }),
+    z.object({
+      skuId: z.string(),
+      productId: z.string(),
+      title: z.string(),
+      optionLabel: z.string().nullable(),
+      stock: z.int(),
+    }),
   ),
 });
 export type Dashboard = z.infer<typeof dashboardSchema>;

@@ -55,12 +55,23 @@ export function BroadcastPanel() {
         </Stack>
         {broadcast && (
           <Stack style={{ flexGrow: 3, flexBasis: 240 }}>
-            <SelectField label={t('broadcast.choose')} options={options} value={broadcast.id} onChange={setChosenId} />
+            <SelectField
+              label={t('broadcast.choose')}
+              options={options}
+              value={broadcast.id}
+              onChange={setChosenId}
+            />
           </Stack>
         )}
       </Row>
       <QueryView query={query}>
-        {() => (broadcast ? <MinuteChart key={broadcast.id} broadcast={broadcast} /> : <Text color="textMuted">{t('broadcast.empty')}</Text>)}
+        {() =>
+          broadcast ? (
+            <MinuteChart key={broadcast.id} broadcast={broadcast} />
+          ) : (
+            <Text color="textMuted">{t('broadcast.empty')}</Text>
+          )
+        }
       </QueryView>
     </Panel>
   );

@@ -17,7 +17,10 @@ export function CouponPanel({ coupons }: Pick<Dashboard, 'coupons'>) {
         <Stack key={id} gap={4}>
           <Row wrap justify="space-between" style={{ columnGap: 8 }}>
             <Text variant="caption">{name}</Text>
-            <Text variant="caption" color="textMuted">{`${format.orders(useCount)} · ${format.won(discountWon)}`}</Text>
+            <Text
+              variant="caption"
+              color="textMuted"
+            >{`${format.orders(useCount)} · ${format.won(discountWon)}`}</Text>
           </Row>
           <ProgressBar label={name} value={useCount / maxUseCount} />
         </Stack>

@@ -21,7 +21,8 @@ const DEFAULT_DAY_COUNT = 30;
 function DashboardPanels({ days, coupons, lowStock }: Dashboard) {
   const t = useDashboardStrings();
   const format = useDashboardFormat();
-  const listPoints = (figure: 'salesWon' | 'orderCount') => days.map((day) => ({ label: format.day(day.day), value: day[figure] }));
+  const listPoints = (figure: 'salesWon' | 'orderCount') =>
+    days.map((day) => ({ label: format.day(day.day), value: day[figure] }));
   return (
     <>
       <SalesSummary days={days} />
@@ -31,7 +32,12 @@ function DashboardPanels({ days, coupons, lowStock }: Dashboard) {
           <Chart label={t('salesByDay')} points={listPoints('salesWon')} formatValue={format.won} />
         </Panel>
         <Panel title={t('ordersByDay')} note={t('ordersNote')}>
-          <Chart kind="line" label={t('ordersByDay')} points={listPoints('orderCount')} formatValue={format.orders} />
+          <Chart
+            kind="line"
+            label={t('ordersByDay')}
+            points={listPoints('orderCount')}
+            formatValue={format.orders}
+          />
         </Panel>
       </PanelRow>
       <PanelRow>
@@ -55,7 +61,9 @@ export default function DashboardSection() {
   const query = useDashboard(dayCount);
   const periods = DAY_COUNTS.map((count) => ({ value: count, label: t('lastDays', { count }) }));
   return (
-    <ConsolePage actions={<SelectChip label={t('period')} options={periods} value={dayCount} onChange={setDayCount} />}>
+    <ConsolePage
+      actions={<SelectChip label={t('period')} options={periods} value={dayCount} onChange={setDayCount} />}
+    >
       <HolidayCoverageNotice />
       <QueryView query={query}>{(dashboard) => <DashboardPanels {...dashboard} />}</QueryView>
     </ConsolePage>

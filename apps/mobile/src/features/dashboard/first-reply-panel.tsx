@@ -25,10 +25,24 @@ export function FirstReplyPanel({ days, kind }: Pick<Dashboard, 'days'> & { kind
   const unitSeconds = axisUnitSeconds[kind];
   const points = days
     .filter((day) => day[kind].replyCount > 0)
-    .map(({ day, [kind]: replies }) => ({ label: format.day(day), value: replies.totalWaitSeconds / replies.replyCount / unitSeconds }));
+    .map(({ day, [kind]: replies }) => ({
+      label: format.day(day),
+      value: replies.totalWaitSeconds / replies.replyCount / unitSeconds,
+    }));
   return (
-    <Panel title={title} note={t('replies.average', { count: replyCount, duration: format.duration(totalWaitSeconds / replyCount) })}>
-      <Chart kind="line" label={title} points={points} formatValue={(value) => format.duration(value * unitSeconds)} />
+    <Panel
+      title={title}
+      note={t('replies.average', {
+        count: replyCount,
+        duration: format.duration(totalWaitSeconds / replyCount),
+      })}
+    >
+      <Chart
+        kind="line"
+        label={title}
+        points={points}
+        formatValue={(value) => format.duration(value * unitSeconds)}
+      />
     </Panel>
   );
 }

@@ -22,7 +22,11 @@ export function LowStockPanel({ lowStock }: Pick<Dashboard, 'lowStock'>) {
             description={optionLabel ?? undefined}
             trailing={
               <Stack>
-                {stock === 0 ? <Badge tone="sale" label={t('lowStock.soldOut')} /> : <Badge tone="warning" label={t('lowStock.left', { count: stock })} />}
+                {stock === 0 ? (
+                  <Badge tone="sale" label={t('lowStock.soldOut')} />
+                ) : (
+                  <Badge tone="warning" label={t('lowStock.left', { count: stock })} />
+                )}
               </Stack>
             }
             onPress={() => openSection('products', { id: productId })}

@@ -13,7 +13,13 @@ export function PanelRow({ children }: { children: ReactNode }) {
 
 export function Panel({ title, note, children }: { title: string; note?: string; children: ReactNode }) {
   return (
-    <Stack border="border" radius="medium" padding={16} gap={12} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 360 }}>
+    <Stack
+      border="border"
+      radius="medium"
+      padding={16}
+      gap={12}
+      style={{ flexGrow: 1, flexShrink: 1, flexBasis: 360 }}
+    >
       <Stack>
         <Text bold heading={2}>
           {title}

@@ -19,7 +19,8 @@ export function useDashboard(dayCount: number) {
 export function useBroadcastSales(day: string) {
   return useQuery({
     queryKey: ['staff', 'broadcast-sales', day],
-    queryFn: ({ signal }) => api.get('/api/staff/dashboard/broadcasts', { params: { query: { day } }, signal }),
+    queryFn: ({ signal }) =>
+      api.get('/api/staff/dashboard/broadcasts', { params: { query: { day } }, signal }),
     staleTime: 0,
     refetchInterval: REFRESH_INTERVAL_MS,
   });

@@ -29,10 +29,26 @@ export function SalesSummary({ days }: Pick<Dashboard, 'days'>) {
   const averageOrderWon = orderCount === 0 ? 0 : Math.round(salesWon / orderCount);
   return (
     <Row wrap align="stretch" gap={8}>
-      <Figure label={t('salesToday')} value={format.won(today.salesWon)} note={t('yesterday', { value: format.won(yesterday.salesWon) })} />
-      <Figure label={t('ordersToday')} value={format.orders(today.orderCount)} note={t('yesterday', { value: format.orders(yesterday.orderCount) })} />
-      <Figure label={t('periodSales', { count: days.length })} value={format.won(salesWon)} note={format.orders(orderCount)} />
-      <Figure label={t('averageOrder')} value={format.won(averageOrderWon)} note={t('lastDays', { count: days.length })} />
+      <Figure
+        label={t('salesToday')}
+        value={format.won(today.salesWon)}
+        note={t('yesterday', { value: format.won(yesterday.salesWon) })}
+      />
+      <Figure
+        label={t('ordersToday')}
+        value={format.orders(today.orderCount)}
+        note={t('yesterday', { value: format.orders(yesterday.orderCount) })}
+      />
+      <Figure
+        label={t('periodSales', { count: days.length })}
+        value={format.won(salesWon)}
+        note={format.orders(orderCount)}
+      />
+      <Figure
+        label={t('averageOrder')}
+        value={format.won(averageOrderWon)}
+        note={t('lastDays', { count: days.length })}
+      />
     </Row>
   );
 }

@@ -67,7 +67,11 @@ export const useDashboardStrings = defineStrings('dashboard', {
       soldOut: 'Sold out',
       empty: 'No product is low on stock.',
     },
-    coupons: { title: 'Coupon use', note: 'The most used, and what they took off', empty: 'No coupon was used in this period.' },
+    coupons: {
+      title: 'Coupon use',
+      note: 'The most used, and what they took off',
+      empty: 'No coupon was used in this period.',
+    },
     replies: {
       chats: 'Time to first chat reply',
       inquiries: 'Time to first inquiry answer',

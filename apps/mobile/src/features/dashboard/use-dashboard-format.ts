@@ -10,7 +10,9 @@ export function useDashboardFormat() {
     const wholeSeconds = Math.round(durationSeconds);
     const hours = Math.floor(wholeSeconds / 3600);
     const minutes = Math.floor(wholeSeconds / 60) % 60;
-    return hours > 0 ? t('duration.hours', { hours, minutes }) : t('duration.minutes', { minutes, seconds: wholeSeconds % 60 });
+    return hours > 0
+      ? t('duration.hours', { hours, minutes })
+      : t('duration.minutes', { minutes, seconds: wholeSeconds % 60 });
   }
 
   return {

@@ -21,7 +21,16 @@ export function WaitingQueues() {
   return (
     <Row role="group" aria-label={t('waiting')} wrap gap={8}>
       {queues.map(({ name, title, count }) => (
-        <Pressable key={name} direction="row" gap={8} paddingX={12} border="border" radius="medium" onPress={() => openSection(name)} style={{ minHeight: TOUCH_TARGET }}>
+        <Pressable
+          key={name}
+          direction="row"
+          gap={8}
+          paddingX={12}
+          border="border"
+          radius="medium"
+          onPress={() => openSection(name)}
+          style={{ minHeight: TOUCH_TARGET }}
+        >
           <Text variant="caption" bold>
             {title[language]}
           </Text>

@@ -3783,6 +3783,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/staff/dashboard": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get sales and first replies by day, coupon use and low stock */
+        get: operations["getDashboard"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/dashboard/broadcasts": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the sales of a day's broadcasts by the minute */
+        get: operations["listBroadcastSales"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/bank/deposit-notices": {
         parameters: {
             query?: never;
@@ -4494,6 +4528,20 @@ export interface components {
             lastMessageAt: string;
             unreadCount: number;
         };
+        NotificationInput: {
+            /** @enum {string} */
+            type: "broadcastStart" | "liveStart" | "orderStatus" | "chatReply" | "chatWaiting" | "inquiryAnswer" | "eventResult" | "coupon" | "restock" | "review" | "post";
+            id: string;
+            sequence: number;
+            message: string;
+            params: {
+                [key: string]: string | number;
+            };
+            isRead: boolean;
+            isMuted: boolean;
+            /** Format: date-time */
+            createdAt: string;
+        };
         ReceivedGiftInput: {
             code: string;
             /** @enum {string} */
@@ -4858,20 +4906,6 @@ export interface components {
                 reason: "abuse" | "obscenity" | "advertising" | "privacy" | "other";
                 count: number;
             }[];
-        };
-        NotificationInput: {
-            /** @enum {string} */
-            type: "broadcastStart" | "liveStart" | "orderStatus" | "chatReply" | "chatWaiting" | "inquiryAnswer" | "eventResult" | "coupon" | "restock" | "review" | "post";
-            id: string;
-            sequence: number;
-            message: string;
-            params: {
-                [key: string]: string | number;
-            };
-            isRead: boolean;
-            isMuted: boolean;
-            /** Format: date-time */
-            createdAt: string;
         };
         PolicyInput: {
             /** @enum {string} */
@@ -5697,6 +5731,20 @@ export interface components {
             lastMessageAt: string;
             unreadCount: number;
         };
+        Notification: {
+            /** @enum {string} */
+            type: "broadcastStart" | "liveStart" | "orderStatus" | "chatReply" | "chatWaiting" | "inquiryAnswer" | "eventResult" | "coupon" | "restock" | "review" | "post";
+            id: string;
+            sequence: number;
+            message: string;
+            params: {
+                [key: string]: string | number;
+            };
+            isRead: boolean;
+            isMuted: boolean;
+            /** Format: date-time */
+            createdAt: string;
+        };
         ReceivedGift: {
             code: string;
             /** @enum {string} */
@@ -6061,20 +6109,6 @@ export interface components {
                 reason: "abuse" | "obscenity" | "advertising" | "privacy" | "other";
                 count: number;
             }[];
-        };
-        Notification: {
-            /** @enum {string} */
-            type: "broadcastStart" | "liveStart" | "orderStatus" | "chatReply" | "chatWaiting" | "inquiryAnswer" | "eventResult" | "coupon" | "restock" | "review" | "post";
-            id: string;
-            sequence: number;
-            message: string;
-            params: {
-                [key: string]: string | number;
-            };
-            isRead: boolean;
-            isMuted: boolean;
-            /** Format: date-time */
-            createdAt: string;
         };
         Policy: {
             /** @enum {string} */
@@ -14839,6 +14873,94 @@ export interface operations {
                         /** Format: uuid */
                         id: string;
                     };
+                };
+            };
+        };
+    };
+    getDashboard: {
+        parameters: {
+            query?: {
+                /** @description KST days, ending with today */
+                dayCount?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        days: {
+                            orderCount: number;
+                            salesWon: number;
+                            /** Format: date */
+                            day: string & (unknown & unknown);
+                            chats: {
+                                replyCount: number;
+                                totalWaitSeconds: number;
+                            };
+                            inquiries: {
+                                replyCount: number;
+                                totalWaitSeconds: number;
+                            };
+                        }[];
+                        /** @description The most used first */
+                        coupons: {
+                            id: string;
+                            name: string;
+                            useCount: number;
+                            discountWon: number;
+                        }[];
+                        lowStock: {
+                            skuId: string;
+                            productId: string;
+                            title: string;
+                            optionLabel: string | null;
+                            stock: number;
+                        }[];
+                    };
+                };
+            };
+        };
+    };
+    listBroadcastSales: {
+        parameters: {
+            query: {
+                day: string & (unknown & unknown);
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        orderCount: number;
+                        salesWon: number;
+                        id: string;
+                        title: string;
+                        /** @enum {string} */
+                        channel: "tv" | "shopPlus";
+                        /** Format: date-time */
+                        startsAt: string;
+                        /** @description One for each minute on air so far */
+                        minutes: {
+                            orderCount: number;
+                            salesWon: number;
+                        }[];
+                    }[];
                 };
             };
         };

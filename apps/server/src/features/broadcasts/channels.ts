@@ -1,9 +1,10 @@
 import type { Channel } from '@mall/core/broadcasts/schedule';
 import type { ChannelUpdate, Schedule } from '@mall/core/contract/broadcasts';
 import { MINUTE_MS } from '@mall/core/time/durations';
-import { ApiError } from '../../platform/api-error.ts';
 import { defineCachedValue } from '../../platform/cluster/cache.ts';
 import type { Context } from '../../platform/context.ts';
+import { runTransaction } from '../../platform/database/transaction.ts';
+import { advanceVersion } from '../console/advance-version.ts';
 
 export function listChannels({ db }: Context) {
   return db.selectFrom('channels').selectAll().orderBy('id').execute();
@@ -22,15 +23,11 @@ export const streamUrlsCache = defineCachedValue<Schedule['streamUrls']>({
   },
 });
 
-export async function updateChannel(context: Context, id: Channel, { streamUrl, version }: ChannelUpdate) {
-  const channel = await context.db
-    .updateTable('channels')
-    .set({ streamUrl, version: version + 1 })
-    .where('id', '=', id)
-    .where('version', '=', version)
-    .returningAll()
-    .executeTakeFirst();
-  if (!channel) throw new ApiError('versionConflict', `Channel ${id} is no longer at version ${version}`);
-  streamUrlsCache.invalidate(context);
-  return channel;
+export function updateChannel(context: Context, id: Channel, { streamUrl, version }: ChannelUpdate) {
+  return runTransaction(context, async (tx) => {
+    await advanceVersion(tx, 'channels', id, version);
+    await tx.db.updateTable('channels').set({ streamUrl }).where('id', '=', id).execute();
+    streamUrlsCache.invalidate(tx);
+    return getChannel(tx, id);
+  });
 }

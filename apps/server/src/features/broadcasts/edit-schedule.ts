@@ -13,6 +13,7 @@ import { ApiError } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
+import { advanceVersion } from '../console/advance-version.ts';
 import { productCouponsCache } from '../coupons/product-coupons.ts';
 import { announceCancellationJob, announceMovesJob } from './alarm-jobs.ts';
 import {
@@ -72,8 +73,7 @@ export function updateBroadcast(
 ): Promise<BroadcastRow> {
   return editSchedule(context, async (tx) => {
     const stored = await getBroadcastRow(tx, id);
-    if (stored.version !== version)
-      throw new ApiError('versionConflict', `The broadcast is at version ${stored.version}, not ${version}`);
+    await advanceVersion(tx, 'broadcasts', id, version);
     await saveBroadcast(tx, toBroadcastRow(id, version + 1, input));
     if (stored.startsAt.getTime() !== input.startsAt.getTime())
       await announceMovesJob.enqueue(tx, { broadcastIds: [id] });

@@ -71,15 +71,27 @@ test('a refresh after a day of downtime changes no figure', async () => {
 
 test("a broadcast's minutes hold its own lines, and its total also its pre-orders", async () => {
   const { id: productId } = await createProduct(context, { salePrice: 40_000 });
-  const { id: broadcastId } = await createBroadcast(context, { productIds: [productId], startsInMinutes: 10 });
+  const { id: broadcastId } = await createBroadcast(context, {
+    productIds: [productId],
+    startsInMinutes: 10,
+  });
   await placeOrder({ productId, broadcastId });
   clock.advance(11 * MINUTE_MS);
-  await createOrder(context, await createUser(context), [{ productId, broadcastId, qty: 2 }, { productId: product.id }]);
+  await createOrder(context, await createUser(context), [
+    { productId, broadcastId, qty: 2 },
+    { productId: product.id },
+  ]);
   clock.advance(MINUTE_MS);
   await refreshDashboard(context);
 
-  expect(await getAsMerchandiser('/api/staff/dashboard/broadcasts', { day: getKstDay(clock.now()) })).toMatchObject([
-    { orderCount: 2, salesWon: 120_000, minutes: [{ salesWon: 0 }, { orderCount: 1, salesWon: 80_000 }, { salesWon: 0 }] },
+  expect(
+    await getAsMerchandiser('/api/staff/dashboard/broadcasts', { day: getKstDay(clock.now()) }),
+  ).toMatchObject([
+    {
+      orderCount: 2,
+      salesWon: 120_000,
+      minutes: [{ salesWon: 0 }, { orderCount: 1, salesWon: 80_000 }, { salesWon: 0 }],
+    },
   ]);
 });
 
@@ -98,12 +110,20 @@ test('a first reply counts on the day that it was sent', async () => {
     .insertInto('chatThreads')
     .values({ userId, createdAt: addDuration(now, -3 * MINUTE_MS), lastMessageAt: now, firstAnsweredAt: now })
     .execute();
-  expect((await getDashboard()).days).toMatchObject([{ chats: { replyCount: 0 } }, { chats: { replyCount: 1, totalWaitSeconds: 180 } }]);
+  expect((await getDashboard()).days).toMatchObject([
+    { chats: { replyCount: 0 } },
+    { chats: { replyCount: 1, totalWaitSeconds: 180 } },
+  ]);
 });
 
 test('low stock lists the low options of products on sale, at their current stock', async () => {
   await createProduct(context, { status: 'hidden', stock: 1 });
-  const { id: productId, options } = await createProduct(context, { options: [{ label: 'S', stock: 10 }, { label: 'L', stock: 11 }] });
+  const { id: productId, options } = await createProduct(context, {
+    options: [
+      { label: 'S', stock: 10 },
+      { label: 'L', stock: 11 },
+    ],
+  });
   await refreshDashboard(context);
   await placeOrder({ productId, optionId: options[0].id });
   expect((await getDashboard()).lowStock).toMatchObject([{ productId, optionLabel: 'S', stock: 9 }]);

@@ -9,8 +9,16 @@ import { readMetrics } from './rollups.ts';
 
 const SHOWN_COUPON_COUNT = 8;
 
-async function loadBucketsByDay({ db }: Context, source: RawBuilder<Bucket>, from: Date): Promise<Map<Day, Bucket[]>> {
-  const buckets = await db.selectFrom(source.as('buckets')).selectAll().where('bucketStart', '>=', from).execute();
+async function loadBucketsByDay(
+  { db }: Context,
+  source: RawBuilder<Bucket>,
+  from: Date,
+): Promise<Map<Day, Bucket[]>> {
+  const buckets = await db
+    .selectFrom(source.as('buckets'))
+    .selectAll()
+    .where('bucketStart', '>=', from)
+    .execute();
   return Map.groupBy(buckets, ({ bucketStart }) => getKstDay(bucketStart));
 }
 
@@ -18,7 +26,12 @@ function listMostUsedCoupons({ db }: Context, source: RawBuilder<Bucket>, from: 
   return db
     .selectFrom(source.as('buckets'))
     .innerJoin('coupons', 'coupons.id', 'subjectId')
-    .select((eb) => ['id', 'name', eb.fn.sum<number>('itemCount').as('useCount'), eb.fn.sum<number>('total').as('discountWon')])
+    .select((eb) => [
+      'id',
+      'name',
+      eb.fn.sum<number>('itemCount').as('useCount'),
+      eb.fn.sum<number>('total').as('discountWon'),
+    ])
     .where('bucketStart', '>=', from)
     .groupBy('id')
     .orderBy('useCount', 'desc')

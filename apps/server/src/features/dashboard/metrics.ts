@@ -73,5 +73,8 @@ export const metricQueries: Record<DashboardMetric, (range: TimeRange) => RawBui
 };
 
 export function sumSales(buckets: Bucket[] = []) {
-  return { orderCount: sumBy(buckets, ({ itemCount }) => itemCount), salesWon: sumBy(buckets, ({ total }) => total) };
+  return {
+    orderCount: sumBy(buckets, ({ itemCount }) => itemCount),
+    salesWon: sumBy(buckets, ({ total }) => total),
+  };
 }

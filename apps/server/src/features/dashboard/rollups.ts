@@ -11,7 +11,11 @@ const COMMIT_MARGIN_MS = 2 * MINUTE_MS;
 
 /** Recomputes the buckets from the start of the watermark's day, so a repeat or a missed run changes no figure. */
 export async function rollUpMetrics({ db, clock }: TransactionContext): Promise<void> {
-  const { rolledUpUntil } = await db.selectFrom('dashboardWatermark').select('rolledUpUntil').forUpdate().executeTakeFirstOrThrow();
+  const { rolledUpUntil } = await db
+    .selectFrom('dashboardWatermark')
+    .select('rolledUpUntil')
+    .forUpdate()
+    .executeTakeFirstOrThrow();
   const until = addDuration(clock.now(), -COMMIT_MARGIN_MS);
   const from = getKstDayStart(rolledUpUntil < until ? rolledUpUntil : until);
 
@@ -34,7 +38,10 @@ export function readMetrics<Result>(
 ): Promise<Result> {
   return runTransaction(context, async (tx) => {
     await sql`set transaction isolation level repeatable read, read only`.execute(tx.db);
-    const { rolledUpUntil } = await tx.db.selectFrom('dashboardWatermark').select('rolledUpUntil').executeTakeFirstOrThrow();
+    const { rolledUpUntil } = await tx.db
+      .selectFrom('dashboardWatermark')
+      .select('rolledUpUntil')
+      .executeTakeFirstOrThrow();
     const liveRange = { from: rolledUpUntil, until: getKstDayStart(tx.clock.now(), 1) };
     return read(
       tx,

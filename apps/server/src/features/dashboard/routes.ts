@@ -1,4 +1,9 @@
-import { broadcastSalesQuerySchema, broadcastSalesSchema, dashboardQuerySchema, dashboardSchema } from '@mall/core/contract/dashboard';
+import {
+  broadcastSalesQuerySchema,
+  broadcastSalesSchema,
+  dashboardQuerySchema,
+  dashboardSchema,
+} from '@mall/core/contract/dashboard';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import type { Api } from '../../platform/http/api.ts';

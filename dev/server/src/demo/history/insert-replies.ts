@@ -41,5 +41,7 @@ export async function insertReplies({ db, clock }: TransactionContext, memberIds
     insert into inquiry_posts (id, inquiry_id, author_id, is_answer, body, photo_ids, created_at)
     select gen_random_uuid(), id, user_id, false, ${QUESTION}, '{}'::uuid[], asked_at from questions
     union all
-    select gen_random_uuid(), id, consultant_id, true, ${ANSWER}, '{}', answered_at from questions`.execute(db);
+    select gen_random_uuid(), id, consultant_id, true, ${ANSWER}, '{}', answered_at from questions`.execute(
+    db,
+  );
 }
