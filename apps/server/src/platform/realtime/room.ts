@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import type { WebSocket } from '@fastify/websocket';
 import type { ServerFrame, Topic, TopicEvent } from '@mall/core/contract/socket';
+import { chunk, memoize } from 'es-toolkit';
 import type { Context } from '../context.ts';
 import type { TopicHandler } from './topic-handler.ts';
 
@@ -12,12 +13,15 @@ export function getTopicId(topic: Topic): string {
   return topic.slice(topic.indexOf(':') + 1);
 }
 
-/** This process's subscribers to one topic. Each event is read and serialised once for all of them. */
+/** This process's subscribers to one topic. Each event is read once for all of them, and serialised once per slice. */
 export function createRoom(context: Context, handler: TopicHandler, topic: Topic, initialSequence: number) {
   const sockets = new Set<WebSocket>();
   const laggingSockets = new WeakSet<WebSocket>();
   const subscribedFrame: ServerFrame = { type: 'subscribed', topic };
-  let pendingEvents: TopicEvent[] = [];
+  // Events are indexed from the room's first. One stays pending until every socket has been offered it.
+  const pendingEvents: TopicEvent[] = [];
+  const nextIndexBySocket = new WeakMap<WebSocket, number>();
+  let firstPendingIndex = 0;
   let isFlushPending = false;
   let sentSequence = initialSequence;
   let storedSequence = initialSequence;
@@ -33,15 +37,33 @@ export function createRoom(context: Context, handler: TopicHandler, topic: Topic
     socket.send(data, { binary: false });
   }
 
+  /** Sends each socket the events that it lacks, including those that arrived since the flush began. */
+  function flushSlice(slice: WebSocket[]) {
+    const endIndex = firstPendingIndex + pendingEvents.length;
+    const serializeFrom = memoize((index: number) => {
+      const frame: ServerFrame = {
+        type: 'events',
+        topic,
+        events: pendingEvents.slice(index - firstPendingIndex),
+      };
+      return Buffer.from(JSON.stringify(frame));
+    });
+    for (const socket of slice) {
+      const nextIndex = Math.max(nextIndexBySocket.get(socket) ?? 0, firstPendingIndex);
+      if (nextIndex < endIndex) sendFrame(socket, serializeFrom(nextIndex));
+      nextIndexBySocket.set(socket, endIndex);
+    }
+  }
+
   async function flushEvents() {
     const startMs = performance.now();
-    const frame: ServerFrame = { type: 'events', topic, events: pendingEvents };
-    const data = Buffer.from(JSON.stringify(frame));
-    pendingEvents = [];
-    for (const [index, socket] of [...sockets].entries()) {
-      if (index > 0 && index % SOCKETS_PER_SLICE === 0) await setImmediate();
-      sendFrame(socket, data);
+    const flushedCount = pendingEvents.length;
+    for (const [index, slice] of chunk([...sockets], SOCKETS_PER_SLICE).entries()) {
+      if (index > 0) await setImmediate();
+      flushSlice(slice);
     }
+    pendingEvents.splice(0, flushedCount);
+    firstPendingIndex += flushedCount;
     isFlushPending = false;
     if (pendingEvents.length > 0) scheduleFlush(performance.now() - startMs);
   }

@@ -14,7 +14,7 @@ export const FloatingHeart = memo(function FloatingHeart({ serial }: { serial: n
     const animation = Animated.timing(progress, {
       toValue: 1,
       duration: FLIGHT_DURATION_MS,
-      easing: Easing.out(Easing.quad),
+      easing: Easing.out(Easing.poly(2)),
       useNativeDriver: HAS_NATIVE_DRIVER,
     });
     animation.start();

@@ -47,7 +47,8 @@ export function Player({
   const isVisible = useIsPlayerVisible() && hasVideo && !state.isReconnecting;
   const playback = usePlayback({ ...source, isVisible, startSeconds });
   const startMiniPlayer = useMiniPlayerHandover(playback);
-  const chapter = state.chapters.findLast((candidate) => candidate.startSeconds <= playback.positionSeconds);
+  const chapters = isReplay ? state.chapters : [];
+  const chapter = chapters.findLast((candidate) => candidate.startSeconds <= playback.positionSeconds);
 
   function openProduct(productId: string) {
     if (hasVideo && !playback.isPaused) startMiniPlayer(source.url);
@@ -85,7 +86,7 @@ export function Player({
         )}
         {isReplay && (
           <ChapterStrip
-            chapters={state.chapters}
+            chapters={chapters}
             products={products}
             currentChapter={chapter}
             onSelect={playback.seekTo}
@@ -95,7 +96,7 @@ export function Player({
       <ProductStrip
         streamId={state.id}
         products={products}
-        pinnedProductId={isLive ? state.pinnedProductId : isReplay ? chapter?.productId : null}
+        pinnedProductId={isLive ? state.pinnedProductId : chapter?.productId}
         onOpenProduct={openProduct}
       />
       {isLive && <ChatInput state={state} />}
