@@ -35,7 +35,7 @@ export function groupByDelivery<Line extends PricingLine>(lines: readonly Line[]
     else linesByKey.set(key, [line]);
   }
 
-  return Array.from(linesByKey, ([key, groupLines]) => {
+  return [...linesByKey].map(([key, groupLines]) => {
     const subtotal = sumAmounts(groupLines, getLineSubtotal);
     return {
       key,

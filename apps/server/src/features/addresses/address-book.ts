@@ -2,6 +2,7 @@ import { MAX_ADDRESS_COUNT, type Address, type SavedAddress } from '@mall/core/c
 import { sql } from 'kysely';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
+import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
 import { lockMember } from '../../platform/database/lock-member.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
@@ -71,17 +72,21 @@ export async function deleteAddress({ db }: Context, userId: string, addressId: 
   requireFound(deleted, 'Address');
 }
 
+const markUsedQuery = defineQuery(
+  ({ db }, { userId, addressId }: Placeholders<{ userId: string; addressId: string }>) =>
+    db
+      .updateTable('addresses')
+      .set({ recency: sql`default` })
+      .where('id', '=', addressId)
+      .where('userId', '=', userId)
+      .returning(ADDRESS_COLUMNS),
+);
+
 /** Moves the address to the top of the member's book, and returns it for an order to copy. */
 export function markAddressUsed(
-  { db }: Context,
+  context: Context,
   userId: string,
   addressId: string,
 ): Promise<Address | undefined> {
-  return db
-    .updateTable('addresses')
-    .set({ recency: sql`default` })
-    .where('id', '=', addressId)
-    .where('userId', '=', userId)
-    .returning(ADDRESS_COLUMNS)
-    .executeTakeFirst();
+  return markUsedQuery.executeTakeFirst(context, { userId, addressId });
 }

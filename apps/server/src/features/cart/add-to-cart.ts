@@ -3,7 +3,13 @@ import type { Cart, CartLineInput, StoredCartLine } from '@mall/core/contract/ca
 import { sql } from 'kysely';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
-import { buildCartLineValues, sourceColumnUpdates, loadCartLines } from './cart-lines.ts';
+import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
+import {
+  buildCartLineValues,
+  sourceColumnUpdates,
+  loadCartLines,
+  type MemberCartLine,
+} from './cart-lines.ts';
 import { priceCart } from './price-cart.ts';
 import { resolveLines, type ResolvedLine } from './resolve-lines.ts';
 
@@ -66,19 +72,22 @@ export async function planAddition(
   return resolvedLines;
 }
 
-/** Takes no lock: a cart holds nothing, and checkout enforces every limit that concurrent additions could pass. */
-export async function addToCart(context: Context, userId: string, input: CartLineInput): Promise<Cart> {
-  const lines = await planAddition(context, await loadCartLines(context, userId), input);
-  await context.db
+const upsertLineQuery = defineQuery(({ db }, line: Placeholders<MemberCartLine>) =>
+  db
     .insertInto('cartLines')
-    .values(buildCartLineValues(context, userId, { ...input, isSelected: true }))
+    .values(buildCartLineValues({ db }, line))
     .onConflict((conflict) =>
       conflict.columns(['userId', 'skuId']).doUpdateSet({
         qty: sql`least(cart_lines.qty + excluded.qty, ${MAX_LINE_QTY})`,
         isSelected: true,
         ...sourceColumnUpdates,
       }),
-    )
-    .execute();
+    ),
+);
+
+/** Takes no lock: a cart holds nothing, and checkout enforces every limit that concurrent additions could pass. */
+export async function addToCart(context: Context, userId: string, input: CartLineInput): Promise<Cart> {
+  const lines = await planAddition(context, await loadCartLines(context, userId), input);
+  await upsertLineQuery.execute(context, { ...input, userId, isSelected: true });
   return priceCart(context, lines);
 }

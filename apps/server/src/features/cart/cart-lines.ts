@@ -2,6 +2,7 @@ import type { StoredCartLine } from '@mall/core/contract/cart';
 import { sql } from 'kysely';
 import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
+import { defineQuery, type Database, type Placeholders } from '../../platform/database/define-query.ts';
 import { anyOf } from '../../platform/database/expressions.ts';
 
 /** For the update of an upsert: a line that is added again without a source keeps the one that it had. */
@@ -10,39 +11,40 @@ export const sourceColumnUpdates = {
   liveStreamId: sql<string | null>`coalesce(excluded.live_stream_id, cart_lines.live_stream_id)`,
 };
 
-/** Newest first. */
-export function loadCartLines({ db }: Context, userId: string): Promise<StoredCartLine[]> {
-  return db
+const cartLinesQuery = defineQuery(({ db }, { userId }: Placeholders<{ userId: string }>) =>
+  db
     .selectFrom('cartLines')
     .select(['productId', 'optionId', 'qty', 'isSelected', 'broadcastId', 'liveStreamId'])
     .where('userId', '=', userId)
-    .orderBy('position', 'desc')
-    .execute();
+    .orderBy('position', 'desc'),
+);
+
+/** Newest first. */
+export function loadCartLines(context: Context, userId: string): Promise<StoredCartLine[]> {
+  return cartLinesQuery.execute(context, { userId });
 }
 
+export type MemberCartLine = StoredCartLine & { userId: string };
+
 /** Builds the values of an insert. A source is stored only if it features the product. */
-export function buildCartLineValues({ db }: Context, userId: string, line: StoredCartLine) {
-  const { productId, optionId, qty, isSelected, broadcastId, liveStreamId } = line;
+export function buildCartLineValues({ db }: Database, line: MemberCartLine | Placeholders<MemberCartLine>) {
+  const { userId, productId, optionId, qty, isSelected, broadcastId, liveStreamId } = line;
   return {
     userId,
     productId,
     optionId,
     qty,
     isSelected,
-    broadcastId:
-      broadcastId &&
-      db
-        .selectFrom('broadcastProducts')
-        .select('broadcastId')
-        .where('broadcastId', '=', broadcastId)
-        .where('productId', '=', productId),
-    liveStreamId:
-      liveStreamId &&
-      db
-        .selectFrom('liveStreamProducts')
-        .select('liveStreamId')
-        .where('liveStreamId', '=', liveStreamId)
-        .where('productId', '=', productId),
+    broadcastId: db
+      .selectFrom('broadcastProducts')
+      .select('broadcastId')
+      .where('broadcastId', '=', broadcastId)
+      .where('productId', '=', productId),
+    liveStreamId: db
+      .selectFrom('liveStreamProducts')
+      .select('liveStreamId')
+      .where('liveStreamId', '=', liveStreamId)
+      .where('productId', '=', productId),
   };
 }
 
@@ -76,10 +78,15 @@ export async function setCartLineQty(
   requireFound(line, 'Cart line');
 }
 
+const deleteLinesQuery = defineQuery(
+  ({ db }, { userId, skuIds }: Placeholders<{ userId: string; skuIds: readonly string[] }>) =>
+    db.deleteFrom('cartLines').where('userId', '=', userId).where('skuId', '=', anyOf(skuIds)),
+);
+
 export async function removeCartLines(
-  { db }: Context,
+  context: Context,
   userId: string,
   skuIds: readonly string[],
 ): Promise<void> {
-  await db.deleteFrom('cartLines').where('userId', '=', userId).where('skuId', '=', anyOf(skuIds)).execute();
+  await deleteLinesQuery.execute(context, { userId, skuIds });
 }

@@ -36,7 +36,7 @@ async function storeGuestLines(
   if (oldestFirst.length > 0) {
     await tx.db
       .insertInto('cartLines')
-      .values(oldestFirst.map((line) => buildCartLineValues(tx, userId, line)))
+      .values(oldestFirst.map((line) => buildCartLineValues(tx, { ...line, userId })))
       .onConflict((conflict) =>
         conflict.columns(['userId', 'skuId']).doUpdateSet({
           qty: sql`greatest(cart_lines.qty, excluded.qty)`,

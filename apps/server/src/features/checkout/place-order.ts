@@ -2,6 +2,8 @@ import { getSkuId } from '@mall/core/cart/cart-lines';
 import type { PlacedOrder, PlaceOrderInput } from '@mall/core/contract/checkout';
 import { difference } from 'es-toolkit';
 import { ApiError } from '../../platform/api-error.ts';
+import { createKeyedSemaphore } from '../../platform/cluster/keyed-semaphore.ts';
+import { defineServerState } from '../../platform/cluster/server-state.ts';
 import type { Context } from '../../platform/context.ts';
 import { lockMember } from '../../platform/database/lock-member.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
@@ -13,6 +15,13 @@ import { createPaymentSession } from '../payments/gateway-calls.ts';
 import { loadCheckoutLines } from './checkout-lines.ts';
 import { holdOrder } from './hold-order.ts';
 import { settleAttempt } from './settle-attempt.ts';
+
+/**
+ * Buyers of one SKU commit one at a time. More than a few in flight would only fill the pool with waits for its row,
+ * and write orders that roll back once it sells out.
+ */
+const MAX_CONCURRENT_HOLDS_PER_SKU = 6;
+const getSkuSemaphore = defineServerState(() => createKeyedSemaphore(MAX_CONCURRENT_HOLDS_PER_SKU));
 
 async function findOrOpenAttempt(context: Context, intent: Intent, input: PlaceOrderInput): Promise<Attempt> {
   const { userId } = intent;
@@ -47,7 +56,9 @@ export async function placeOrder(
   intent: Intent,
   input: PlaceOrderInput,
 ): Promise<PlacedOrder> {
-  const attempt = await findOrOpenAttempt(context, intent, input);
+  const attempt = await getSkuSemaphore(context).runTask(input.lines.map(getSkuId), () =>
+    findOrOpenAttempt(context, intent, input),
+  );
   if (attempt.status !== 'unknown') return { attempt, session: null };
 
   const session = await createPaymentSession(context, attempt);

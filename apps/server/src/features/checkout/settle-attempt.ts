@@ -48,7 +48,7 @@ async function completeOrder(tx: TransactionContext, attempt: Attempt) {
     id: orderId,
     params: { title: getOrderTitle(order), totalWon: amountWon },
   });
-  await sendConfirmationMailJob.enqueue(tx, { userId, orderId });
+  await sendConfirmationMailJob.enqueue(tx, { orderId });
 }
 
 async function releaseOrder(tx: TransactionContext, attempt: Attempt) {

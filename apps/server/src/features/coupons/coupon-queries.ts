@@ -1,7 +1,7 @@
 import type { CouponView } from '@mall/core/contract/coupons';
 import { getHolding, type CouponCopy } from '@mall/core/pricing/coupon-claims';
-import { sql, type InferResult } from 'kysely';
-import type { Context } from '../../platform/context.ts';
+import { sql, type Expression, type InferResult } from 'kysely';
+import type { Database } from '../../platform/database/define-query.ts';
 
 // A coupon that is tied to a broadcast moves with it.
 const validFrom = sql<Date>`coalesce(broadcasts.starts_at, coupons.valid_from)`;
@@ -12,7 +12,7 @@ export function hasNotEnded(now: Date) {
 }
 
 /** Selects coupons with their effective dates. */
-export function selectCoupons({ db }: Context) {
+export function selectCoupons({ db }: Database) {
   return db
     .selectFrom('coupons')
     .leftJoin('broadcasts', 'broadcasts.id', 'coupons.broadcastId')
@@ -39,25 +39,40 @@ export function selectCoupons({ db }: Context) {
 type CouponQuery = ReturnType<typeof selectCoupons>;
 export type Coupon = InferResult<CouponQuery>[number];
 
-/** Runs `query` and adds what `userId` holds of each coupon, in one round trip. */
-export async function loadCouponsWithHoldings(query: CouponQuery, userId: string, now: Date) {
-  const rows = await query
+/** Gives one row for each unused copy of `userId`. Used copies grow with the member's orders, and are only counted. */
+export function joinHoldings(query: CouponQuery, userId: string | Expression<string>) {
+  return query
     .leftJoin('userCoupons', (join) =>
-      join.onRef('userCoupons.couponId', '=', 'coupons.id').on('userCoupons.userId', '=', userId),
+      join
+        .onRef('userCoupons.couponId', '=', 'coupons.id')
+        .on('userCoupons.userId', '=', userId)
+        .on('userCoupons.usedOrderId', 'is', null),
     )
-    .select(['userCoupons.id as copyId', 'expiresAt', 'usedOrderId'])
-    .execute();
+    .select([
+      'userCoupons.id as copyId',
+      'expiresAt',
+      sql<number>`(select count(*) from user_coupons where user_id = ${userId} and coupon_id = coupons.id)`.as(
+        'claimCount',
+      ),
+    ]);
+}
 
-  const entries = new Map<string, { coupon: Coupon; copies: CouponCopy[] }>();
-  for (const { copyId, expiresAt, usedOrderId, ...coupon } of rows) {
-    const entry = entries.get(coupon.id) ?? { coupon, copies: [] };
-    if (copyId !== null) entry.copies.push({ id: copyId, expiresAt, usedOrderId });
+export function groupHoldings(rows: InferResult<ReturnType<typeof joinHoldings>>, now: Date) {
+  const entries = new Map<string, { coupon: Coupon; claimCount: number; unusedCopies: CouponCopy[] }>();
+  for (const { copyId, expiresAt, claimCount, ...coupon } of rows) {
+    const entry = entries.get(coupon.id) ?? { coupon, claimCount, unusedCopies: [] };
+    if (copyId !== null) entry.unusedCopies.push({ id: copyId, expiresAt, usedOrderId: null });
     entries.set(coupon.id, entry);
   }
-  return Array.from(entries.values(), ({ coupon, copies }) => ({
+  return Array.from(entries.values(), ({ coupon, claimCount, unusedCopies }) => ({
     coupon,
-    holding: getHolding(coupon, copies, now),
+    holding: { ...getHolding(coupon, unusedCopies, now), claimCount },
   }));
+}
+
+/** Runs `query` and adds what `userId` holds of each coupon, in one round trip. */
+export async function loadCouponsWithHoldings(query: CouponQuery, userId: string, now: Date) {
+  return groupHoldings(await joinHoldings(query, userId).execute(), now);
 }
 
 export function toCouponView(coupon: Coupon): CouponView {

@@ -1,7 +1,8 @@
 import { getUsableUntil, type Holding } from '@mall/core/pricing/coupon-claims';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
-import { loadCouponsWithHoldings, selectCoupons, type Coupon } from './coupon-queries.ts';
+import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
+import { groupHoldings, joinHoldings, selectCoupons, type Coupon } from './coupon-queries.ts';
 import type { Shopper } from './viewer-coupons.ts';
 
 /** A PricingCoupon whose `validTo` is that of the member's copy. */
@@ -10,6 +11,17 @@ export interface UsableCoupon extends Coupon {
   holding: Holding;
 }
 
+const candidateCouponsQuery = defineQuery(
+  (database, { userId, productIds }: Placeholders<{ userId: string; productIds: readonly string[] }>) => {
+    const isCandidate = sql<boolean>`coupons.id = any(array(
+      select coupon_id from user_coupons where user_id = ${userId} and used_order_id is null
+      union all
+      select id from coupons where source = 'product' and (product_scope is null or product_scope && ${productIds})
+    ))`;
+    return joinHoldings(selectCoupons(database).where(isCandidate), userId);
+  },
+);
+
 /** Reads, in one uncached query, the coupons that `member` holds and those of `productIds` that Pay can claim. */
 export async function loadUsableCoupons(
   context: Context,
@@ -17,14 +29,8 @@ export async function loadUsableCoupons(
   productIds: readonly string[],
 ): Promise<UsableCoupon[]> {
   const now = context.clock.now();
-  const query = selectCoupons(context).where(sql<boolean>`coupons.id = any(array(
-    select coupon_id from user_coupons where user_id = ${member.id} and used_order_id is null
-    union all
-    select id from coupons where source = 'product' and (product_scope is null or product_scope && ${productIds})
-  ))`);
-
-  const entries = await loadCouponsWithHoldings(query, member.id, now);
-  return entries.flatMap(({ coupon, holding }) => {
+  const rows = await candidateCouponsQuery.execute(context, { userId: member.id, productIds });
+  return groupHoldings(rows, now).flatMap(({ coupon, holding }) => {
     if (coupon.source !== 'product' && !holding.unusedCopy) return [];
     const validTo = getUsableUntil(coupon, member.level, holding, now);
     return validTo ? [{ ...coupon, validTo, holding }] : [];

@@ -2,7 +2,8 @@ import type { ClaimableCoupon } from '@mall/core/contract/coupons';
 import { getClaimState, getHolding, getUsableUntil, type ClaimState } from '@mall/core/pricing/coupon-claims';
 import type { PricingCoupon } from '@mall/core/pricing/types';
 import type { Context } from '../../platform/context.ts';
-import { anyOf } from '../../platform/database/expressions.ts';
+import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
+import { anyOf, toOpaqueArray } from '../../platform/database/expressions.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
 import { selectCoupons, toCouponView, type Coupon } from './coupon-queries.ts';
 
@@ -16,14 +17,18 @@ export interface ViewerCoupon {
   usableCoupon: PricingCoupon | null;
 }
 
-async function loadCopies({ db }: Context, viewer: Shopper, coupons: Coupon[]) {
+const copiesQuery = defineQuery(
+  ({ db }, { userId, couponIds }: Placeholders<{ userId: string; couponIds: string[] }>) =>
+    db
+      .selectFrom('userCoupons')
+      .select(['id', 'couponId', 'expiresAt', 'usedOrderId'])
+      .where('userId', '=', userId)
+      .where('couponId', '=', anyOf(toOpaqueArray(couponIds, 'uuid'))),
+);
+
+async function loadCopies(context: Context, viewer: Shopper, coupons: Coupon[]) {
   if (!viewer || coupons.length === 0) return [];
-  return db
-    .selectFrom('userCoupons')
-    .select(['id', 'couponId', 'expiresAt', 'usedOrderId'])
-    .where('userId', '=', viewer.id)
-    .where('couponId', '=', anyOf(coupons.map((coupon) => coupon.id)))
-    .execute();
+  return copiesQuery.execute(context, { userId: viewer.id, couponIds: coupons.map((coupon) => coupon.id) });
 }
 
 /** Takes one query for a member and none for a guest, who is treated as a new member. */

@@ -1,12 +1,12 @@
 import { MINUTE_MS } from '@mall/core/time/durations';
-import type { InferResult } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { defineCache } from '../../platform/cluster/cache.ts';
 import type { Context } from '../../platform/context.ts';
-import { anyOf } from '../../platform/database/expressions.ts';
+import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
+import { anyOf, toOpaqueArray } from '../../platform/database/expressions.ts';
 
-function selectSummaries({ db }: Context, productIds: string[]) {
-  return db
+const summariesQuery = defineQuery(({ db }, { productIds }: Placeholders<{ productIds: string[] }>) =>
+  db
     .selectFrom('products')
     .innerJoin('sellers', 'sellers.id', 'products.sellerId')
     .leftJoin('productRatings', 'productRatings.productId', 'products.id')
@@ -36,8 +36,8 @@ function selectSummaries({ db }: Context, productIds: string[]) {
           .orderBy('position'),
       ).as('options'),
     ])
-    .where('products.id', '=', anyOf(productIds));
-}
+    .where('products.id', '=', anyOf(toOpaqueArray(productIds, 'uuid'))),
+);
 
 /** What can be bought: an option, or a product that has none. */
 export interface Sku {
@@ -49,7 +49,7 @@ export interface Sku {
   stock: number;
 }
 
-function toSummary(row: InferResult<ReturnType<typeof selectSummaries>>[number]) {
+function toSummary(row: Awaited<ReturnType<typeof summariesQuery.execute>>[number]) {
   const { images, options, stock, reviewCount, ratingSum, ...product } = row;
   const hasOptions = options.length > 0;
   const skus = hasOptions ? options : [{ id: product.id, label: null, extraPrice: 0, stock }];
@@ -71,7 +71,7 @@ export async function findPreviewSummary(
   context: Context,
   productId: string,
 ): Promise<ProductSummary | undefined> {
-  const row = await selectSummaries(context, [productId]).executeTakeFirst();
+  const row = await summariesQuery.executeTakeFirst(context, { productIds: [productId] });
   return row && toSummary({ ...row, status: row.status === 'soldOut' ? 'soldOut' : 'onSale' });
 }
 
@@ -82,7 +82,7 @@ export const productSummariesCache = defineCache<ProductSummary>({
   maxEntries: 20_000,
   isBatched: true,
   async load(context, productIds) {
-    const rows = await selectSummaries(context, productIds).execute();
+    const rows = await summariesQuery.execute(context, { productIds });
     return new Map(rows.map((row) => [row.id, toSummary(row)]));
   },
 });

@@ -3,7 +3,9 @@ import { getDayParts } from '@mall/core/time/kst';
 import { z } from 'zod';
 import { defineJob } from '../../platform/jobs/define-job.ts';
 import { formatWon } from '../../platform/korean-format.ts';
-import { getOrder, type Order } from './read-orders.ts';
+import { batchLoads } from '../../platform/cluster/batch-loads.ts';
+import { anyOf } from '../../platform/database/expressions.ts';
+import { loadOrders, toBuyerView, type Order } from './read-orders.ts';
 
 const METHOD_NAMES: Record<PaymentMethod, string> = {
   applePay: 'Apple Pay',
@@ -44,18 +46,28 @@ function composeText(order: Order, publicUrl: string): string {
   return paragraphs.map((lines) => lines.join('\n')).join('\n\n');
 }
 
+/** A worker runs its jobs in batches, which share these two queries. */
+const loadConfirmations = batchLoads(async (context, orderIds) => {
+  const orders = await loadOrders(context, orderIds);
+  const buyers = await context.db
+    .selectFrom('users')
+    .select(['id', 'email'])
+    .where('id', '=', anyOf(orders.map((order) => order.userId)))
+    .execute();
+  const emails = new Map(buyers.map(({ id, email }) => [id, email]));
+  return new Map(
+    orders.map((order) => [order.id, { order: toBuyerView(order), email: emails.get(order.userId) }]),
+  );
+});
+
 export const sendConfirmationMailJob = defineJob({
   name: 'send-order-confirmation-mail',
-  schema: z.object({ userId: idSchema, orderId: idSchema }),
-  async run(context, { userId, orderId }) {
-    const { email } = await context.db
-      .selectFrom('users')
-      .select('email')
-      .where('id', '=', userId)
-      .executeTakeFirstOrThrow();
-    if (!email) return;
+  schema: z.object({ orderId: idSchema }),
+  async run(context, { orderId }) {
+    const confirmation = (await loadConfirmations(context, [orderId])).get(orderId);
+    if (!confirmation?.email) return;
 
-    const order = await getOrder(context, userId, orderId);
+    const { order, email } = confirmation;
     await context.mail.send({
       to: email,
       subject: `[온샵] 주문이 완료됐어요 (${order.number})`,

@@ -8,11 +8,14 @@ import type { PricingLine } from '@mall/core/pricing/types';
 import { getUnitShares } from '@mall/core/pricing/unit-shares';
 import { getKstDay, type Day } from '@mall/core/time/kst';
 import { pick } from 'es-toolkit';
-import { sql, type Insertable } from 'kysely';
+import { sql, type Expression, type Insertable } from 'kysely';
 import type { TransactionContext } from '../../platform/context.ts';
+import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
+import { insertJsonRows, toJsonRows } from '../../platform/database/json-rows.ts';
 import type {
   OrderDiscounts,
   OrderLines,
+  Orders,
   OrderUnits,
   Shipments,
 } from '../../platform/database/tables.generated.ts';
@@ -29,6 +32,34 @@ const COPIED_LINE_FIELDS = [
   'broadcastId',
   'liveStreamId',
   'preorderStartsAt',
+] as const;
+
+const SHIPMENT_COLUMNS = [
+  'id',
+  'orderId',
+  'position',
+  'deliveryDate',
+  'sellerId',
+  'shippingType',
+  'shippingFee',
+] as const;
+const LINE_COLUMNS = ['id', 'orderId', 'shipmentId', 'position', ...COPIED_LINE_FIELDS] as const;
+const UNIT_COLUMNS = [
+  'orderLineId',
+  'unitIndex',
+  'lineCouponDiscount',
+  'cartCouponDiscount',
+  'cardDiscount',
+  'total',
+] as const;
+const DISCOUNT_COLUMNS = [
+  'orderId',
+  'sourceId',
+  'kind',
+  'name',
+  'amount',
+  'minOrder',
+  'scopeSkuIds',
 ] as const;
 
 export interface OrderLineDraft extends PricingLine, ScheduledLine, LineSummary {
@@ -57,9 +88,8 @@ interface OrderDraft {
  * The KST day and 8 digits. The multiplier is coprime with 10^8, so serials map one to one, and a mistyped digit
  * does not name a neighbouring order.
  */
-function generateOrderNumber(now: Date) {
-  const day = getKstDay(now).replaceAll('-', '');
-  return sql<string>`${day} || '-' || lpad((nextval('order_serials') * 61803399 % 100000000)::text, 8, '0')`;
+function generateOrderNumber(day: Expression<Day>) {
+  return sql<string>`replace(${day}, '-', '') || '-' || lpad((nextval('order_serials') * 61803399 % 100000000)::text, 8, '0')`;
 }
 
 function buildOrderRow(draft: OrderDraft, now: Date) {
@@ -67,7 +97,7 @@ function buildOrderRow(draft: OrderDraft, now: Date) {
   const { lines, subtotal, couponDiscount, cardDiscount, shippingFee, total } = draft.quote;
   return {
     id,
-    number: draft.number ?? generateOrderNumber(now),
+    number: draft.number ?? null,
     userId,
     attemptId,
     paymentMethod,
@@ -82,14 +112,16 @@ function buildOrderRow(draft: OrderDraft, now: Date) {
     broadcastId: lines.find((line) => line.broadcastId)?.broadcastId ?? null,
     liveStreamId: lines.find((line) => line.liveStreamId)?.liveStreamId ?? null,
     createdAt: now,
+    address: null,
+    giftId: null,
     ...draft.destination,
   };
 }
 
 function buildShipmentRows({ id: orderId, quote, holidays }: OrderDraft, now: Date) {
   const sharesBySkuId = Map.groupBy(getUnitShares(quote), (share) => share.skuId);
-  const shipments: Insertable<Shipments>[] = [];
-  const lines: Insertable<OrderLines>[] = [];
+  const shipments: Pick<Insertable<Shipments>, (typeof SHIPMENT_COLUMNS)[number]>[] = [];
+  const lines: Pick<Insertable<OrderLines>, (typeof LINE_COLUMNS)[number]>[] = [];
   const units: Insertable<OrderUnits>[] = [];
 
   for (const group of quote.groups) {
@@ -141,42 +173,32 @@ function buildDiscountRows({ id: orderId, quote, couponNames }: OrderDraft) {
   return discounts;
 }
 
-// Units and discounts go as JSON: an order may have thousands of the former, and none of the latter.
-function selectUnits(units: Insertable<OrderUnits>[]) {
-  return sql`select * from json_to_recordset(${JSON.stringify(units)}) as units (
-    "orderLineId" uuid, "unitIndex" int, "lineCouponDiscount" int, "cartCouponDiscount" int, "cardDiscount" int, total int
-  )`;
-}
+type OrderParams = Omit<Insertable<Orders>, 'number'> & { number: string | null; day: Day } & Record<
+    'shipments' | 'lines' | 'units' | 'discounts',
+    string
+  >;
 
-function selectDiscounts(discounts: Insertable<OrderDiscounts>[]) {
-  return sql`select * from json_to_recordset(${JSON.stringify(discounts)}) as discounts (
-    "orderId" uuid, "sourceId" uuid, kind order_discount_kind, name text, amount int, "minOrder" int, "scopeSkuIds" uuid[]
-  )`;
-}
+const insertOrderQuery = defineQuery(({ db }, params: Placeholders<OrderParams>) => {
+  const { number, day, shipments, lines, units, discounts, ...order } = params;
+  return db
+    .with('newShipments', () => insertJsonRows('shipments', SHIPMENT_COLUMNS, shipments))
+    .with('newLines', () => insertJsonRows('orderLines', LINE_COLUMNS, lines))
+    .with('newUnits', () => insertJsonRows('orderUnits', UNIT_COLUMNS, units))
+    .with('newDiscounts', () => insertJsonRows('orderDiscounts', DISCOUNT_COLUMNS, discounts))
+    .insertInto('orders')
+    .values({ ...order, number: sql`coalesce(${number}, ${generateOrderNumber(day)})` });
+});
 
 /** Writes a pending order with its shipments, lines, units and discounts, in one round trip. */
 export async function insertOrder(tx: TransactionContext, draft: OrderDraft): Promise<void> {
   const now = tx.clock.now();
   const { shipments, lines, units } = buildShipmentRows(draft, now);
-  await tx.db
-    .with('newOrder', (db) => db.insertInto('orders').values(buildOrderRow(draft, now)))
-    .with('newShipments', (db) => db.insertInto('shipments').values(shipments))
-    .with('newLines', (db) => db.insertInto('orderLines').values(lines))
-    .with('newDiscounts', (db) =>
-      db
-        .insertInto('orderDiscounts')
-        .columns(['orderId', 'sourceId', 'kind', 'name', 'amount', 'minOrder', 'scopeSkuIds'])
-        .expression(selectDiscounts(buildDiscountRows(draft))),
-    )
-    .insertInto('orderUnits')
-    .columns([
-      'orderLineId',
-      'unitIndex',
-      'lineCouponDiscount',
-      'cartCouponDiscount',
-      'cardDiscount',
-      'total',
-    ])
-    .expression(selectUnits(units))
-    .execute();
+  await insertOrderQuery.execute(tx, {
+    ...buildOrderRow(draft, now),
+    day: getKstDay(now),
+    shipments: toJsonRows(shipments),
+    lines: toJsonRows(lines),
+    units: toJsonRows(units),
+    discounts: toJsonRows(buildDiscountRows(draft)),
+  });
 }

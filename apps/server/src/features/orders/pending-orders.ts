@@ -1,7 +1,9 @@
 import { addDuration, MINUTE_MS } from '@mall/core/time/durations';
+import type { Expression } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { ApiError } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
+import { defineQuery, type Database, type Placeholders } from '../../platform/database/define-query.ts';
 import type { RecurringJob } from '../../platform/jobs/define-job.ts';
 
 const FAILED_ORDER_RETENTION_MS = 30 * MINUTE_MS;
@@ -12,7 +14,7 @@ export interface OrderContents {
   lines: { skuId: string; qty: number; title: string }[];
 }
 
-function selectLines({ db }: Context, orderId: string) {
+function selectLines({ db }: Database, orderId: string | Expression<string>) {
   return jsonArrayFrom(
     db
       .selectFrom('orderLines')
@@ -30,18 +32,22 @@ export function getOrderContents(context: Context, orderId: string): Promise<Ord
     .executeTakeFirstOrThrow();
 }
 
+const markPaidQuery = defineQuery(
+  ({ db }, { orderId, paidAt }: Placeholders<{ orderId: string; paidAt: Date }>) =>
+    db
+      .with('paidShipments', (creator) =>
+        creator.updateTable('shipments').set({ status: 'paid' }).where('orderId', '=', orderId),
+      )
+      .updateTable('orders')
+      .set({ status: 'paid', paidAt })
+      .where('id', '=', orderId)
+      .where('status', '=', 'pending')
+      .returning(['isFromCart', 'giftId', selectLines({ db }, orderId)]),
+);
+
 /** The `pay` move of a whole order, in one round trip. Throws unless the order is pending. */
 export function markOrderPaid(tx: TransactionContext, orderId: string): Promise<OrderContents> {
-  return tx.db
-    .with('paidShipments', (db) =>
-      db.updateTable('shipments').set({ status: 'paid' }).where('orderId', '=', orderId),
-    )
-    .updateTable('orders')
-    .set({ status: 'paid', paidAt: tx.clock.now() })
-    .where('id', '=', orderId)
-    .where('status', '=', 'pending')
-    .returning(['isFromCart', 'giftId', selectLines(tx, orderId)])
-    .executeTakeFirstOrThrow();
+  return markPaidQuery.executeTakeFirstOrThrow(tx, { orderId, paidAt: tx.clock.now() });
 }
 
 /** After a failed attempt, the order can be paid again until it is deleted. */

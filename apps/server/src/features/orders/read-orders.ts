@@ -6,13 +6,15 @@ import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 import { z } from 'zod';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
+import { defineQuery, type Database, type Placeholders } from '../../platform/database/define-query.ts';
+import { anyOf } from '../../platform/database/expressions.ts';
 import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
 import type { DB } from '../../platform/database/tables.generated.ts';
 
 const LINE_SUMMARY_COLUMNS = ['productId', 'title', 'optionLabel', 'image', 'unitPrice', 'qty'] as const;
 const cursorSchema = z.tuple([instantSchema, idSchema]);
 
-function selectOrders({ db }: Context) {
+function selectOrders({ db }: Database) {
   return db
     .selectFrom('orders')
     .innerJoin('paymentAttempts', 'paymentAttempts.id', 'orders.attemptId')
@@ -102,8 +104,8 @@ function parseInstant(text: string | null): Date | null {
   return text === null ? null : new Date(text);
 }
 
-export async function getOrderForStaff(context: Context, orderId: string) {
-  const row = await selectOrders(context)
+const ordersQuery = defineQuery((database, { orderIds }: Placeholders<{ orderIds: string[] }>) =>
+  selectOrders(database)
     .select((eb) => [
       'orders.userId',
       'subtotal',
@@ -120,9 +122,10 @@ export async function getOrderForStaff(context: Context, orderId: string) {
       sql<Address | null>`address`.as('address'),
       jsonArrayFrom(selectShipments(eb)).as('shipments'),
     ])
-    .where('orders.id', '=', orderId)
-    .executeTakeFirst();
-  const order = requireFound(row, 'Order');
+    .where('orders.id', '=', anyOf(orderIds)),
+);
+
+function toOrder(order: Awaited<ReturnType<typeof ordersQuery.execute>>[number]) {
   const shipments = order.shipments.map((shipment) => ({
     ...shipment,
     isAwaitingAddress: order.address === null,
@@ -133,14 +136,29 @@ export async function getOrderForStaff(context: Context, orderId: string) {
   return { ...order, shipments };
 }
 
+/** In no particular order, and as staff see them. */
+export async function loadOrders(context: Context, orderIds: string[]): Promise<Order[]> {
+  const rows = await ordersQuery.execute(context, { orderIds });
+  return rows.map(toOrder);
+}
+
+export async function getOrderForStaff(context: Context, orderId: string): Promise<Order> {
+  const [order] = await loadOrders(context, [orderId]);
+  return requireFound(order, 'Order');
+}
+
 /** The order as its buyer may see it, which leaves out the address and the tracking of a gift. */
-export async function getOrder(context: Context, userId: string, orderId: string): Promise<Order> {
-  const order = await getOrderForStaff(context, orderId);
-  if (order.userId !== userId) throw new ApiError('notFound', 'Order not found');
+export function toBuyerView(order: Order): Order {
   if (order.giftId === null) return order;
 
   const shipments = order.shipments.map((shipment) => ({ ...shipment, carrier: null, trackingNumber: null }));
   return { ...order, address: null, shipments };
 }
 
-export type Order = Awaited<ReturnType<typeof getOrderForStaff>>;
+export async function getOrder(context: Context, userId: string, orderId: string): Promise<Order> {
+  const order = await getOrderForStaff(context, orderId);
+  if (order.userId !== userId) throw new ApiError('notFound', 'Order not found');
+  return toBuyerView(order);
+}
+
+export type Order = ReturnType<typeof toOrder>;

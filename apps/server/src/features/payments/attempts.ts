@@ -2,6 +2,7 @@ import { addDuration, MINUTE_MS, SECOND_MS } from '@mall/core/time/durations';
 import type { Selectable } from 'kysely';
 import { requireFound } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
+import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
 import type { PaymentAttempts } from '../../platform/database/tables.generated.ts';
 
 /** How long the shopper has for the gateway's step, and so how long an abandoned payment holds stock. */
@@ -11,6 +12,10 @@ const FIRST_LOOKUP_DELAY_MS = 15 * SECOND_MS;
 
 export type Attempt = Selectable<PaymentAttempts>;
 export type AttemptState = Pick<Attempt, 'status' | 'expiresAt' | 'nextLookupAt'>;
+
+const insertAttemptQuery = defineQuery(({ db }, attempt: Placeholders<Attempt>) =>
+  db.insertInto('paymentAttempts').values(attempt),
+);
 
 export async function openAttempt(
   tx: TransactionContext,
@@ -24,32 +29,55 @@ export async function openAttempt(
     expiresAt: addDuration(now, SESSION_DURATION_MS),
     nextLookupAt: addDuration(now, FIRST_LOOKUP_DELAY_MS),
   };
-  await tx.db.insertInto('paymentAttempts').values(attempt).execute();
+  await insertAttemptQuery.execute(tx, attempt);
   return attempt;
 }
 
-export async function getAttempt({ db }: Context, attemptId: string): Promise<Attempt> {
-  const attempt = await db
+const attemptQuery = defineQuery(({ db }, { attemptId }: Placeholders<{ attemptId: string }>) =>
+  db
     .selectFrom('paymentAttempts')
-    .selectAll()
-    .where('id', '=', attemptId)
-    .executeTakeFirst();
-  return requireFound(attempt, 'Payment attempt');
+    .select([
+      'id',
+      'orderId',
+      'userId',
+      'method',
+      'amountWon',
+      'status',
+      'createdAt',
+      'expiresAt',
+      'nextLookupAt',
+    ])
+    .where('id', '=', attemptId),
+);
+
+export async function getAttempt(context: Context, attemptId: string): Promise<Attempt> {
+  return requireFound(await attemptQuery.executeTakeFirst(context, { attemptId }), 'Payment attempt');
 }
+
+type StateChange = AttemptState & { attemptId: string; previousStatus: Attempt['status'] };
+
+const updateStateQuery = defineQuery(
+  ({ db }, { attemptId, previousStatus, ...state }: Placeholders<StateChange>) =>
+    db
+      .updateTable('paymentAttempts')
+      .set(state)
+      .where('id', '=', attemptId)
+      .where('status', '=', previousStatus)
+      .returning('id'),
+);
 
 /** Returns false, having changed nothing, where the stored status is no longer that of `attempt`. */
 export async function updateAttemptState(
-  { db }: Context,
+  context: Context,
   attempt: Attempt,
   state: AttemptState,
 ): Promise<boolean> {
-  const { numUpdatedRows } = await db
-    .updateTable('paymentAttempts')
-    .set(state)
-    .where('id', '=', attempt.id)
-    .where('status', '=', attempt.status)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows > 0n;
+  const rows = await updateStateQuery.execute(context, {
+    ...state,
+    attemptId: attempt.id,
+    previousStatus: attempt.status,
+  });
+  return rows.length > 0;
 }
 
 export function listAttemptsDueForLookup({ db, clock }: Context, limit: number): Promise<Attempt[]> {

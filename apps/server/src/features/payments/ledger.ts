@@ -1,19 +1,24 @@
 import { sql, type Insertable } from 'kysely';
 import type { TransactionContext } from '../../platform/context.ts';
+import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
 import type { LedgerEntries } from '../../platform/database/tables.generated.ts';
 import type { Attempt } from './attempts.ts';
+
+const insertEntryQuery = defineQuery(({ db }, entry: Placeholders<Insertable<LedgerEntries>>) =>
+  db
+    .insertInto('ledgerEntries')
+    .values(entry)
+    .onConflict((conflict) => conflict.column('causeKey').doNothing())
+    .returning('id'),
+);
 
 /** Returns false, having recorded nothing, where `entry.causeKey` is already in the ledger. */
 export async function appendLedgerEntry(
   tx: TransactionContext,
   entry: Omit<Insertable<LedgerEntries>, 'id' | 'createdAt'>,
 ): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await tx.db
-    .insertInto('ledgerEntries')
-    .values({ ...entry, createdAt: tx.clock.now() })
-    .onConflict((conflict) => conflict.column('causeKey').doNothing())
-    .executeTakeFirstOrThrow();
-  return numInsertedOrUpdatedRows === 1n;
+  const rows = await insertEntryQuery.execute(tx, { ...entry, createdAt: tx.clock.now() });
+  return rows.length > 0;
 }
 
 /** Records money that arrived but paid no order. */

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, uniq } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
@@ -37,28 +37,32 @@ export function defineCache<Value>({ name, ttlMs, maxEntries, isBatched, load }:
     return entries;
   });
 
+  /** Returns the entry of each key, having started one load for those that had none. */
+  function findOrLoadEntries(context: Context, keys: string[]): Promise<Value | undefined>[] {
+    const entries = getEntries(context);
+    const cachedEntries = keys.map((key) => entries.get(key));
+    if (cachedEntries.every((entry) => entry !== undefined)) return cachedEntries;
+
+    const missingKeys = uniq(keys.filter((_key, index) => !cachedEntries[index]));
+    const loading = loadMisses(context, missingKeys).catch((error: unknown) => {
+      for (const key of missingKeys) entries.delete(key);
+      throw error;
+    });
+    function addEntry(key: string) {
+      const entry = loading.then((loaded) => loaded.get(key));
+      entries.set(key, entry);
+      return entry;
+    }
+    return keys.map((key, index) => cachedEntries[index] ?? addEntry(key));
+  }
+
   /** Returns the values in the order of `keys`, leaving out those that do not exist. */
   async function getMany(context: Context, keys: string[]): Promise<Value[]> {
     if (context.db.isTransaction) {
       const loaded = await load(context, keys);
       return keys.map((key) => loaded.get(key)).filter((value) => value !== undefined);
     }
-
-    const entries = getEntries(context);
-    const promises = new Map(keys.map((key) => [key, entries.get(key)]));
-    const missingKeys = [...promises.keys()].filter((key) => !promises.get(key));
-    if (missingKeys.length > 0) {
-      const loading = loadMisses(context, missingKeys).catch((error: unknown) => {
-        for (const key of missingKeys) entries.delete(key);
-        throw error;
-      });
-      for (const key of missingKeys) {
-        const promise = loading.then((loaded) => loaded.get(key));
-        promises.set(key, promise);
-        entries.set(key, promise);
-      }
-    }
-    const values = await Promise.all(keys.map((key) => Promise.resolve(promises.get(key))));
+    const values = await Promise.all(findOrLoadEntries(context, keys));
     return values.filter((value) => value !== undefined);
   }
 

@@ -19,9 +19,13 @@ class CamelCaseResultPlugin extends CamelCasePlugin {
 
 export const camelCaseResultPlugin = new CamelCaseResultPlugin();
 
+export function toSnakeCase(identifier: string): string {
+  return camelCaseResultPlugin.snakeCase(identifier);
+}
+
 class SnakeCaseQueryCompiler extends PostgresQueryCompiler {
   protected override sanitizeIdentifier = memoize((identifier: string) =>
-    super.sanitizeIdentifier(camelCaseResultPlugin.snakeCase(identifier)),
+    super.sanitizeIdentifier(toSnakeCase(identifier)),
   );
 }
 

@@ -1,8 +1,10 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { DatabaseError } from 'pg';
 
+type ArrayOperand<Value> = readonly Value[] | Expression<readonly Value[]>;
+
 /** `= any($1)`. Unlike `in`, it accepts an empty list and has the same SQL text for every length. */
-export function anyOf<Value>(values: readonly Value[]): Expression<Value> {
+export function anyOf<Value>(values: ArrayOperand<Value>): Expression<Value> {
   return sql<Value>`any(${values})`;
 }
 
@@ -11,7 +13,7 @@ export function anyOf<Value>(values: readonly Value[]): Expression<Value> {
  * shorter, visible array it plans every call anew. Use it for key lookups in statements that are slow to plan.
  */
 export function toOpaqueArray<Value>(
-  values: readonly Value[],
+  values: ArrayOperand<Value>,
   elementType: 'uuid' | 'int',
 ): Expression<Value[]> {
   const arrayType = sql.raw(`${elementType}[]`);

@@ -1,7 +1,8 @@
 import { startTestServer } from '@mall/dev-server/testing/test-server';
 import { range } from 'es-toolkit';
 import { sql } from 'kysely';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
+import { defineQuery, type Placeholders } from './define-query.ts';
 import { createStatementNames, MAX_STATEMENT_COUNT, MIN_RUN_COUNT } from './prepared-statements.ts';
 
 const server = await startTestServer();
@@ -46,4 +47,25 @@ test('a statement whose columns a migration changed fails once and is then prepa
     const results = await Promise.all(range(MIN_RUN_COUNT).map(selectSample));
     expect(results.at(-1)?.rows).toEqual([{ id: 1, label: null }]);
   });
+});
+
+test('a defined query is built once and takes the values of each call', async () => {
+  const recordBuild = vi.fn();
+  const query = defineQuery(({ db }, { label }: Placeholders<{ label: string }>) => {
+    recordBuild();
+    return db.selectNoFrom(sql<string>`${label}::text`.as('rowLabel'));
+  });
+
+  expect(await query.execute(server, { label: 'first' })).toEqual([{ rowLabel: 'first' }]);
+  expect(await query.execute(server, { label: 'second' })).toEqual([{ rowLabel: 'second' }]);
+  expect(recordBuild).toHaveBeenCalledOnce();
+});
+
+test('a defined query takes an optional parameter that its first call lacked', async () => {
+  const query = defineQuery(({ db }, { label }: Placeholders<{ label?: string }>) =>
+    db.selectNoFrom(sql<string>`${label ?? 'default'}::text`.as('label')),
+  );
+
+  expect(await query.execute(server, { label: undefined })).toEqual([{ label: 'default' }]);
+  expect(await query.execute(server, { label: 'given' })).toEqual([{ label: 'given' }]);
 });

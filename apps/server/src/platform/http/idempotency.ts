@@ -4,6 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { ApiError } from '../api-error.ts';
 import type { Context, TransactionContext } from '../context.ts';
+import { defineQuery, type Placeholders } from '../database/define-query.ts';
 import { requireViewer } from './access.ts';
 
 export const idempotencyHeadersSchema = z.looseObject({ 'idempotency-key': idSchema });
@@ -41,6 +42,15 @@ export async function findIntentResultId({ db }: Context, intent: Intent): Promi
   return stored?.resultId;
 }
 
+const insertKeyQuery = defineQuery(
+  ({ db }, row: Placeholders<Intent & { resultId: string; createdAt: Date }>) =>
+    db
+      .insertInto('idempotencyKeys')
+      .values(row)
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('resultId'),
+);
+
 /**
  * Reserves the id of the record that the intent creates; create it only when `isNew`.
  * A concurrent repeat waits here for the first transaction and then gets the same id.
@@ -49,12 +59,11 @@ export async function claimIntent(
   tx: TransactionContext,
   intent: Intent,
 ): Promise<{ id: string; isNew: boolean }> {
-  const claimed = await tx.db
-    .insertInto('idempotencyKeys')
-    .values({ ...intent, resultId: randomUUID(), createdAt: tx.clock.now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('resultId')
-    .executeTakeFirst();
+  const claimed = await insertKeyQuery.executeTakeFirst(tx, {
+    ...intent,
+    resultId: randomUUID(),
+    createdAt: tx.clock.now(),
+  });
   if (claimed) return { id: claimed.resultId, isNew: true };
 
   const id = await findIntentResultId(tx, intent);
