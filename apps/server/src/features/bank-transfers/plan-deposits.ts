@@ -9,7 +9,6 @@ import {
 import type { DepositOutcome, DepositReport, DepositResult } from '@mall/core/contract/bank-transfers';
 import { addDuration } from '@mall/core/time/durations';
 import { sortBy, uniq, uniqBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/expressions.ts';
 import { selectTransfers } from './read-transfers.ts';
@@ -20,22 +19,26 @@ export interface NewDeposit extends DepositReport {
   outcome: DepositOutcome;
 }
 
-function listKnownDeposits({ db }: Context, source: DepositSource, accountNumbers: string[]) {
-  return db
+async function listKnownDeposits({ db }: Context, source: DepositSource, accountNumbers: string[]) {
+  const deposits = await db
     .selectFrom('deposits')
-    .leftJoin('depositReports', (join) =>
-      join.onRef('depositId', '=', 'deposits.id').on('source', '=', source),
+    .select(['id', 'accountNumber', 'amountWon', 'transactionId', 'depositedAt'])
+    // A subquery, because with the outdated statistics that follow a large import a join gets a quadratic plan.
+    .select((eb) =>
+      eb
+        .selectFrom('depositReports')
+        .select('depositReports.depositedAt')
+        .whereRef('depositId', '=', 'deposits.id')
+        .where('source', '=', source)
+        .as('reportedAt'),
     )
-    .select(({ fn }) => [
-      'id',
-      'accountNumber',
-      'amountWon',
-      'transactionId',
-      fn.coalesce('depositReports.depositedAt', 'deposits.depositedAt').as('depositedAt'),
-      sql<boolean>`source is not null`.as('isReportedBySource'),
-    ])
     .where('accountNumber', '=', anyOf(accountNumbers))
     .execute();
+  return deposits.map(({ reportedAt, ...deposit }) => ({
+    ...deposit,
+    depositedAt: reportedAt ?? deposit.depositedAt,
+    isReportedBySource: reportedAt !== null,
+  }));
 }
 
 async function loadTransfersByAccount(context: Context, accountNumbers: string[]) {

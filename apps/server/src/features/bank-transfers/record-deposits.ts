@@ -35,7 +35,7 @@ async function insertReports(
         as given (id uuid, "depositedAt" timestamptz, "transactionId" text)
     ), identified as (
       update deposits set transaction_id = given."transactionId" from given
-      where deposits.id = given.id and deposits.transaction_id is null and given."transactionId" is not null
+      where deposits.id = given.id and given."transactionId" is not null
     )
     insert into deposit_reports (deposit_id, source, deposited_at)
     select id, ${source}::deposit_source, "depositedAt" from given

@@ -18,14 +18,15 @@ function selectGifts({ db }: Context) {
     .innerJoin('orders', 'orders.id', 'gifts.orderId')
     .innerJoin('users as senders', 'senders.id', 'gifts.senderId')
     .selectAll('gifts')
-    .select(({ selectFrom }) => [
+    .select((eb) => [
       'orders.status as orderStatus',
       'senders.name as senderName',
       sql<Day | null>`(
         select max(delivery_date) from shipments where order_id = orders.id and status <> 'cancelled'
       )`.as('deliveryDate'),
       jsonArrayFrom(
-        selectFrom('orderLines')
+        eb
+          .selectFrom('orderLines')
           .select(['title', 'optionLabel', 'image', 'qty'])
           .select(
             sql<number>`(select count(*) from order_units where order_line_id = order_lines.id and status = 'live')`.as(
