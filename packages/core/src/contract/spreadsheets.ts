@@ -44,6 +44,7 @@ export const problemCodeSchema = z.enum([
   'invalidFormat',
   'notWholeNumber',
   'scientificNotation',
+  'excelError',
   'lostLeadingZeros',
   'invalidDate',
   'ambiguousDate',

@@ -6,6 +6,7 @@ import type { Header } from './find-header.ts';
 import type { ImportLayout, NamedCells, NumberedRow, RowValues, TableRow } from './layout.ts';
 
 const MAX_QUOTED_LENGTH = 60;
+const EXCEL_ERROR_PATTERN = /^#(N\/A|NAME\?|(VALUE|REF|DIV\/0|NUM|NULL|SPILL|CALC)!)$/;
 const TOTAL_LABEL_PATTERN = /^(합 ?계|총 ?계|소 ?계|총합계|(grand |sub)?total):?$/i;
 
 function nameCells(header: Header, cells: string[]): NamedCells {
@@ -50,6 +51,23 @@ function listCellProblems(
   });
 }
 
+function parseCells(
+  layout: ImportLayout,
+  rowNumber: number,
+  cells: NamedCells,
+): NumberedRow<RowValues> | ImportProblem[] {
+  const errorColumns = layout.templateColumns.filter((column) =>
+    EXCEL_ERROR_PATTERN.test(cells[column] ?? ''),
+  );
+  if (errorColumns.length > 0) {
+    return errorColumns.map((column) => ({ rowNumber, column, code: 'excelError', value: cells[column] }));
+  }
+  const result = layout.rowSchema.safeParse(cells);
+  return result.success
+    ? { ...result.data, rowNumber }
+    : listCellProblems(layout, rowNumber, cells, result.error);
+}
+
 /** Turns the rows below `header` into values. Each row is parsed, counted as skipped, or part of a problem. */
 export function parseRows(layout: ImportLayout, header: Header, tableRows: TableRow[]) {
   const parsedRows: { row: NumberedRow<RowValues>; groupCell?: string }[] = [];
@@ -79,12 +97,12 @@ export function parseRows(layout: ImportLayout, header: Header, tableRows: Table
     }
 
     const groupCell = input[layout.groupColumn];
-    const result = layout.rowSchema.safeParse(input);
-    if (result.success) {
-      parsedRows.push({ row: { ...result.data, rowNumber }, groupCell });
-    } else {
-      problems.push(...listCellProblems(layout, rowNumber, input, result.error));
+    const result = parseCells(layout, rowNumber, input);
+    if (Array.isArray(result)) {
+      problems.push(...result);
       invalidGroupCells.add(groupCell);
+    } else {
+      parsedRows.push({ row: result, groupCell });
     }
   }
 

@@ -5002,7 +5002,7 @@ export interface components {
                     /** @enum {string} */
                     column?: "code" | "title" | "category" | "seller" | "listPrice" | "salePrice" | "shippingType" | "leadDays" | "status" | "perMemberLimit" | "option" | "extraPrice" | "stock" | "description" | "orderNumber" | "shipmentNumber" | "carrier" | "trackingNumber" | "recipientName" | "recipientPhone" | "postcode" | "address" | "deliveryNote" | "qty" | "deliveryDate" | "depositedAt" | "depositTime" | "accountNumber" | "amountWon" | "withdrawalWon" | "depositorName" | "transactionId";
                     /** @enum {string} */
-                    code: "required" | "invalidFormat" | "notWholeNumber" | "scientificNotation" | "lostLeadingZeros" | "invalidDate" | "ambiguousDate" | "futureDate" | "unknownChoice" | "tooLong" | "tooLarge" | "tooSmall" | "missingColumn" | "duplicateColumn" | "extraCells" | "duplicateRow" | "conflictingRows" | "notFound" | "aboveListPrice" | "productHasNoOptions" | "tooManyOptions" | "severalShipments" | "shipmentNotReady" | "shipmentCancelled" | "shipmentDelivered";
+                    code: "required" | "invalidFormat" | "notWholeNumber" | "scientificNotation" | "excelError" | "lostLeadingZeros" | "invalidDate" | "ambiguousDate" | "futureDate" | "unknownChoice" | "tooLong" | "tooLarge" | "tooSmall" | "missingColumn" | "duplicateColumn" | "extraCells" | "duplicateRow" | "conflictingRows" | "notFound" | "aboveListPrice" | "productHasNoOptions" | "tooManyOptions" | "severalShipments" | "shipmentNotReady" | "shipmentCancelled" | "shipmentDelivered";
                     value?: string;
                     limit?: number;
                     otherRowNumber?: number;
@@ -6205,7 +6205,7 @@ export interface components {
                     /** @enum {string} */
                     column?: "code" | "title" | "category" | "seller" | "listPrice" | "salePrice" | "shippingType" | "leadDays" | "status" | "perMemberLimit" | "option" | "extraPrice" | "stock" | "description" | "orderNumber" | "shipmentNumber" | "carrier" | "trackingNumber" | "recipientName" | "recipientPhone" | "postcode" | "address" | "deliveryNote" | "qty" | "deliveryDate" | "depositedAt" | "depositTime" | "accountNumber" | "amountWon" | "withdrawalWon" | "depositorName" | "transactionId";
                     /** @enum {string} */
-                    code: "required" | "invalidFormat" | "notWholeNumber" | "scientificNotation" | "lostLeadingZeros" | "invalidDate" | "ambiguousDate" | "futureDate" | "unknownChoice" | "tooLong" | "tooLarge" | "tooSmall" | "missingColumn" | "duplicateColumn" | "extraCells" | "duplicateRow" | "conflictingRows" | "notFound" | "aboveListPrice" | "productHasNoOptions" | "tooManyOptions" | "severalShipments" | "shipmentNotReady" | "shipmentCancelled" | "shipmentDelivered";
+                    code: "required" | "invalidFormat" | "notWholeNumber" | "scientificNotation" | "excelError" | "lostLeadingZeros" | "invalidDate" | "ambiguousDate" | "futureDate" | "unknownChoice" | "tooLong" | "tooLarge" | "tooSmall" | "missingColumn" | "duplicateColumn" | "extraCells" | "duplicateRow" | "conflictingRows" | "notFound" | "aboveListPrice" | "productHasNoOptions" | "tooManyOptions" | "severalShipments" | "shipmentNotReady" | "shipmentCancelled" | "shipmentDelivered";
                     value?: string;
                     limit?: number;
                     otherRowNumber?: number;

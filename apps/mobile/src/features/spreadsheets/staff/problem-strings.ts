@@ -9,6 +9,7 @@ export const useProblemStrings = defineStrings('importProblems', {
       '엑셀이 번호를 ‘{{value}}’(으)로 바꿔 뒷자리가 사라졌어요. 셀 서식을 텍스트로 바꾸고 원래 번호를 다시 입력해 주세요.',
     lostLeadingZeros:
       '상품코드 ‘{{value}}’의 앞자리 0이 사라진 것 같아요. 셀 서식을 텍스트로 바꾸고 다시 입력해 주세요.',
+    excelError: '‘{{value}}’: 엑셀 수식 오류예요. 값을 입력하거나 칸을 비워 주세요.',
     invalidDate: '‘{{value}}’: 날짜를 2027-01-31 14:05처럼 입력해 주세요.',
     ambiguousDate: '‘{{value}}’: 연·월·일의 순서를 알 수 없어요. 2027-01-31처럼 입력해 주세요.',
     futureDate: '{{value}}: 아직 오지 않은 날짜예요.',
@@ -38,6 +39,7 @@ export const useProblemStrings = defineStrings('importProblems', {
       'Excel turned this number into “{{value}}” and lost its last digits. Format the column as Text and enter the number again.',
     lostLeadingZeros:
       'This looks like the code “{{value}}” without its leading zeros. Format the column as Text and enter it again.',
+    excelError: '“{{value}}” is a formula error. Enter a value or clear the cell.',
     invalidDate: '“{{value}}” must be a date, such as 2027-01-31 14:05.',
     ambiguousDate: '“{{value}}” could be more than one date. Write the full year first, as in 2027-01-31.',
     futureDate: '{{value}} is in the future.',

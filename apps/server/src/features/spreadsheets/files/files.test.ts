@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import type { CsvEncoding, ImportKind } from '@mall/core/contract/spreadsheets';
 import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
-import { zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { readSheet } from 'read-excel-file/node';
 import { describe, expect, test } from 'vitest';
@@ -158,6 +158,20 @@ describe('rows', () => {
     },
   );
 
+  test('name an Excel error instead of reading it as blank', async () => {
+    const entries = unzipSync(
+      await writeXlsxFile([
+        ['상품코드', '상품명'],
+        ['A1', 1],
+      ]).toBuffer(),
+    );
+    const sheetPath = 'xl/worksheets/sheet1.xml';
+    const xml = new TextDecoder().decode(entries[sheetPath]);
+    entries[sheetPath] = Buffer.from(xml.replace(/<c r="B2".*?<\/c>/, '<c r="B2" t="e"><v>#N/A</v></c>'));
+    const { problems } = await readRows('products', zipSync(entries));
+    expect(problems).toEqual([{ rowNumber: 2, column: 'title', code: 'excelError', value: '#N/A' }]);
+  });
+
   test('may hold a whole tracking number in a numeric cell', async () => {
     const workbook = await writeXlsxFile([
       TRACKING_HEADERS,
@@ -171,7 +185,7 @@ describe('rows', () => {
 
 /** Overwrites the size in the archive's directory, since really compressing 1 GB would take seconds. */
 function buildOversizedArchive(): Buffer {
-  const archive = Buffer.from(zipSync({ 'sheet.xml': new Uint8Array(100) }));
+  const archive = Buffer.from(zipSync({ 'sheet.xml': new Uint8Array(100) }, { level: 0 }));
   const inflatedSizeOffset = archive.indexOf('504b0102', 'hex') + 24;
   archive.writeUInt32LE(2 ** 30, inflatedSizeOffset);
   return archive;

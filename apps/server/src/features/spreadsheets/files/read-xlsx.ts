@@ -1,13 +1,14 @@
 import type { TableRow } from '@mall/core/spreadsheets/layout';
 import { SECOND_MS } from '@mall/core/time/durations';
-import { unzipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { ApiError } from '../../../platform/api-error.ts';
 
 const MAX_INFLATED_BYTES = 100 * 1024 * 1024;
 const MAX_ENTRY_COUNT = 2000;
+const ERROR_CELL_PATTERN = /(<(?:\w+:)?c\s[^<>]*)\bt="e"/g;
 
-/** Reads only the archive's directory. The reader inflates no entry beyond the size declared there. */
+/** Reads only the archive's directory. No entry is inflated beyond the size declared there. */
 function checkInflatedSize(bytes: Uint8Array): void {
   let inflatedBytes = 0;
   let entryCount = 0;
@@ -24,6 +25,17 @@ function checkInflatedSize(bytes: Uint8Array): void {
       `The workbook inflates to ${inflatedBytes} bytes in ${entryCount} entries`,
     );
   }
+}
+
+/** The reader returns an error cell such as #N/A as empty. Retyped as text, it is reported by row and column. */
+function retypeErrorCells(bytes: Uint8Array): ArrayBuffer {
+  const entries = unzipSync(bytes);
+  for (const [name, content] of Object.entries(entries)) {
+    const xml = Buffer.from(content.buffer, content.byteOffset, content.byteLength);
+    if (!name.startsWith('xl/worksheets/') || !xml.includes('t="e"')) continue;
+    entries[name] = Buffer.from(xml.toString().replace(ERROR_CELL_PATTERN, '$1t="str"'));
+  }
+  return zipSync(entries, { level: 0 }).buffer;
 }
 
 /** A number that has lost digits is given in scientific notation, which every column refuses by name. */
@@ -55,7 +67,7 @@ function formatCell(value: unknown): string {
 export async function readXlsx(bytes: Uint8Array): Promise<TableRow[][]> {
   try {
     checkInflatedSize(bytes);
-    const sheets = await readXlsxFile(new Uint8Array(bytes).buffer);
+    const sheets = await readXlsxFile(retypeErrorCells(bytes));
     return sheets.map(({ data }) =>
       data
         .map((values, index) => ({ rowNumber: index + 1, cells: values.map(formatCell) }))
