@@ -45,14 +45,17 @@ function StatusNotice({ status, thread }: { status: ChatStatus; thread: ThreadVi
   const t = useChatStrings();
   const getHoursText = useHoursText();
   const position = thread?.queuePosition;
+  const queueText = position ? t('queuePosition', { position }) : undefined;
   const isClosed = !status.isOpen && thread?.status !== 'active';
-  if (!isClosed && !position) return null;
+  const message = isClosed ? getHoursText(status.hours) : queueText;
+  if (message === undefined) return null;
 
   return (
-    <Stack paddingX={GUTTER} paddingY={4} gap={8}>
-      {isClosed && <Notice title={t('closedNow')} message={getHoursText(status.hours)} />}
-      {typeof position === 'number' && (
-        <Notice tone="brand" icon={Headset} message={t('queuePosition', { position })} />
+    <Stack paddingX={GUTTER} paddingY={4}>
+      {isClosed ? (
+        <Notice title={queueText ?? t('closedNow')} message={message} />
+      ) : (
+        <Notice tone="brand" icon={Headset} message={message} />
       )}
     </Stack>
   );

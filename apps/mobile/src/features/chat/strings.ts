@@ -15,7 +15,11 @@ export const useChatStrings = defineStrings('chat', {
     queuePosition: '상담원을 기다리고 있어요. 대기 순서는 {{position}}번째예요.',
     closedNow: '지금은 상담 시간이 아니에요',
     afterHours: '지금은 상담 시간이 아니에요. 상담이 시작되면 순서대로 답해 드리고 알림으로 알려 드릴게요.',
-    hours: { weekdays: '평일 {{times}}', daily: '매일 {{times}}', exceptHolidays: '{{hours}} (공휴일 제외)' },
+    hours: {
+      weekdays: '상담 시간: 평일 {{times}}',
+      daily: '상담 시간: 매일 {{times}}',
+      exceptHolidays: '{{hours}} (공휴일 제외)',
+    },
     automaticReply: '자동 응답',
     joined: '{{name}} 상담원이 연결됐어요',
     closed: '상담이 종료됐어요',
@@ -51,8 +55,8 @@ export const useChatStrings = defineStrings('chat', {
     closedNow: "We're closed right now",
     afterHours: "Our consultants are away. We'll reply in order once we open, and notify you.",
     hours: {
-      weekdays: 'Weekdays {{times}} KST',
-      daily: 'Every day {{times}} KST',
+      weekdays: 'Open weekdays {{times}} KST',
+      daily: 'Open daily {{times}} KST',
       exceptHolidays: '{{hours}}, except holidays',
     },
     automaticReply: 'Automatic reply',

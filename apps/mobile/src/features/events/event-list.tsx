@@ -2,28 +2,24 @@ import PartyPopper from 'lucide-react-native/icons/party-popper';
 import { useAppNavigation } from '../../platform/navigation';
 import type { Action } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { useFormat } from '../../ui/format';
 import { Icon } from '../../ui/icon';
 import { Stack } from '../../ui/layout';
 import { PagedList, type PagedQuery } from '../../ui/paged-list';
 import { Picture } from '../../ui/picture';
 import { Pressable } from '../../ui/pressable';
 import { Text } from '../../ui/text';
-import { useLevelName } from '../coupons/use-level-name';
 import { EventBadges } from './event-badges';
 import type { EventSummary } from './queries';
 import { useEventStrings } from './strings';
+import { useEventText } from './use-event-text';
 
 const PICTURE_SIZE = 96;
 
 function EventRow({ event }: { event: EventSummary }) {
   const t = useEventStrings();
-  const format = useFormat();
-  const getLevelName = useLevelName();
+  const getEventText = useEventText();
   const navigation = useAppNavigation();
-  const eligibility = event.levelRequired
-    ? t('levelOrAbove', { level: getLevelName(event.levelRequired) })
-    : t('allMembers');
+  const { deadline, eligibility } = getEventText(event);
 
   return (
     <Pressable
@@ -53,7 +49,7 @@ function EventRow({ event }: { event: EventSummary }) {
         </Text>
         <Text variant="caption" color="textMuted">
           {`${t('winnerCount', { count: event.capacity })} · ${eligibility}\n`}
-          {t('until', { date: `${format.day(event.applyUntil)} ${format.time24(event.applyUntil)}` })}
+          {deadline}
         </Text>
       </Stack>
     </Pressable>

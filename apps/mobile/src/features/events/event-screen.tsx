@@ -1,5 +1,4 @@
 import { useAppNavigation, type ScreenProps } from '../../platform/navigation';
-import { useFormat } from '../../ui/format';
 import { KeyValue } from '../../ui/key-value';
 import { Card, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -7,12 +6,12 @@ import { Picture } from '../../ui/picture';
 import { QueryView } from '../../ui/query-view';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
-import { useLevelName } from '../coupons/use-level-name';
 import { SubjectCard } from '../inquiries/subject-cards';
 import { ApplyBar } from './apply-bar';
 import { EventBadges } from './event-badges';
 import { useEventDetail, type EventDetail } from './queries';
 import { useEventStrings } from './strings';
+import { useEventText } from './use-event-text';
 
 function EntryNotice({ event }: { event: EventDetail }) {
   const t = useEventStrings();
@@ -40,16 +39,13 @@ function EntryNotice({ event }: { event: EventDetail }) {
 
 function EventTerms({ event }: { event: EventDetail }) {
   const t = useEventStrings();
-  const format = useFormat();
-  const getLevelName = useLevelName();
-  const { levelRequired, couponName } = event;
+  const getEventText = useEventText();
+  const { deadline, eligibility } = getEventText(event);
+  const { couponName } = event;
   return (
     <Card background="surface">
-      <KeyValue label={t('period')} value={t('until', { date: format.dateTime(event.applyUntil) })} />
-      <KeyValue
-        label={t('eligibility')}
-        value={levelRequired ? t('levelOrAbove', { level: getLevelName(levelRequired) }) : t('allMembers')}
-      />
+      <KeyValue label={t('period')} value={deadline} />
+      <KeyValue label={t('eligibility')} value={eligibility} />
       <KeyValue label={t('winners')} value={t('winnerCount', { count: event.capacity })} />
       {couponName !== null && (
         <KeyValue label={t(`couponTimings.${event.couponTiming}`)} value={couponName} />

@@ -12,7 +12,7 @@ export const useEventStrings = defineStrings('events', {
     types: { event: '이벤트', experienceGroup: '체험단' },
     phases: { upcoming: '시작 전', open: '응모 중', closed: '발표 대기', announced: '발표 완료' },
     entryStatuses: { applied: '응모 완료', selected: '당첨', notSelected: '미당첨' },
-    until: '{{date}} 마감',
+    until: '{{date}}까지',
     winners: '당첨 인원',
     winnerCount: '{{count}}명',
     eligibility: '응모 자격',

@@ -104,6 +104,16 @@ describe('replies', () => {
     expect(await fetchNotices(member)).toMatchObject([{ type: 'chatReply', id: threadId }]);
   });
 
+  test('reading a reply marks its notification read', async () => {
+    const { member, threadId } = await startActiveThread();
+    const { sequence } = (await sendStaffAction(consultant, threadId, 'messages', { text: '네' })).json();
+    const topic = `thread:${threadId}` as const;
+    const socket = await connectTestSocket(server.url, member);
+    await socket.subscribe(topic);
+    socket.sendFrame({ type: 'signal', topic, signal: { type: 'read', sequence } });
+    await expect.poll(() => fetchNotices(member)).toMatchObject([{ isRead: true }]);
+  });
+
   test('the time of the first reply is kept', async () => {
     const { threadId } = await startActiveThread();
     await sendStaffAction(consultant, threadId, 'messages', { text: '하나' });

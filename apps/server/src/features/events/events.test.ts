@@ -3,10 +3,12 @@ import { createAddress, SAMPLE_ADDRESS } from '@mall/dev-server/fixtures/address
 import { createProduct } from '@mall/dev-server/fixtures/catalog';
 import { createCoupon } from '@mall/dev-server/fixtures/coupons';
 import { closeApplications, createEvent } from '@mall/dev-server/fixtures/events';
+import { createClaim } from '@mall/dev-server/fixtures/order-claims';
 import { createUser } from '@mall/dev-server/fixtures/users';
 import { startTestServer } from '@mall/dev-server/testing/test-server';
 import { afterAll, describe, expect, test } from 'vitest';
 import { auditBooks } from '../after-sales/audit/audit-books.ts';
+import { getOrder } from '../orders/read-orders.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -180,6 +182,18 @@ describe('an experience group', () => {
       address: SAMPLE_ADDRESS,
       shipments: [{ lines: [{ optionLabel: 'M', qty: 1 }] }],
     });
+    expect(await auditBooks(context)).toEqual([]);
+  });
+
+  test('keeps the books balanced when a winner cancels the order', async () => {
+    const event = await createEvent(context, { productId: (await createProduct(context)).id });
+    const member = await createUser(context);
+    await sendEntry(member, event, { addressId: (await createAddress(context, member)).id });
+    await closeAndAnnounce(event);
+
+    const order = await getOrder(context, member.id, (await fetchEvent(event, member)).orderId);
+    await createClaim(context, order);
+    expect((await getOrder(context, member.id, order.id)).status).toBe('cancelled');
     expect(await auditBooks(context)).toEqual([]);
   });
 
