@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MINUTES_PER_DAY } from '../chat/opening-hours.ts';
+import { versionBodySchema } from './console.ts';
 import { createTextSchema, idSchema, instantSchema } from './fields.ts';
 import { subjectInputSchema, subjectSchema } from './inquiries.ts';
 import { pageQuerySchema } from './pagination.ts';
@@ -8,7 +9,6 @@ import { photoIdsSchema } from './photos.ts';
 export const MAX_CHAT_TEXT_LENGTH = 1000;
 
 const threadStatusSchema = z.enum(['waiting', 'active', 'closed']);
-const versionFields = { version: z.int().min(1).max(1e9) };
 
 export const chatMessageInputSchema = subjectInputSchema
   .extend({
@@ -118,7 +118,7 @@ export const chatHoursInputSchema = chatHoursFieldsSchema.refine(
   },
 );
 
-export const chatHoursSchema = chatHoursInputSchema.safeExtend(versionFields);
+export const chatHoursSchema = chatHoursInputSchema.safeExtend(versionBodySchema.shape);
 export type ChatHours = z.infer<typeof chatHoursSchema>;
 
 export const chatStatusSchema = z.object({
@@ -133,6 +133,6 @@ export const savedReplyInputSchema = z.object({
 });
 export type SavedReplyInput = z.infer<typeof savedReplyInputSchema>;
 
-export const savedReplyUpdateSchema = savedReplyInputSchema.extend(versionFields);
+export const savedReplyUpdateSchema = savedReplyInputSchema.extend(versionBodySchema.shape);
 
 export const savedReplySchema = savedReplyUpdateSchema.extend({ id: idSchema });

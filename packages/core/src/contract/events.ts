@@ -39,8 +39,6 @@ export const eventInputSchema = eventFieldsSchema
   });
 export type EventInput = z.infer<typeof eventInputSchema>;
 
-export const eventUpdateSchema = eventInputSchema.safeExtend({ version: z.int().min(1).max(1e9) });
-
 export const staffEventSchema = eventFieldsSchema
   .extend({
     id: idSchema,

@@ -8,6 +8,7 @@ import { containsText } from '../../platform/database/expressions.ts';
 import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
+import { advanceVersion } from '../console/advance-version.ts';
 
 export async function listSavedReplies(
   { db }: Context,
@@ -49,20 +50,16 @@ export function createSavedReply(context: Context, intent: Intent, input: SavedR
   });
 }
 
-export async function updateSavedReply(
+export function updateSavedReply(
   context: Context,
   replyId: string,
   { version, ...input }: SavedReplyInput & { version: number },
 ) {
-  const { numUpdatedRows } = await context.db
-    .updateTable('chatSavedReplies')
-    .set({ ...input, version: version + 1 })
-    .where('id', '=', replyId)
-    .where('version', '=', version)
-    .executeTakeFirstOrThrow();
-  const reply = await getSavedReply(context, replyId);
-  if (numUpdatedRows === 0n) throw new ApiError('versionConflict', `The current version is ${reply.version}`);
-  return reply;
+  return runTransaction(context, async (tx) => {
+    await advanceVersion(tx, 'chatSavedReplies', replyId, version);
+    await tx.db.updateTable('chatSavedReplies').set(input).where('id', '=', replyId).execute();
+    return getSavedReply(tx, replyId);
+  });
 }
 
 export async function deleteSavedReply({ db }: Context, replyId: string): Promise<void> {

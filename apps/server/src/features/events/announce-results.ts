@@ -8,7 +8,7 @@ import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
 import { announceQueueChange } from '../console/queues.ts';
 import { issueEventCoupon } from '../coupons/issue-coupons.ts';
 import { createWinnerOrders } from './create-winner-orders.ts';
-import { lockUnannouncedEvent, type StaffEvent } from './edit-events.ts';
+import { lockUnannouncedEvent, type StaffEvent } from './event-editor.ts';
 import { sendResultNoticesJob } from './send-result-notices.ts';
 
 /** Chooses the winners and locks them. A member who has asked for deletion cannot win. */

@@ -4,7 +4,7 @@ import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
-import { lockUnannouncedEvent } from './edit-events.ts';
+import { lockUnannouncedEvent } from './event-editor.ts';
 
 export async function listEntries({ db }: Context, eventId: string, { cursor, limit }: PageQuery) {
   const [after] = decodeCursor(z.tuple([z.int()]), cursor) ?? [0];

@@ -1,10 +1,11 @@
 import type { Feature } from '../../platform/feature.ts';
+import { registerEventEditor } from './event-editor.ts';
+import { registerResultRoutes } from './result-routes.ts';
 import { registerEventRoutes } from './routes.ts';
 import { sendResultNoticesJob } from './send-result-notices.ts';
-import { registerStaffEventRoutes } from './staff-routes.ts';
 
 export const eventsFeature: Feature = {
-  routes: [registerEventRoutes, registerStaffEventRoutes],
+  routes: [registerEventRoutes, registerEventEditor, registerResultRoutes],
   jobs: [sendResultNoticesJob],
   staffQueues: [
     {

@@ -1,4 +1,5 @@
-import type { EventInput } from '@mall/core/contract/events';
+import { staffListQuerySchema } from '@mall/core/contract/console';
+import { eventInputSchema, staffEventSchema, type EventInput } from '@mall/core/contract/events';
 import type { PageQuery } from '@mall/core/contract/pagination';
 import { getEventPhase } from '@mall/core/events/eligibility';
 import { sql } from 'kysely';
@@ -6,8 +7,8 @@ import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
 import { containsText } from '../../platform/database/expressions.ts';
 import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
-import { runTransaction } from '../../platform/database/transaction.ts';
-import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
+import { defineEditorRoutes } from '../console/editor-routes.ts';
+import { announceQueueChange } from '../console/queues.ts';
 import { createFieldError } from './field-error.ts';
 import { deadlineCursorSchema } from './read-events.ts';
 
@@ -23,10 +24,7 @@ function selectStaffEvents({ db }: Context) {
     ]);
 }
 
-export async function listStaffEvents(
-  context: Context,
-  { search, cursor, limit }: PageQuery & { search?: string },
-) {
+async function listStaffEvents(context: Context, { search, cursor, limit }: PageQuery & { search?: string }) {
   const after = decodeCursor(deadlineCursorSchema, cursor);
   let query = selectStaffEvents(context);
   if (search) query = query.where((eb) => containsText(eb.ref('title'), search));
@@ -40,7 +38,7 @@ export async function listStaffEvents(
   return buildPage(events, limit, (event) => [event.applyUntil, event.id]);
 }
 
-export async function getStaffEvent(context: Context, eventId: string) {
+async function getStaffEvent(context: Context, eventId: string) {
   const event = requireFound(
     await selectStaffEvents(context).where('id', '=', eventId).executeTakeFirst(),
     'Event',
@@ -52,7 +50,7 @@ export type StaffEvent = Awaited<ReturnType<typeof getStaffEvent>>;
 
 /** Locks an event that can still change, and then counts its entries. */
 export async function lockUnannouncedEvent(tx: TransactionContext, eventId: string): Promise<StaffEvent> {
-  await tx.db.selectFrom('events').select('id').where('id', '=', eventId).forUpdate().execute();
+  await tx.db.selectFrom('events').select('id').where('id', '=', eventId).forNoKeyUpdate().execute();
   const event = await getStaffEvent(tx, eventId);
   if (event.announcedAt) throw new ApiError('eventAlreadyAnnounced', `Event ${eventId} has its results`);
   return event;
@@ -81,53 +79,37 @@ async function resolveReferences({ db }: Context, input: EventInput): Promise<Ev
   return { ...input, productId };
 }
 
-export function createEvent(context: Context, intent: Intent, input: EventInput): Promise<StaffEvent> {
-  return runTransaction(context, async (tx) => {
-    const { id, isNew } = await claimIntent(tx, intent);
-    if (isNew) {
-      const columns = await resolveReferences(tx, input);
-      await tx.db
-        .insertInto('events')
-        .values({ id, ...columns })
-        .execute();
-    }
-    return getStaffEvent(tx, id);
-  });
+async function updateEvent(tx: TransactionContext, eventId: string, input: EventInput): Promise<void> {
+  const event = await lockUnannouncedEvent(tx, eventId);
+  const columns = await resolveReferences(tx, input);
+  const changesPrize = (['productId', 'couponId', 'couponTiming'] as const).some(
+    (name) => columns[name] !== event[name],
+  );
+  if (changesPrize && event.entryCount > 0) {
+    throw new ApiError('eventHasEntries', 'The product and the coupon cannot change after the first entry');
+  }
+  if (columns.capacity < event.pickedCount) {
+    throw new ApiError('eventCapacityExceeded', `${event.pickedCount} entries are already picked`);
+  }
+  await tx.db.updateTable('events').set(columns).where('id', '=', eventId).execute();
 }
 
-export function updateEvent(
-  context: Context,
-  eventId: string,
-  { version, ...input }: EventInput & { version: number },
-): Promise<StaffEvent> {
-  return runTransaction(context, async (tx) => {
-    const event = await lockUnannouncedEvent(tx, eventId);
-    if (event.version !== version)
-      throw new ApiError('versionConflict', `The current version is ${event.version}`);
+export const registerEventEditor = defineEditorRoutes({
+  table: 'events',
+  name: 'Event',
+  inputSchema: eventInputSchema,
+  recordSchema: staffEventSchema,
+  querySchema: staffListQuerySchema,
+  rowSchema: staffEventSchema,
+  list: listStaffEvents,
+  find: getStaffEvent,
+  async insert(tx, id, input) {
     const columns = await resolveReferences(tx, input);
-    const changesPrize = (['productId', 'couponId', 'couponTiming'] as const).some(
-      (name) => columns[name] !== event[name],
-    );
-    if (changesPrize && event.entryCount > 0) {
-      throw new ApiError('eventHasEntries', 'The product and the coupon cannot change after the first entry');
-    }
-    if (columns.capacity < event.pickedCount) {
-      throw new ApiError('eventCapacityExceeded', `${event.pickedCount} entries are already picked`);
-    }
     await tx.db
-      .updateTable('events')
-      .set({ ...columns, version: version + 1 })
-      .where('id', '=', eventId)
+      .insertInto('events')
+      .values({ id, ...columns })
       .execute();
-    return getStaffEvent(tx, eventId);
-  });
-}
-
-export function deleteEvent(context: Context, eventId: string): Promise<void> {
-  return runTransaction(context, async (tx) => {
-    const event = await lockUnannouncedEvent(tx, eventId);
-    if (event.entryCount > 0)
-      throw new ApiError('eventHasEntries', 'An event with entries cannot be deleted');
-    await tx.db.deleteFrom('events').where('id', '=', eventId).execute();
-  });
-}
+  },
+  update: updateEvent,
+  invalidateCaches: announceQueueChange,
+});
