@@ -2949,10 +2949,10 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** List events to edit */
+        /** List the events for staff */
         get: operations["listStaffEvents"];
         put?: never;
-        /** Create an event or an experience group */
+        /** Create a event */
         post: operations["createEvent"];
         delete?: never;
         options?: never;
@@ -2967,12 +2967,12 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** Get an event to edit */
+        /** Get a event for editing */
         get: operations["getStaffEvent"];
-        /** Edit an event */
+        /** Update a event that is still at the given version */
         put: operations["updateEvent"];
         post?: never;
-        /** Delete an event that has no entries */
+        /** Delete a event that nothing uses */
         delete: operations["deleteEvent"];
         options?: never;
         head?: never;
@@ -12439,6 +12439,7 @@ export interface operations {
                         opensOnWeekends: boolean;
                         opensOnHolidays: boolean;
                         afterHoursMessage: string;
+                        /** @description The version that the editor loaded */
                         version: number;
                     };
                 };
@@ -12461,6 +12462,7 @@ export interface operations {
                     opensOnWeekends: boolean;
                     opensOnHolidays: boolean;
                     afterHoursMessage: string;
+                    /** @description The version that the editor loaded */
                     version: number;
                 };
             };
@@ -12479,6 +12481,7 @@ export interface operations {
                         opensOnWeekends: boolean;
                         opensOnHolidays: boolean;
                         afterHoursMessage: string;
+                        /** @description The version that the editor loaded */
                         version: number;
                     };
                 };
@@ -12508,6 +12511,7 @@ export interface operations {
                         items: {
                             title: string;
                             text: string;
+                            /** @description The version that the editor loaded */
                             version: number;
                             /** Format: uuid */
                             id: string;
@@ -12545,6 +12549,7 @@ export interface operations {
                     "application/json": {
                         title: string;
                         text: string;
+                        /** @description The version that the editor loaded */
                         version: number;
                         /** Format: uuid */
                         id: string;
@@ -12573,6 +12578,7 @@ export interface operations {
                     "application/json": {
                         title: string;
                         text: string;
+                        /** @description The version that the editor loaded */
                         version: number;
                         /** Format: uuid */
                         id: string;
@@ -12595,6 +12601,7 @@ export interface operations {
                 "application/json": {
                     title: string;
                     text: string;
+                    /** @description The version that the editor loaded */
                     version: number;
                 };
             };
@@ -12609,6 +12616,7 @@ export interface operations {
                     "application/json": {
                         title: string;
                         text: string;
+                        /** @description The version that the editor loaded */
                         version: number;
                         /** Format: uuid */
                         id: string;
@@ -13174,6 +13182,7 @@ export interface operations {
                     couponId: string | null;
                     /** @enum {string} */
                     couponTiming: "entry" | "selection";
+                    /** @description The version that the editor loaded */
                     version: number;
                 };
             };
@@ -13202,12 +13211,15 @@ export interface operations {
         requestBody?: never;
         responses: {
             /** @description Default Response */
-            204: {
+            200: {
                 headers: {
                     [name: string]: unknown;
                 };
                 content: {
-                    "application/json": unknown;
+                    "application/json": {
+                        /** Format: uuid */
+                        id: string;
+                    };
                 };
             };
         };
