@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { attachPhotos } from '@mall/server/features/photos/attach-photos';
 import { listOrderReviewLines } from '@mall/server/features/reviews/review-lines';
-import { createReview } from '@mall/server/features/reviews/write-reviews';
 import { requireFound } from '@mall/server/platform/api-error';
 import type { Context } from '@mall/server/platform/context';
-import { forEachAsync } from 'es-toolkit';
+import { runTransaction } from '@mall/server/platform/database/transaction';
+import { forEachAsync, mapAsync } from 'es-toolkit';
+import { sql } from 'kysely';
 import { createOrder } from '../fixtures/orders.ts';
 import { createUser } from '../fixtures/users.ts';
 import { rewindClock } from './orders.ts';
@@ -16,7 +18,7 @@ const REVIEWER_NAMES =
     ' ',
   );
 const RATINGS = [5, 5, 4, 5, 5, 5, 4, 5, 3, 5, 4, 5, 5];
-const PHOTO_REVIEW_INTERVAL = 9;
+const PHOTO_REVIEW_INTERVAL = 15;
 
 /** One SKU of each product that stays well stocked after the reviewers have bought it. */
 function listReviewedSkus({ db }: Context) {
@@ -63,24 +65,38 @@ async function seedReviewer(context: Context, skus: Sku[], name: string, reviewe
   const order = await createOrder(orderContext, reviewer, purchases, { coupons: [], status: 'delivered' });
   const lines = await listOrderReviewLines(context, reviewer.id, order.id);
 
-  for (const { variantIndex, ...sku } of purchases) {
-    const line = requireFound(
-      lines.find(({ productId }) => productId === sku.productId),
-      'Order line',
-    );
+  const reviews = await mapAsync(purchases, async ({ variantIndex, ...sku }) => {
+    const line = requireFound(lines.find(({ productId }) => productId === sku.productId), 'Order line');
     const rating = RATINGS[variantIndex % RATINGS.length] ?? 5;
     const picturePaths = variantIndex % PHOTO_REVIEW_INTERVAL === 0 ? sku.images.slice(1, 2) : [];
-    await createReview(
-      rewindClock(context, 1 + ((variantIndex * 11) % 30)),
-      { userId: reviewer.id, key: randomUUID(), requestHash: '' },
-      line.id,
-      {
-        rating,
-        text: composeReviewText(sku, rating, variantIndex),
-        photoIds: await copyPicturesToPhotos(context, reviewer.id, picturePaths),
-      },
-    );
-  }
+    return {
+      id: randomUUID(),
+      userId: reviewer.id,
+      productId: sku.productId,
+      orderLineId: line.id,
+      optionLabel: line.optionLabel,
+      rating,
+      text: composeReviewText(sku, rating, variantIndex),
+      photoIds: await copyPicturesToPhotos(context, reviewer.id, picturePaths),
+      createdAt: rewindClock(context, 1 + ((variantIndex * 11) % 30)).clock.now(),
+    };
+  });
+
+  await runTransaction(context, async (tx) => {
+    await tx.db.insertInto('reviewedOrderLines').values(lines.map((line) => ({ orderLineId: line.id }))).execute();
+    await tx.db.insertInto('reviews').values(reviews).execute();
+    for (const { id: recordId, photoIds } of reviews) {
+      await attachPhotos(tx, { uploaderId: reviewer.id, recordId, photoIds, isPublic: true });
+    }
+  });
+}
+
+async function insertProductRatings({ db }: Context) {
+  const ratingCounts = [1, 2, 3, 4, 5].map((rating) => sql`count(*) filter (where rating = ${rating})`);
+  await sql`
+    insert into product_ratings (product_id, review_count, rating_sum, rating_counts)
+    select product_id, count(*), sum(rating), array[${sql.join(ratingCounts)}]
+    from reviews group by product_id`.execute(db);
 }
 
 /** Every review belongs to an order that went through checkout, so the books balance. */
@@ -89,4 +105,5 @@ export async function seedReviews(context: Context): Promise<void> {
   await forEachAsync(REVIEWER_NAMES, (name, index) => seedReviewer(context, skus, name, index), {
     concurrency: 4,
   });
+  await insertProductRatings(context);
 }
