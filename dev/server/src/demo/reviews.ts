@@ -44,11 +44,11 @@ function listReviewedSkus({ db }: Context) {
 
 type Sku = Awaited<ReturnType<typeof listReviewedSkus>>[number];
 
-/** Each product goes to a run of consecutive reviewers: 7 for the first product, and 2 to 4 for the others. */
+/** Each product goes to a run of consecutive reviewers: 6 for the first product, and 2 to 4 for the others. */
 function selectPurchases(skus: Sku[], reviewerIndex: number) {
   return skus.flatMap((sku, productIndex) => {
     const reviewIndex = (reviewerIndex + productIndex * 5) % REVIEWER_NAMES.length;
-    const reviewCount = productIndex === 0 ? 7 : 2 + (productIndex % 3);
+    const reviewCount = productIndex === 0 ? 6 : 2 + (productIndex % 3);
     return reviewIndex < reviewCount ? [{ ...sku, variantIndex: productIndex * 7 + reviewIndex }] : [];
   });
 }

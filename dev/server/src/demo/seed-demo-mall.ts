@@ -4,11 +4,13 @@ import { seedBankTransfers } from './bank-transfers.ts';
 import { seedBanners } from './banners.ts';
 import { seedCardBenefits } from './card-benefits.ts';
 import { seedCatalog } from './catalog.ts';
+import { seedCommunity } from './community.ts';
 import { seedCoupons } from './coupons.ts';
 import { refreshLiveStreams } from './live.ts';
 import { seedEvents } from './events.ts';
 import { seedGifts } from './gifts.ts';
 import { seedOrders } from './orders.ts';
+import { seedReviews } from './reviews.ts';
 import { refreshSchedule, seedChannels } from './schedule.ts';
 import { markSeedComplete, markSeedStarted, readSeedState } from './seed-state.ts';
 import { seedSupport } from './support.ts';
@@ -28,6 +30,8 @@ const initialSteps: SeedStep[] = [
   seedEvents,
   seedBankTransfers,
   seedGifts,
+  seedReviews,
+  seedCommunity,
 ];
 
 /** Run at every start, because their data follows the present. Each must be safe to repeat. */
