@@ -26,7 +26,11 @@ test('a member posts with a photo, likes and comments, but not while offline', a
   await expect(commentField).not.toBeEditable();
 });
 
-test('a merchandiser hides a reported post, and its author sees the reason', async ({ page, server, openSecondBrowser }) => {
+test('a merchandiser hides a reported post, and its author sees the reason', async ({
+  page,
+  server,
+  openSecondBrowser,
+}) => {
   const { context } = server;
   const author = await createUser(context);
   await writePost(context, author, '부업으로 월 300 보장');

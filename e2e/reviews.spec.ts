@@ -21,7 +21,11 @@ async function fillReview(page: Page) {
   await page.getByRole('textbox', { name: 'Your review' }).fill(REVIEW_TEXT);
 }
 
-test('acceptance 11: a review with 2 photos of a delivered order shows on the product', async ({ page, server, openSecondBrowser }) => {
+test('acceptance 11: a review with 2 photos of a delivered order shows on the product', async ({
+  page,
+  server,
+  openSecondBrowser,
+}) => {
   const { product, line } = await signInWithDeliveredLine(page, server);
   await page.goto(`/orders/${line.orderId}`);
   await page.getByRole('button', { name: 'Write review' }).click();
@@ -74,7 +78,10 @@ test('a refused photo is explained, and the draft survives it and a restart', as
   await expect(page.getByRole('img', { name: 'Photo 1' })).toHaveJSProperty('naturalWidth', 120);
 });
 
-test('an upload is retried three times, then shows "Not sent" and can be resent', async ({ page, server }) => {
+test('an upload is retried three times, then shows "Not sent" and can be resent', async ({
+  page,
+  server,
+}) => {
   const { line } = await signInWithDeliveredLine(page, server);
   let attemptCount = 0;
   await page.route('**/api/photos', (route) => {
@@ -93,7 +100,10 @@ test('an upload is retried three times, then shows "Not sent" and can be resent'
   await expect(page.getByRole('img', { name: 'Photo 1' })).toBeVisible();
 });
 
-test('with photo access denied, a review is edited without the picker, then deleted', async ({ page, server }) => {
+test('with photo access denied, a review is edited without the picker, then deleted', async ({
+  page,
+  server,
+}) => {
   const member = await createUser(server.context);
   await writeReview(server.context, member, (await createProduct(server.context)).id);
   await signIn(page, member);

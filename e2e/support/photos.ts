@@ -7,5 +7,7 @@ export async function pickPhotos(page: Page, contents: Buffer[]): Promise<void> 
     page.waitForEvent('filechooser'),
     page.getByText('Choose from library').click(),
   ]);
-  await fileChooser.setFiles(contents.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })));
+  await fileChooser.setFiles(
+    contents.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })),
+  );
 }

@@ -66,7 +66,10 @@ async function seedReviewer(context: Context, skus: Sku[], name: string, reviewe
   const lines = await listOrderReviewLines(context, reviewer.id, order.id);
 
   const reviews = await mapAsync(purchases, async ({ variantIndex, ...sku }) => {
-    const line = requireFound(lines.find(({ productId }) => productId === sku.productId), 'Order line');
+    const line = requireFound(
+      lines.find(({ productId }) => productId === sku.productId),
+      'Order line',
+    );
     const rating = RATINGS[variantIndex % RATINGS.length] ?? 5;
     const picturePaths = variantIndex % PHOTO_REVIEW_INTERVAL === 0 ? sku.images.slice(1, 2) : [];
     return {
@@ -83,7 +86,10 @@ async function seedReviewer(context: Context, skus: Sku[], name: string, reviewe
   });
 
   await runTransaction(context, async (tx) => {
-    await tx.db.insertInto('reviewedOrderLines').values(lines.map((line) => ({ orderLineId: line.id }))).execute();
+    await tx.db
+      .insertInto('reviewedOrderLines')
+      .values(lines.map((line) => ({ orderLineId: line.id })))
+      .execute();
     await tx.db.insertInto('reviews').values(reviews).execute();
     for (const { id: recordId, photoIds } of reviews) {
       await attachPhotos(tx, { uploaderId: reviewer.id, recordId, photoIds, isPublic: true });

@@ -9,7 +9,3 @@ export const photoIdsSchema = z
   .refine((photoIds) => new Set(photoIds).size === photoIds.length, 'Photo ids must be distinct');
 
 export const uploadedPhotoSchema = z.object({ id: idSchema });
-
-export function getPhotoPath(photoId: string): string {
-  return `/api/photos/${photoId}`;
-}

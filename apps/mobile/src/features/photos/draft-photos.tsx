@@ -1,4 +1,3 @@
-import { getPhotoPath } from '@mall/core/contract/photos';
 import { Image } from 'expo-image';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import { Pressable } from '../../ui/pressable';
 import { ProgressBar } from '../../ui/progress-bar';
 import { Text } from '../../ui/text';
 import { TOUCH_TARGET } from '../../ui/tokens';
+import { getPhotoPath } from './photo-path';
 import { usePhotoStrings } from './strings';
 import type { PhotoDraft } from './use-photo-draft';
 

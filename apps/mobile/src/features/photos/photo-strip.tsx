@@ -1,9 +1,9 @@
-import { getPhotoPath } from '@mall/core/contract/photos';
 import { useState } from 'react';
 import { Row } from '../../ui/layout';
 import { Picture } from '../../ui/picture';
 import { Pressable } from '../../ui/pressable';
 import { Strip } from '../../ui/strip';
+import { getPhotoPath } from './photo-path';
 import { PhotoViewer } from './photo-viewer';
 import { usePhotoStrings } from './strings';
 

@@ -1,4 +1,3 @@
-import { getPhotoPath } from '@mall/core/contract/photos';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
@@ -13,6 +12,7 @@ import { Picture } from '../../ui/picture';
 import { useUiStrings } from '../../ui/strings';
 import { Text } from '../../ui/text';
 import { TOUCH_TARGET } from '../../ui/tokens';
+import { getPhotoPath } from './photo-path';
 import { usePhotoStrings } from './strings';
 
 const MAX_ZOOM_SCALE = 3;

@@ -1,0 +1,3 @@
+export function getPhotoPath(photoId: string): string {
+  return `/api/photos/${photoId}`;
+}
