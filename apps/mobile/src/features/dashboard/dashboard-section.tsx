@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { Chart } from '../../ui/chart';
+import { Stack } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { SelectChip } from '../../ui/select-chip';
 import { ConsolePage } from '../console/console-page';
@@ -62,7 +63,7 @@ export default function DashboardSection() {
   const periods = DAY_COUNTS.map((count) => ({ value: count, label: t('lastDays', { count }) }));
   return (
     <ConsolePage
-      actions={<SelectChip label={t('period')} options={periods} value={dayCount} onChange={setDayCount} />}
+      actions={<Stack paddingX={12}><SelectChip label={t('period')} options={periods} value={dayCount} onChange={setDayCount} /></Stack>}
     >
       <HolidayCoverageNotice />
       <QueryView query={query}>{(dashboard) => <DashboardPanels {...dashboard} />}</QueryView>

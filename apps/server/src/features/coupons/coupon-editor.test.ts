@@ -39,7 +39,7 @@ test.for([
   { changes: { kind: 'percent', value: 101 }, path: 'value' },
   { changes: { validTo: '2020-01-01T00:00:00Z' }, path: 'validTo' },
   { changes: { validTo: null }, path: 'validTo' },
-  { changes: { broadcastId: product.id }, path: 'broadcastId' },
+  { changes: { broadcastId: '00000000-0000-4000-8000-000000000000' }, path: 'broadcastId' },
 ])('$changes is refused at $path', async ({ changes, path }) => {
   const { id } = await createCoupon(context, { productScope: [product.id] });
   expect((await coupons.edit(id, changes)).json()).toMatchObject({

@@ -3,7 +3,7 @@ import { LOW_STOCK_THRESHOLD } from '@mall/core/contract/offers';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Context, TransactionContext } from '../../platform/context.ts';
 
-const SHOWN_SKU_COUNT = 10;
+const SHOWN_SKU_COUNT = 8;
 
 /** More than are shown, so that the list stays full while staff restock it. */
 const TRACKED_SKU_COUNT = 50;

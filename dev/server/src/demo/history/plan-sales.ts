@@ -2,8 +2,8 @@ import type { TransactionContext } from '@mall/server/platform/context';
 import { sql } from 'kysely';
 
 export const HISTORY_DAYS = 30;
-const EVERYDAY_ORDER_COUNT = 900;
-const ORDERS_PER_BROADCAST = 60;
+const EVERYDAY_ORDER_COUNT = 1200;
+const ORDERS_PER_BROADCAST = 45;
 
 /** Only prices at which shipping is free, and not the largest appliances. */
 const selectSkus = sql`
@@ -26,7 +26,7 @@ export async function planSales({ db, clock }: TransactionContext, buyerIds: str
       where ends_at between ${now} - interval '3 days' and ${now}
       order by date_trunc('day', starts_at, 'Asia/Seoul'), starts_at desc
     ), purchases as (
-      select ${now} - random() ^ 1.1 * ${HISTORY_DAYS} * interval '1 day' as paid_at, null::uuid as broadcast_id,
+      select ${now} - random() ^ 0.85 * ${HISTORY_DAYS} * interval '1 day' as paid_at, null::uuid as broadcast_id,
         sku_ids[1 + floor(random() ^ 2 * cardinality(sku_ids))] as sku_id
       from generate_series(1, ${EVERYDAY_ORDER_COUNT}::integer),
         (select array_agg(sku_id order by md5(title), option_label) as sku_ids from skus) as choices
