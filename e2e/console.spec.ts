@@ -58,6 +58,7 @@ test('a member does not download the console', async ({ page, server }) => {
   await page.goto('/staff');
   await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
 
+  page.removeAllListeners('response');
   const sources = await Promise.all(scripts);
   expect(sources.some((source) => source.includes('/api/session'))).toBe(true);
   expect(sources.some((source) => /\/api\/staff\/(queue-counts|record-options)/.test(source))).toBe(false);
