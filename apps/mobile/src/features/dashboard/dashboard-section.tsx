@@ -63,7 +63,11 @@ export default function DashboardSection() {
   const periods = DAY_COUNTS.map((count) => ({ value: count, label: t('lastDays', { count }) }));
   return (
     <ConsolePage
-      actions={<Stack paddingX={12}><SelectChip label={t('period')} options={periods} value={dayCount} onChange={setDayCount} /></Stack>}
+      actions={
+        <Stack paddingX={12}>
+          <SelectChip label={t('period')} options={periods} value={dayCount} onChange={setDayCount} />
+        </Stack>
+      }
     >
       <HolidayCoverageNotice />
       <QueryView query={query}>{(dashboard) => <DashboardPanels {...dashboard} />}</QueryView>

@@ -28,7 +28,7 @@ function selectSales(range: TimeRange) {
     group by 1`;
 }
 
-// The lateral subqueries here read by order id, so their cost follows the range and not the size of their tables.
+// OFFSET 0 makes these lateral subqueries read by order id, so their cost follows the range and not the table's size.
 function selectBroadcastSales(range: TimeRange) {
   return sql<Bucket>`
     select date_trunc('minute', paid_at), lines.broadcast_id, count(*), sum(lines.total)
@@ -36,10 +36,11 @@ function selectBroadcastSales(range: TimeRange) {
     cross join lateral (
       select broadcast_id, sum(total) as total
       from order_lines join order_units on order_line_id = order_lines.id
-      where order_id = orders.id and broadcast_id is not null
+      where order_id = orders.id
       group by broadcast_id
+      offset 0
     ) as lines
-    where ${isWithin('paid_at', range)}
+    where ${isWithin('paid_at', range)} and lines.broadcast_id is not null
     group by 1, 2`;
 }
 
