@@ -1,4 +1,3 @@
-import { minBy } from 'es-toolkit';
 import type { DepositReport } from '../contract/bank-transfers.ts';
 import { DAY_MS } from '../time/durations.ts';
 
@@ -59,7 +58,9 @@ export function identifyDeposits(
       const candidates = (depositsByKey.get(key) ?? []).filter(
         (deposit) => !pairedDeposits.has(deposit) && isCompatible(report, deposit),
       );
-      const nearest = minBy(candidates, (deposit) => getTimeDifferenceMs(report, deposit));
+      const [nearest] = candidates.sort(
+        (first, second) => getTimeDifferenceMs(report, first) - getTimeDifferenceMs(report, second),
+      );
       if (!nearest) continue;
       depositsByReport.set(report, nearest);
       pairedDeposits.add(nearest);
