@@ -4,7 +4,7 @@ import { getLaunchOptions, PHONE_OPTIONS } from './e2e/support/chromium.ts';
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
-  globalSetup: './e2e/support/export-dev-app.ts',
+  globalSetup: ['./e2e/support/export-dev-app.ts', './dev/server/src/testing/template-database.ts'],
   fullyParallel: true,
   // Each test holds a connection pool, and PostgreSQL allows 100 connections by default.
   workers: 2,

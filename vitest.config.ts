@@ -7,6 +7,7 @@ const MAX_WORKERS = 3;
 export default defineConfig({
   test: {
     include: ['{packages,apps/server,dev/server,bench,scripts}/**/*.test.ts'],
+    globalSetup: 'dev/server/src/testing/template-database.ts',
     setupFiles: ['vitest.setup.ts'],
     maxWorkers: Math.min(availableParallelism(), MAX_WORKERS),
     // Generous, so that a loaded machine is slow rather than flaky.

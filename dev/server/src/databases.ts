@@ -53,17 +53,24 @@ function runAdminStatement(
   return runWithClient(replaceDatabaseName(databaseUrl, 'postgres'), (client) => client.query(statement));
 }
 
-export function createDatabase(databaseUrl: string): Promise<void> {
+export function createDatabase(databaseUrl: string, templateName = 'template0'): Promise<void> {
   return runAdminStatement(
     databaseUrl,
-    (name) => `create database ${name} encoding 'UTF8' template template0`,
+    (name) => `create database ${name} encoding 'UTF8' template ${escapeIdentifier(templateName)}`,
   );
 }
 
-/** Creates an empty database with a unique name. Commits skip the disk flush unless `isDurable`. */
-export async function createTemporaryDatabase({ isDurable = false } = {}) {
+interface TemporaryDatabaseOptions {
+  /** Unless set, commits skip the disk flush. */
+  isDurable?: boolean;
+  /** The database to copy. Without it, the new one is empty. */
+  templateName?: string;
+}
+
+/** Creates a database with a unique name. */
+export async function createTemporaryDatabase({ isDurable, templateName }: TemporaryDatabaseOptions = {}) {
   const url = resolveDatabaseUrl(`onshop_temp_${randomUUID().replaceAll('-', '')}`);
-  await createDatabase(url);
+  await createDatabase(url, templateName);
   await runAdminStatement(
     url,
     (name) => `alter database ${name} set synchronous_commit = ${isDurable ? 'on' : 'off'}`,

@@ -1,4 +1,5 @@
-import type { Route } from '@react-navigation/native';
+import { useIsFocused, type Route } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import type { ScreenDefinition } from '../platform/navigation/feature';
 import { AccessGate } from './access-gate';
 import { createLazyComponent } from './create-lazy-component';
@@ -14,6 +15,14 @@ function getPathParams(path: string, params: object = {}) {
   return Object.entries(params).filter(([name]) => path.split('/').includes(`:${name}`));
 }
 
+/** A link puts Home under its screen. This keeps Home from loading its data and video until it is shown. */
+function MountOnFirstFocus({ children }: { children: ReactNode }) {
+  const isFocused = useIsFocused();
+  const [hasBeenFocused, setHasBeenFocused] = useState(isFocused);
+  if (isFocused && !hasBeenFocused) setHasBeenFocused(true);
+  return hasBeenFocused ? children : null;
+}
+
 export function createScreen({ path, access, load }: ScreenDefinition<RouteProps>) {
   const Content = createLazyComponent(load, <LoadingScreen />);
 
@@ -24,7 +33,7 @@ export function createScreen({ path, access, load }: ScreenDefinition<RouteProps
       <FocusScope key={recordKey}>
         <ErrorBoundary source={props.route.name} renderFallback={(retry) => <FailedScreen onRetry={retry} />}>
           <AccessGate access={access}>
-            <Content {...props} />
+            <MountOnFirstFocus><Content {...props} /></MountOnFirstFocus>
           </AccessGate>
         </ErrorBoundary>
       </FocusScope>

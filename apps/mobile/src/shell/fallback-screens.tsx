@@ -1,6 +1,8 @@
+import { onlineManager } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Lock from 'lucide-react-native/icons/lock';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { openTab } from '../platform/navigation';
 import type { Action } from '../ui/button';
@@ -41,6 +43,16 @@ export function ForbiddenScreen() {
 
 export function FailedScreen({ onRetry }: { onRetry: () => void }) {
   const t = useShellStrings();
+
+  // A screen whose code could not be downloaded opens by itself when the connection returns.
+  useEffect(
+    () =>
+      onlineManager.subscribe((isOnline) => {
+        if (isOnline) onRetry();
+      }),
+    [onRetry],
+  );
+
   return (
     <MessageScreen reason="failed" icon={CircleAlert} action={{ label: t('retry'), onPress: onRetry }} />
   );

@@ -13,7 +13,7 @@ import { stackRoutes, tabRoutes } from './routes';
 import { useShellStrings } from './strings';
 import { TabBar } from './tab-bar';
 
-const PRELOAD_DELAY_MS = 2000;
+const PRELOAD_DELAY_MS = 10_000;
 
 const RootStack = createNativeStackNavigator();
 const BottomTabs = createBottomTabNavigator();

@@ -5,6 +5,7 @@ import Tv from 'lucide-react-native/icons/tv';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ComponentLoader, ScreenDefinition } from '../platform/navigation/feature';
 import { createScreen, type RouteProps } from './create-screen';
+import './entry-bundle';
 import { NotFoundScreen } from './fallback-screens';
 import { features } from './features';
 

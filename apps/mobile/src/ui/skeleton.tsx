@@ -1,7 +1,6 @@
-import { useEffect, useState } from 'react';
-import { Animated, type DimensionValue } from 'react-native';
-import { HAS_NATIVE_DRIVER } from './enter-transition';
+import { View, type DimensionValue } from 'react-native';
 import { Row, Stack } from './layout';
+import { Pulse } from './pulse';
 import { useUiStrings } from './strings';
 import { useTheme } from './theme';
 import { GUTTER, radii, type Radius } from './tokens';
@@ -16,23 +15,9 @@ interface SkeletonProps {
 
 export function Skeleton({ width = '100%', height = 18, aspectRatio, radius = 'small' }: SkeletonProps) {
   const { colors, isMotionReduced } = useTheme();
-  const [opacity] = useState(() => new Animated.Value(1));
-
-  useEffect(() => {
-    if (isMotionReduced) return undefined;
-    const fadeTo = (toValue: number) =>
-      Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: HAS_NATIVE_DRIVER });
-    const animation = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
-    animation.start();
-    return () => animation.stop();
-  }, [isMotionReduced, opacity]);
-
   const size = aspectRatio ? { width, aspectRatio } : { width, height };
-  return (
-    <Animated.View
-      style={[size, { opacity, borderRadius: radii[radius], backgroundColor: colors.surface }]}
-    />
-  );
+  const style = [size, { borderRadius: radii[radius], backgroundColor: colors.surface }];
+  return isMotionReduced ? <View style={style} /> : <Pulse style={style} />;
 }
 
 /** The default loading state: rows of text, or a grid of cards when `columns` is above 1. */

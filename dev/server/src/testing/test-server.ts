@@ -58,7 +58,7 @@ async function startInstance(options: DevServerOptions, cleanup: AsyncDisposable
 /** Starts the real server on an empty database of its own, with a frozen clock and jobs that run only when asked. */
 export async function startTestServer(overrides: Partial<DevServerOptions> = {}) {
   const cleanup = new AsyncDisposableStack();
-  const database = await createTemporaryDatabase();
+  const database = await createTemporaryDatabase({ templateName: process.env.TEST_TEMPLATE_DATABASE });
   cleanup.defer(database.drop);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'onshop-media-'));
   cleanup.defer(() => rm(mediaDirectory, { recursive: true, force: true }));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema } from './fields.ts';
+import { MAX_RECENTLY_VIEWED } from '../wishlist/limits.ts';
 
-export const MAX_RECENTLY_VIEWED = 50;
 
 const savedListSchema = z.enum(['wishlist', 'restockAlerts']);
 export type SavedList = z.infer<typeof savedListSchema>;

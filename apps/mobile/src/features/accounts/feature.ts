@@ -21,7 +21,6 @@ export const accountsFeature: Feature = {
     SignIn: {
       path: 'sign-in',
       access: 'guest',
-      preload: true,
       load: () => import('./sign-in/sign-in-screen'),
     },
     SignUp: { path: 'sign-up', access: 'guest', load: () => import('./sign-up/sign-up-screen') },

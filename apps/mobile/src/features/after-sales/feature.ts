@@ -19,7 +19,6 @@ export const afterSalesFeature: Feature = {
     OrderComplete: {
       path: 'orders/:orderId/complete',
       access: 'member',
-      preload: true,
       load: () => import('./order-complete-screen'),
     },
     OrderDetail: { path: 'orders/:orderId', access: 'member', load: () => import('./order-detail-screen') },

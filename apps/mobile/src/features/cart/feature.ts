@@ -8,7 +8,7 @@ declare module '../../platform/navigation/routes' {
 }
 
 export const cartFeature: Feature = {
-  screens: { Cart: { path: 'cart', access: 'guest', preload: true, load: () => import('./cart-screen') } },
+  screens: { Cart: { path: 'cart', access: 'guest', load: () => import('./cart-screen') } },
   overlays: [() => import('./cart-loader')],
   errorStrings: cartErrorStrings,
 };

@@ -28,7 +28,6 @@ export const checkoutFeature: Feature = {
       path: 'checkout/:lines',
       parse,
       access: 'member',
-      preload: true,
       load: () => import('./checkout-screen'),
     },
     CheckoutSheet: {

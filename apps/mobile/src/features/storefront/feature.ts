@@ -7,7 +7,6 @@ export const storefrontFeature: Feature = {
     Product: {
       path: 'products/:productId',
       access: 'guest',
-      preload: true,
       load: () => import('./product/product-screen'),
     },
     ProductPreview: {
@@ -18,7 +17,6 @@ export const storefrontFeature: Feature = {
     Category: {
       path: 'categories/:categoryId',
       access: 'guest',
-      preload: true,
       load: () => import('./category-screen'),
     },
   },

@@ -1,4 +1,4 @@
-import { MAX_RECENTLY_VIEWED } from '@mall/core/contract/wishlist';
+import { MAX_RECENTLY_VIEWED } from '@mall/core/wishlist/limits';
 import { useEffect } from 'react';
 import { createAccountStore } from '../../platform/session';
 

@@ -1,0 +1,2 @@
+// A phone has one local bundle, and evaluates each screen when it first opens.
+export {};

@@ -1,0 +1,1 @@
+export const MAX_RECENTLY_VIEWED = 50;
