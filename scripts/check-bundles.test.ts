@@ -2,7 +2,7 @@ import { mkdtempDisposableSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { assertNoStandIns } from './check-bundles.ts';
+import { assertLeanEntryBundle, assertNoStandIns } from './check-bundles.ts';
 
 function createExport(sources) {
   const directory = mkdtempDisposableSync(path.join(tmpdir(), 'onshop-export-'));
@@ -26,4 +26,8 @@ test('a bundle with a stand-in fails and names it', () => {
 
 test('source maps that do not name the app fail', () => {
   expect(() => assertNoStandIns(createExport([]))).toThrow('No source map');
+});
+
+test.each(['/node_modules/zod/index.js', '/apps/mobile/src/features/live/staff/pin-panel.tsx'])('an entry bundle with %s fails', (source) => {
+  expect(() => assertLeanEntryBundle(createExport([source]))).toThrow(source);
 });
