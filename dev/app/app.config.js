@@ -1,4 +1,7 @@
-const { expo } = require('@mall/mobile/app.json');
+const appJson = require('@mall/mobile/app.json');
+
+// Expo resolves asset paths from this directory.
+const { expo } = JSON.parse(JSON.stringify(appJson).replaceAll('./assets/', '../../apps/mobile/assets/'));
 
 // Its own identifiers let the dev app be installed beside the production app.
 module.exports = {

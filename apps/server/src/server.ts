@@ -4,6 +4,7 @@ import type { Context, Services } from './platform/context.ts';
 import { createPool, createQueryBuilder } from './platform/database/connection.ts';
 import { migrateDatabase } from './platform/database/migrate.ts';
 import type { Feature } from './platform/feature.ts';
+import { registerAppLinks } from './platform/http/app-links.ts';
 import { createHttpServer } from './platform/http/create-http-server.ts';
 import { registerApi } from './platform/http/register-api.ts';
 import { registerWebApp } from './platform/http/web-app.ts';
@@ -42,6 +43,7 @@ export async function buildServer(services: Services, options: ServerOptions = {
     await context.bus.stop();
     await pool.end();
   });
+  registerAppLinks(app, settings);
   await registerWebApp(app, webDirectory);
   await registerApi(app, context, features);
 

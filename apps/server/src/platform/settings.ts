@@ -8,6 +8,8 @@ const commaSeparatedList = z
   .default('')
   .transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
+const fingerprintSchema = z.string().toUpperCase().regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must be a SHA-256 fingerprint with colons');
+
 function createBaseUrlSchema(protocol: RegExp) {
   return z.url({ protocol }).transform((url) => url.replace(/\/$/, ''));
 }
@@ -27,6 +29,9 @@ const settingsSchema = z.object({
   LIVE_HLS_URL: createBaseUrlSchema(/^https?$/).optional(),
   MEDIAMTX_API_URL: createBaseUrlSchema(/^https?$/).default('http://127.0.0.1:9997'),
   MEDIAMTX_PLAYBACK_URL: createBaseUrlSchema(/^https?$/).default('http://127.0.0.1:9996'),
+  IOS_APP_ID: requiredText.regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'must be the team id, a dot and the bundle identifier').optional(),
+  ANDROID_PACKAGE: requiredText.optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: commaSeparatedList.pipe(z.array(fingerprintSchema)),
   MALL_COMPANY_NAME: requiredText,
   MALL_REPRESENTATIVE: requiredText,
   MALL_REGISTRATION_NUMBER: requiredText,
@@ -54,6 +59,10 @@ const productionSettingsSchema = settingsSchema
   .refine((settings) => (settings.LIVE_RTMP_URL === undefined) === (settings.LIVE_HLS_URL === undefined), {
     path: ['LIVE_HLS_URL'],
     error: 'must be set together with LIVE_RTMP_URL',
+  })
+  .refine((settings) => (settings.ANDROID_PACKAGE === undefined) === (settings.ANDROID_CERTIFICATE_FINGERPRINTS.length === 0), {
+    path: ['ANDROID_PACKAGE'],
+    error: 'must be set together with ANDROID_CERTIFICATE_FINGERPRINTS',
   });
 
 type Environment = Record<string, string | undefined>;
