@@ -28,6 +28,9 @@ test('source maps that do not name the app fail', () => {
   expect(() => assertNoStandIns(createExport([]))).toThrow('No source map');
 });
 
-test.each(['/node_modules/zod/index.js', '/apps/mobile/src/features/live/staff/pin-panel.tsx'])('an entry bundle with %s fails', (source) => {
-  expect(() => assertLeanEntryBundle(createExport([source]))).toThrow(source);
-});
+test.each(['/node_modules/zod/index.js', '/apps/mobile/src/features/live/staff/pin-panel.tsx'])(
+  'an entry bundle with %s fails',
+  (source) => {
+    expect(() => assertLeanEntryBundle(createExport([source]))).toThrow(source);
+  },
+);

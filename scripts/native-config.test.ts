@@ -28,7 +28,8 @@ function listUsageKeys(entries) {
 function listLibraryPermissions() {
   const pattern = path.join(ROOT_DIRECTORY, 'node_modules/{*,@*/*}/android/src/main/AndroidManifest.xml');
   return globSync(pattern).flatMap(
-    (manifestPath) => readFileSync(manifestPath, 'utf8').match(/(?<=<uses-permission\s+android:name=")[^"]+/g) ?? [],
+    (manifestPath) =>
+      readFileSync(manifestPath, 'utf8').match(/(?<=<uses-permission\s+android:name=")[^"]+/g) ?? [],
   );
 }
 
@@ -58,7 +59,9 @@ test('iOS refuses plain HTTP', () => {
 test('Android asks only for permissions that the app uses', () => {
   const entries = manifest['uses-permission'].map((entry) => entry.$);
   const declared = [...entries.map((entry) => entry['android:name']), ...listLibraryPermissions()];
-  const removed = entries.filter((entry) => entry['tools:node'] === 'remove').map((entry) => entry['android:name']);
+  const removed = entries
+    .filter((entry) => entry['tools:node'] === 'remove')
+    .map((entry) => entry['android:name']);
 
   expect(uniq(difference(declared, removed)).sort()).toEqual([
     'android.permission.ACCESS_NETWORK_STATE',

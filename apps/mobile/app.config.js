@@ -4,7 +4,8 @@ const { APP_LINK_PATH_PREFIXES } = require('@mall/core/app-links');
 module.exports = ({ config }) => {
   const serverUrl = URL.parse(process.env.EXPO_PUBLIC_API_URL ?? '');
   if (serverUrl?.protocol !== 'https:') {
-    if (process.env.EAS_BUILD) throw new Error('EXPO_PUBLIC_API_URL must be an https:// address in an EAS build');
+    if (process.env.EAS_BUILD)
+      throw new Error('EXPO_PUBLIC_API_URL must be an https:// address in an EAS build');
     return config;
   }
 

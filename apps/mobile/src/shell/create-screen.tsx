@@ -33,7 +33,9 @@ export function createScreen({ path, access, load }: ScreenDefinition<RouteProps
       <FocusScope key={recordKey}>
         <ErrorBoundary source={props.route.name} renderFallback={(retry) => <FailedScreen onRetry={retry} />}>
           <AccessGate access={access}>
-            <MountOnFirstFocus><Content {...props} /></MountOnFirstFocus>
+            <MountOnFirstFocus>
+              <Content {...props} />
+            </MountOnFirstFocus>
           </AccessGate>
         </ErrorBoundary>
       </FocusScope>

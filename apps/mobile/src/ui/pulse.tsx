@@ -6,7 +6,8 @@ export function Pulse({ style }: Pick<ViewProps, 'style'>) {
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
-    const fadeTo = (toValue: number) => Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: true });
+    const fadeTo = (toValue: number) =>
+      Animated.timing(opacity, { toValue, duration: 700, useNativeDriver: true });
     const animation = Animated.loop(Animated.sequence([fadeTo(0.5), fadeTo(1)]));
     animation.start();
     return () => animation.stop();

@@ -8,7 +8,10 @@ const commaSeparatedList = z
   .default('')
   .transform((text) => text.split(/[\s,]+/).filter(Boolean));
 
-const fingerprintSchema = z.string().toUpperCase().regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must be a SHA-256 fingerprint with colons');
+const fingerprintSchema = z
+  .string()
+  .toUpperCase()
+  .regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'must be a SHA-256 fingerprint with colons');
 
 function createBaseUrlSchema(protocol: RegExp) {
   return z.url({ protocol }).transform((url) => url.replace(/\/$/, ''));
@@ -29,7 +32,9 @@ const settingsSchema = z.object({
   LIVE_HLS_URL: createBaseUrlSchema(/^https?$/).optional(),
   MEDIAMTX_API_URL: createBaseUrlSchema(/^https?$/).default('http://127.0.0.1:9997'),
   MEDIAMTX_PLAYBACK_URL: createBaseUrlSchema(/^https?$/).default('http://127.0.0.1:9996'),
-  IOS_APP_ID: requiredText.regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'must be the team id, a dot and the bundle identifier').optional(),
+  IOS_APP_ID: requiredText
+    .regex(/^[A-Z\d]{10}\.[\w.-]+$/, 'must be the team id, a dot and the bundle identifier')
+    .optional(),
   ANDROID_PACKAGE: requiredText.optional(),
   ANDROID_CERTIFICATE_FINGERPRINTS: commaSeparatedList.pipe(z.array(fingerprintSchema)),
   MALL_COMPANY_NAME: requiredText,
@@ -60,10 +65,14 @@ const productionSettingsSchema = settingsSchema
     path: ['LIVE_HLS_URL'],
     error: 'must be set together with LIVE_RTMP_URL',
   })
-  .refine((settings) => (settings.ANDROID_PACKAGE === undefined) === (settings.ANDROID_CERTIFICATE_FINGERPRINTS.length === 0), {
-    path: ['ANDROID_PACKAGE'],
-    error: 'must be set together with ANDROID_CERTIFICATE_FINGERPRINTS',
-  });
+  .refine(
+    (settings) =>
+      (settings.ANDROID_PACKAGE === undefined) === (settings.ANDROID_CERTIFICATE_FINGERPRINTS.length === 0),
+    {
+      path: ['ANDROID_PACKAGE'],
+      error: 'must be set together with ANDROID_CERTIFICATE_FINGERPRINTS',
+    },
+  );
 
 type Environment = Record<string, string | undefined>;
 

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { idSchema } from './fields.ts';
 import { MAX_RECENTLY_VIEWED } from '../wishlist/limits.ts';
 
-
 const savedListSchema = z.enum(['wishlist', 'restockAlerts']);
 export type SavedList = z.infer<typeof savedListSchema>;
 

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
-import { hasErrorCode, useIsOnline } from '../../platform/api';
+import { hasErrorCode } from '../../platform/api';
 import { useRequireSignIn } from '../../platform/session';
 import { Badge } from '../../ui/badge';
 import { useFormat } from '../../ui/format';
@@ -37,7 +37,6 @@ export function ClaimTicket({ coupon, claimCoupon = claimProductCoupon, onClaime
   const t = useCouponStrings();
   const format = useFormat();
   const getLevelName = useLevelName();
-  const isOnline = useIsOnline();
   const requireSignIn = useRequireSignIn();
   const queryClient = useQueryClient();
   const level = coupon.levelRequired && getLevelName(coupon.levelRequired);
@@ -74,7 +73,7 @@ export function ClaimTicket({ coupon, claimCoupon = claimProductCoupon, onClaime
         ...stubAppearances[claimState],
         label: t(`claimState.${claimState}`, { level }),
         loading: claim.isPending,
-        disabled: !isOnline,
+        requiresNetwork: true,
         onPress: () => requireSignIn(claim.mutate),
       }}
     />

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useIsOnline } from '../../platform/api';
 import { Icon, type IconComponent } from '../../ui/icon';
 import { Row, Stack } from '../../ui/layout';
 import { Pressable } from '../../ui/pressable';
+import { useUiStrings } from '../../ui/strings';
 import { Text } from '../../ui/text';
 import { useTheme, type ColorName } from '../../ui/theme';
 import type { Coupon } from './queries';
@@ -23,18 +25,22 @@ export interface TicketStubProps {
   icon?: IconComponent;
   onPress?: () => void;
   loading?: boolean;
-  disabled?: boolean;
+  /** Disables the stub while offline and shows the reason on it. */
+  requiresNetwork?: boolean;
 }
 
-function TicketStub({ label, variant, icon, onPress, loading, disabled }: TicketStubProps) {
+function TicketStub({ label, variant, icon, onPress, loading, requiresNetwork = false }: TicketStubProps) {
+  const t = useUiStrings();
   const { colors } = useTheme();
-  const { background, color } = stubColors[variant];
+  const isOnline = useIsOnline();
+  const isBlockedOffline = requiresNetwork && !isOnline;
+  const { background, color } = stubColors[isBlockedOffline ? 'muted' : variant];
   const content = (
     <>
       {loading && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !loading && <Icon icon={icon} size={20} color={color} />}
       <Text variant="small" bold align="center" color={color} maxFontSizeMultiplier={1.4}>
-        {label}
+        {isBlockedOffline ? `${label}\n${t('needsNetwork')}` : label}
       </Text>
     </>
   );
@@ -49,7 +55,7 @@ function TicketStub({ label, variant, icon, onPress, loading, disabled }: Ticket
       background={background}
       style={styles.stub}
       onPress={onPress}
-      disabled={disabled}
+      disabled={isBlockedOffline}
       aria-busy={loading}
     >
       {content}

@@ -91,7 +91,7 @@ export interface DocumentsService {
   pickDocument: (mimeTypes: string[]) => Promise<LocalFile | null>;
   /** Opens the share sheet on a phone and downloads in a browser. */
   saveDocument: (document: { name: string; mimeType: string; content: ArrayBuffer }) => Promise<void>;
-  /** Removes the copies that `saveDocument` left in the cache. */
+  /** Removes the copies that saving a document, or picking a document or photo, left in the cache. */
   removeCopies: () => void;
 }
 

@@ -1,6 +1,6 @@
 import { expect, jest, test } from '@jest/globals';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { documents } from './documents';
 
@@ -39,6 +39,13 @@ test('a sharing failure reaches the caller', async () => {
 
 test('removeCopies deletes saved files', async () => {
   const file = await saveOrders();
+  documents.removeCopies();
+  expect(file.exists).toBe(false);
+});
+
+test('removeCopies deletes picked photos', () => {
+  const file = new File(Paths.cache, 'ImagePicker', 'photo.jpg');
+  file.create({ intermediates: true });
   documents.removeCopies();
   expect(file.exists).toBe(false);
 });

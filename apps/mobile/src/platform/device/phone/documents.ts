@@ -3,7 +3,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { DocumentsService } from '../services';
 
-const getExportDirectory = () => new Directory(Paths.cache, 'exports');
+const EXPORT_DIRECTORY_NAME = 'exports';
+/** Where Expo's modules copy picked files and converted photos. */
+const PICKER_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
 
 export const documents: DocumentsService = {
   pickDocument: async (mimeTypes) => {
@@ -13,14 +15,16 @@ export const documents: DocumentsService = {
 
   // The file outlives the share sheet, because the receiving app may read it later.
   saveDocument: async ({ name, mimeType, content }) => {
-    const file = new File(getExportDirectory(), name);
+    const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, name);
     file.create({ intermediates: true, overwrite: true });
     await file.write(new Uint8Array(content));
     await shareAsync(file.uri, { mimeType });
   },
 
   removeCopies: () => {
-    const directory = getExportDirectory();
-    if (directory.exists) directory.delete();
+    for (const directoryName of [EXPORT_DIRECTORY_NAME, ...PICKER_DIRECTORY_NAMES]) {
+      const directory = new Directory(Paths.cache, directoryName);
+      if (directory.exists) directory.delete();
+    }
   },
 };
