@@ -1,4 +1,5 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { auditBooks } from '@mall/server/features/after-sales/audit/audit-books';
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createUser } from '../fixtures/users.ts';
 import { prepareDatabase } from '../startup/prepare-database.ts';
 import { startTestServer } from '../testing/test-server.ts';
@@ -20,16 +21,24 @@ function listUsers({ db }) {
   return db.selectFrom('users').select('id').orderBy('id').execute();
 }
 
-test('a second start keeps the demo mall and does not seed it again', async () => {
-  const server = await startEmptyMall();
+describe('a seeded mall', async () => {
+  const server = await startTestServer();
+  afterAll(server.close);
   await seedDemoMall(server.context);
-  const seededUsers = await listUsers(server);
 
-  const restarted = await restartMall(server);
+  test('passes the books audit', async () => {
+    expect(await auditBooks(server.context)).toEqual([]);
+  });
 
-  expect(await seedDemoMall(restarted.context)).toBe(true);
-  expect(seededUsers).not.toEqual([]);
-  expect(await listUsers(restarted)).toEqual(seededUsers);
+  test('is not seeded again at a second start', async () => {
+    const seededUsers = await listUsers(server);
+
+    const restarted = await restartMall(server);
+
+    expect(await seedDemoMall(restarted.context)).toBe(true);
+    expect(seededUsers).not.toEqual([]);
+    expect(await listUsers(restarted)).toEqual(seededUsers);
+  });
 });
 
 test('an interrupted seed is discarded at the next start', async () => {

@@ -1,3 +1,4 @@
+import { refreshDashboard } from '@mall/server/features/dashboard/refresh-dashboard';
 import type { Context } from '@mall/server/platform/context';
 import { seedAccounts } from './accounts.ts';
 import { seedBankTransfers } from './bank-transfers.ts';
@@ -6,6 +7,7 @@ import { seedCardBenefits } from './card-benefits.ts';
 import { seedCatalog } from './catalog.ts';
 import { seedCommunity } from './community.ts';
 import { seedCoupons } from './coupons.ts';
+import { seedHistory } from './history.ts';
 import { refreshLiveStreams } from './live.ts';
 import { seedEvents } from './events.ts';
 import { seedGifts } from './gifts.ts';
@@ -32,10 +34,12 @@ const initialSteps: SeedStep[] = [
   seedGifts,
   seedReviews,
   seedCommunity,
+  refreshSchedule,
+  seedHistory,
 ];
 
 /** Run at every start, because their data follows the present. Each must be safe to repeat. */
-const refreshSteps: SeedStep[] = [refreshSchedule, refreshLiveStreams];
+const refreshSteps: SeedStep[] = [refreshSchedule, refreshLiveStreams, refreshDashboard];
 
 async function isMallEmpty({ db }: Context): Promise<boolean> {
   const rows = await db
