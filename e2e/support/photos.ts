@@ -10,4 +10,6 @@ export async function pickPhotos(page: Page, contents: Buffer[]): Promise<void> 
   await fileChooser.setFiles(
     contents.map((buffer) => ({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer })),
   );
+  // The sheet closes once the photos are in the draft.
+  await page.getByText('Choose from library').waitFor({ state: 'hidden' });
 }
