@@ -1,8 +1,14 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import type { VideoSurfaceProps } from './surface-props';
 
-// Playing slightly fast after a stall returns a live stream to its target latency.
-const HLS_CONFIG = { lowLatencyMode: true, maxLiveSyncPlaybackRate: 1.5, backBufferLength: 30 };
+const HLS_CONFIG = {
+  lowLatencyMode: true,
+  // Playing slightly fast after a stall returns a live stream to its target latency.
+  maxLiveSyncPlaybackRate: 1.5,
+  // By default, one stall adds a whole second to that target.
+  liveSyncOnStallIncrease: 0.2,
+  backBufferLength: 30,
+};
 
 async function attachHls(video: HTMLVideoElement, url: string, signal: AbortSignal, onError: () => void) {
   const { default: Hls } = await import('hls.js');
