@@ -43,13 +43,14 @@ function selectContent({ db }: Context) {
     .selectFrom(allContent.as('content'))
     .innerJoin('users', 'users.id', 'content.userId')
     .selectAll('content')
-    .select(({ selectFrom, fn }) => [
+    .select((eb) => [
       'users.id as authorId',
       'users.name as authorName',
       subject.as('subject'),
       jsonArrayFrom(
-        selectFrom('contentReports')
-          .select(['reason', fn.countAll<number>().as('count')])
+        eb
+          .selectFrom('contentReports')
+          .select(['reason', eb.fn.countAll<number>().as('count')])
           .whereRef('contentId', '=', 'content.id')
           .where('isOpen', '=', true)
           .groupBy('reason'),

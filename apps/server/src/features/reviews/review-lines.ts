@@ -29,11 +29,12 @@ function selectLines({ db }: Context, userId: string) {
       'isSponsored',
       'orders.createdAt',
     ])
-    .select(({ selectFrom }) => [
+    .select((eb) => [
       isDelivered.as('isDelivered'),
       wasReviewed.as('wasReviewed'),
       jsonObjectFrom(
-        selectFrom('reviews')
+        eb
+          .selectFrom('reviews')
           .select(['reviews.id', 'rating', 'text', 'photoIds'])
           .whereRef('reviews.orderLineId', '=', 'orderLines.id'),
       ).as('review'),
@@ -53,7 +54,7 @@ export function listOrderReviewLines(context: Context, userId: string, orderId: 
 export async function listUnreviewedLines(context: Context, userId: string, { cursor, limit }: PageQuery) {
   let query = selectLines(context, userId)
     .where(isDelivered)
-    .where(({ not }) => not(wasReviewed))
+    .where((eb) => eb.not(wasReviewed))
     .orderBy('orders.createdAt', 'desc')
     .orderBy('orderLines.id', 'desc')
     .limit(limit + 1);
