@@ -2,7 +2,7 @@ import type { SavedReplyInput } from '@mall/core/contract/chat';
 import { idSchema } from '@mall/core/contract/fields';
 import type { PageQuery } from '@mall/core/contract/pagination';
 import { z } from 'zod';
-import { ApiError, requireFound } from '../../platform/api-error.ts';
+import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { containsText } from '../../platform/database/expressions.ts';
 import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
