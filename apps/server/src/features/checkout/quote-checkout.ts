@@ -6,10 +6,8 @@ import { chooseCoupons } from '@mall/core/pricing/choose-coupons';
 import { quoteOrder } from '@mall/core/pricing/quote';
 import type { CouponChoice, PricingInput } from '@mall/core/pricing/types';
 import { orderBy } from 'es-toolkit';
-import { sql } from 'kysely';
 import { ApiError } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
-import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
 import { loadUsableCoupons } from '../coupons/usable-coupons.ts';
 import { getHolidays } from '../delivery/holidays.ts';
@@ -17,29 +15,9 @@ import { cardBenefitsCache } from '../payments/card-benefits.ts';
 import { listOfferedMethods } from '../payments/offered-methods.ts';
 import { findLinesOverLimit, loadCheckoutLines, type CheckoutLine } from './checkout-lines.ts';
 import { assertOrderSize } from './order-size.ts';
+import { getPaymentHistory } from './payment-history.ts';
 
 type Basket = Omit<PricingInput<CheckoutLine>, 'method'>;
-
-const paymentHistoryQuery = defineQuery(({ db }, { userId }: Placeholders<{ userId: string }>) =>
-  db.selectNoFrom((eb) => [
-    eb
-      .selectFrom('orders')
-      .select('paymentMethod')
-      .where('userId', '=', userId)
-      .where('paidAt', 'is not', null)
-      .where('total', '>', 0)
-      .orderBy('createdAt', 'desc')
-      .limit(eb.lit(1))
-      .as('lastMethod'),
-    eb
-      .selectFrom('paymentAttempts')
-      .select('id')
-      .where('userId', '=', userId)
-      .where('status', '=', sql.lit('unknown'))
-      .limit(eb.lit(1))
-      .as('unknownAttemptId'),
-  ]),
-);
 
 async function separateShortLines(context: Context, userId: string, requestedLines: CheckoutLine[]) {
   const stockedLines = requestedLines.filter((line) => line.stock >= line.qty);
@@ -80,7 +58,7 @@ export async function quoteCheckout(
   const now = context.clock.now();
   const [requestedLines, history, benefits, holidays] = await Promise.all([
     loadCheckoutLines(context, input.lines),
-    paymentHistoryQuery.executeTakeFirstOrThrow(context, { userId: member.id }),
+    getPaymentHistory(context, member.id),
     cardBenefitsCache.get(context),
     getHolidays(context),
   ]);
