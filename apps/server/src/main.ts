@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { createBankTransferGateway } from './features/bank-transfers/gateway.ts';
 import { systemClock } from './platform/clock.ts';
+import { LISTEN_BACKLOG } from './platform/http/listen-backlog.ts';
 import { createLogger } from './platform/logger.ts';
 import { createSmtpMailSender } from './platform/mail.ts';
 import { createMediaServer } from './platform/media-server.ts';
@@ -27,7 +28,7 @@ async function startServer() {
     { webDirectory: WEB_DIRECTORY },
   );
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
-  await app.listen({ host: settings.HOST, port: settings.PORT });
+  await app.listen({ host: settings.HOST, port: settings.PORT, backlog: LISTEN_BACKLOG });
 }
 
 try {
