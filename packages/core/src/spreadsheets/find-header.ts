@@ -1,4 +1,3 @@
-import { maxBy, uniqBy } from 'es-toolkit';
 import type { ImportProblem } from '../contract/spreadsheets.ts';
 import { cleanCell } from './cells.ts';
 import { columnLabels, createLabelLookup, type ColumnName } from './columns.ts';
@@ -19,7 +18,7 @@ function getColumnLetter(index: number): string {
 }
 
 function countDistinctColumns(header: Header): number {
-  return uniqBy(header.columns, (column) => column.name).length;
+  return new Set(header.columns.map((column) => column.name)).size;
 }
 
 /** Finds the row that names the most columns of `layout`. Titles and notes may be above it. */
@@ -37,10 +36,9 @@ export function findHeader(layout: ImportLayout, rows: TableRow[]): Header | und
     }
     return candidate;
   });
-  return maxBy(
-    candidates.filter((candidate) => countDistinctColumns(candidate) >= MIN_HEADER_COLUMN_COUNT),
-    countDistinctColumns,
-  );
+  return candidates
+    .filter((candidate) => countDistinctColumns(candidate) >= MIN_HEADER_COLUMN_COUNT)
+    .sort((first, second) => countDistinctColumns(second) - countDistinctColumns(first))[0];
 }
 
 export function listHeaderProblems(layout: ImportLayout, { rowNumber, columns }: Header): ImportProblem[] {

@@ -1,4 +1,3 @@
-import { minBy } from 'es-toolkit';
 import type { z } from 'zod';
 import { problemCodeSchema, type ImportProblem } from '../contract/spreadsheets.ts';
 import { cleanCell, wholeNumberCell } from './cells.ts';
@@ -75,10 +74,8 @@ export function parseRows(layout: ImportLayout, header: Header, tableRows: Table
   const invalidGroupCells = new Set<string | undefined>();
   const headerWidth = header.cells.findLastIndex((cell) => cleanCell(cell) !== '') + 1;
   // Some programs end every row but the header with a separator.
-  const maxCellCount = Math.max(
-    header.cells.length,
-    minBy(tableRows, (row) => row.cells.length)?.cells.length ?? 0,
-  );
+  const shortestRowLength = tableRows.reduce((length, row) => Math.min(length, row.cells.length), Infinity);
+  const maxCellCount = Math.max(header.cells.length, shortestRowLength);
   let skippedCount = 0;
 
   for (const { rowNumber, cells: rawCells } of tableRows) {

@@ -1,4 +1,3 @@
-import { sortBy } from 'es-toolkit';
 import {
   MAX_LISTED_PROBLEMS,
   type ImportProblem,
@@ -21,6 +20,8 @@ export function addFindings(report: ImportReport, { outcomes, problems }: Findin
   return {
     outcomeCounts,
     problemCount: report.problemCount + problems.length,
-    problems: sortBy([...report.problems, ...problems], ['rowNumber']).slice(0, MAX_LISTED_PROBLEMS),
+    problems: [...report.problems, ...problems]
+      .sort((first, second) => first.rowNumber - second.rowNumber)
+      .slice(0, MAX_LISTED_PROBLEMS),
   };
 }
