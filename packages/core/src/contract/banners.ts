@@ -29,7 +29,7 @@ export const bannerInputSchema = z
   })
   .refine(({ startsAt, endsAt }) => endsAt === null || endsAt > startsAt, {
     path: ['endsAt'],
-    message: 'endsAt must be after startsAt',
+    error: 'endsAt must be after startsAt',
   });
 
 export const staffBannerSchema = versionedRecordSchema.extend({

@@ -99,7 +99,7 @@ export const productInputSchema = z
   })
   .refine(({ listPrice, salePrice }) => salePrice <= listPrice, {
     path: ['salePrice'],
-    message: 'salePrice must not exceed listPrice',
+    error: 'salePrice must not exceed listPrice',
   });
 export type ProductInput = z.infer<typeof productInputSchema>;
 

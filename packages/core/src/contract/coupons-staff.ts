@@ -23,19 +23,19 @@ export const couponInputSchema = z
   })
   .refine(({ kind, value }) => kind === 'amount' || value <= 100, {
     path: ['value'],
-    message: 'A percent value must not exceed 100',
+    error: 'A percent value must not exceed 100',
   })
   .refine(
     ({ broadcastId, validFrom, validTo }) => broadcastId !== null || validTo === null || validTo > validFrom,
     {
       path: ['validTo'],
-      message: 'validTo must be after validFrom',
+      error: 'validTo must be after validFrom',
     },
   )
   .refine(
     ({ source, broadcastId, validTo, validDays }) =>
       source === 'monthly' || (broadcastId ?? validTo ?? validDays) !== null,
-    { path: ['validTo'], message: 'One of validTo, validDays and broadcastId is required' },
+    { path: ['validTo'], error: 'One of validTo, validDays and broadcastId is required' },
   );
 export type CouponInput = z.infer<typeof couponInputSchema>;
 

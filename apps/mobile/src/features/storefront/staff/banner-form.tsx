@@ -27,7 +27,7 @@ function useBannerFields(): FieldList<ReturnType<typeof toValues>> {
   const tConsole = useConsoleStrings();
   const linkKinds = bannerLinkKindSchema.options.map((value) => ({ value, label: t(`linkKinds.${value}`) }));
   return ({ linkKind }) => [
-    { name: 'title', type: 'text', label: t('title') },
+    { name: 'title', type: 'multiline', label: t('title') },
     { name: 'subtitle', type: 'text', label: t('subtitle') },
     {
       name: 'image',
