@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { setApiUrl } from '../platform/api/connection';
 import { registerErrorStrings } from '../platform/api/error-messages';
 import { watchOnlineState } from '../platform/api/online-state';
+import { clockOffsetStore } from '../platform/api/server-clock';
 import type { DeviceServices } from '../platform/device';
 import { setDeviceServices } from '../platform/device/current-services';
 import { reportError } from '../platform/error-reports';
@@ -33,7 +34,7 @@ async function clearDeviceData({ notifications, documents }: DeviceServices) {
 /** Unreadable storage is reported but does not stop the app from starting. */
 async function restoreState(restoredQueries: Promise<void>) {
   const reportFailure = (error: unknown) => reportError({ error, source: 'StartUp' });
-  await Promise.all([usePreferences.persist.rehydrate(), restoredQueries.catch(reportFailure)]);
+  await Promise.all([usePreferences.persist.rehydrate(), clockOffsetStore.persist.rehydrate(), restoredQueries.catch(reportFailure)]);
   // Last, because the biometric prompt needs the language, and cancelling it clears the restored queries.
   await restoreSession().catch(reportFailure);
   void refreshSession();

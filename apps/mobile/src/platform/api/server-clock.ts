@@ -1,11 +1,15 @@
 import { useEffect, useState } from 'react';
-import { createEmitter } from '../create-emitter';
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import { createStoreStorage } from '../storage';
 
 /** Smaller differences are network latency, not a change of either clock. */
 const MIN_CORRECTION_MS = 1000;
 
-const corrections = createEmitter();
-let offsetMs = 0;
+/** Stored, so that a device with a wrong clock still finds today's schedule after an offline start. */
+export const clockOffsetStore = create<{ offsetMs: number }>()(
+  persist(() => ({ offsetMs: 0 }), { name: 'clock-offset', storage: createStoreStorage(), skipHydration: true }),
+);
 
 export function syncServerClock(headers: Headers) {
   const serverTime = headers.get('x-server-time');
@@ -14,13 +18,12 @@ export function syncServerClock(headers: Headers) {
   if (serverTime === null || isCacheable) return;
 
   const measuredOffsetMs = Number(serverTime) - Date.now();
-  if (Math.abs(measuredOffsetMs - offsetMs) < MIN_CORRECTION_MS) return;
-  offsetMs = measuredOffsetMs;
-  corrections.emit();
+  if (Math.abs(measuredOffsetMs - clockOffsetStore.getState().offsetMs) < MIN_CORRECTION_MS) return;
+  clockOffsetStore.setState({ offsetMs: measuredOffsetMs });
 }
 
 export function getServerNow(): Date {
-  return new Date(Date.now() + offsetMs);
+  return new Date(Date.now() + clockOffsetStore.getState().offsetMs);
 }
 
 /** The server's time. Renders again at each multiple of `intervalMs`, by default on the minute. */
@@ -36,7 +39,7 @@ export function useServerNow(intervalMs = 60_000): Date {
       timer = setTimeout(updateNow, intervalMs - (serverNow.getTime() % intervalMs));
     }
     updateNow();
-    const unsubscribe = corrections.subscribe(updateNow);
+    const unsubscribe = clockOffsetStore.subscribe(updateNow);
     return () => {
       clearTimeout(timer);
       unsubscribe();
