@@ -1,4 +1,4 @@
-import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import type { ComponentLoader } from '../platform/navigation/feature';
 
 /** Unlike React.lazy, which caches a failed import for good, this downloads again on the next mount. */
@@ -16,7 +16,8 @@ export function createLazyComponent<Props extends object>(
       load().then(
         (importedModule) => {
           cachedModule ??= importedModule;
-          setLoadedModule(cachedModule);
+          // A transition yields, so the tap that opened the screen is painted first.
+          startTransition(() => setLoadedModule(cachedModule));
         },
         (cause: unknown) => setLoadError(new Error('Failed to load a component', { cause })),
       );

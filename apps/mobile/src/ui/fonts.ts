@@ -1,7 +1,11 @@
+import { useFonts } from 'expo-font';
 import boldFont from 'pretendard/dist/public/static/Pretendard-Bold.otf';
 import regularFont from 'pretendard/dist/public/static/Pretendard-Regular.otf';
 
-export const fontSources = { 'Pretendard-Regular': regularFont, 'Pretendard-Bold': boldFont };
+export function useAreFontsLoaded(): boolean {
+  const [areFontsLoaded] = useFonts({ 'Pretendard-Regular': regularFont, 'Pretendard-Bold': boldFont });
+  return areFontsLoaded;
+}
 
 export const fontStyles = {
   regular: { fontFamily: 'Pretendard-Regular' },

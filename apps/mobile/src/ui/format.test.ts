@@ -1,12 +1,11 @@
 import { expect, test } from '@jest/globals';
 import { renderHook } from '@testing-library/react-native';
-import { i18n, type Language } from '../platform/i18n/instance';
+import type { Language } from '../platform/i18n/instance';
 import { setPreferences } from '../platform/preferences';
 import { useFormat } from './format';
 
 async function createFormat(language: Language) {
   setPreferences({ language });
-  await i18n.changeLanguage(language);
   return (await renderHook(useFormat)).result.current;
 }
 

@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@mall/core/time/durations';
 import { countDaysBetween, getKstDay, getKstParts } from '@mall/core/time/kst';
 import { getServerNow } from '../platform/api';
@@ -106,9 +105,16 @@ function createFormatters(t: ReturnType<typeof useFormatStrings>, language: Lang
 
 export type Formatters = ReturnType<typeof createFormatters>;
 
+const formattersByLanguage: Partial<Record<Language, Formatters>> = {};
+
+function getFormatters(t: ReturnType<typeof useFormatStrings>, language: Language): Formatters {
+  formattersByLanguage[language] ??= createFormatters(t, language);
+  return formattersByLanguage[language];
+}
+
 /** Formatters for the current language. Dates are in KST whatever the device's time zone. */
 export function useFormat(): Formatters {
   const t = useFormatStrings();
   const language = useLanguage();
-  return useMemo(() => createFormatters(t, language), [t, language]);
+  return getFormatters(t, language);
 }

@@ -1,9 +1,8 @@
-import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, useColorScheme } from 'react-native';
 import { usePreferences } from '../platform/preferences';
-import { fontSources } from './fonts';
+import { useAreFontsLoaded } from './fonts';
 import { Stack } from './layout';
 import { OverlayHost } from './overlay-host';
 import { palettes, ThemeContext, type Theme } from './theme';
@@ -24,7 +23,7 @@ export function UiProvider({ children }: { children: ReactNode }) {
   const isLargeText = usePreferences((preferences) => preferences.largeText);
   const systemScheme = useColorScheme();
   const isMotionReduced = useIsMotionReduced();
-  const [areFontsLoaded] = useFonts(fontSources);
+  const areFontsLoaded = useAreFontsLoaded();
   const isDark = (themePreference === 'system' ? systemScheme : themePreference) === 'dark';
 
   // Browsers draw scroll bars and autofilled fields by this property.

@@ -1,6 +1,4 @@
-import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
-import { i18n } from './instance';
+import { getLanguage, i18n, useLanguage, type Language } from './instance';
 
 interface StringTable {
   [key: string]: string | StringTable;
@@ -22,6 +20,10 @@ function toOptions(values: Record<string, unknown> = {}) {
   return { replace: values, count: typeof values.count === 'number' ? values.count : undefined };
 }
 
+function createTranslator(namespace: string, language: Language): Translate<string> {
+  return (key, values) => i18n.t(key, { ...toOptions(values), ns: namespace, lng: language });
+}
+
 /**
  * Registers a namespace and returns its hook: `const t = useCartStrings()`.
  * Outside React, call `useCartStrings.translate(key, values)`.
@@ -33,13 +35,14 @@ export function defineStrings<Table extends StringTable>(
   i18n.addResourceBundle('ko', namespace, tables.ko);
   i18n.addResourceBundle('en', namespace, tables.en);
 
+  // Shared by every caller, because a product card alone calls about 20 of these hooks.
+  const translators = { ko: createTranslator(namespace, 'ko'), en: createTranslator(namespace, 'en') };
+
   function useStrings(): Translate<StringKey<Table>> {
-    const { t } = useTranslation(namespace);
-    return useCallback<Translate<string>>((key, values) => t(key, toOptions(values)), [t]);
+    return translators[useLanguage()];
   }
 
-  const translate: Translate<StringKey<Table>> = (key: string, values) =>
-    i18n.t(key, { ...toOptions(values), ns: namespace });
+  const translate: Translate<StringKey<Table>> = (key: string, values) => translators[getLanguage()](key, values);
 
   return Object.assign(useStrings, { translate });
 }

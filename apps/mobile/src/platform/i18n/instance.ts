@@ -2,7 +2,6 @@
 import 'intl-pluralrules';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { usePreferences, type Preferences } from '../preferences';
 
 export type Language = 'ko' | 'en';
@@ -21,18 +20,12 @@ export function useLanguage(): Language {
   return usePreferences(selectLanguage);
 }
 
-export const i18n = createInstance().use(initReactI18next);
+export const i18n = createInstance();
 
 void i18n.init({
-  lng: getLanguage(),
   fallbackLng: 'ko',
   resources: {},
   initAsync: false,
   // React Native renders strings as text, never as markup.
   interpolation: { escapeValue: false },
-});
-
-usePreferences.subscribe((preferences) => {
-  const language = selectLanguage(preferences);
-  if (language !== i18n.language) void i18n.changeLanguage(language);
 });
