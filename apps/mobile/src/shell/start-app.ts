@@ -34,7 +34,11 @@ async function clearDeviceData({ notifications, documents }: DeviceServices) {
 /** Unreadable storage is reported but does not stop the app from starting. */
 async function restoreState(restoredQueries: Promise<void>) {
   const reportFailure = (error: unknown) => reportError({ error, source: 'StartUp' });
-  await Promise.all([usePreferences.persist.rehydrate(), clockOffsetStore.persist.rehydrate(), restoredQueries.catch(reportFailure)]);
+  await Promise.all([
+    usePreferences.persist.rehydrate(),
+    clockOffsetStore.persist.rehydrate(),
+    restoredQueries.catch(reportFailure),
+  ]);
   // Last, because the biometric prompt needs the language, and cancelling it clears the restored queries.
   await restoreSession().catch(reportFailure);
   void refreshSession();

@@ -1,5 +1,4 @@
-import { useCallback } from 'react';
-import { getLanguage, i18n, useLanguage, type Language } from '../i18n/instance';
+import { getLanguage, i18n } from '../i18n/instance';
 import { ApiError } from './api-error';
 import { commonErrorStrings, type ErrorStrings } from './error-strings';
 
@@ -12,20 +11,10 @@ export function registerErrorStrings(strings: ErrorStrings<object>) {
 
 registerErrorStrings(commonErrorStrings);
 
-function translateError(error: unknown, language: Language): string {
-  const t = i18n.getFixedT(language, NAMESPACE);
+/** The sentence to show the user for any thrown value. */
+export function getErrorMessage(error: unknown): string {
+  const t = i18n.getFixedT(getLanguage(), NAMESPACE);
   if (!(error instanceof ApiError)) return t('internalError');
   // A newer server can send a code that this version of the app does not know.
   return t([error.code, 'internalError'], { replace: error.details });
-}
-
-/** The sentence to show the user for any thrown value. */
-export function getErrorMessage(error: unknown): string {
-  return translateError(error, getLanguage());
-}
-
-/** `getErrorMessage` for use during render: it follows a change of language. */
-export function useErrorMessage() {
-  const language = useLanguage();
-  return useCallback((error: unknown) => translateError(error, language), [language]);
 }

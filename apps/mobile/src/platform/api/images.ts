@@ -1,7 +1,7 @@
 import type { ImageSizePx } from '@mall/core/contract/images';
 import { getAuthorizationHeaders, resolveServerUrl } from './connection';
 
-export function resolveImageUrl(path: string, sizePx: ImageSizePx): string {
+function resolveImageUrl(path: string, sizePx: ImageSizePx): string {
   return resolveServerUrl(`${path}?size=${sizePx}`);
 }
 

@@ -1,10 +1,10 @@
 export { ApiError, hasErrorCode, isTransientError } from './api-error';
 export { api } from './client';
 export { resolveServerUrl } from './connection';
-export { getErrorMessage, useErrorMessage } from './error-messages';
+export { getErrorMessage } from './error-messages';
 export type { ErrorStrings } from './error-strings';
 export { createIdempotencyKey, useIdempotencyKey } from './idempotency';
-export { getImageSource, resolveImageUrl } from './images';
+export { getImageSource } from './images';
 export { useIsOnline } from './online-state';
 export type { ApiBody, ApiQuery, ApiResponse } from './operation-types';
 export { getServerNow, useServerNow } from './server-clock';

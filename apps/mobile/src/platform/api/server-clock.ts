@@ -8,7 +8,11 @@ const MIN_CORRECTION_MS = 1000;
 
 /** Stored, so that a device with a wrong clock still finds today's schedule after an offline start. */
 export const clockOffsetStore = create<{ offsetMs: number }>()(
-  persist(() => ({ offsetMs: 0 }), { name: 'clock-offset', storage: createStoreStorage(), skipHydration: true }),
+  persist(() => ({ offsetMs: 0 }), {
+    name: 'clock-offset',
+    storage: createStoreStorage(),
+    skipHydration: true,
+  }),
 );
 
 export function syncServerClock(headers: Headers) {

@@ -42,7 +42,8 @@ export function defineStrings<Table extends StringTable>(
     return translators[useLanguage()];
   }
 
-  const translate: Translate<StringKey<Table>> = (key: string, values) => translators[getLanguage()](key, values);
+  const translate: Translate<StringKey<Table>> = (key: string, values) =>
+    translators[getLanguage()](key, values);
 
   return Object.assign(useStrings, { translate });
 }

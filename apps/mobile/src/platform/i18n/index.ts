@@ -1,2 +1,2 @@
-export { defineStrings, type Translate } from './define-strings';
+export { defineStrings } from './define-strings';
 export { getLanguage, useLanguage, type Language } from './instance';
