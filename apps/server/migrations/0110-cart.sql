@@ -16,3 +16,23 @@ create table cart_lines (
 ) with (fillfactor = 80);
 create index cart_lines_by_broadcast on cart_lines (broadcast_id) where broadcast_id is not null;
 create index cart_lines_by_live_stream on cart_lines (live_stream_id) where live_stream_id is not null;
+
+-- Holds MAX_CART_LINE_COUNT under concurrent additions, without the round trips of a transaction.
+-- As in the cart itself, a line of a draft product is not counted.
+create function enforce_cart_line_limit() returns trigger language plpgsql as $$
+declare
+  sku_ids uuid[];
+begin
+  perform from users where id = new.user_id for no key update;
+  -- A separate statement, so that it sees the lines committed while waiting for the lock.
+  sku_ids := array(
+    select sku_id from cart_lines
+    where user_id = new.user_id and (select status from products where id = product_id) <> 'draft'
+  );
+  if cardinality(sku_ids) >= 50 and coalesce(new.option_id, new.product_id) <> all(sku_ids) then
+    raise check_violation using constraint = 'cart_lines_line_limit';
+  end if;
+  return new;
+end $$;
+create trigger cart_lines_line_limit before insert on cart_lines
+  for each row execute function enforce_cart_line_limit();

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
+import { isConstraintViolation } from '../../platform/database/expressions.ts';
 import {
   buildCartLineValues,
   sourceColumnUpdates,
@@ -53,6 +54,11 @@ function assertOrderable({ line, product, sku, problem }: ResolvedLine): void {
   }
 }
 
+function createCartFullError(): ApiError {
+  const details = { limit: MAX_CART_LINE_COUNT };
+  return new ApiError('cartFull', `A cart holds at most ${MAX_CART_LINE_COUNT} lines`, { details });
+}
+
 /** Returns a member's or a guest's lines with `input` added, or refuses it. It writes nothing. */
 export async function planAddition(
   context: Context,
@@ -65,10 +71,7 @@ export async function planAddition(
   assertOrderable(requireFound(addedLine, 'Product'));
 
   const isNewLine = combinedLines.length > lines.length;
-  if (isNewLine && resolvedLines.length > MAX_CART_LINE_COUNT) {
-    const details = { limit: MAX_CART_LINE_COUNT };
-    throw new ApiError('cartFull', `A cart holds at most ${MAX_CART_LINE_COUNT} lines`, { details });
-  }
+  if (isNewLine && resolvedLines.length > MAX_CART_LINE_COUNT) throw createCartFullError();
   return resolvedLines;
 }
 
@@ -85,9 +88,11 @@ const upsertLineQuery = defineQuery(({ db }, line: Placeholders<MemberCartLine>)
     ),
 );
 
-/** Takes no lock: a cart holds nothing, and checkout enforces every limit that concurrent additions could pass. */
+/** Under concurrent additions, a trigger enforces the line limit and checkout enforces the limits on units. */
 export async function addToCart(context: Context, userId: string, input: CartLineInput): Promise<Cart> {
   const lines = await planAddition(context, await loadCartLines(context, userId), input);
-  await upsertLineQuery.execute(context, { ...input, userId, isSelected: true });
+  await upsertLineQuery.execute(context, { ...input, userId, isSelected: true }).catch((error: unknown) => {
+    throw isConstraintViolation(error, 'cart_lines_line_limit') ? createCartFullError() : error;
+  });
   return priceCart(context, lines);
 }

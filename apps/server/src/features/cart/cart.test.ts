@@ -149,6 +149,22 @@ describe('refusals', () => {
     await client.mergeLines(fullCartLines);
     expect(await client.addLine(line)).toMatchObject({ code: 'cartFull' });
   });
+
+  test('a full cart takes more units of a line that it has', async () => {
+    const client = await createCartClient();
+    await client.mergeLines(fullCartLines);
+    expect(await client.addLine(fullCartLines[0])).toMatchObject({ lineCount: MAX_CART_LINE_COUNT });
+  });
+
+  test('concurrent additions do not exceed the line limit', async () => {
+    const client = await createCartClient();
+    await client.mergeLines([line, ...fullCartLines.slice(5)]);
+
+    const responses = await Promise.all(fullCartLines.slice(0, 5).map(client.addLine));
+
+    expect(responses.filter((response) => 'code' in response)).toMatchObject([{ code: 'cartFull' }]);
+    expect(await client.getCart()).toMatchObject({ lineCount: MAX_CART_LINE_COUNT });
+  });
 });
 
 describe('editing', () => {
