@@ -7,6 +7,7 @@ import { postMessage } from '@mall/server/features/live/post-message';
 import { announceStreamChange } from '@mall/server/features/live/stream-changes';
 import { wordFilterCache } from '@mall/server/features/live/word-list';
 import type { Context } from '@mall/server/platform/context';
+import { createIntent } from '../fixtures/intent.ts';
 import { getFeedUrl } from '../looping-feed/routes.ts';
 
 const CHAPTER_SECONDS = 40;
@@ -119,8 +120,7 @@ async function seedRoom(context: Context, liveStreamId: string, pinnedProductId:
     pinnedProductId,
     notice: '가상의 데모 방송이에요. 선착순 쿠폰을 받아 보세요!',
   });
-  const intent = { userId: host.id, key: randomUUID(), requestHash: '' };
-  await dropCoupon(context, intent, liveStreamId, { value: 5000, minOrder: 20_000, totalLimit: 100 });
+  await dropCoupon(context, createIntent(host), liveStreamId, { value: 5000, minOrder: 20_000, totalLimit: 100 });
 
   const containsBannedWord = await wordFilterCache.get(context);
   for (const [index, [name, text]] of DEMO_CHAT.entries()) {

@@ -1,3 +1,4 @@
+import { getAverageRating } from '@mall/core/reviews/average-rating';
 import { MINUTE_MS } from '@mall/core/time/durations';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { defineCache } from '../../platform/cluster/cache.ts';
@@ -60,7 +61,7 @@ function toSummary(row: Awaited<ReturnType<typeof summariesQuery.execute>>[numbe
     hasOptions,
     skus: skus.map((sku): Sku => ({ ...sku, stock: product.status === 'onSale' ? (sku.stock ?? 0) : 0 })),
     reviewCount: reviewCount ?? 0,
-    rating: reviewCount && ratingSum ? Math.round((ratingSum * 10) / reviewCount) / 10 : null,
+    rating: getAverageRating(ratingSum ?? 0, reviewCount ?? 0),
   };
 }
 
