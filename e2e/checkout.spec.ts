@@ -154,3 +154,30 @@ test('pressing Pay again after a lost reply makes one order', async ({ page, ser
   await expectOrderComplete(page);
   expect(await listOrders(server)).toEqual([{ status: 'paid', total: 50_000 }]);
 });
+
+test('a stalled gateway keeps Pay unavailable until it approves', async ({ page, server }) => {
+  await signInWithAddress(page, server);
+  await page.clock.install();
+  await openCheckout(page, await createProduct(server.context));
+
+  await tapButton(page, 'Pay 50,000 won');
+  await tapButton(page, 'Stall');
+  await expect.poll(server.gateway.countStalls).toBe(1);
+  await page.clock.fastForward('00:05');
+  await expect(page.getByText("We're checking your payment")).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Pay 50,000 won' })).toBeHidden();
+
+  server.gateway.releaseStalls();
+  await expectOrderComplete(page);
+});
+
+test('an approval whose reply the gateway loses completes with one charge', async ({ page, server }) => {
+  await signInWithAddress(page, server);
+  await openCheckout(page, await createProduct(server.context));
+
+  await tapButton(page, 'Pay 50,000 won');
+  await tapButton(page, 'Lose reply');
+
+  await expectOrderComplete(page);
+  expect(await server.gateway.listCharges()).toMatchObject([{ amountWon: 50_000 }]);
+});

@@ -39,6 +39,8 @@ export async function createTestGateway({ settings, logger }: Pick<Services, 'se
     const stall = stalls.get(id) ?? Promise.withResolvers();
     stalls.set(id, stall);
     await Promise.race([stall.promise, sleep(STALL_MS, undefined, { ref: false })]);
+    // Repeated confirmations of the payment end with the first one.
+    stall.resolve();
     stalls.delete(id);
   }
 
