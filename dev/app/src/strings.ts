@@ -10,6 +10,7 @@ export const useDevStrings = defineStrings('dev', {
       sms: '문자',
       mail: '메일',
       copyCode: '{{code}} 복사',
+      openLink: '링크 열기',
       copied: '복사했어요',
     },
     clock: {
@@ -52,6 +53,7 @@ export const useDevStrings = defineStrings('dev', {
       sms: 'SMS',
       mail: 'Mail',
       copyCode: 'Copy {{code}}',
+      openLink: 'Open link',
       copied: 'Copied',
     },
     clock: {

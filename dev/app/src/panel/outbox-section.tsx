@@ -1,16 +1,18 @@
+import { getDeviceServices } from '@mall/mobile/src/platform/device';
 import { Button } from '@mall/mobile/src/ui/button';
 import { EmptyState } from '@mall/mobile/src/ui/empty-state';
 import { Card } from '@mall/mobile/src/ui/layout';
 import { QueryView } from '@mall/mobile/src/ui/query-view';
 import { Text } from '@mall/mobile/src/ui/text';
 import { useDevStrings } from '../strings';
-import { copyCodeOrText, findCode, formatRecipient, useOutbox, type OutboxMessage } from './outbox';
+import { copyCodeOrText, findCode, findLink, formatRecipient, useOutbox, type OutboxMessage } from './outbox';
 
 const MAX_MESSAGE_COUNT = 20;
 
 function MessageCard({ message }: { message: OutboxMessage }) {
   const t = useDevStrings();
   const code = findCode(message);
+  const link = findLink(message);
   return (
     <Card>
       <Text variant="caption" color="textMuted">
@@ -24,6 +26,14 @@ function MessageCard({ message }: { message: OutboxMessage }) {
           size="small"
           label={t('outbox.copyCode', { code })}
           onPress={() => copyCodeOrText(message)}
+        />
+      )}
+      {link !== undefined && (
+        <Button
+          variant="secondary"
+          size="small"
+          label={t('outbox.openLink')}
+          onPress={() => getDeviceServices().system.openUrl(link)}
         />
       )}
     </Card>

@@ -34,6 +34,10 @@ export function findCode(message: OutboxMessage): string | undefined {
   return /\b\d{6}\b/.exec(message.text)?.[0];
 }
 
+export function findLink(message: OutboxMessage): string | undefined {
+  return /https?:\/\/\S+/.exec(message.text)?.[0];
+}
+
 export async function copyCodeOrText(message: OutboxMessage) {
   await getDeviceServices().system.copyText(findCode(message) ?? message.text);
   showToast(useDevStrings.translate('outbox.copied'));
