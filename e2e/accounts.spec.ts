@@ -73,13 +73,12 @@ test('sign-in reports an unreachable server, then returns to the requested scree
 });
 
 test('a member who forgot their email and password recovers both', async ({ page, server }) => {
-  const member = await createUserWithPassword(server.context);
+  const member = await createUserWithPassword(server.context, { email: 'minjun@example.com' });
   await page.goto('/find-email');
   await verifyPhone(page, server, member.phone);
-  await expect(page.getByText(`You signed up as ${member.email}.`)).toBeVisible();
+  await expect(page.getByText('You signed up as min***@example.com.')).toBeVisible();
 
-  await getButton(page, 'Reset password').click();
-  await getButton(page, 'Send link').click();
+  await getButton(page, 'Email me a reset link').click();
   await expect(page.getByText('Check your email')).toBeVisible();
   await server.runQueuedJobs();
 
@@ -88,6 +87,19 @@ test('a member who forgot their email and password recovers both', async ({ page
   await getButton(page, 'Save and sign in').click();
   await page.getByRole('tab', { name: 'My' }).click();
   await expect(page.getByText(member.name)).toBeVisible();
+});
+
+test('the email typed at sign-in gets a reset link', async ({ page, server }) => {
+  const { email } = await createUserWithPassword(server.context);
+  await page.goto('/sign-in');
+  await getField(page, 'Email').fill(email);
+
+  await getButton(page, 'Reset password').click();
+  await getButton(page, 'Send link').click();
+  await expect(page.getByText('Check your email')).toBeVisible();
+  await server.runQueuedJobs();
+
+  expect(readResetLink(server.outbox, email).pathname).toBe('/reset-password');
 });
 
 test('a member changes their name and number, then signs out', async ({ page, server }) => {

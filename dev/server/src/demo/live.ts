@@ -120,7 +120,11 @@ async function seedRoom(context: Context, liveStreamId: string, pinnedProductId:
     pinnedProductId,
     notice: '가상의 데모 방송이에요. 선착순 쿠폰을 받아 보세요!',
   });
-  await dropCoupon(context, createIntent(host), liveStreamId, { value: 5000, minOrder: 20_000, totalLimit: 100 });
+  await dropCoupon(context, createIntent(host), liveStreamId, {
+    value: 5000,
+    minOrder: 20_000,
+    totalLimit: 100,
+  });
 
   const containsBannedWord = await wordFilterCache.get(context);
   for (const [index, [name, text]] of DEMO_CHAT.entries()) {

@@ -91,7 +91,9 @@ export type SignUpInput = z.infer<typeof signUpSchema>;
 
 export const signUpResultSchema = newSessionSchema.extend({ welcomeCouponCount: z.int() });
 
-export const foundEmailSchema = z.object({ email: z.string() });
+export const foundEmailSchema = z.object({ maskedEmail: z.string() });
+
+export const phoneResetRequestSchema = phoneProofSchema.extend({ language: languageSchema.default('ko') });
 
 export const resetRequestSchema = z.object({ email: emailSchema, language: languageSchema.default('ko') });
 export type ResetRequest = z.infer<typeof resetRequestSchema>;

@@ -747,8 +747,25 @@ export interface paths {
         };
         get?: never;
         put?: never;
-        /** Find the email of the account that has a verified number */
+        /** Find the masked email of the account that has a verified number */
         post: operations["findEmail"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/email-lookups/password-reset": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Mail a reset link to the account that has a verified number */
+        post: operations["requestPasswordResetByPhone"];
         delete?: never;
         options?: never;
         head?: never;
@@ -8542,9 +8559,39 @@ export interface operations {
                 };
                 content: {
                     "application/json": {
-                        email: string;
+                        maskedEmail: string;
                     };
                 };
+            };
+        };
+    };
+    requestPasswordResetByPhone: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** Format: uuid */
+                    verificationId: string;
+                    /**
+                     * @default ko
+                     * @enum {string}
+                     */
+                    language?: "ko" | "en";
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
         };
     };

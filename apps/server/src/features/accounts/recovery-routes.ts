@@ -1,8 +1,10 @@
+import { maskEmail } from '@mall/core/accounts/mask-email';
 import {
   foundEmailSchema,
   newSessionSchema,
   passwordResetSchema,
   phoneProofSchema,
+  phoneResetRequestSchema,
   resetRequestSchema,
   sessionTransportHeadersSchema,
 } from '@mall/core/contract/accounts';
@@ -21,12 +23,31 @@ export function registerRecoveryRoutes(api: Api, context: Context): void {
       config: { access: 'public', rateLimit: rateLimits.credentialsPerAddress },
       schema: {
         operationId: 'findEmail',
-        summary: 'Find the email of the account that has a verified number',
+        summary: 'Find the masked email of the account that has a verified number',
         body: phoneProofSchema,
         response: { 200: foundEmailSchema },
       },
     },
-    async (request) => ({ email: await findEmail(context, request.body.verificationId) }),
+    // Carriers reassign numbers, so the number's holder may not be the account's owner.
+    async (request) => ({ maskedEmail: maskEmail(await findEmail(context, request.body.verificationId)) }),
+  );
+
+  api.post(
+    '/email-lookups/password-reset',
+    {
+      config: { access: 'public', rateLimit: rateLimits.messagesPerAddress },
+      schema: {
+        operationId: 'requestPasswordResetByPhone',
+        summary: 'Mail a reset link to the account that has a verified number',
+        body: phoneResetRequestSchema,
+        response: { 204: z.undefined() },
+      },
+    },
+    async (request, reply) => {
+      const email = await findEmail(context, request.body.verificationId);
+      await requestPasswordReset(context, { email, language: request.body.language });
+      return reply.code(204).send();
+    },
   );
 
   api.post(

@@ -99,18 +99,33 @@ describe('sign-in limits', () => {
 });
 
 describe('finding the email', () => {
-  test("the holder of a number gets its account's email", async () => {
-    const { email, phone } = await createUserWithPassword(server.context);
+  test("the holder of a number gets its account's email, masked", async () => {
+    const { phone } = await createUserWithPassword(server.context, { email: 'minjun@example.com' });
     const body = { verificationId: await verifyPhone(server, phone) };
-    expect((await server.request('POST', '/api/email-lookups', { body })).json()).toEqual({ email });
+    expect((await server.request('POST', '/api/email-lookups', { body })).json()).toEqual({
+      maskedEmail: 'min***@example.com',
+    });
   });
 
-  test('an unconfirmed verification is refused', async () => {
-    const { phone } = await createUserWithPassword(server.context);
-    const sentCode = await server.request('POST', '/api/phone-verifications', { body: { phone } });
-    const response = await server.request('POST', '/api/email-lookups', { body: sentCode.json() });
-    expect(response.json()).toMatchObject({ code: 'verificationExpired' });
+  test("the holder of a number can have a reset link mailed to its account's email", async () => {
+    const { id, email, phone } = await createUserWithPassword(server.context);
+    const body = { verificationId: await verifyPhone(server, phone) };
+    await server.request('POST', '/api/email-lookups/password-reset', { body });
+    await server.runQueuedJobs();
+
+    const response = await resetPassword(readResetLink(server.outbox, email).searchParams.get('token'));
+    expect(response.json()).toMatchObject({ user: { id } });
   });
+
+  test.each(['/api/email-lookups', '/api/email-lookups/password-reset'])(
+    '%s refuses an unconfirmed verification',
+    async (path) => {
+      const { phone } = await createUserWithPassword(server.context);
+      const sentCode = await server.request('POST', '/api/phone-verifications', { body: { phone } });
+      const response = await server.request('POST', path, { body: sentCode.json() });
+      expect(response.json()).toMatchObject({ code: 'verificationExpired' });
+    },
+  );
 });
 
 describe('resetting the password', () => {

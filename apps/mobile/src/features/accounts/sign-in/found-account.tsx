@@ -5,8 +5,9 @@ import { Text } from '../../../ui/text';
 import { FormHeading } from '../form-heading';
 import { useAccountStrings } from '../strings';
 import { PasswordForm } from './password-form';
+import { ResetLinkButton } from './reset-link-button';
 
-/** Shows the email of the account that has the verified number, ready to sign in. */
+/** Shows the masked email of the account that has the verified number, ready to sign in. */
 export function FoundAccount({ verificationId }: { verificationId: string }) {
   const t = useAccountStrings();
   const query = useQuery({
@@ -18,13 +19,14 @@ export function FoundAccount({ verificationId }: { verificationId: string }) {
 
   return (
     <QueryView query={query}>
-      {({ email }) => (
+      {({ maskedEmail }) => (
         <>
           <FormHeading
             heading={t('findEmail.found')}
-            description={t('findEmail.foundDescription', { email })}
+            description={t('findEmail.foundDescription', { email: maskedEmail })}
           />
-          <PasswordForm knownEmail={email} />
+          <PasswordForm hideRecoveryLinks />
+          <ResetLinkButton verificationId={verificationId} maskedEmail={maskedEmail} />
           <Text variant="caption" color="textMuted" align="center">
             {t('findEmail.notMine')}
           </Text>

@@ -13,9 +13,30 @@ import { Notice } from '../../../ui/notice';
 import { useAccountStrings } from '../strings';
 import { buildSessionRequest, completeSignIn } from './new-session';
 
-export function PasswordForm({ knownEmail }: { knownEmail?: string }) {
+function RecoveryLinks({ email }: { email: string }) {
   const t = useAccountStrings();
   const navigation = useAppNavigation();
+
+  return (
+    <Row wrap justify="center" gap={16}>
+      <Button
+        variant="text"
+        size="small"
+        label={t('findEmail.title')}
+        onPress={() => navigation.navigate('FindEmail')}
+      />
+      <Button
+        variant="text"
+        size="small"
+        label={t('reset.title')}
+        onPress={() => navigation.navigate('ForgotPassword', email ? { email } : undefined)}
+      />
+    </Row>
+  );
+}
+
+export function PasswordForm({ hideRecoveryLinks = false }: { hideRecoveryLinks?: boolean }) {
+  const t = useAccountStrings();
   const passwordRef = useRef<TextInputInstance>(null);
   const signIn = useMutation({
     mutationFn: (body: SignInInput) => api.post('/api/session', buildSessionRequest(body)),
@@ -24,10 +45,9 @@ export function PasswordForm({ knownEmail }: { knownEmail?: string }) {
   });
   const form = useForm({
     schema: signInSchema,
-    initialValues: { email: knownEmail ?? '', password: '' },
+    initialValues: { email: '', password: '' },
     onSubmit: async (body) => completeSignIn(await signIn.mutateAsync(body)),
   });
-  const email = form.values.email.trim();
 
   return (
     <>
@@ -54,22 +74,7 @@ export function PasswordForm({ knownEmail }: { knownEmail?: string }) {
         <FormError form={form} />
       )}
       <Button label={t('signIn.title')} loading={form.isSubmitting} onPress={form.submit} />
-      <Row wrap justify="center" gap={16}>
-        {knownEmail === undefined && (
-          <Button
-            variant="text"
-            size="small"
-            label={t('findEmail.title')}
-            onPress={() => navigation.navigate('FindEmail')}
-          />
-        )}
-        <Button
-          variant="text"
-          size="small"
-          label={t('reset.title')}
-          onPress={() => navigation.navigate('ForgotPassword', email ? { email } : undefined)}
-        />
-      </Row>
+      {!hideRecoveryLinks && <RecoveryLinks email={form.values.email.trim()} />}
     </>
   );
 }
