@@ -6,6 +6,7 @@ export interface Preferences {
   language: 'system' | 'ko' | 'en';
   theme: 'system' | 'light' | 'dark';
   largeText: boolean;
+  isPermissionNoticeDismissed?: boolean;
 }
 
 /** Settings of the device rather than of an account, so they survive sign-out. */

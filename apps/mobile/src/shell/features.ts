@@ -24,6 +24,7 @@ import { notificationsFeature } from '../features/notifications/feature';
 import { offersFeature } from '../features/offers/feature';
 import { ordersFeature } from '../features/orders/feature';
 import { paymentsFeature } from '../features/payments/feature';
+import { permissionsFeature } from '../features/permissions/feature';
 import { photosFeature } from '../features/photos/feature';
 import { policiesFeature } from '../features/policies/feature';
 import { privacyFeature } from '../features/privacy/feature';
@@ -61,6 +62,7 @@ const mallFeatures: Feature[] = [
   offersFeature,
   ordersFeature,
   paymentsFeature,
+  permissionsFeature,
   photosFeature,
   policiesFeature,
   privacyFeature,

@@ -7,8 +7,10 @@ import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip';
 import { useFormat } from '../../ui/format';
 import { Stack } from '../../ui/layout';
+import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
 import { showErrorToast, showToast } from '../../ui/toast';
+import { useSettingsAction } from '../permissions/use-settings-action';
 import { useGiftStrings } from './strings';
 
 interface ContactPickerButtonProps {
@@ -28,6 +30,7 @@ export function ContactPickerButton({ selectedPhone, disabled, onPick }: Contact
   const t = useGiftStrings();
   const format = useFormat();
   const permission = usePermission('contacts');
+  const settingsAction = useSettingsAction();
   const [numberChoices, setNumberChoices] = useState<string[]>([]);
 
   async function pickContact() {
@@ -42,13 +45,7 @@ export function ContactPickerButton({ selectedPhone, disabled, onPick }: Contact
   }
 
   if (permission.state === undefined || permission.state === 'unavailable') return null;
-  if (permission.state === 'denied') {
-    return (
-      <Text variant="caption" color="textMuted">
-        {t('form.contactsDenied')}
-      </Text>
-    );
-  }
+  if (permission.state === 'denied') return <Notice message={t('form.contactsDenied')} action={settingsAction} />;
   return (
     <>
       <Button

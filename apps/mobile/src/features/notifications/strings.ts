@@ -17,7 +17,6 @@ export const useNotificationStrings = defineStrings('notifications', {
     permission: {
       message: '기기 알림이 꺼져 있어 알림함으로만 알려 드려요.',
       allow: '알림 켜기',
-      openSettings: '기기 설정 열기',
     },
     inboxOnly: '신청했어요. 기기 알림이 꺼져 있어 알림함으로 알려 드려요.',
     kinds: {
@@ -46,7 +45,6 @@ export const useNotificationStrings = defineStrings('notifications', {
     permission: {
       message: 'Notifications are off on this device, so they reach only your inbox.',
       allow: 'Turn on notifications',
-      openSettings: 'Open device settings',
     },
     inboxOnly: 'Done. Notifications are off on this device, so look in your inbox.',
     kinds: {

@@ -5,6 +5,7 @@ import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
 import { showToast } from '../../ui/toast';
+import { useSettingsAction } from '../permissions/use-settings-action';
 import { usePhotoStrings } from './strings';
 
 type PhotoSource = 'camera' | 'photoLibrary';
@@ -18,7 +19,7 @@ async function pickPhotos(source: PhotoSource, maxCount: number): Promise<Photo[
 
 export function AccessOffNotice({ source }: { source: PhotoSource | 'all' }) {
   const t = usePhotoStrings();
-  const action = { label: t('openSettings'), onPress: getDeviceServices().system.openSettings };
+  const action = useSettingsAction();
   return <Notice message={t(`denied.${source}`)} action={action} />;
 }
 

@@ -20,7 +20,6 @@ export const usePhotoStrings = defineStrings('photos', {
       photoLibrary: '사진 접근이 꺼져 있어요.',
       all: '카메라와 사진 접근이 꺼져 있어 사진을 첨부할 수 없어요.',
     },
-    openSettings: '설정 열기',
   },
   en: {
     add: 'Add photo',
@@ -41,6 +40,5 @@ export const usePhotoStrings = defineStrings('photos', {
       photoLibrary: 'Photo access is off.',
       all: "Camera and photo access is off, so photos can't be attached.",
     },
-    openSettings: 'Open settings',
   },
 });

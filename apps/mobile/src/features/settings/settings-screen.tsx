@@ -37,6 +37,7 @@ export default function SettingsScreen({ navigation }: ScreenProps<'Settings'>) 
       )}
       <Divider band />
       <Section title={t('about')} gap={0}>
+        <ListRow title={t('permissions')} onPress={() => navigation.navigate('Permissions')} />
         <ListRow title={t('policies')} onPress={() => navigation.navigate('Policies')} />
         <ListRow title={t('version')} value={getDeviceServices().deviceInfo.appVersion} />
       </Section>

@@ -3,6 +3,7 @@ import { Section } from '../../../ui/section';
 import { HomeBroadcasts } from '../../broadcasts/home-broadcasts';
 import { CategoryShortcuts } from '../../catalog/category-shortcuts';
 import { HomeLiveStrip } from '../../live/home-live-strip';
+import { FirstRunNotice } from '../../permissions/first-run-notice';
 import { BannerCarousel } from './banner-carousel';
 import type { HomeSectionData } from './queries';
 import { useHomeStrings } from './strings';
@@ -12,6 +13,7 @@ export function HomeSections({ sections, refetch }: { sections: HomeSectionData;
   const t = useHomeStrings();
   return (
     <>
+      <FirstRunNotice />
       <HomeBroadcasts schedule={sections.schedule} refetch={refetch} />
       <BannerCarousel banners={sections.banners} />
       <HomeLiveStrip streams={sections.liveStreams} />
