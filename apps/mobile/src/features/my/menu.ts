@@ -12,6 +12,7 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Settings from 'lucide-react-native/icons/settings';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Star from 'lucide-react-native/icons/star';
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { Language } from '../../platform/i18n';
 import type { RouteParams } from '../../platform/navigation/routes';
 import type { IconComponent } from '../../ui/icon';
@@ -48,5 +49,6 @@ export const menuGroups = {
   general: [
     { route: 'Policies', icon: FileText, ko: '약관 및 정책', en: 'Terms and policies' },
     { route: 'Settings', icon: Settings, ko: '설정', en: 'Settings' },
+    { route: 'DeleteAccount', icon: UserRoundX, ko: '회원 탈퇴', en: 'Delete account' },
   ],
 } satisfies Record<string, MenuRow[]>;

@@ -120,6 +120,40 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/diagnostics": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Count a batch of error and usage events */
+        post: operations["sendDiagnostics"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/api/staff/diagnostics": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get errors by app version and the funnel from view to paid */
+        get: operations["getDiagnosticReport"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/notifications": {
         parameters: {
             query?: never;
@@ -3800,6 +3834,24 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/api/account/deletion": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Tell whether deleting the account would have to wait */
+        get: operations["previewDeletion"];
+        put?: never;
+        /** End every session and have the account deleted */
+        post: operations["requestDeletion"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/api/staff/dashboard": {
         parameters: {
             query?: never;
@@ -4729,6 +4781,29 @@ export interface components {
             likeCount: number;
             commentCount: number;
             isLiked: boolean;
+        };
+        DiagnosticReportInput: {
+            funnel: {
+                /** @enum {string} */
+                step: "viewed" | "checkout" | "ordered" | "paid";
+                count: number;
+            }[];
+            versions: {
+                appVersion: string;
+                viewCount: number;
+                errorCount: number;
+                crashCount: number;
+            }[];
+            errors: {
+                appVersion: string;
+                fingerprint: string;
+                source: string;
+                errorName: string;
+                position: string;
+                isFatal: boolean;
+                count: number;
+                topDevice: string;
+            }[];
         };
         StaffEventInput: {
             /** @enum {string} */
@@ -5933,6 +6008,29 @@ export interface components {
             commentCount: number;
             isLiked: boolean;
         };
+        DiagnosticReport: {
+            funnel: {
+                /** @enum {string} */
+                step: "viewed" | "checkout" | "ordered" | "paid";
+                count: number;
+            }[];
+            versions: {
+                appVersion: string;
+                viewCount: number;
+                errorCount: number;
+                crashCount: number;
+            }[];
+            errors: {
+                appVersion: string;
+                fingerprint: string;
+                source: string;
+                errorName: string;
+                position: string;
+                isFatal: boolean;
+                count: number;
+                topDevice: string;
+            }[];
+        };
         StaffEvent: {
             /** @enum {string} */
             type: "event" | "experienceGroup";
@@ -6486,6 +6584,74 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["Policy"];
+                };
+            };
+        };
+    };
+    sendDiagnostics: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    platform: "ios" | "android" | "web";
+                    appVersion: string;
+                    osVersion: string | null;
+                    model: string | null;
+                    events: ({
+                        /** @enum {string} */
+                        type: "screenView";
+                        /** @enum {string} */
+                        screen: "Account" | "Addresses" | "BlockedMembers" | "Broadcast" | "BroadcastAlarms" | "CancelOrder" | "Cart" | "Category" | "ChangeName" | "ChangePassword" | "ChangePhone" | "Chat" | "ChatHistory" | "Checkout" | "CheckoutSheet" | "Community" | "Console" | "CouponProducts" | "CouponWallet" | "DeleteAccount" | "Devices" | "Event" | "EventEntries" | "Events" | "FindEmail" | "ForgotPassword" | "GiftLink" | "Gifts" | "Home" | "Inbox" | "Inquiries" | "Inquiry" | "Live" | "LivePlayer" | "Membership" | "My" | "MyReviews" | "NewInquiry" | "NotFound" | "NotificationSettings" | "OrderComplete" | "OrderDetail" | "Orders" | "Permissions" | "Policies" | "Policy" | "Post" | "PostEditor" | "Product" | "ProductInquiries" | "ProductPreview" | "ProductReviews" | "RecentlyViewed" | "Report" | "ResetPassword" | "RestockAlerts" | "ReturnOrder" | "ReviewEditor" | "Search" | "SeenOnTv" | "Settings" | "SignIn" | "SignUp" | "Tv" | "Wishlist";
+                    } | {
+                        /** @enum {string} */
+                        type: "error";
+                        /** @enum {string} */
+                        source: "Account" | "Addresses" | "BlockedMembers" | "Broadcast" | "BroadcastAlarms" | "CancelOrder" | "Cart" | "Category" | "ChangeName" | "ChangePassword" | "ChangePhone" | "Chat" | "ChatHistory" | "Checkout" | "CheckoutSheet" | "Community" | "Console" | "CouponProducts" | "CouponWallet" | "DeleteAccount" | "Devices" | "Event" | "EventEntries" | "Events" | "FindEmail" | "ForgotPassword" | "GiftLink" | "Gifts" | "Home" | "Inbox" | "Inquiries" | "Inquiry" | "Live" | "LivePlayer" | "Membership" | "My" | "MyReviews" | "NewInquiry" | "NotFound" | "NotificationSettings" | "OrderComplete" | "OrderDetail" | "Orders" | "Permissions" | "Policies" | "Policy" | "Post" | "PostEditor" | "Product" | "ProductInquiries" | "ProductPreview" | "ProductReviews" | "RecentlyViewed" | "Report" | "ResetPassword" | "RestockAlerts" | "ReturnOrder" | "ReviewEditor" | "Search" | "SeenOnTv" | "Settings" | "SignIn" | "SignUp" | "Tv" | "Wishlist" | "Alarms" | "Notifications" | "Overlay" | "SignOut" | "StartUp" | "Uncaught" | "Other";
+                        /** @enum {string} */
+                        errorName: "ApiError" | "Error" | "RangeError" | "ReferenceError" | "SyntaxError" | "TypeError" | "Other";
+                        isFatal: boolean;
+                        fingerprint: string;
+                        line: number;
+                        column: number;
+                    })[];
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+        };
+    };
+    getDiagnosticReport: {
+        parameters: {
+            query?: {
+                /** @description KST days, ending with today */
+                dayCount?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DiagnosticReport"];
                 };
             };
         };
@@ -14933,6 +15099,53 @@ export interface operations {
                         id: string;
                     };
                 };
+            };
+        };
+    };
+    previewDeletion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Default Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @description Whether an order, a return or a refund would delay the anonymisation */
+                        hasOpenOrders: boolean;
+                    };
+                };
+            };
+        };
+    };
+    requestDeletion: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    currentPassword: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Default Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
         };
     };

@@ -9,18 +9,20 @@ function createWrongPasswordError(): ApiError {
   return new ApiError('wrongPassword', 'currentPassword does not match');
 }
 
+/** Returns the stored hash that `currentPassword` matches. */
+export async function requireCurrentPassword({ db }: Context, userId: string, currentPassword: string) {
+  const { passwordHash } = await db.selectFrom('users').select('passwordHash').where('id', '=', userId).executeTakeFirstOrThrow();
+  if (!(await verifyPassword(passwordHash, currentPassword))) throw createWrongPasswordError();
+  return passwordHash;
+}
+
 /** Ends the member's other sessions and voids their reset links. */
 export async function changePassword(
   context: Context,
   viewer: Viewer,
   change: PasswordChange,
 ): Promise<void> {
-  const { passwordHash: currentHash } = await context.db
-    .selectFrom('users')
-    .select('passwordHash')
-    .where('id', '=', viewer.id)
-    .executeTakeFirstOrThrow();
-  if (!(await verifyPassword(currentHash, change.currentPassword))) throw createWrongPasswordError();
+  const currentHash = await requireCurrentPassword(context, viewer.id, change.currentPassword);
   const newHash = await hashPassword(change.newPassword);
 
   await runTransaction(context, async (tx) => {

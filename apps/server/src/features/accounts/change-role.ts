@@ -5,7 +5,7 @@ import { runTransaction } from '../../platform/database/transaction.ts';
 import { refreshViewer } from '../../platform/sessions/sessions.ts';
 
 /** Locks every merchandiser, so that two cannot remove each other at once. Call it before any other lock. */
-async function refuseIfLastMerchandiser(tx: TransactionContext, userId: string): Promise<void> {
+export async function refuseIfLastMerchandiser(tx: TransactionContext, userId: string): Promise<void> {
   const merchandisers = await tx.db
     .selectFrom('users')
     .select('id')

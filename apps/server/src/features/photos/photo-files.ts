@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { ImageSizePx } from '@mall/core/contract/images';
 import { addDuration, DAY_MS } from '@mall/core/time/durations';
+import type { Expression } from 'kysely';
 import { requireFound } from '../../platform/api-error.ts';
-import type { Context } from '../../platform/context.ts';
+import type { Context, TransactionContext } from '../../platform/context.ts';
 import { anyRowOf } from '../../platform/database/expressions.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import type { RecurringJob } from '../../platform/jobs/define-job.ts';
@@ -42,24 +43,31 @@ export async function readPhoto(
   return { data: await readImage(media, getMediaKey(photo), sizePx), isPublic: photo.isPublic };
 }
 
-// The rows stay locked until their files are gone, so a concurrent attach fails instead of losing its files.
-function purgeBatch(context: Context): Promise<number> {
-  return runTransaction(context, async ({ db, clock, media }) => {
-    const expiredIds = db
-      .selectFrom('photos')
-      .select('id')
-      .where('recordId', 'is', null)
-      .where('createdAt', '<', addDuration(clock.now(), -UNATTACHED_RETENTION_MS))
-      .limit(PURGE_BATCH_SIZE)
-      .forUpdate()
-      .skipLocked();
+/**
+ * Deletes the photos that `photoIds` selects, and returns their count.
+ * The rows stay locked until their files are gone, so a concurrent attach fails instead of losing its files.
+ */
+export async function deletePhotos({ db, media }: TransactionContext, photoIds: Expression<{ id: string }>): Promise<number> {
     const photos = await db
       .deleteFrom('photos')
-      .where('id', '=', anyRowOf(expiredIds))
+      .where('id', '=', anyRowOf(photoIds))
       .returning(['id', 'userId'])
       .execute();
     await Promise.all(photos.map((photo) => media.remove(getMediaKey(photo))));
     return photos.length;
+}
+
+function purgeBatch(context: Context): Promise<number> {
+  return runTransaction(context, async (tx) => {
+    const expiredIds = tx.db
+      .selectFrom('photos')
+      .select('id')
+      .where('recordId', 'is', null)
+      .where('createdAt', '<', addDuration(tx.clock.now(), -UNATTACHED_RETENTION_MS))
+      .limit(PURGE_BATCH_SIZE)
+      .forUpdate()
+      .skipLocked();
+    return deletePhotos(tx, expiredIds);
   });
 }
 

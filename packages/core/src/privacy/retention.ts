@@ -1,0 +1,3 @@
+export const MAX_DELETION_DAYS = 30;
+export const ORDER_RETENTION_YEARS = 5;
+export const COMPLAINT_RETENTION_YEARS = 3;
