@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { Chart } from '../../ui/chart';
-import { Stack } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
-import { SelectChip } from '../../ui/select-chip';
 import { ConsolePage } from '../console/console-page';
 import { HolidayCoverageNotice } from '../delivery/staff/holiday-coverage-notice';
 import { BroadcastPanel } from './broadcast-panel';
@@ -10,14 +8,12 @@ import { CouponPanel } from './coupon-panel';
 import { FirstReplyPanel } from './first-reply-panel';
 import { LowStockPanel } from './low-stock-panel';
 import { Panel, PanelRow } from './panel';
+import { DEFAULT_DAY_COUNT, PeriodChip } from './period-chip';
 import { useDashboard, type Dashboard } from './queries';
 import { SalesSummary } from './sales-summary';
 import { useDashboardStrings } from './strings';
 import { useDashboardFormat } from './use-dashboard-format';
 import { WaitingQueues } from './waiting-queues';
-
-const DAY_COUNTS = [7, 30, 90];
-const DEFAULT_DAY_COUNT = 30;
 
 function DashboardPanels({ days, coupons, lowStock }: Dashboard) {
   const t = useDashboardStrings();
@@ -60,13 +56,10 @@ export default function DashboardSection() {
   const t = useDashboardStrings();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const query = useDashboard(dayCount);
-  const periods = DAY_COUNTS.map((count) => ({ value: count, label: t('lastDays', { count }) }));
   return (
     <ConsolePage
       actions={
-        <Stack paddingX={12}>
-          <SelectChip label={t('period')} options={periods} value={dayCount} onChange={setDayCount} />
-        </Stack>
+        <PeriodChip dayCount={dayCount} onChange={setDayCount} />
       }
     >
       <HolidayCoverageNotice />
