@@ -2,7 +2,11 @@ import { createProduct } from '@mall/dev-server/fixtures/catalog';
 import { createUser } from '@mall/dev-server/fixtures/users';
 import { expect, expectAccessible, signIn, test } from './support/index.ts';
 
-test('a broken screen leaves the app usable, and staff see its error', async ({ page, server, openSecondBrowser }) => {
+test('a broken screen leaves the app usable, and staff see its error', async ({
+  page,
+  server,
+  openSecondBrowser,
+}) => {
   const product = await createProduct(server.context);
   // A reply without its fields makes the screen throw while it renders.
   await page.route(`**/api/products/${product.id}*`, (route) => route.fulfill({ json: {} }));
@@ -15,7 +19,9 @@ test('a broken screen leaves the app usable, and staff see its error', async ({ 
   await expect(page.getByRole('button', { name: 'Sign up' })).toBeVisible();
 
   await page.clock.fastForward('00:30');
-  await expect.poll(() => server.db.selectFrom('appErrorCounts').select('source').execute()).toEqual([{ source: 'Product' }]);
+  await expect
+    .poll(() => server.db.selectFrom('appErrorCounts').select('source').execute())
+    .toEqual([{ source: 'Product' }]);
 
   const staffPage = await openSecondBrowser({ viewport: { width: 1280, height: 800 } });
   await signIn(staffPage, await createUser(server.context, { role: 'merchandiser' }));

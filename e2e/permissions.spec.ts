@@ -19,11 +19,20 @@ test('the first-run notice leads to the reasons and states, and stays dismissed'
   await expect(page.getByText('App permissions')).toBeHidden();
 });
 
-test('all denied: a shopper signs up, gifts, chats and reviews with every optional permission refused', async ({ page, server }) => {
+test('all denied: a shopper signs up, gifts, chats and reviews with every optional permission refused', async ({
+  page,
+  server,
+}) => {
   const getButton = (name) => page.getByRole('button', { name, exact: true });
   const getField = (name) => page.getByRole('textbox', { name, exact: true });
   const product = await createProduct(server.context);
-  await setPermissions(page, { camera: 'denied', photoLibrary: 'denied', contacts: 'denied', notifications: 'denied', biometrics: 'denied' });
+  await setPermissions(page, {
+    camera: 'denied',
+    photoLibrary: 'denied',
+    contacts: 'denied',
+    notifications: 'denied',
+    biometrics: 'denied',
+  });
 
   await test.step('sign up', async () => {
     await page.goto('/my');

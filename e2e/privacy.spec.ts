@@ -27,7 +27,10 @@ test('a guest reads the public page, signs in and deletes their account', async 
   expect(await server.db.selectFrom('users').select('email').execute()).toEqual([{ email: null }]);
 });
 
-test('a member with an open order is warned, corrects the password and is signed out', async ({ page, server }) => {
+test('a member with an open order is warned, corrects the password and is signed out', async ({
+  page,
+  server,
+}) => {
   const member = await createUserWithPassword(server.context);
   await createOrder(server.context, member, [{ productId: (await createProduct(server.context)).id }]);
   await signIn(page, member);

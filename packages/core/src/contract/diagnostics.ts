@@ -19,7 +19,10 @@ const diagnosticEventSchema = z.discriminatedUnion('type', [
     source: z.enum(ERROR_SOURCES),
     errorName: z.enum(ERROR_NAMES),
     isFatal: z.boolean(),
-    fingerprint: z.string().length(6).regex(/^[0-9a-f]+$/),
+    fingerprint: z
+      .string()
+      .length(6)
+      .regex(/^[0-9a-f]+$/),
     line: stackPositionSchema,
     column: stackPositionSchema,
   }),

@@ -20,5 +20,8 @@ test('the message affects no field', () => {
 });
 
 test('an unknown source and a thrown string are reported as Other', () => {
-  expect(buildErrorEvent('kim@example.com', '김온샵', true)).toMatchObject({ source: 'Other', errorName: 'Other' });
+  expect(buildErrorEvent('kim@example.com', '김온샵', true)).toMatchObject({
+    source: 'Other',
+    errorName: 'Other',
+  });
 });

@@ -57,11 +57,7 @@ export default function DashboardSection() {
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const query = useDashboard(dayCount);
   return (
-    <ConsolePage
-      actions={
-        <PeriodChip dayCount={dayCount} onChange={setDayCount} />
-      }
-    >
+    <ConsolePage actions={<PeriodChip dayCount={dayCount} onChange={setDayCount} />}>
       <HolidayCoverageNotice />
       <QueryView query={query}>{(dashboard) => <DashboardPanels {...dashboard} />}</QueryView>
     </ConsolePage>

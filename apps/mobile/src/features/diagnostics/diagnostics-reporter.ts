@@ -11,7 +11,8 @@ const SEND_INTERVAL_MS = 30_000;
 
 function watchReportedErrors() {
   function queueReports() {
-    for (const { error, source } of takeErrorReports()) void queueEvent(buildErrorEvent(error, source, false));
+    for (const { error, source } of takeErrorReports())
+      void queueEvent(buildErrorEvent(error, source, false));
   }
 
   queueReports();

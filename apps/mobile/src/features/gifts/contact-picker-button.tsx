@@ -45,7 +45,8 @@ export function ContactPickerButton({ selectedPhone, disabled, onPick }: Contact
   }
 
   if (permission.state === undefined || permission.state === 'unavailable') return null;
-  if (permission.state === 'denied') return <Notice message={t('form.contactsDenied')} action={settingsAction} />;
+  if (permission.state === 'denied')
+    return <Notice message={t('form.contactsDenied')} action={settingsAction} />;
   return (
     <>
       <Button

@@ -11,6 +11,8 @@ export function useConfirmAlert() {
 
   return async (confirmationText: string) => {
     const state = permission.state === 'undetermined' ? await permission.request() : permission.state;
-    showToast(state === 'granted' ? confirmationText : t('inboxOnly'), { action: state === 'denied' ? settingsAction : undefined });
+    showToast(state === 'granted' ? confirmationText : t('inboxOnly'), {
+      action: state === 'denied' ? settingsAction : undefined,
+    });
   };
 }

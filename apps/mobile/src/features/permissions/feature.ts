@@ -7,5 +7,7 @@ declare module '../../platform/navigation/routes' {
 }
 
 export const permissionsFeature: Feature = {
-  screens: { Permissions: { path: 'permissions', access: 'guest', load: () => import('./permissions-screen') } },
+  screens: {
+    Permissions: { path: 'permissions', access: 'guest', load: () => import('./permissions-screen') },
+  },
 };

@@ -17,8 +17,18 @@ export function FirstRunNotice() {
     <Stack paddingX={16} paddingY={8}>
       <Notice icon={ShieldCheck} title={t('title')} message={t('firstRun')}>
         <Row wrap justify="flex-end" gap={8}>
-          <Button variant="text" size="small" label={t('showReasons')} onPress={() => navigation.navigate('Permissions')} />
-          <Button variant="secondary" size="small" label={t('dismiss')} onPress={() => setPreferences({ isPermissionNoticeDismissed: true })} />
+          <Button
+            variant="text"
+            size="small"
+            label={t('showReasons')}
+            onPress={() => navigation.navigate('Permissions')}
+          />
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('dismiss')}
+            onPress={() => setPreferences({ isPermissionNoticeDismissed: true })}
+          />
         </Row>
       </Notice>
     </Stack>

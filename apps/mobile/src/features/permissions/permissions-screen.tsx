@@ -15,7 +15,12 @@ import { Section } from '../../ui/section';
 import { usePermissionStrings } from './strings';
 import { useSettingsAction } from './use-settings-action';
 
-const tonesByState = { granted: 'brand', denied: 'warning', undetermined: 'neutral', unavailable: 'neutral' } as const;
+const tonesByState = {
+  granted: 'brand',
+  denied: 'warning',
+  undetermined: 'neutral',
+  unavailable: 'neutral',
+} as const;
 
 function PermissionRow({ name, icon }: { name: PermissionName; icon: IconComponent }) {
   const t = usePermissionStrings();
@@ -25,7 +30,13 @@ function PermissionRow({ name, icon }: { name: PermissionName; icon: IconCompone
       icon={icon}
       title={t(`${name}.name`)}
       description={t(`${name}.reason`)}
-      trailing={state && <Stack><Badge label={t(`state.${state}`)} tone={tonesByState[state]} /></Stack>}
+      trailing={
+        state && (
+          <Stack>
+            <Badge label={t(`state.${state}`)} tone={tonesByState[state]} />
+          </Stack>
+        )
+      }
     />
   );
 }

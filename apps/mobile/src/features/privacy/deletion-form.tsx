@@ -21,7 +21,12 @@ export function DeletionForm() {
   });
 
   async function confirmAndDelete(body: ApiBody<'/api/account/deletion'>) {
-    const isConfirmed = await askConfirmation({ title: t('question'), message: t('irreversible'), confirmLabel: t('submit'), destructive: true });
+    const isConfirmed = await askConfirmation({
+      title: t('question'),
+      message: t('irreversible'),
+      confirmLabel: t('submit'),
+      destructive: true,
+    });
     if (!isConfirmed) return;
     await api.post('/api/account/deletion', { body });
     openTab('My');
@@ -39,9 +44,20 @@ export function DeletionForm() {
   return (
     <Section gap={16}>
       {preview?.hasOpenOrders && <Notice tone="warning" message={t('openOrders')} />}
-      <TextField label={t('password')} kind="password" onSubmitEditing={form.submit} {...form.field('currentPassword')} />
+      <TextField
+        label={t('password')}
+        kind="password"
+        onSubmitEditing={form.submit}
+        {...form.field('currentPassword')}
+      />
       <FormError form={form} />
-      <Button variant="danger" label={t('submit')} loading={form.isSubmitting} requiresNetwork onPress={form.submit} />
+      <Button
+        variant="danger"
+        label={t('submit')}
+        loading={form.isSubmitting}
+        requiresNetwork
+        onPress={form.submit}
+      />
     </Section>
   );
 }

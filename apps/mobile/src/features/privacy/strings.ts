@@ -4,10 +4,12 @@ export const usePrivacyStrings = defineStrings('privacy', {
   ko: {
     title: '회원 탈퇴',
     heading: '온샵 계정과 개인정보를 삭제해요',
-    timing: '모든 기기에서 바로 로그아웃돼요. 진행 중인 주문이 끝나는 대로, 늦어도 {{count}}일 안에 삭제해요.',
+    timing:
+      '모든 기기에서 바로 로그아웃돼요. 진행 중인 주문이 끝나는 대로, 늦어도 {{count}}일 안에 삭제해요.',
     erased: {
       title: '삭제하는 정보',
-      description: '이름, 이메일, 휴대폰 번호, 배송지, 쿠폰, 장바구니, 찜, 알림, 응모 내역과 내가 올린 리뷰, 글, 댓글, 사진',
+      description:
+        '이름, 이메일, 휴대폰 번호, 배송지, 쿠폰, 장바구니, 찜, 알림, 응모 내역과 내가 올린 리뷰, 글, 댓글, 사진',
     },
     retained: {
       title: '법에 따라 보관하는 정보',
@@ -19,7 +21,8 @@ export const usePrivacyStrings = defineStrings('privacy', {
     },
     privacyNotice: '개인정보 처리방침',
     signIn: '로그인하고 계속하기',
-    openOrders: '진행 중인 주문이나 환불이 있어요. 탈퇴해도 계속 처리하지만, 조회·반품·환불 계좌 등록은 고객센터에 전화해야 해요.',
+    openOrders:
+      '진행 중인 주문이나 환불이 있어요. 탈퇴해도 계속 처리하지만, 조회·반품·환불 계좌 등록은 고객센터에 전화해야 해요.',
     password: '비밀번호',
     submit: '탈퇴하기',
     question: '정말 탈퇴할까요?',
@@ -29,10 +32,12 @@ export const usePrivacyStrings = defineStrings('privacy', {
   en: {
     title: 'Delete account',
     heading: 'Delete your OnShop account and data',
-    timing: 'Every device is signed out at once. Your data is erased as soon as your open orders close, and within {{count}} days at most.',
+    timing:
+      'Every device is signed out at once. Your data is erased as soon as your open orders close, and within {{count}} days at most.',
     erased: {
       title: 'What we erase',
-      description: 'Your name, email, mobile number, addresses, coupons, cart, wishlist, notifications and entries, and your reviews, posts, comments and their photos.',
+      description:
+        'Your name, email, mobile number, addresses, coupons, cart, wishlist, notifications and entries, and your reviews, posts, comments and their photos.',
     },
     retained: {
       title: 'What the law has us keep',
@@ -40,11 +45,13 @@ export const usePrivacyStrings = defineStrings('privacy', {
       orders: 'Orders, payments and deliveries',
       complaints: 'Chats and inquiries',
       years: '{{count}} years',
-      phoneHash: "A hash of your mobile number stays, so joining again with it won't bring new welcome coupons.",
+      phoneHash:
+        "A hash of your mobile number stays, so joining again with it won't bring new welcome coupons.",
     },
     privacyNotice: 'Privacy notice',
     signIn: 'Sign in to continue',
-    openOrders: "You have an open order or refund. It still goes ahead, but you'll need to call customer service to track it, return it or give a refund account.",
+    openOrders:
+      "You have an open order or refund. It still goes ahead, but you'll need to call customer service to track it, return it or give a refund account.",
     password: 'Password',
     submit: 'Delete my account',
     question: 'Delete your account?',

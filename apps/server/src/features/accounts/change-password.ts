@@ -11,7 +11,11 @@ function createWrongPasswordError(): ApiError {
 
 /** Returns the stored hash that `currentPassword` matches. */
 export async function requireCurrentPassword({ db }: Context, userId: string, currentPassword: string) {
-  const { passwordHash } = await db.selectFrom('users').select('passwordHash').where('id', '=', userId).executeTakeFirstOrThrow();
+  const { passwordHash } = await db
+    .selectFrom('users')
+    .select('passwordHash')
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow();
   if (!(await verifyPassword(passwordHash, currentPassword))) throw createWrongPasswordError();
   return passwordHash;
 }

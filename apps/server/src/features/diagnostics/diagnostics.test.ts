@@ -10,7 +10,15 @@ const { context, clock } = server;
 afterAll(server.close);
 
 const device = { platform: 'android', appVersion: '1.0.0', osVersion: '16', model: 'SM-S938N' };
-const cartError = { type: 'error', source: 'Cart', errorName: 'TypeError', isFatal: false, fingerprint: '00c0de', line: 1, column: 420 };
+const cartError = {
+  type: 'error',
+  source: 'Cart',
+  errorName: 'TypeError',
+  isFatal: false,
+  fingerprint: '00c0de',
+  line: 1,
+  column: 420,
+};
 
 function advanceDays(dayCount) {
   clock.set(addDuration(clock.now(), dayCount * DAY_MS));
@@ -21,7 +29,10 @@ function buildViews(...screens) {
 }
 
 function sendBatch(overrides, member?) {
-  return server.request('POST', '/api/diagnostics', { as: member, body: { ...device, events: [cartError], ...overrides } });
+  return server.request('POST', '/api/diagnostics', {
+    as: member,
+    body: { ...device, events: [cartError], ...overrides },
+  });
 }
 
 async function getTodaysReport() {
@@ -68,7 +79,9 @@ test.each(['Kim Minji', '김민지', 'kim@example.com', '01012345678', '010.1234
   async (value) => {
     const batches = [
       ...[...Object.keys(device), 'userId'].map((field) => ({ [field]: value })),
-      ...[...Object.keys(cartError), 'message'].map((field) => ({ events: [{ ...cartError, [field]: value }] })),
+      ...[...Object.keys(cartError), 'message'].map((field) => ({
+        events: [{ ...cartError, [field]: value }],
+      })),
       { events: buildViews(value) },
     ];
     const member = await createUser(context);

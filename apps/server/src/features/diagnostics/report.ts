@@ -8,7 +8,11 @@ import { getDashboard } from '../dashboard/get-dashboard.ts';
 const MAX_VERSION_COUNT = 20;
 const MAX_ERROR_COUNT = 50;
 
-async function getFunnel(context: Context, firstDay: Day, dayCount: number): Promise<DiagnosticReport['funnel']> {
+async function getFunnel(
+  context: Context,
+  firstDay: Day,
+  dayCount: number,
+): Promise<DiagnosticReport['funnel']> {
   const screens = await context.db
     .selectFrom('screenViewCounts')
     .select((eb) => ['screen', eb.fn.sum<number>('eventCount').as('viewCount')])

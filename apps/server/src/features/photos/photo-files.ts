@@ -47,14 +47,17 @@ export async function readPhoto(
  * Deletes the photos that `photoIds` selects, and returns their count.
  * The rows stay locked until their files are gone, so a concurrent attach fails instead of losing its files.
  */
-export async function deletePhotos({ db, media }: TransactionContext, photoIds: Expression<{ id: string }>): Promise<number> {
-    const photos = await db
-      .deleteFrom('photos')
-      .where('id', '=', anyRowOf(photoIds))
-      .returning(['id', 'userId'])
-      .execute();
-    await Promise.all(photos.map((photo) => media.remove(getMediaKey(photo))));
-    return photos.length;
+export async function deletePhotos(
+  { db, media }: TransactionContext,
+  photoIds: Expression<{ id: string }>,
+): Promise<number> {
+  const photos = await db
+    .deleteFrom('photos')
+    .where('id', '=', anyRowOf(photoIds))
+    .returning(['id', 'userId'])
+    .execute();
+  await Promise.all(photos.map((photo) => media.remove(getMediaKey(photo))));
+  return photos.length;
 }
 
 function purgeBatch(context: Context): Promise<number> {

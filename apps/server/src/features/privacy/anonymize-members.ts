@@ -20,9 +20,22 @@ const ANONYMOUS_PROFILE = {
 
 /** The tables whose rows can be deleted by `userId` with no counter or file to update. */
 const MEMBER_TABLES = [
-  'addresses', 'broadcastAlarms', 'cartLines', 'consents', 'contentReports', 'eventEntries', 'heldNoticeRecipients',
-  'idempotencyKeys', 'liveAlarms', 'liveChatAuthors', 'liveMessages', 'memberBlocks', 'mutedNotificationKinds',
-  'notifications', 'passwordResets', 'savedProducts',
+  'addresses',
+  'broadcastAlarms',
+  'cartLines',
+  'consents',
+  'contentReports',
+  'eventEntries',
+  'heldNoticeRecipients',
+  'idempotencyKeys',
+  'liveAlarms',
+  'liveChatAuthors',
+  'liveMessages',
+  'memberBlocks',
+  'mutedNotificationKinds',
+  'notifications',
+  'passwordResets',
+  'savedProducts',
 ] as const;
 
 // The only job whose payload holds a personal detail rather than an id.
@@ -60,9 +73,17 @@ async function anonymizeMember(context: Context, userId: string): Promise<void> 
     await lockMember(tx, userId);
     await eraseProfile(tx, userId);
     for (const table of MEMBER_TABLES) await tx.db.deleteFrom(table).where('userId', '=', userId).execute();
-    await tx.db.deleteFrom('userCoupons').where('userId', '=', userId).where('usedOrderId', 'is', null).execute();
+    await tx.db
+      .deleteFrom('userCoupons')
+      .where('userId', '=', userId)
+      .where('usedOrderId', 'is', null)
+      .execute();
     await eraseContent(tx, userId);
-    await tx.db.updateTable('accountDeletions').set({ anonymizedAt: tx.clock.now() }).where('userId', '=', userId).execute();
+    await tx.db
+      .updateTable('accountDeletions')
+      .set({ anonymizedAt: tx.clock.now() })
+      .where('userId', '=', userId)
+      .execute();
     announceQueueChange(tx);
   });
 }

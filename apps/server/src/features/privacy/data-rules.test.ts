@@ -43,8 +43,16 @@ await writeReview(context, otherMember, product.id, { rating: 5 });
 await server.runQueuedJobs();
 const otherMembersRows = (await Promise.all(personalTables.map(listRows))).flat();
 
-const member = await createUserWithPassword(context, { name: '남궁삭제', biometricEnabled: true, level: 'gold' });
-await createDataInEveryFeature(server, member, { productId: product.id, postId: post.id, otherUserId: otherMember.id });
+const member = await createUserWithPassword(context, {
+  name: '남궁삭제',
+  biometricEnabled: true,
+  level: 'gold',
+});
+await createDataInEveryFeature(server, member, {
+  productId: product.id,
+  postId: post.id,
+  otherUserId: otherMember.id,
+});
 const otherUserIds = (await queryValues('select id as value from users')).filter((id) => id !== member.id);
 
 /** A row that names no user, such as an order line, is the member's if it did not exist before them. */
@@ -62,7 +70,9 @@ async function filterTables(tables, matchesRow) {
 async function listTablesWithDetails() {
   const tables = await queryValues(`
     select schemaname || '.' || tablename as value from pg_tables where schemaname in ('public', 'pgboss') order by 1`);
-  return filterTables(tables, (row) => [member.name, member.email, member.phone].some((detail) => row.includes(detail)));
+  return filterTables(tables, (row) =>
+    [member.name, member.email, member.phone].some((detail) => row.includes(detail)),
+  );
 }
 
 function listPhotoDirectories() {
@@ -82,14 +92,21 @@ test('every column has exactly one rule', async () => {
     where table_schema = 'public' and table_type = 'BASE TABLE' and table_name not like 'kysely_migration%'`);
   const classifiedColumns = Object.values(columnRules)
     .flatMap((tables) => Object.entries(tables))
-    .flatMap(([table, names]) => names.trim().split(/\s+/).map((name) => `${table}.${name}`));
+    .flatMap(([table, names]) =>
+      names
+        .trim()
+        .split(/\s+/)
+        .map((name) => `${table}.${name}`),
+    );
   expect(classifiedColumns.toSorted()).toEqual(columns.toSorted());
 });
 
 test('every directory of the media store has a rule', async () => {
   await storePicture(context, await createJpeg());
   await context.media.write(`${getRecordingDirectory('stream')}/index.m3u8`, Buffer.from(''));
-  expect((await readdir(context.settings.MEDIA_DIRECTORY)).toSorted()).toEqual(Object.keys(fileRules).toSorted());
+  expect((await readdir(context.settings.MEDIA_DIRECTORY)).toSorted()).toEqual(
+    Object.keys(fileRules).toSorted(),
+  );
 });
 
 describe('before the request', () => {
@@ -110,7 +127,14 @@ describe('30 days after the request', () => {
 
   test('the profile is blank, although orders are still open', async () => {
     const user = await db.selectFrom('users').selectAll().where('id', '=', member.id).executeTakeFirst();
-    expect(user).toMatchObject({ name: '탈퇴 회원', email: null, phone: null, passwordHash: null, level: 'welcome', biometricEnabled: false });
+    expect(user).toMatchObject({
+      name: '탈퇴 회원',
+      email: null,
+      phone: null,
+      passwordHash: null,
+      level: 'welcome',
+      biometricEnabled: false,
+    });
   });
 
   test('only complaints and orders remain', async () => {
@@ -133,8 +157,12 @@ describe('30 days after the request', () => {
   });
 
   test('ratings and counters count the other member alone', async () => {
-    expect(await db.selectFrom('productRatings').selectAll().execute()).toMatchObject([{ reviewCount: 1, ratingSum: 5, ratingCounts: [0, 0, 0, 0, 1] }]);
-    expect(await db.selectFrom('posts').selectAll().execute()).toMatchObject([{ likeCount: 0, commentCount: 1 }]);
+    expect(await db.selectFrom('productRatings').selectAll().execute()).toMatchObject([
+      { reviewCount: 1, ratingSum: 5, ratingCounts: [0, 0, 0, 0, 1] },
+    ]);
+    expect(await db.selectFrom('posts').selectAll().execute()).toMatchObject([
+      { likeCount: 0, commentCount: 1 },
+    ]);
   });
 
   test('the books balance', async () => {

@@ -21,7 +21,13 @@ async function lockAffectedPosts({ db }: TransactionContext, userId: string): Pr
     .select('postId')
     .where('userId', '=', userId)
     .union(db.selectFrom('postComments').select('postId').where('userId', '=', userId));
-  await db.selectFrom('posts').select('id').where('id', '=', anyRowOf(postIds)).orderBy('id').forNoKeyUpdate().execute();
+  await db
+    .selectFrom('posts')
+    .select('id')
+    .where('id', '=', anyRowOf(postIds))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
 }
 
 async function eraseCommunityActivity(tx: TransactionContext, userId: string): Promise<void> {
@@ -29,7 +35,11 @@ async function eraseCommunityActivity(tx: TransactionContext, userId: string): P
   await tx.db.deleteFrom('posts').where('userId', '=', userId).execute();
   await tx.db.deleteFrom('memberBlocks').where('blockedUserId', '=', userId).execute();
 
-  const likes = await tx.db.deleteFrom('postLikes').where('userId', '=', userId).returning('postId').execute();
+  const likes = await tx.db
+    .deleteFrom('postLikes')
+    .where('userId', '=', userId)
+    .returning('postId')
+    .execute();
   for (const { postId } of likes) await adjustPostCount(tx, postId, 'likeCount', -1);
 
   const comments = await tx.db

@@ -1,4 +1,9 @@
-import { createUserWithPassword, generatePhone, TEST_PASSWORD, verifyPhone } from '@mall/dev-server/fixtures/accounts';
+import {
+  createUserWithPassword,
+  generatePhone,
+  TEST_PASSWORD,
+  verifyPhone,
+} from '@mall/dev-server/fixtures/accounts';
 import { createTransferOrder, makeDeposit } from '@mall/dev-server/fixtures/bank-transfers';
 import { createProduct } from '@mall/dev-server/fixtures/catalog';
 import { createCoupon } from '@mall/dev-server/fixtures/coupons';
@@ -19,7 +24,11 @@ const lines = [{ productId: (await createProduct(context)).id }];
 
 async function isAnonymizedByNextRun(member) {
   await anonymizeMembersJob.run(context);
-  const user = await db.selectFrom('users').select('email').where('id', '=', member.id).executeTakeFirstOrThrow();
+  const user = await db
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', member.id)
+    .executeTakeFirstOrThrow();
   return user.email === null;
 }
 
@@ -43,7 +52,9 @@ test('a request ends sessions and sign-ins at once', async () => {
   expect((await requestDeletion(server, member)).statusCode).toBe(204);
 
   expect((await request('GET', '/api/account', { as: member })).statusCode).toBe(401);
-  const signIn = await request('POST', '/api/session', { body: { email: member.email, password: TEST_PASSWORD } });
+  const signIn = await request('POST', '/api/session', {
+    body: { email: member.email, password: TEST_PASSWORD },
+  });
   expect(signIn.json().code).toBe('accountBeingDeleted');
 });
 
@@ -80,7 +91,9 @@ test('anonymisation waits until a refund is sent', async () => {
 
 test('anonymisation waits for an open return', async () => {
   const member = await createUserWithPassword(context);
-  await createClaim(context, await createOrder(context, member, lines, { status: 'delivered' }), { kind: 'return' });
+  await createClaim(context, await createOrder(context, member, lines, { status: 'delivered' }), {
+    kind: 'return',
+  });
   await requestDeletion(server, member);
   expect(await isAnonymizedByNextRun(member)).toBe(false);
 });

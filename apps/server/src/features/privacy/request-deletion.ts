@@ -10,13 +10,21 @@ import { refuseIfLastMerchandiser } from '../accounts/change-role.ts';
 const MAX_DELAY_MS = MAX_DELETION_DAYS * DAY_MS - HOUR_MS;
 
 /** Ends the member's sessions, staff role and consents, and leaves the rest to `anonymizeMembersJob`. */
-export async function requestDeletion(context: Context, userId: string, currentPassword: string): Promise<void> {
+export async function requestDeletion(
+  context: Context,
+  userId: string,
+  currentPassword: string,
+): Promise<void> {
   await requireCurrentPassword(context, userId, currentPassword);
 
   await runTransaction(context, async (tx) => {
     const now = tx.clock.now();
     await refuseIfLastMerchandiser(tx, userId);
-    await tx.db.updateTable('users').set({ deletionRequestedAt: now, role: 'member' }).where('id', '=', userId).execute();
+    await tx.db
+      .updateTable('users')
+      .set({ deletionRequestedAt: now, role: 'member' })
+      .where('id', '=', userId)
+      .execute();
     await tx.db
       .insertInto('accountDeletions')
       .values({ userId, dueAt: addDuration(now, MAX_DELAY_MS) })

@@ -24,7 +24,10 @@ function FunnelPanel({ funnel }: DiagnosticReport) {
         const rate = viewCount === 0 ? 0 : count / viewCount;
         return (
           <Stack key={step} gap={4}>
-            <KeyValue label={t(`step.${step}`)} value={`${format.number(count)} (${(rate * 100).toFixed(1)}%)`} />
+            <KeyValue
+              label={t(`step.${step}`)}
+              value={`${format.number(count)} (${(rate * 100).toFixed(1)}%)`}
+            />
             <ProgressBar label={t(`step.${step}`)} value={rate} />
           </Stack>
         );
@@ -43,7 +46,10 @@ function VersionsPanel({ versions }: DiagnosticReport) {
         <ListRow
           key={appVersion}
           title={t('version', { appVersion })}
-          description={t('versionCounts', { views: format.number(viewCount), crashes: format.number(crashCount) })}
+          description={t('versionCounts', {
+            views: format.number(viewCount),
+            crashes: format.number(crashCount),
+          })}
           value={t('errorCount', { count: errorCount, formattedCount: format.number(errorCount) })}
         />
       ))}

@@ -18,7 +18,12 @@ export const useDiagnosticStrings = defineStrings('diagnostics', {
   en: {
     funnel: 'From view to paid',
     funnelNote: 'Counts are of times, not people. Rates are of product views.',
-    step: { viewed: 'Product viewed', checkout: 'Checkout opened', ordered: 'Order placed', paid: 'Order paid' },
+    step: {
+      viewed: 'Product viewed',
+      checkout: 'Checkout opened',
+      ordered: 'Order placed',
+      paid: 'Order paid',
+    },
     versions: 'Errors by version',
     version: 'Version {{appVersion}}',
     versionCounts: 'Screen views {{views}} · Crashes {{crashes}}',
