@@ -1,0 +1,193 @@
+import { readFile } from 'node:fs/promises';
+import { createAddress } from '@mall/dev-server/fixtures/addresses';
+import { createCategory, createSeller } from '@mall/dev-server/fixtures/catalog';
+import { createUser } from '@mall/dev-server/fixtures/users';
+import type { TestServer } from '@mall/dev-server/testing/test-server';
+import { createFirstMerchandiser } from '@mall/server/features/accounts/create-first-merchandiser';
+import type { Page } from '@playwright/test';
+import { expect, expectAccessible, signIn, test } from './support/index.ts';
+
+function tapButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function fillFields(page: Page, valuesByLabel: Record<string, string>) {
+  for (const [label, value] of Object.entries(valuesByLabel)) {
+    await page.getByRole('textbox', { name: label, exact: true }).fill(value);
+  }
+}
+
+async function chooseOption(page: Page, label: string, option: string) {
+  await page
+    .getByRole('button', { name: new RegExp(`^${label},`) })
+    .last()
+    .click();
+  await page.getByRole('dialog').getByText(option, { exact: true }).click();
+}
+
+async function saveRecord(page: Page) {
+  await tapButton(page, 'Save');
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+}
+
+async function uploadCsv(page: Page, buffer: Buffer) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await tapButton(page, 'Choose a file');
+  await (await fileChooser).setFiles({ name: '자료.csv', mimeType: 'text/csv', buffer });
+  await tapButton(page, 'Check the file');
+}
+
+async function applyImport(page: Page, server: TestServer) {
+  await tapButton(page, 'Apply');
+  await expect(page.getByRole('progressbar', { name: 'Applying' })).toBeVisible();
+  await server.runQueuedJobs();
+  await expect(page.getByText('The whole file was applied.')).toBeVisible();
+}
+
+async function importCsv(page: Page, server: TestServer, kind: string, text: string) {
+  await page.goto('/staff/imports/new');
+  await page.getByRole('tab', { name: kind }).click();
+  await uploadCsv(page, Buffer.from(text));
+  await applyImport(page, server);
+}
+
+test('empty mall: staff open it, and a bank transfer order is paid, shipped and delivered', async ({
+  page,
+  server,
+  openSecondBrowser,
+}) => {
+  test.slow();
+  const staffPage = await openSecondBrowser({ viewport: { width: 1280, height: 800 } });
+
+  await test.step('the first merchandiser signs in', async () => {
+    const email = 'owner@example.com';
+    const password = await createFirstMerchandiser(server.context, { email, name: '박대표' });
+    await staffPage.goto('/staff/sellers/new');
+    await fillFields(staffPage, { Email: email, Password: password });
+    await tapButton(staffPage, 'Sign in');
+  });
+
+  await test.step('staff create a seller and a category', async () => {
+    await fillFields(staffPage, {
+      'Business name': '예시상회',
+      Representative: '김예시',
+      'Business number': '1234567890',
+      'Mail-order registration': '2027-서울중구-0001',
+      Address: '서울 중구 예시로 1',
+      Phone: '02-123-4567',
+      Email: 'seller@example.com',
+    });
+    await saveRecord(staffPage);
+    await staffPage.goto('/staff/categories/new');
+    await fillFields(staffPage, { 'Korean name': '식품', 'English name': 'Food' });
+    await saveRecord(staffPage);
+  });
+
+  await test.step('staff create a product', async () => {
+    await staffPage.goto('/staff/products/new');
+    await fillFields(staffPage, {
+      Title: '햅쌀 10kg',
+      'Product code': 'RICE',
+      'List price': '70,000',
+      'Sale price': '60,000',
+      'Opening stock': '10',
+    });
+    await chooseOption(staffPage, 'Status', 'On sale');
+    await chooseOption(staffPage, 'Category', '식품');
+    await chooseOption(staffPage, 'Seller', '예시상회');
+    await saveRecord(staffPage);
+  });
+
+  await test.step('staff create a coupon and a broadcast', async () => {
+    await staffPage.goto('/staff/coupons/new');
+    await fillFields(staffPage, { Name: '오픈 기념', Discount: '5,000' });
+    await saveRecord(staffPage);
+    await staffPage.goto('/staff/schedule');
+    await tapButton(staffPage, 'Add broadcast');
+    await tapButton(staffPage, /^Start,/);
+    await fillFields(staffPage, { 'Hour (0–23)': '14', Minute: '0' });
+    await tapButton(staffPage, 'OK');
+    await fillFields(staffPage, { Title: '첫 방송' });
+    await chooseOption(staffPage, 'Products', '햅쌀 10kg');
+    await staffPage.keyboard.press('Escape');
+    await saveRecord(staffPage);
+  });
+
+  const accountNumber = await test.step('a shopper buys with the coupon, by bank transfer', async () => {
+    const shopper = await createUser(server.context);
+    await createAddress(server.context, shopper);
+    await signIn(page, shopper);
+    await page.goto('/');
+    await page.getByText('햅쌀 10kg').last().click();
+    await expect(page).toHaveURL(/\/products\//);
+    await page.getByRole('button', { name: 'Buy now' }).click();
+    await page.getByRole('radio', { name: /Bank transfer/ }).click();
+    await tapButton(page, 'Pay 55,000 won');
+    return page.getByText(/^\d{14}$/).innerText();
+  });
+
+  await test.step('staff import the deposit', async () => {
+    const statement = `입금 내역 조회\n\n거래일시,가상계좌,입금액\n2027.01.11 오후 2:00,${accountNumber},"55,000원"`;
+    await importCsv(staffPage, server, 'Deposits', statement);
+    await expect(page.getByText('Thank you for your order')).toBeVisible();
+  });
+
+  const exportedCsv = await test.step('staff export the order', async () => {
+    await staffPage.goto('/staff/exports/new');
+    await staffPage.getByRole('radio', { name: /예시상회/ }).click();
+    await tapButton(staffPage, 'Export');
+    const download = staffPage.waitForEvent('download');
+    await tapButton(staffPage, 'Download CSV');
+    return readFile(await (await download).path(), 'utf8');
+  });
+
+  await test.step('staff import the same file with its tracking number', async () => {
+    await importCsv(staffPage, server, 'Tracking', exportedCsv.replace(',1,,,', ',1,한진택배,612345678901,'));
+  });
+
+  await test.step('staff deliver it, and the shopper sees so', async () => {
+    const order = await server.db.selectFrom('orders').select('id').executeTakeFirstOrThrow();
+    await staffPage.goto(`/staff/orders/${order.id}`);
+    await tapButton(staffPage, 'Mark delivered');
+    await tapButton(staffPage, 'OK');
+    await expect(staffPage.getByRole('heading', { name: 'Delivered', exact: true })).toBeVisible();
+    await page.goto(`/orders/${order.id}`);
+    await expect(page.getByRole('heading', { name: 'Delivered', exact: true })).toBeVisible();
+    await expect(page.getByText('612345678901')).toBeVisible();
+  });
+});
+
+test('on a phone, a mismatched encoding is named and the corrected choice is remembered', async ({
+  page,
+  server,
+}) => {
+  await createSeller(server.context, { name: '예시상회' });
+  for (const name of ['식품', '패션', '가전']) await createCategory(server.context, { name });
+  await signIn(page, await createUser(server.context, { role: 'merchandiser' }));
+  const sample = await readFile(new URL('../docs/samples/products-cp949.csv', import.meta.url));
+
+  await page.goto('/staff/imports/new');
+  await uploadCsv(page, sample);
+  await expect(page.getByText("The file isn't in the chosen encoding.")).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: /CP949/ }).click();
+  await tapButton(page, 'Check the file');
+  await expect(page.getByText('예시 똠얌꿍 밀키트')).toBeVisible();
+  await applyImport(page, server);
+
+  await page.goto('/staff/imports/new');
+  await uploadCsv(page, sample);
+  await expect(page.getByText('Unchanged')).toBeVisible();
+});
+
+test('a tracking number that Excel shortened is named by row and column', async ({ page, server }) => {
+  await signIn(page, await createUser(server.context, { role: 'merchandiser' }));
+  await page.goto('/staff/imports/new');
+  await page.getByRole('tab', { name: 'Tracking' }).click();
+  await uploadCsv(page, Buffer.from('출고 목록\n주문번호,택배사,송장번호\n20270111-61803399,CJ,6.12E+11'));
+
+  await expect(page.getByText('Row 3 · 송장번호 (column C)')).toBeVisible();
+  await expect(page.getByText('Excel turned this number into “6.12E+11”')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Apply' })).toBeHidden();
+  await expectAccessible(page);
+});
