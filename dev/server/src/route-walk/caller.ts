@@ -19,8 +19,8 @@ export type Route = keyof Operations;
 
 type JsonOf<Message> = Message extends { content: { 'application/json': infer Json } } ? Json : never;
 export type RequestBody<Name extends Route> = JsonOf<Operations[Name]['requestBody']>;
-type ResponseBody<Name extends Route> = Operations[Name]['responses'] extends { 200: infer Response }
-  ? JsonOf<Response>
+type ResponseBody<Name extends Route> = Operations[Name]['responses'] extends { 200: infer Success }
+  ? JsonOf<Success>
   : undefined;
 
 interface CallInput<Name extends Route> {
@@ -37,10 +37,22 @@ export interface WalkRequest {
   variant?: string;
   method: Uppercase<Method>;
   url: string;
-  options: NonNullable<Parameters<TestServer['request']>[2]>;
+  options: {
+    as?: { token: string };
+    query?: Record<string, string>;
+    headers?: Record<string, string>;
+    body?: object;
+  };
 }
 
-export type SendRequest = (request: WalkRequest) => ReturnType<TestServer['request']>;
+type Response = Awaited<ReturnType<TestServer['request']>>;
+export type SendRequest = (request: WalkRequest) => Promise<Response>;
+
+/** Undefined for a file or an empty body. */
+export function readJsonBody(response: Response): unknown {
+  const isJson = String(response.headers['content-type']).startsWith('application/json');
+  return isJson && response.body ? response.json() : undefined;
+}
 
 /** Returns a function that calls a route as `user`, or as a guest, and throws unless it succeeds. */
 export function createCaller(send: SendRequest, user?: { token: string }) {
@@ -54,10 +66,7 @@ export function createCaller(send: SendRequest, user?: { token: string }) {
     const response = await send({ route, variant, method, url, options: { ...options, as: user } });
     if (response.statusCode >= 400)
       throw new Error(`${route} answered ${response.statusCode}: ${response.body}`);
-
-    const isJson = String(response.headers['content-type']).startsWith('application/json');
-    const body: unknown = isJson && response.body ? response.json() : undefined;
-    return body as ResponseBody<Name>;
+    return readJsonBody(response) as ResponseBody<Name>;
   };
 }
 
