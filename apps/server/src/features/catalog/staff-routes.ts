@@ -15,11 +15,13 @@ import { storePicture } from './pictures.ts';
 import { findStaffProduct } from './staff-products.ts';
 import { adjustStock, listStockAdjustments } from './stock-adjustments.ts';
 
+const uploadRateLimit = { name: 'picture-upload', maxRequests: 600, windowSeconds: 600 };
+
 export function registerStaffCatalogRoutes(api: Api, context: Context): void {
   api.post(
     '/staff/pictures',
     {
-      config: { access: 'merchandiser' },
+      config: { access: 'merchandiser', rateLimit: uploadRateLimit },
       schema: {
         operationId: 'uploadPicture',
         summary: 'Upload one public JPEG, PNG or WebP picture of at most 5 MB as multipart/form-data',

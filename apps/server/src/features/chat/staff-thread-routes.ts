@@ -22,6 +22,8 @@ import { closeThread, handOverThread, takeThread } from './move-thread.ts';
 import { sendConsultantMessage } from './send-message.ts';
 import { getThreadMember, listThreadQueue } from './threads.ts';
 
+const replyRateLimit = { name: 'chat-reply', maxRequests: 1200, windowSeconds: 600 };
+
 export function registerStaffThreadRoutes(api: Api, context: Context): void {
   api.get(
     '/staff/chat/threads',
@@ -69,7 +71,7 @@ export function registerStaffThreadRoutes(api: Api, context: Context): void {
   api.post(
     '/staff/chat/threads/:id/messages',
     {
-      config: { access: 'staff' },
+      config: { access: 'staff', rateLimit: replyRateLimit },
       schema: {
         operationId: 'sendStaffChatMessage',
         summary: 'Reply in a thread that the caller has taken',

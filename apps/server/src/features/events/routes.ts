@@ -14,6 +14,8 @@ import { idempotencyHeadersSchema, readIntent } from '../../platform/http/idempo
 import { applyToEvent } from './apply-to-event.ts';
 import { getEvent, listEnteredEvents, listEvents } from './read-events.ts';
 
+const entryRateLimit = { name: 'event-entry', maxRequests: 30, windowSeconds: 600 };
+
 export function registerEventRoutes(api: Api, context: Context): void {
   api.get(
     '/events',
@@ -46,7 +48,7 @@ export function registerEventRoutes(api: Api, context: Context): void {
   api.post(
     '/events/:id/entries',
     {
-      config: { access: 'member' },
+      config: { access: 'member', rateLimit: entryRateLimit },
       schema: {
         operationId: 'applyToEvent',
         summary: 'Apply to an event',

@@ -15,6 +15,8 @@ import { idempotencyHeadersSchema, readIntent } from '../../platform/http/idempo
 import { getStaffInquiry, listInquiryQueue } from './read-inquiries.ts';
 import { answerInquiry, makeInquiryPrivate } from './write-inquiries.ts';
 
+const answerRateLimit = { name: 'inquiry-answer', maxRequests: 600, windowSeconds: 600 };
+
 export function registerStaffInquiryRoutes(api: Api, context: Context): void {
   api.get(
     '/staff/inquiries',
@@ -47,7 +49,7 @@ export function registerStaffInquiryRoutes(api: Api, context: Context): void {
   api.post(
     '/staff/inquiries/:id/answers',
     {
-      config: { access: 'staff' },
+      config: { access: 'staff', rateLimit: answerRateLimit },
       schema: {
         operationId: 'answerInquiry',
         summary: 'Answer an inquiry and notify its member',

@@ -20,6 +20,8 @@ import { readUploadedSpreadsheet, sendSpreadsheet } from './transfer-files.ts';
 // An .xlsx template has empty rows in the Text format, so that Excel keeps long numbers and leading zeros.
 const TEMPLATE_ROWS_JSON = JSON.stringify(Array.from({ length: 1000 }, () => ({})));
 
+const uploadRateLimit = { name: 'import-upload', maxRequests: 120, windowSeconds: 600 };
+
 export function registerImportRoutes(api: Api, context: Context): void {
   api.get(
     '/staff/import-templates/:kind',
@@ -46,7 +48,7 @@ export function registerImportRoutes(api: Api, context: Context): void {
   api.post(
     '/staff/imports',
     {
-      config: { access: 'merchandiser' },
+      config: { access: 'merchandiser', rateLimit: uploadRateLimit },
       schema: {
         operationId: 'previewImport',
         summary: 'Upload one .xlsx or CSV file and see what it would change',
