@@ -1,11 +1,13 @@
 import path from 'node:path';
 import { createBankTransferGateway } from './features/bank-transfers/gateway.ts';
 import { systemClock } from './platform/clock.ts';
+import { closeOnSignals } from './platform/http/drain.ts';
 import { LISTEN_BACKLOG } from './platform/http/listen-backlog.ts';
 import { createLogger } from './platform/logger.ts';
 import { createSmtpMailSender } from './platform/mail.ts';
 import { createMediaServer } from './platform/media-server.ts';
 import { createDiskMediaStore } from './platform/media/media-store.ts';
+import { serveMetrics } from './platform/metrics.ts';
 import { parseProductionSettings, SettingsError } from './platform/settings.ts';
 import { createSolapiSmsSender } from './platform/sms.ts';
 import { buildServer } from './server.ts';
@@ -14,7 +16,7 @@ const WEB_DIRECTORY = path.join(import.meta.dirname, '../../mobile/dist');
 
 async function startServer() {
   const settings = parseProductionSettings(process.env);
-  const { app } = await buildServer(
+  const { app, context } = await buildServer(
     {
       settings,
       logger: createLogger(settings),
@@ -27,7 +29,8 @@ async function startServer() {
     },
     { webDirectory: WEB_DIRECTORY },
   );
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+  if (settings.METRICS_PORT !== undefined) await serveMetrics(app, context);
+  closeOnSignals(app);
   await app.listen({ host: settings.HOST, port: settings.PORT, backlog: LISTEN_BACKLOG });
 }
 

@@ -15,6 +15,7 @@ import { registerTestGatewayRoutes } from './stand-ins/test-gateway-routes.ts';
 const DEV_ENVIRONMENT = {
   PUBLIC_URL: 'http://localhost:8081',
   SECRET_KEY: 'development-only-secret-key-0123456789',
+  LOG_ERROR_MESSAGES: 'true',
   ...TEST_BANK_SETTINGS,
   // A made-up business.
   MALL_COMPANY_NAME: '(주)온샵 (가상의 회사)',

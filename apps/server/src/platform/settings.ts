@@ -17,17 +17,23 @@ function createBaseUrlSchema(protocol: RegExp) {
   return z.url({ protocol }).transform((url) => url.replace(/\/$/, ''));
 }
 
+const portSchema = z.coerce.number().int().min(0).max(65_535);
+
 const settingsSchema = z.object({
   DATABASE_URL: requiredText.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(20),
   HOST: requiredText.default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
+  METRICS_HOST: requiredText.default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
+  MAX_QUEUE_DELAY_MS: z.coerce.number().int().min(100).default(5000),
   PUBLIC_URL: requiredText.pipe(z.url({ protocol: /^https?$/ })).transform((url) => new URL(url).origin),
   EXTRA_ORIGINS: commaSeparatedList,
   TRUSTED_PROXIES: commaSeparatedList,
   SECRET_KEY: requiredText.min(32, 'must have at least 32 characters'),
   MEDIA_DIRECTORY: requiredText,
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  LOG_ERROR_MESSAGES: z.stringbool().default(false),
   LIVE_RTMP_URL: createBaseUrlSchema(/^rtmps?$/).optional(),
   LIVE_HLS_URL: createBaseUrlSchema(/^https?$/).optional(),
   MEDIAMTX_API_URL: createBaseUrlSchema(/^https?$/).default('http://127.0.0.1:9997'),
@@ -53,7 +59,7 @@ const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>;
 
 /** Adds the outside services, which only the production entry connects to. */
-const productionSettingsSchema = settingsSchema
+export const productionSettingsSchema = settingsSchema
   .extend({
     SMTP_URL: requiredText.pipe(z.url({ protocol: /^smtps?$/ })),
     MAIL_FROM: requiredText,
@@ -99,6 +105,6 @@ export function parseProductionSettings(environment: Environment) {
 
 /** For commands that only open the database. */
 export function parseDatabaseSettings(environment: Environment) {
-  const schema = settingsSchema.pick({ DATABASE_URL: true, DATABASE_POOL_SIZE: true, LOG_LEVEL: true });
+  const schema = settingsSchema.pick({ DATABASE_URL: true, DATABASE_POOL_SIZE: true, LOG_LEVEL: true, LOG_ERROR_MESSAGES: true });
   return parseEnvironment(schema, environment);
 }

@@ -17,6 +17,7 @@ interface RequestOptions {
   body?: InjectOptions['body'];
   query?: InjectOptions['query'];
   headers?: InjectOptions['headers'];
+  remoteAddress?: string;
   /** A fresh key when left out. */
   idempotencyKey?: string;
 }
@@ -72,6 +73,8 @@ export async function startTestServer(overrides: Partial<DevServerOptions> = {})
       DATABASE_POOL_SIZE: '10',
       MEDIA_DIRECTORY: mediaDirectory,
       LOG_LEVEL: 'error',
+      // Longer than any test, so that a loaded machine never causes a 503.
+      MAX_QUEUE_DELAY_MS: '600000',
       ...overrides.environment,
     },
   };

@@ -11,6 +11,7 @@ import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { requireViewer } from '../../platform/http/access.ts';
 import type { Api } from '../../platform/http/api.ts';
+import { getClientAddress } from '../../platform/http/client-address.ts';
 import { clearSessionCookie, deliverSessionToken } from '../../platform/sessions/session-transport.ts';
 import { revokeSessions } from '../../platform/sessions/sessions.ts';
 import { listSessions } from './list-sessions.ts';
@@ -40,7 +41,7 @@ export function registerSessionRoutes(api: Api, context: Context): void {
       },
     },
     async (request, reply) => {
-      const { user, token } = await signIn(context, request.body, request.ip);
+      const { user, token } = await signIn(context, request.body, getClientAddress(request));
       return { user, token: deliverSessionToken(reply, context.settings, token) };
     },
   );

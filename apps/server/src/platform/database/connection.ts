@@ -20,6 +20,7 @@ export function createPool(
   const pool = new Pool({
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,
+    keepAlive: true,
     types: typeParsers,
   });
   // Without listeners, a cut connection would end the process. The pool discards the client by itself.

@@ -1,6 +1,7 @@
 import type { Page } from '@mall/core/contract/pagination';
 import type { z } from 'zod';
 import { ApiError } from '../api-error.ts';
+import { assertStorable } from './storable-input.ts';
 
 type SortKey = (string | number | Date)[];
 
@@ -8,7 +9,9 @@ type SortKey = (string | number | Date)[];
 export function decodeCursor<Key>(keySchema: z.ZodType<Key>, cursor: string | undefined): Key | undefined {
   if (!cursor) return undefined;
   try {
-    return keySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+    const key = keySchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+    assertStorable(key);
+    return key;
   } catch {
     throw new ApiError('invalidInput', 'cursor is not a nextCursor of this list');
   }

@@ -2,7 +2,7 @@ import type { Role } from '@mall/core/contract/fields';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { ApiError } from '../api-error.ts';
 import type { Context } from '../context.ts';
-import { readSessionToken } from '../sessions/session-transport.ts';
+import { readSessionToken, SESSION_COOKIE_NAME } from '../sessions/session-transport.ts';
 import { findViewerByToken, type Viewer } from '../sessions/sessions.ts';
 import type { Settings } from '../settings.ts';
 
@@ -36,12 +36,11 @@ export function listAllowedOrigins(settings: Settings): string[] {
   return [settings.PUBLIC_URL, ...settings.EXTRA_ORIGINS];
 }
 
-// Browsers name the calling page in Origin on every write and socket upgrade, which is where a cookie could be abused.
-function isCrossSite({ headers, host }: FastifyRequest, settings: Settings): boolean {
+// Browsers name the calling page in Origin on every write and socket upgrade. A link or an image has only Sec-Fetch-Site.
+function isCrossSite({ headers, host, cookies }: FastifyRequest, settings: Settings): boolean {
   const { origin } = headers;
-  return (
-    origin !== undefined && !listAllowedOrigins(settings).includes(origin) && URL.parse(origin)?.host !== host
-  );
+  if (origin === undefined) return headers['sec-fetch-site'] === 'cross-site' && SESSION_COOKIE_NAME in cookies;
+  return !listAllowedOrigins(settings).includes(origin) && URL.parse(origin)?.host !== host;
 }
 
 /** Denies by default: a route of this scope that declares no `config.access` stops the server from starting. */
@@ -59,7 +58,7 @@ export function enforceAccess(app: FastifyInstance, context: Context): void {
 
   app.addHook('onRequest', async (request) => {
     if (isCrossSite(request, context.settings))
-      throw new ApiError('forbidden', 'The Origin header names another site');
+      throw new ApiError('forbidden', 'The request comes from a page of another site');
 
     const token = readSessionToken(request);
     if (token) request.viewer = await findViewerByToken(context, token);

@@ -8,6 +8,7 @@ import { fastify, LogController, type FastifyBaseLogger, type FastifyInstance } 
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from '../context.ts';
 import { listAllowedOrigins } from './access.ts';
+import { drainConnections } from './drain.ts';
 import { handleError } from './error-handler.ts';
 import { registerOpenApi } from './openapi.ts';
 import { addSecurityHeaders } from './security-headers.ts';
@@ -28,24 +29,32 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
     trustProxy: settings.TRUSTED_PROXIES.length > 0 && settings.TRUSTED_PROXIES,
     bodyLimit: MAX_JSON_BODY_BYTES,
     frameworkErrors: handleError,
+    // A request that reaches a draining server is answered, and its connection is then closed.
+    return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(compileResponseSerializer);
   app.setErrorHandler(handleError);
 
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    done();
+  });
   addSecurityHeaders(app, settings);
   await app.register(cors, {
     origin: listAllowedOrigins(settings),
     credentials: true,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['x-server-time', 'retry-after', 'content-disposition'],
+    exposedHeaders: ['x-server-time', 'x-request-id', 'retry-after', 'content-disposition'],
     maxAge: 7200,
   });
   await app.register(cookie);
   await app.register(multipart, {
     limits: { files: 1, fields: 10, fieldSize: 1024, fileSize: MAX_IMAGE_BYTES },
   });
-  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
+  await app.register(websocket, {
+ options: { maxPayload: MAX_SOCKET_FRAME_BYTES },
+ preClose(done) { drainConnections(app); done(); } });
   await registerOpenApi(app);
 
   app.get('/health', () => ({ status: 'ok' }));

@@ -2,8 +2,10 @@ import { errorStatuses, type ErrorBody } from '@mall/core/contract/errors';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { DatabaseError } from 'pg';
 import { ApiError } from '../api-error.ts';
+import { isConnectionError } from '../database/connection-errors.ts';
+import { overloadedError } from './load-shedding.ts';
 
-// PostgreSQL's codes for a NUL character in text and in jsonb.
+// PostgreSQL's codes for a NUL character in text and in jsonb, which an uploaded file can still contain.
 const NUL_CHARACTER_CODES = ['22021', '22P05'];
 
 function describeError(error: FastifyError | ApiError): ErrorBody {
@@ -32,6 +34,7 @@ function describeError(error: FastifyError | ApiError): ErrorBody {
   const { statusCode = 500, message } = error;
   if (statusCode === 413) return { code: 'payloadTooLarge', message };
   if (statusCode < 500) return { code: 'invalidInput', message };
+  if (isConnectionError(error)) return describeError(overloadedError);
   return { code: 'internalError', message: 'Internal server error' };
 }
 
@@ -41,13 +44,14 @@ export function handleError(
   reply: FastifyReply,
 ): void {
   const body = describeError(error);
-  if (body.code === 'internalError') {
+  const statusCode = errorStatuses[body.code];
+  if (statusCode >= 500 && !(error instanceof ApiError)) {
     request.log.error({ err: error, route: request.routeOptions.url }, 'Request failed');
   }
   const retryAfterSeconds = body.details?.retryAfterSeconds;
   if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
   reply
-    .status(errorStatuses[body.code])
+    .status(statusCode)
     .type('application/json')
     .header('cache-control', 'no-store')
     .send(body);

@@ -6,7 +6,7 @@ import { SESSION_COOKIE_NAME } from '../sessions/session-transport.ts';
 import { API_PREFIX } from './api.ts';
 
 const DESCRIPTION =
-  'Amounts are whole won. `x-access` says who may call an operation. ' +
+  'Amounts are whole won. `x-access` says who may call an operation, and `x-rate-limit` how often. ' +
   'Every error has the body `{ code, message, details?, fieldErrors? }`.';
 
 const SESSION_SECURITY: Record<string, string[]>[] = [{ bearer: [] }, { cookie: [] }];
@@ -26,7 +26,7 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
     },
     transform(document) {
       const { schema, url } = jsonSchemaTransform(document);
-      const access = document.route.config?.access;
+      const { access, rateLimit } = document.route.config ?? {};
       const needsSession = access !== 'public' && access !== 'signed';
       return {
         url,
@@ -35,6 +35,7 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
           tags: url.split('/').slice(2, 3),
           ...schema,
           'x-access': access,
+          'x-rate-limit': rateLimit,
           security: needsSession ? SESSION_SECURITY : [],
         },
       };

@@ -3,6 +3,7 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '../api-error.ts';
 import type { Context } from '../context.ts';
 import { computeKeyedHash } from '../secret-keys.ts';
+import { getClientAddress } from './client-address.ts';
 
 /** Routes that share a name share the allowance. */
 export interface RateLimit {
@@ -55,6 +56,6 @@ export async function resetRateLimit(context: Context, limit: RateLimit, subject
 export function enforceRateLimits(app: FastifyInstance, context: Context): void {
   app.addHook('onRequest', async (request) => {
     const { rateLimit } = request.routeOptions.config;
-    if (rateLimit) await consumeRateLimit(context, rateLimit, request.viewer?.id ?? request.ip);
+    if (rateLimit) await consumeRateLimit(context, rateLimit, request.viewer?.id ?? getClientAddress(request));
   });
 }

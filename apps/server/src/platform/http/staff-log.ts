@@ -28,7 +28,7 @@ const pathParamsSchema = z.record(z.string(), z.coerce.string());
 
 function redactText(key: string, value: unknown): unknown {
   if (typeof value !== 'string' || idSchema.safeParse(value).success) return value;
-  return LOGGED_TEXT_FIELDS.has(key) ? value.toWellFormed() : undefined;
+  return LOGGED_TEXT_FIELDS.has(key) ? value : undefined;
 }
 
 function isLogged({ method, routeOptions: { config } }: FastifyRequest): boolean {
