@@ -29,7 +29,9 @@ const replica = await server.startReplica();
 afterAll(server.close);
 
 async function countUnfinishedJobs({ name }) {
-  const { rows } = await sql`select from pgboss.job where name = ${name} and state <> 'completed'`.execute(server.db);
+  const { rows } = await sql`select from pgboss.job where name = ${name} and state <> 'completed'`.execute(
+    server.db,
+  );
   return rows.length;
 }
 
@@ -38,7 +40,13 @@ test('two servers that start together on an empty database both serve', async ()
   const database = await createTemporaryDatabase();
   cleanup.defer(database.drop);
   const { MEDIA_DIRECTORY } = server.context.settings;
-  const environment = { DATABASE_URL: database.url, DATABASE_POOL_SIZE: '2', LOG_LEVEL: 'error', MAX_QUEUE_DELAY_MS: '600000', MEDIA_DIRECTORY };
+  const environment = {
+    DATABASE_URL: database.url,
+    DATABASE_POOL_SIZE: '2',
+    LOG_LEVEL: 'error',
+    MAX_QUEUE_DELAY_MS: '600000',
+    MEDIA_DIRECTORY,
+  };
 
   async function startAndGetHomeStatus() {
     const { app } = await buildDevServer({ environment });
@@ -51,7 +59,8 @@ test('two servers that start together on an empty database both serve', async ()
 
 test('signing out on one server ends the session that another has cached', async () => {
   const member = await createUser(server.context);
-  const getReplicaStatus = async () => (await replica.request('GET', '/api/sessions', { as: member })).statusCode;
+  const getReplicaStatus = async () =>
+    (await replica.request('GET', '/api/sessions', { as: member })).statusCode;
   expect(await getReplicaStatus()).toBe(200);
 
   await server.request('DELETE', '/api/session', { as: member });
@@ -63,7 +72,9 @@ test('concurrent requests to two servers share one rate limit', async () => {
   const member = await createUser(server.context);
 
   const responses = await Promise.all(
-    range(10).flatMap(() => [server, replica].map(({ request }) => request('POST', '/api/limited', { as: member }))),
+    range(10).flatMap(() =>
+      [server, replica].map(({ request }) => request('POST', '/api/limited', { as: member })),
+    ),
   );
 
   expect(responses.filter(({ statusCode }) => statusCode === 200)).toHaveLength(rateLimit.maxRequests);

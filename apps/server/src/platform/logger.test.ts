@@ -1,8 +1,4 @@
-import {
-  createUserWithPassword,
-  generatePhone,
-  TEST_PASSWORD,
-} from '@mall/dev-server/fixtures/accounts';
+import { createUserWithPassword, generatePhone, TEST_PASSWORD } from '@mall/dev-server/fixtures/accounts';
 import { startTestServer } from '@mall/dev-server/testing/test-server';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, expect, test } from 'vitest';
@@ -12,11 +8,15 @@ import { createLogger } from './logger.ts';
 const SECRET = 'private-text';
 
 let output = '';
-const logger = createLogger({ LOG_LEVEL: 'debug', LOG_ERROR_MESSAGES: false }, { write: (line) => (output += line) });
+const logger = createLogger(
+  { LOG_LEVEL: 'debug', LOG_ERROR_MESSAGES: false },
+  { write: (line) => (output += line) },
+);
 
 /** SMTP servers and SOLAPI quote the rejected message in theirs, and the libraries attach it as properties. */
 const quotingSender = {
-  send: (message) => Promise.reject(Object.assign(new Error(`Rejected ${message.to}: ${message.text}`), message)),
+  send: (message) =>
+    Promise.reject(Object.assign(new Error(`Rejected ${message.to}: ${message.text}`), message)),
 };
 
 function registerFailingRoute(api, { db }) {
@@ -39,7 +39,11 @@ test('a failed request is logged with its request id, route and error code', asy
   const { headers } = await server.request('POST', `/api/failing/${SECRET}`);
 
   const entry = JSON.parse(output.split('\n').find((line) => line.includes('Request failed')));
-  expect(entry).toMatchObject({ reqId: headers['x-request-id'], route: '/api/failing/:code', err: { code: '22P02' } });
+  expect(entry).toMatchObject({
+    reqId: headers['x-request-id'],
+    route: '/api/failing/:code',
+    err: { code: '22P02' },
+  });
 });
 
 test('a value that PostgreSQL quotes is not logged, nor is the URL or the body', async () => {
@@ -74,7 +78,8 @@ test('signing in, chatting and opening a gift link log no password, token, messa
   await server.request('POST', '/api/chat/messages', { as: session.json(), body: { text: SECRET } });
   await server.request('GET', `/api/gift-links/${SECRET}`);
 
-  for (const secret of [email, TEST_PASSWORD, session.json().token, SECRET]) expect(output).not.toContain(secret);
+  for (const secret of [email, TEST_PASSWORD, session.json().token, SECRET])
+    expect(output).not.toContain(secret);
 });
 
 test.each([

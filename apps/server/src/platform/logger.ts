@@ -2,7 +2,15 @@ import { pino, type DestinationStream, type Logger } from 'pino';
 import type { Settings } from './settings.ts';
 
 // An allowlist, since errors of pg and of the senders carry row values and recipients in their other properties.
-const LOGGED_ERROR_PROPERTIES = ['code', 'errorCode', 'responseCode', 'syscall', 'table', 'column', 'constraint'];
+const LOGGED_ERROR_PROPERTIES = [
+  'code',
+  'errorCode',
+  'responseCode',
+  'syscall',
+  'table',
+  'column',
+  'constraint',
+];
 
 function listStackFrames({ stack = '', message }: Error): string[] {
   return stack.replace(message, '').match(/(?<=^ {4}at ).+/gm) ?? [];

@@ -6,7 +6,12 @@ import { serveMetrics } from './metrics.ts';
 const database = await createTemporaryDatabase({ templateName: process.env.TEST_TEMPLATE_DATABASE });
 const { app, context } = await buildDevServer({
   runsWorkers: false,
-  environment: { DATABASE_URL: database.url, MEDIA_DIRECTORY: 'unused', LOG_LEVEL: 'error', METRICS_PORT: '0' },
+  environment: {
+    DATABASE_URL: database.url,
+    MEDIA_DIRECTORY: 'unused',
+    LOG_LEVEL: 'error',
+    METRICS_PORT: '0',
+  },
 });
 const metricsUrl = await serveMetrics(app, context);
 afterAll(async () => {

@@ -105,6 +105,11 @@ export function parseProductionSettings(environment: Environment) {
 
 /** For commands that only open the database. */
 export function parseDatabaseSettings(environment: Environment) {
-  const schema = settingsSchema.pick({ DATABASE_URL: true, DATABASE_POOL_SIZE: true, LOG_LEVEL: true, LOG_ERROR_MESSAGES: true });
+  const schema = settingsSchema.pick({
+    DATABASE_URL: true,
+    DATABASE_POOL_SIZE: true,
+    LOG_LEVEL: true,
+    LOG_ERROR_MESSAGES: true,
+  });
   return parseEnvironment(schema, environment);
 }

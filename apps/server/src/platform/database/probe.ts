@@ -17,7 +17,10 @@ export function startDatabaseProbe({ pool, logger, settings }: Context) {
   function recordResult(hasPassed: boolean, error?: unknown) {
     if (hasPassed && !hasLastProbePassed) logger.info('The database probe passed; accepting requests');
     if (!hasPassed && hasLastProbePassed)
-      logger.warn({ err: error }, 'The database probe failed or exceeded MAX_QUEUE_DELAY_MS; refusing requests');
+      logger.warn(
+        { err: error },
+        'The database probe failed or exceeded MAX_QUEUE_DELAY_MS; refusing requests',
+      );
     hasLastProbePassed = hasPassed;
     pendingSinceMs = undefined;
   }

@@ -39,7 +39,8 @@ export function listAllowedOrigins(settings: Settings): string[] {
 // Browsers name the calling page in Origin on every write and socket upgrade. A link or an image has only Sec-Fetch-Site.
 function isCrossSite({ headers, host, cookies }: FastifyRequest, settings: Settings): boolean {
   const { origin } = headers;
-  if (origin === undefined) return headers['sec-fetch-site'] === 'cross-site' && SESSION_COOKIE_NAME in cookies;
+  if (origin === undefined)
+    return headers['sec-fetch-site'] === 'cross-site' && SESSION_COOKIE_NAME in cookies;
   return !listAllowedOrigins(settings).includes(origin) && URL.parse(origin)?.host !== host;
 }
 

@@ -53,8 +53,12 @@ export async function createHttpServer(context: Context): Promise<FastifyInstanc
     limits: { files: 1, fields: 10, fieldSize: 1024, fileSize: MAX_IMAGE_BYTES },
   });
   await app.register(websocket, {
- options: { maxPayload: MAX_SOCKET_FRAME_BYTES },
- preClose(done) { drainConnections(app); done(); } });
+    options: { maxPayload: MAX_SOCKET_FRAME_BYTES },
+    preClose(done) {
+      drainConnections(app);
+      done();
+    },
+  });
   await registerOpenApi(app);
 
   app.get('/health', () => ({ status: 'ok' }));

@@ -50,9 +50,5 @@ export function handleError(
   }
   const retryAfterSeconds = body.details?.retryAfterSeconds;
   if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds);
-  reply
-    .status(statusCode)
-    .type('application/json')
-    .header('cache-control', 'no-store')
-    .send(body);
+  reply.status(statusCode).type('application/json').header('cache-control', 'no-store').send(body);
 }

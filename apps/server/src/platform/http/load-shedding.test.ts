@@ -28,7 +28,11 @@ afterAll(async () => {
 
 async function getOutcome(url) {
   const response = await server.request('GET', url);
-  return { statusCode: response.statusCode, retryAfter: response.headers['retry-after'], code: response.json().code };
+  return {
+    statusCode: response.statusCode,
+    retryAfter: response.headers['retry-after'],
+    code: response.json().code,
+  };
 }
 
 function disconnectDatabase() {

@@ -56,6 +56,7 @@ export async function resetRateLimit(context: Context, limit: RateLimit, subject
 export function enforceRateLimits(app: FastifyInstance, context: Context): void {
   app.addHook('onRequest', async (request) => {
     const { rateLimit } = request.routeOptions.config;
-    if (rateLimit) await consumeRateLimit(context, rateLimit, request.viewer?.id ?? getClientAddress(request));
+    if (rateLimit)
+      await consumeRateLimit(context, rateLimit, request.viewer?.id ?? getClientAddress(request));
   });
 }

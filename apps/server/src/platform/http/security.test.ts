@@ -21,7 +21,8 @@ afterAll(server.close);
 describe('rate limits behind a proxy', () => {
   async function postFrom(forwardedFor, { url = '/api/limited', ...options } = {}) {
     const headers = { 'x-forwarded-for': forwardedFor };
-    return (await server.request('POST', url, { remoteAddress: PROXY_ADDRESS, headers, ...options })).statusCode;
+    return (await server.request('POST', url, { remoteAddress: PROXY_ADDRESS, headers, ...options }))
+      .statusCode;
   }
 
   test.each([
@@ -50,7 +51,8 @@ describe('rate limits behind a proxy', () => {
 
   test('a password guesser does not lock out another member on the same address', async () => {
     const member = await createUserWithPassword(server.context);
-    const signIn = (email) => postFrom('203.0.113.8', { url: '/api/session', body: { email, password: TEST_PASSWORD } });
+    const signIn = (email) =>
+      postFrom('203.0.113.8', { url: '/api/session', body: { email, password: TEST_PASSWORD } });
 
     expect(await Promise.all(range(11).map(() => signIn('guessed@example.com')))).toContain(429);
     expect(await signIn(member.email)).toBe(200);
