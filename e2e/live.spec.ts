@@ -14,6 +14,14 @@ async function sendChat(page: Page, text: string) {
   await page.getByLabel('Chat message').press('Enter');
 }
 
+async function expectVideoAboveCheckout(page: Page) {
+  const getBounds = (element: Element) => element.getBoundingClientRect();
+  const heading = await page.getByRole('heading', { name: 'Checkout' }).evaluate(getBounds);
+  const video = await page.locator('video').evaluate(getBounds);
+  expect(video.bottom).toBeLessThanOrEqual(heading.top);
+  expect(video.height).toBeGreaterThan(300);
+}
+
 test('two viewers chat, and one buys the pinned product while the video plays', async ({
   page,
   server,
@@ -45,6 +53,7 @@ test('two viewers chat, and one buys the pinned product while the video plays', 
   await expect(page.getByRole('link', { name: /Pan/ })).toContainText('Now showing');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Buy, Pan' }).click();
+  await expectVideoAboveCheckout(page);
   await page.getByRole('button', { name: 'Pay 50,000 won' }).click();
   await expect(page.locator('video')).toBeVisible();
   await expectFramesToAdvance(page.locator('video'));
@@ -84,6 +93,19 @@ test('a guest opens a replay at its product, and the mini-player follows to Prod
   await page.getByRole('button', { name: 'Return to the stream' }).click();
   await expect(miniPlayer).toBeHidden();
   await expectFramesToAdvance(page.locator('video'));
+});
+
+test('the mini-player closes when its stream ends', async ({ page, server }) => {
+  const product = await createProduct(server.context, { title: 'Pan' });
+  const { id } = await createLiveStream(server.context, { productIds: [product.id] });
+  const miniPlayer = page.getByRole('complementary', { name: 'Live' });
+  await page.goto(`/live/${id}`);
+  await expect(page.getByText('1 watching')).toBeVisible();
+  await page.getByRole('link', { name: /Pan/ }).click();
+  await expectFramesToAdvance(miniPlayer.locator('video'));
+
+  await endStream(server.context, id);
+  await expect(miniPlayer).toBeHidden();
 });
 
 test('a member sets an alarm, sees the stream start, and is told that it left no replay', async ({

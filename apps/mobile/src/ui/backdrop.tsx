@@ -1,12 +1,17 @@
 import { StyleSheet } from 'react-native';
 import { Stack } from './layout';
 
+interface BackdropProps {
+  onPress: () => void;
+  transparent?: boolean;
+}
+
 /** Dims what is behind a modal. It takes no focus, since keyboards and screen readers have a Close button. */
-export function Backdrop({ onPress }: { onPress: () => void }) {
+export function Backdrop({ onPress, transparent }: BackdropProps) {
   return (
     <Stack
       aria-hidden
-      background="scrim"
+      background={transparent ? undefined : 'scrim'}
       style={StyleSheet.absoluteFill}
       onStartShouldSetResponder={() => true}
       onResponderRelease={(event) => {

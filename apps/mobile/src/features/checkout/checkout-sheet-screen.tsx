@@ -1,25 +1,33 @@
 import X from 'lucide-react-native/icons/x';
-import { StyleSheet } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../platform/navigation';
 import { Backdrop } from '../../ui/backdrop';
 import { EnterTransition } from '../../ui/enter-transition';
 import { IconButton } from '../../ui/icon-button';
-import { Stack } from '../../ui/layout';
 import { useUiStrings } from '../../ui/strings';
 import { COLUMN_WIDTH, radii } from '../../ui/tokens';
 import { useGoBack } from '../../ui/use-go-back';
 import { CheckoutForm } from './checkout-form';
+import { UNCOVERED_HEIGHT_RATIO } from './sheet-layout';
 
 /** Drawn in the route, not in a `Sheet`: iOS could not present a gateway's own sheet beside a Modal. */
 export default function CheckoutSheetScreen({ route }: ScreenProps<'CheckoutSheet'>) {
   const tUi = useUiStrings();
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
+  const height = frame.height * (1 - UNCOVERED_HEIGHT_RATIO);
   return (
-    <Stack flex justify="flex-end" onAccessibilityEscape={goBack}>
-      <Backdrop onPress={goBack} />
-      <EnterTransition offsetY={320} style={styles.panel}>
+    // The form avoids the keyboard as if it began at the top of the screen, so the whole sheet has to move up.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={frame.y - insets.bottom}
+      onAccessibilityEscape={goBack}
+      style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top }}
+    >
+      <Backdrop transparent onPress={goBack} />
+      <EnterTransition offsetY={320} style={[styles.panel, { height }]}>
         <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
           <CheckoutForm
             params={route.params}
@@ -28,13 +36,13 @@ export default function CheckoutSheetScreen({ route }: ScreenProps<'CheckoutShee
           />
         </SafeAreaInsetsContext>
       </EnterTransition>
-    </Stack>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
   panel: {
-    height: '78%',
+    flexShrink: 1,
     width: '100%',
     maxWidth: COLUMN_WIDTH,
     alignSelf: 'center',

@@ -5,6 +5,7 @@ import { useAppNavigation } from '../../../platform/navigation';
 import type { Playback } from '../../../platform/video';
 
 export interface MiniPlayerSession {
+  streamId: string;
   url: string;
   isLive: boolean;
   startSeconds: number;
@@ -36,8 +37,9 @@ export function useMiniPlayerHandover(playback: Playback) {
   }, [isFocused]);
   useEffect(() => closeMiniPlayer, []);
 
-  return function startMiniPlayer(url: string) {
+  return function startMiniPlayer(streamId: string, url: string) {
     const session: MiniPlayerSession = {
+      streamId,
       url,
       isLive: playback.isLive,
       startSeconds: playback.positionSeconds,

@@ -1,7 +1,9 @@
+import type { LiveEvent } from '@mall/core/contract/live';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTopic } from '../../../platform/socket';
 import { usePlayback, Video } from '../../../platform/video';
 import { Stack } from '../../../ui/layout';
 import { Pressable } from '../../../ui/pressable';
@@ -23,6 +25,14 @@ export default function MiniPlayer({
   const insets = useSafeAreaInsets();
   const playback = usePlayback({ ...session, isVisible });
   useEffect(() => session.onProgress(playback.positionSeconds), [session, playback.positionSeconds]);
+  useTopic<LiveEvent>(`live:${session.streamId}`, {
+    onEvents(events) {
+      const isVideoGone = events.some(
+        (event) => event.type === 'state' && event.state.videoUrl !== session.url,
+      );
+      if (isVideoGone) closeMiniPlayer();
+    },
+  });
 
   if (!isVisible) return null;
   const status = session.isLive ? 'live' : 'ended';

@@ -7,6 +7,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Stack } from '../../../ui/layout';
 import { palettes } from '../../../ui/theme';
 import { COLUMN_WIDTH } from '../../../ui/tokens';
+import { UNCOVERED_HEIGHT_RATIO } from '../../checkout/sheet-layout';
 
 const SCRIM_STOPS = [
   { offset: 0, opacity: 0.7 },
@@ -33,32 +34,33 @@ function Scrim() {
   );
 }
 
-/** Edge-to-edge `video`, with `children` over it inside the safe area and above the keyboard. */
-export function PlayerFrame({
-  title,
-  video,
-  children,
-}: {
+interface PlayerFrameProps {
   title: string;
   video: ReactNode;
+  /** Shrinks `video` to the area above the checkout sheet, and hides `children`. */
+  isCompact: boolean;
   children: ReactNode;
-}) {
+}
+
+/** Edge-to-edge `video`, with `children` over it inside the safe area and above the keyboard. */
+export function PlayerFrame({ title, video, isCompact, children }: PlayerFrameProps) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const compactBounds = { marginTop: insets.top, height: frame.height * UNCOVERED_HEIGHT_RATIO - insets.top };
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
     <View style={styles.background}>
       {isFocused && <StatusBar style="light" />}
       <View role="main" style={styles.column}>
-        {video}
-        <Scrim />
+        <View style={[StyleSheet.absoluteFill, isCompact && compactBounds]}>{video}</View>
+        {!isCompact && <Scrim />}
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={frame.y - insets.bottom}
-          style={{ flex: 1 }}
+          style={{ flex: 1, opacity: isCompact ? 0 : 1 }}
         >
           <Stack
             flex

@@ -20,13 +20,11 @@ import { PlayerFrame } from './player-frame';
 import { PlayerHeader } from './player-header';
 import { ProductStrip } from './product-strip';
 
-/** True also under the checkout sheet, which leaves the picture in view. */
-function useIsPlayerVisible(): boolean {
+function useIsUnderCheckout(): boolean {
   const { key } = useRoute();
-  const isUnderCheckout = useNavigationState(
+  return useNavigationState(
     ({ routes }) => routes.at(-1)?.name === 'CheckoutSheet' && routes.at(-2)?.key === key,
   );
-  return useIsFocused() || isUnderCheckout;
 }
 
 export function Player({
@@ -38,27 +36,39 @@ export function Player({
 }) {
   const t = useLiveStrings();
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
+  const isUnderCheckout = useIsUnderCheckout();
   const [isCropped, setIsCropped] = useState(true);
   const isLive = state.status === 'live';
   const hasVideo = state.videoUrl !== null;
   const isReplay = hasVideo && !isLive;
   const source = { url: state.videoUrl ?? '', isLive };
   // Unloading the video while the host is away makes it resume at the live edge as soon as the host is back.
-  const isVisible = useIsPlayerVisible() && hasVideo && !state.isReconnecting;
+  const isVisible = (isFocused || isUnderCheckout) && hasVideo && !state.isReconnecting;
   const playback = usePlayback({ ...source, isVisible, startSeconds });
   const startMiniPlayer = useMiniPlayerHandover(playback);
   const chapters = isReplay ? state.chapters : [];
   const chapter = chapters.findLast((candidate) => candidate.startSeconds <= playback.positionSeconds);
 
   function openProduct(productId: string) {
-    if (hasVideo && !playback.isPaused) startMiniPlayer(source.url);
+    if (hasVideo && !playback.isPaused) startMiniPlayer(state.id, source.url);
     navigation.push('Product', { productId, liveStreamId: state.id });
   }
 
   return (
     <PlayerFrame
       title={state.title}
-      video={hasVideo && <Video playback={playback} fit={isCropped ? 'cover' : 'contain'} />}
+      isCompact={hasVideo && isUnderCheckout}
+      video={
+        hasVideo && (
+          <>
+            <Video playback={playback} fit={isCropped && !isUnderCheckout ? 'cover' : 'contain'} />
+            <BufferingIndicator
+              playback={{ ...playback, isReconnecting: playback.isReconnecting || state.isReconnecting }}
+            />
+          </>
+        )
+      }
     >
       <PlayerHeader state={state}>
         {hasVideo && (
@@ -108,9 +118,6 @@ export function Player({
           </Stack>
         </Row>
       )}
-      <BufferingIndicator
-        playback={{ ...playback, isReconnecting: playback.isReconnecting || state.isReconnecting }}
-      />
     </PlayerFrame>
   );
 }
