@@ -1,3 +1,4 @@
+import type HlsPlayer from 'hls.js';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import type { VideoSurfaceProps } from './surface-props';
 
@@ -9,6 +10,14 @@ const HLS_CONFIG = {
   liveSyncOnStallIncrease: 0.2,
   backBufferLength: 30,
 };
+
+/** hls.js takes a delay of several seconds for a deliberate rewind, and would keep it after a long stall. */
+function skipToLiveEdge(video: HTMLVideoElement, hls: HlsPlayer) {
+  const { latestLevelDetails: playlist, mainForwardBufferInfo: buffer, liveSyncPosition } = hls;
+  if (!playlist?.live || buffer === null || liveSyncPosition === null) return;
+  const isFarBehind = liveSyncPosition - video.currentTime > playlist.targetduration;
+  if (isFarBehind && liveSyncPosition < buffer.end) video.currentTime = liveSyncPosition;
+}
 
 async function attachHls(video: HTMLVideoElement, url: string, signal: AbortSignal, onError: () => void) {
   const { default: Hls } = await import('hls.js');
@@ -23,6 +32,7 @@ async function attachHls(video: HTMLVideoElement, url: string, signal: AbortSign
   hls.on(Hls.Events.ERROR, (_event, { fatal }) => {
     if (fatal) onError();
   });
+  hls.on(Hls.Events.FRAG_BUFFERED, () => skipToLiveEdge(video, hls));
   hls.loadSource(url);
   hls.attachMedia(video);
 }
