@@ -1,13 +1,16 @@
+import { liveDetailSchema } from '@mall/core/contract/live';
 import { MINUTE_MS } from '@mall/core/time/durations';
 import { createProduct } from '@mall/dev-server/fixtures/catalog';
 import { createScheduledStream } from '@mall/dev-server/fixtures/live';
 import { createUser } from '@mall/dev-server/fixtures/users';
+import type { TestServer } from '@mall/dev-server/testing/test-server';
 import { setAlarm } from '@mall/server/features/live/alarms';
 import { updateControls } from '@mall/server/features/live/controls';
 import type { Locator } from '@playwright/test';
 import { median } from 'es-toolkit';
 import { expect } from '../support/index.ts';
 import { expectFramesToAdvance } from '../support/video.ts';
+import { downloadHls } from './download-hls.ts';
 import { readFrame, startEncoder } from './encoder.ts';
 import { test } from './test.ts';
 
@@ -29,6 +32,16 @@ async function reportDelay(video: Locator) {
   console.log(
     `Delay behind live: median ${median(delaysMs)} ms, from ${Math.min(...delaysMs)} to ${Math.max(...delaysMs)} ms`,
   );
+}
+
+/** Searches the stream's public state, its playlists and its segments for `password`. */
+async function expectNoKeyLeak(server: TestServer, id: string, password: string) {
+  const response = await server.request('GET', `/api/live-streams/${id}`);
+  const { videoUrl } = liveDetailSchema.parse(response.json()).state;
+  const video = await downloadHls(new URL(String(videoUrl), server.url));
+  expect(response.body).not.toContain(password);
+  expect(video.includes('mdat'), 'the download includes media segments').toBe(true);
+  expect(video.includes(password), 'the video includes the password').toBe(false);
 }
 
 test('a wrong key is refused', async ({ server, mediaMtx }) => {
@@ -57,6 +70,7 @@ test('a host publishes, drops, resumes and leaves one replay with chapters', asy
     productIds: [kettle.id, pan.id],
   });
   const rtmpUrl = [ingest?.url, ingest?.key].join('/');
+  const password = String(new URL(rtmpUrl).searchParams.get('pass'));
   await setAlarm(context, (await createUser(context)).id, id);
   await updateControls(context, id, { pinnedProductId: kettle.id });
   const video = page.locator('video');
@@ -68,6 +82,7 @@ test('a host publishes, drops, resumes and leaves one replay with chapters', asy
     await expect(page.getByText('LIVE', { exact: true })).toBeVisible();
     await expectFramesToAdvance(video);
     await reportDelay(video);
+    await expectNoKeyLeak(server, id, password);
     await encoder.stop();
   });
   await expect(page.getByText('Reconnecting')).toBeVisible();
@@ -108,5 +123,6 @@ test('a host publishes, drops, resumes and leaves one replay with chapters', asy
   expect(await server.db.selectFrom('notifications').select('message').execute()).toEqual([
     { message: 'liveStarted' },
   ]);
-  expect(mediaMtx.getOutput()).not.toContain(new URL(rtmpUrl).searchParams.get('pass'));
+  await expectNoKeyLeak(server, id, password);
+  expect(mediaMtx.getOutput()).not.toContain(password);
 });

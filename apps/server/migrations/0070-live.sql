@@ -14,6 +14,8 @@ create table live_streams (
   status live_stream_status not null default 'scheduled',
   -- Set while a live stream has no publisher.
   disconnected_at timestamptz,
+  -- Set while no server process can reach the media server of a live stream.
+  unreachable_since timestamptz,
   ended_at timestamptz,
   recording_status live_recording_status not null default 'none',
   -- The stream key is derived from this and SECRET_KEY, so the database holds no key.

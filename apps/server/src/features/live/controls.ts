@@ -3,10 +3,12 @@ import { ApiError } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { recordPin } from './chapters.ts';
+import { assertNoStreamKey } from './stream-keys.ts';
 import { lockStream, streamsCache } from './stream-queries.ts';
 
 /** Changes only the given controls and leaves `version` alone, so a host never conflicts with an editor. */
 export function updateControls(context: Context, id: string, controls: LiveControls): Promise<void> {
+  assertNoStreamKey(controls);
   const { pinnedProductId } = controls;
   return runTransaction(context, async (tx) => {
     const { status, productIds } = await lockStream(tx, id);

@@ -5,10 +5,11 @@ import type { Context, TransactionContext } from '../../platform/context.ts';
 import { isConstraintViolation } from '../../platform/database/expressions.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
+import { advanceVersion } from '../console/advance-version.ts';
 import { announceMoveJob, releaseAlarmsJob } from './alarms.ts';
 import { getRecordingDirectory } from './recordings.ts';
 import { announceStreamChange } from './stream-changes.ts';
-import { getIngest } from './stream-keys.ts';
+import { assertNoStreamKey, getIngest } from './stream-keys.ts';
 import { lockStream, selectStreams } from './stream-queries.ts';
 
 export async function getStaffStream(context: Context, id: string) {
@@ -48,6 +49,7 @@ async function saveProducts({ db }: TransactionContext, liveStreamId: string, pr
 }
 
 export function createStream(context: Context, intent: Intent, { productIds, ...columns }: LiveStreamInput) {
+  assertNoStreamKey(columns);
   assertVideoSource(context, columns.streamUrl);
   return runTransaction(context, async (tx) => {
     const { id, isNew } = await claimIntent(tx, intent);
@@ -68,20 +70,17 @@ export function updateStream(
   id: string,
   { productIds, version, ...columns }: LiveStreamUpdate,
 ) {
+  assertNoStreamKey(columns);
   return runTransaction(context, async (tx) => {
+    await advanceVersion(tx, 'liveStreams', id, version);
     const stream = await lockStream(tx, id);
-    if (stream.version !== version)
-      throw new ApiError(
-        'versionConflict',
-        `Live stream ${id} is at version ${stream.version}, not ${version}`,
-      );
     if (stream.status !== 'ended') assertVideoSource(tx, columns.streamUrl);
 
     const startsAt = stream.status === 'scheduled' ? columns.startsAt : stream.startsAt;
     const disconnectedAt = columns.streamUrl === null ? stream.disconnectedAt : null;
     await tx.db
       .updateTable('liveStreams')
-      .set({ ...columns, startsAt, disconnectedAt, version: version + 1 })
+      .set({ ...columns, startsAt, disconnectedAt })
       .where('id', '=', id)
       .execute();
     await saveProducts(tx, id, productIds);

@@ -7,6 +7,7 @@ import { isConstraintViolation } from '../../platform/database/expressions.ts';
 import { sequenceChannel } from '../../platform/realtime/publish.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
 import { toMessage } from './messages.ts';
+import { assertNoStreamKey } from './stream-keys.ts';
 import { assertLive, getStream } from './stream-queries.ts';
 import { wordFilterCache } from './word-list.ts';
 
@@ -96,6 +97,7 @@ export async function postMessage(
 ): Promise<LiveMessage> {
   const stream = await getStream(context, input.liveStreamId);
   assertLive(stream);
+  assertNoStreamKey(input);
   // Line breaks would let one message fill the chat.
   const text = input.text.replace(/\s+/g, ' ');
   const containsBannedWord = await wordFilterCache.get(context);

@@ -48,7 +48,9 @@ function watchDetail(context: Context, id: string, room: LocalRoom) {
 function watchAudience(context: Context, id: string, room: LocalRoom) {
   return repeatTask(context, 'live-audience', AUDIENCE_INTERVAL_MS, async () => {
     if (!(await isLive(context, id))) return;
-    await reportViewerCount(context, id, room.countSubscribers());
+    // The host's console joins the room too.
+    const shoppers = room.listSubscribers().filter((viewer) => viewer?.role !== 'merchandiser');
+    await reportViewerCount(context, id, shoppers.length);
     const event: LiveEvent = { type: 'audience', ...(await getAudience(context, id)) };
     room.sendEvents([event]);
   });

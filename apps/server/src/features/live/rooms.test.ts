@@ -15,8 +15,8 @@ const replica = await server.startReplica();
 const { context } = server;
 const host = await createUser(context, { role: 'merchandiser' });
 
-async function joinRoom(id: string, serverUrl = replica.url) {
-  const viewer = await connectTestSocket(serverUrl);
+async function joinRoom(id: string, serverUrl = replica.url, user?: { token: string }) {
+  const viewer = await connectTestSocket(serverUrl, user);
   onTestFinished(() => {
     viewer.socket.close();
   });
@@ -125,6 +125,12 @@ describe('room updates', () => {
     await viewer.expectEvent({ type: 'audience', viewerCount: 3 });
     const report = await server.request('GET', `/api/staff/live-streams/${id}/report`, { as: host });
     expect(report.json().minutes).toMatchObject([{ viewerCount: 3 }]);
+  });
+
+  test('the host is not counted as a viewer', async () => {
+    const { id } = await createLiveStream(context);
+    const hostSocket = await joinRoom(id, server.url, host);
+    await hostSocket.expectEvent({ type: 'audience', viewerCount: 0 });
   });
 
   test('hearts reach other processes, and an oversized signal is ignored', async () => {

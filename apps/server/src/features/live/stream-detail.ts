@@ -1,10 +1,18 @@
 import type { LiveDetail } from '@mall/core/contract/live';
+import { addDuration, MINUTE_MS } from '@mall/core/time/durations';
 import type { Context } from '../../platform/context.ts';
 import { API_PREFIX } from '../../platform/http/api.ts';
 import { toCouponView } from '../coupons/coupon-queries.ts';
 import { getProductCards } from '../offers/product-cards.ts';
 import { getStream, type Stream } from './stream-queries.ts';
 import { PLAYLIST_FILE_NAME } from './write-hls.ts';
+
+/** After this, viewers are told that there is no replay. It still appears if a later retry of the copy succeeds. */
+const REPLAY_TIMEOUT_MS = 15 * MINUTE_MS;
+
+function isReplayPending({ recordingStatus, endedAt }: Stream, now: Date): boolean {
+  return recordingStatus === 'pending' && endedAt !== null && now < addDuration(endedAt, REPLAY_TIMEOUT_MS);
+}
 
 function getVideoUrl({ mediaServer }: Context, stream: Stream): string | null {
   if (stream.status === 'live') return stream.streamUrl ?? mediaServer?.getPlaybackUrl(stream.id) ?? null;
@@ -26,7 +34,7 @@ export async function getStreamDetail(context: Context, id: string): Promise<Liv
     startsAt: stream.startsAt,
     videoUrl: getVideoUrl(context, stream),
     isReconnecting: isLive && stream.disconnectedAt !== null,
-    isReplayPending: stream.recordingStatus === 'pending',
+    isReplayPending: isReplayPending(stream, context.clock.now()),
     productIds,
     pinnedProductId: stream.pinnedProductId,
     notice: stream.notice,

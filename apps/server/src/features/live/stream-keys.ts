@@ -1,10 +1,12 @@
 import { hash, timingSafeEqual } from 'node:crypto';
 import { idSchema } from '@mall/core/contract/fields';
-import { requireFound } from '../../platform/api-error.ts';
+import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { INGEST_PATH_PREFIX } from '../../platform/media-server.ts';
 import { computeKeyedHash } from '../../platform/secret-keys.ts';
 import { selectStreams, type Stream } from './stream-queries.ts';
+
+const CREDENTIALS_PREFIX = 'user=host&pass=';
 
 function computePassword({ settings }: Context, { id, keyVersion }: Stream): string {
   return computeKeyedHash(settings, 'stream-key', `${id}:${keyVersion}`);
@@ -19,8 +21,16 @@ export function getIngest(context: Context, stream: Stream) {
   if (!context.mediaServer || !acceptsPublisher(stream)) return null;
   return {
     url: context.mediaServer.ingestUrl,
-    key: `${stream.id}?user=host&pass=${computePassword(context, stream)}`,
+    key: `${stream.id}?${CREDENTIALS_PREFIX}${computePassword(context, stream)}`,
   };
+}
+
+/** For input that viewers will see. A host who has just set up an encoder still has the key on the clipboard. */
+export function assertNoStreamKey(input: object): void {
+  for (const [name, value] of Object.entries(input)) {
+    if (typeof value === 'string' && value.includes(CREDENTIALS_PREFIX))
+      throw new ApiError('containsStreamKey', `${name} is public and must not contain a stream key`);
+  }
 }
 
 export async function canPublish(context: Context, path: string, password: string): Promise<boolean> {

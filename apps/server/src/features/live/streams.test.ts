@@ -1,10 +1,12 @@
+import { MINUTE_MS } from '@mall/core/time/durations';
 import { createProduct } from '@mall/dev-server/fixtures/catalog';
 import { createLiveStream, createScheduledStream } from '@mall/dev-server/fixtures/live';
 import { createOrder } from '@mall/dev-server/fixtures/orders';
 import { createUser } from '@mall/dev-server/fixtures/users';
 import { startTestServer } from '@mall/dev-server/testing/test-server';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import type { MediaServer } from '../../platform/media-server.ts';
+import { saveRecordingJob } from './recordings.ts';
 import { syncPublishers } from './sync-publishers.ts';
 
 const publishingIds = new Set<string>();
@@ -38,6 +40,13 @@ async function setPublishing(id: string, isPublishing: boolean) {
   else publishingIds.delete(id);
   // Twice at once, as two processes would.
   await Promise.all([syncPublishers(context, mediaServer), syncPublishers(context, mediaServer)]);
+}
+
+async function syncDuringOutage() {
+  const listPublishingStreamIds = () => Promise.reject(new Error('Connection refused'));
+  await expect(syncPublishers(context, { ...mediaServer, listPublishingStreamIds })).rejects.toThrow(
+    'Connection refused',
+  );
 }
 
 async function authorizeKey(key = '') {
@@ -101,6 +110,32 @@ describe('stream keys', () => {
         ingest?.key.split('pass=')[1],
       );
   });
+
+  test.each(['title', 'hostName', 'streamUrl', 'replayUrl'])(
+    'a key pasted into %s is refused',
+    async (field) => {
+      const stream = await createScheduledStream(context, { streamUrl: null });
+      const body = { ...stream, [field]: `/${String(stream.ingest?.key)}` };
+      expect((await requestAsStaff('POST', '', body)).statusCode).toBe(400);
+      expect((await requestAsStaff('PUT', `/${stream.id}`, body)).statusCode).toBe(400);
+    },
+  );
+
+  test('a key pasted into the notice is refused', async () => {
+    const { id, ingest } = await createScheduledStream(context, { streamUrl: null });
+    const response = await requestAsStaff('PATCH', `/${id}/controls`, { notice: ingest?.key });
+    expect(response.json().code).toBe('containsStreamKey');
+  });
+
+  test('a key pasted into the chat is refused', async () => {
+    const { id, ingest } = await createScheduledStream(context, { streamUrl: null });
+    await setPublishing(id, true);
+    const response = await server.request('POST', `/api/live-streams/${id}/messages`, {
+      as: merchandiser,
+      body: { text: ingest?.key },
+    });
+    expect(response.json().code).toBe('containsStreamKey');
+  });
 });
 
 describe('following the publisher', () => {
@@ -131,6 +166,35 @@ describe('following the publisher', () => {
     server.clock.advance(60_000);
     await setPublishing(id, false);
     expect(await getState(id)).toMatchObject({ status: 'ended', isReplayPending: true });
+  });
+
+  test('a stream ends once the media server has been unreachable for five minutes', async () => {
+    const { id } = await createScheduledStream(context, { streamUrl: null });
+    await setPublishing(id, true);
+    await syncDuringOutage();
+    server.clock.advance(5 * MINUTE_MS);
+    await syncDuringOutage();
+    expect((await getState(id)).status).toBe('ended');
+  });
+
+  test('a stream stays live while another process reaches the media server', async () => {
+    const { id } = await createScheduledStream(context, { streamUrl: null });
+    await setPublishing(id, true);
+    await syncDuringOutage();
+    server.clock.advance(5 * MINUTE_MS);
+    await syncPublishers(context, mediaServer);
+    await syncDuringOutage();
+    expect(await getState(id)).toMatchObject({ status: 'live', isReconnecting: false });
+  });
+
+  test('a recording that cannot be copied stops being announced after 15 minutes', async () => {
+    const { id } = await createScheduledStream(context, { streamUrl: null });
+    await setPublishing(id, true);
+    await requestAsStaff('POST', `/${id}/end`);
+    vi.spyOn(mediaServer, 'listRecordingSpans').mockRejectedValueOnce(new Error('Corrupt recording'));
+    await expect(saveRecordingJob.handle(context, { id })).rejects.toThrow('Corrupt recording');
+    server.clock.advance(15 * MINUTE_MS);
+    expect(await getState(id)).toMatchObject({ videoUrl: null, isReplayPending: false });
   });
 
   test('a stream of which nothing was recorded has no replay', async () => {

@@ -48,7 +48,7 @@ export function createConnection(context: Context, { socket, viewer, rooms, hand
     if (!handler || !(await handler.canJoin(context, viewer, getTopicId(topic)))) {
       return { type: 'refused', topic, code: 'forbidden' };
     }
-    await rooms.joinRoom(socket, handler, topic);
+    await rooms.joinRoom(socket, viewer, handler, topic);
     subscriptions.set(topic, handler);
     return { type: 'subscribed', topic };
   }

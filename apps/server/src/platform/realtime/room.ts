@@ -3,6 +3,7 @@ import type { WebSocket } from '@fastify/websocket';
 import type { ServerFrame, Topic, TopicEvent } from '@mall/core/contract/socket';
 import { chunk, memoize } from 'es-toolkit';
 import type { Context } from '../context.ts';
+import type { Viewer } from '../sessions/sessions.ts';
 import type { TopicHandler } from './topic-handler.ts';
 
 const MAX_BUFFERED_BYTES = 128 * 1024;
@@ -15,7 +16,7 @@ export function getTopicId(topic: Topic): string {
 
 /** This process's subscribers to one topic. Each event is read once for all of them, and serialised once per slice. */
 export function createRoom(context: Context, handler: TopicHandler, topic: Topic, initialSequence: number) {
-  const sockets = new Set<WebSocket>();
+  const viewersBySocket = new Map<WebSocket, Viewer | null>();
   const laggingSockets = new WeakSet<WebSocket>();
   const subscribedFrame: ServerFrame = { type: 'subscribed', topic };
   // Events are indexed from the room's first. One stays pending until every socket has been offered it.
@@ -58,7 +59,7 @@ export function createRoom(context: Context, handler: TopicHandler, topic: Topic
   async function flushEvents() {
     const startMs = performance.now();
     const flushedCount = pendingEvents.length;
-    for (const [index, slice] of chunk([...sockets], SOCKETS_PER_SLICE).entries()) {
+    for (const [index, slice] of chunk([...viewersBySocket.keys()], SOCKETS_PER_SLICE).entries()) {
       if (index > 0) await setImmediate();
       flushSlice(slice);
     }
@@ -102,11 +103,11 @@ export function createRoom(context: Context, handler: TopicHandler, topic: Topic
   }
 
   const onClose = handler.onRoomOpen?.(context, getTopicId(topic), {
-    countSubscribers: () => sockets.size,
+    listSubscribers: () => [...viewersBySocket.values()],
     sendEvents,
   });
 
-  return { sockets, sendEvents, advanceTo, onClose };
+  return { viewersBySocket, sendEvents, advanceTo, onClose };
 }
 
 export type Room = ReturnType<typeof createRoom>;

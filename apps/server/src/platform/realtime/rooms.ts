@@ -2,6 +2,7 @@ import type { WebSocket } from '@fastify/websocket';
 import type { Topic } from '@mall/core/contract/socket';
 import type { Context } from '../context.ts';
 import { anyOf } from '../database/expressions.ts';
+import type { Viewer } from '../sessions/sessions.ts';
 import { catchUpChannel, sequenceChannel, transientEventChannel } from './publish.ts';
 import { createRoom, type Room } from './room.ts';
 import type { TopicHandler } from './topic-handler.ts';
@@ -26,22 +27,22 @@ export function createRoomRegistry(context: Context) {
   }
 
   /** Every event stored after this resolves reaches the socket. */
-  async function joinRoom(socket: WebSocket, handler: TopicHandler, topic: Topic) {
+  async function joinRoom(socket: WebSocket, viewer: Viewer | null, handler: TopicHandler, topic: Topic) {
     const openRoom = rooms.get(topic);
     if (openRoom) {
-      openRoom.sockets.add(socket);
+      openRoom.viewersBySocket.set(socket, viewer);
       return;
     }
     const [counter] = await readSequences([topic]);
     const room = rooms.get(topic) ?? createRoom(context, handler, topic, counter?.lastSequence ?? 0);
     rooms.set(topic, room);
-    room.sockets.add(socket);
+    room.viewersBySocket.set(socket, viewer);
   }
 
   function leaveRoom(socket: WebSocket, topic: Topic) {
     const room = rooms.get(topic);
-    room?.sockets.delete(socket);
-    if (room?.sockets.size !== 0) return;
+    room?.viewersBySocket.delete(socket);
+    if (room?.viewersBySocket.size !== 0) return;
     rooms.delete(topic);
     room.onClose?.();
   }

@@ -4,7 +4,8 @@ import type { Viewer } from '../sessions/sessions.ts';
 
 /** One process's subscribers to a topic. */
 export interface LocalRoom {
-  countSubscribers: () => number;
+  /** One entry per socket; null for a guest. */
+  listSubscribers: () => (Viewer | null)[];
   sendEvents: (events: TopicEvent[]) => void;
 }
 
