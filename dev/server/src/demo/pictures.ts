@@ -73,7 +73,7 @@ export function createPictureSeeder(context: Context) {
   });
 
   return async (iconName: string, style: keyof typeof pictureStyles, hue = 0): Promise<string> => {
-    const recordKey = `demo/${iconName}-${style}-${String(hue)}.txt`;
+    const recordKey = `pictures/demo/${iconName}-${style}-${String(hue)}.txt` as const;
     const record = await context.media.read(recordKey);
     if (record) return record.toString();
 

@@ -7,6 +7,7 @@ import { seedCardBenefits } from './card-benefits.ts';
 import { seedCatalog } from './catalog.ts';
 import { seedCommunity } from './community.ts';
 import { seedCoupons } from './coupons.ts';
+import { seedDiagnostics } from './diagnostics.ts';
 import { seedHistory } from './history.ts';
 import { refreshLiveStreams } from './live.ts';
 import { seedEvents } from './events.ts';
@@ -36,6 +37,7 @@ const initialSteps: SeedStep[] = [
   seedCommunity,
   refreshSchedule,
   seedHistory,
+  seedDiagnostics,
 ];
 
 /** Run at every start, because their data follows the present. Each must be safe to repeat. */

@@ -3,8 +3,9 @@ import type { ImageSizePx } from '@mall/core/contract/images';
 import type { Context } from '../../platform/context.ts';
 import { API_PREFIX } from '../../platform/http/api.ts';
 import { readImage, storeImage } from '../../platform/media/images.ts';
+import type { MediaKey } from '../../platform/media/media-store.ts';
 
-function getMediaKey(pictureId: string): string {
+function getMediaKey(pictureId: string): MediaKey {
   return `pictures/${pictureId}`;
 }
 

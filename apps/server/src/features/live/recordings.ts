@@ -2,6 +2,7 @@ import { idParamsSchema } from '@mall/core/contract/fields';
 import type { Context } from '../../platform/context.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { defineJob } from '../../platform/jobs/define-job.ts';
+import type { MediaKey } from '../../platform/media/media-store.ts';
 import { saveChapters } from './chapters.ts';
 import { announceStreamChange } from './stream-changes.ts';
 import { selectStreams } from './stream-queries.ts';
@@ -10,7 +11,7 @@ import { writeHls } from './write-hls.ts';
 /** A shorter span is a connection that failed at once, and may hold no frame. */
 const MIN_SPAN_SECONDS = 1;
 
-export function getRecordingDirectory(streamId: string): string {
+export function getRecordingDirectory(streamId: string): MediaKey {
   return `live-recordings/${streamId}`;
 }
 

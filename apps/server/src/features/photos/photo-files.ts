@@ -8,13 +8,14 @@ import { anyRowOf } from '../../platform/database/expressions.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import type { RecurringJob } from '../../platform/jobs/define-job.ts';
 import { readImage, storeImage } from '../../platform/media/images.ts';
+import type { MediaKey } from '../../platform/media/media-store.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
 
 // A draft on a device refers to its photos by id, so they outlive a short absence.
 const UNATTACHED_RETENTION_MS = 7 * DAY_MS;
 const PURGE_BATCH_SIZE = 100;
 
-function getMediaKey(photo: { id: string; userId: string }): string {
+function getMediaKey(photo: { id: string; userId: string }): MediaKey {
   return `users/${photo.userId}/${photo.id}`;
 }
 

@@ -1,3 +1,5 @@
+import type { MediaPrefix } from '../../platform/media/media-store.ts';
+
 /**
  * What deleting an account does to every column, as rule → table → whitespace-separated column names.
  * data-rules.test.ts fails on a column that is not listed exactly once, and on a rule that is not carried out.
@@ -163,7 +165,7 @@ export const columnRules = {
 };
 
 /** The same for the top-level directories of the media store. */
-export const fileRules: Record<string, keyof typeof columnRules> = {
+export const fileRules: Record<MediaPrefix, keyof typeof columnRules> = {
   // A file is removed together with its row in `photos`.
   users: 'retainedWithComplaint',
   pictures: 'notPersonal',

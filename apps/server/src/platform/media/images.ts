@@ -3,7 +3,7 @@ import { memoize } from 'es-toolkit';
 import sharp from 'sharp';
 import { z } from 'zod';
 import { ApiError, requireFound } from '../api-error.ts';
-import type { MediaStore } from './media-store.ts';
+import type { MediaKey, MediaStore } from './media-store.ts';
 
 const MAX_INPUT_PIXELS = 50_000_000;
 
@@ -13,7 +13,7 @@ export const imageQuerySchema = z.object({
   size: z.coerce.number().pipe(z.literal(IMAGE_SIZES_PX)).default(MAX_IMAGE_SIZE_PX),
 });
 
-function getRenditionKey(key: string, sizePx: ImageSizePx): string {
+function getRenditionKey(key: MediaKey, sizePx: ImageSizePx): MediaKey {
   return `${key}/${String(sizePx)}.webp`;
 }
 
@@ -40,11 +40,11 @@ async function encodeRenditions(input: Buffer) {
 }
 
 /** Validates an uploaded image and stores one rendition for each size under `key`. */
-export async function storeImage(media: MediaStore, key: string, input: Buffer): Promise<void> {
+export async function storeImage(media: MediaStore, key: MediaKey, input: Buffer): Promise<void> {
   const renditions = await encodeRenditions(input);
   await Promise.all(renditions.map(({ sizePx, data }) => media.write(getRenditionKey(key, sizePx), data)));
 }
 
-export async function readImage(media: MediaStore, key: string, sizePx: ImageSizePx): Promise<Buffer> {
+export async function readImage(media: MediaStore, key: MediaKey, sizePx: ImageSizePx): Promise<Buffer> {
   return requireFound(await media.read(getRenditionKey(key, sizePx)), 'Image');
 }

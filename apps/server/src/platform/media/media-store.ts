@@ -1,9 +1,13 @@
 import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+/** Each has a rule for account deletion, so adding one fails the type check until it gets its own. */
+export type MediaPrefix = 'live-recordings' | 'pictures' | 'users';
+export type MediaKey = `${MediaPrefix}/${string}`;
+
 /** Keys are relative paths that the server builds from ids, such as `users/<user id>/<photo id>/400.webp`. */
 export interface MediaStore {
-  write(key: string, data: Buffer): Promise<void>;
+  write(key: MediaKey, data: Buffer): Promise<void>;
   read(key: string): Promise<Buffer | undefined>;
   /** Removes the key and everything under it. */
   remove(key: string): Promise<void>;
