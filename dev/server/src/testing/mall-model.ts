@@ -1,4 +1,4 @@
-import { deepStrictEqual, strictEqual } from 'node:assert/strict';
+import { deepStrictEqual, ok, strictEqual } from 'node:assert/strict';
 import { MAX_OPEN_TRANSFERS } from '@mall/core/bank-transfers/transfer-terms';
 import type { ClaimCause } from '@mall/core/contract/order-claims';
 import { addDuration, DAY_MS } from '@mall/core/time/durations';
@@ -179,9 +179,26 @@ export async function createMallModel(server: TestServer) {
     return refundWon < 0 ? 'deductionExceedsRefund' : undefined;
   }
 
-  function recordRefund({ line, qty, refundWon }: ModelClaim) {
-    line.order.refundedWon += refundWon;
-    line.takenQty -= qty;
+  function recordRefund(claim: ModelClaim) {
+    claim.line.order.refundedWon += claim.refundWon;
+    claim.line.takenQty -= claim.qty;
+    openClaims.delete(claim);
+  }
+
+  function listOpenClaims(order: ModelOrder) {
+    return [...openClaims].filter(({ line }) => line.order === order);
+  }
+
+  function hasEarlierOpenReturn(claim: ModelClaim) {
+    const claims = listOpenClaims(claim.line.order);
+    return claims.slice(0, claims.indexOf(claim)).some(({ kind }) => kind === 'return');
+  }
+
+  async function getShownClaim({ id, line }: ModelClaim) {
+    const { claims } = await afterSales.getOrder(member, line.order.id);
+    const shownClaim = claims.find((claim) => claim.id === id);
+    ok(shownClaim);
+    return shownClaim;
   }
 
   /** Returns the units if they are delivered, and otherwise cancels them. */
@@ -204,20 +221,27 @@ export async function createMallModel(server: TestServer) {
 
     line.claimableQty -= qty;
     const claim: ModelClaim = { id, kind, line, qty, refundWon };
-    if (line.shipment.status === 'paid') recordRefund(claim);
-    else openClaims.add(claim);
+    openClaims.add(claim);
+    if (line.shipment.status !== 'paid') return;
+    const isDeferred = hasEarlierOpenReturn(claim) && (await getShownClaim(claim)).status === 'stopping';
+    if (!isDeferred) recordRefund(claim);
   }
 
   async function closeClaim(index: number, rejectsReturn: boolean) {
     const claim = pickItem([...openClaims], index);
     if (!claim) return;
-    openClaims.delete(claim);
     if (claim.kind === 'return') await afterSales.moveClaim(claim.id, 'receive');
     if (claim.kind === 'return' && rejectsReturn) {
       strictEqual((await afterSales.moveClaim(claim.id, 'reject', { reason: 'Used' })).statusCode, 200);
       claim.line.claimableQty += claim.qty;
+      openClaims.delete(claim);
+      for (const other of listOpenClaims(claim.line.order)) {
+        other.refundWon = (await getShownClaim(other)).refundWon;
+      }
     } else {
-      strictEqual((await afterSales.moveClaim(claim.id, 'complete', { isResellable: true })).statusCode, 200);
+      const response = await afterSales.moveClaim(claim.id, 'complete', { isResellable: true });
+      if (hasEarlierOpenReturn(claim) && response.json<{ code?: string }>().code === 'claimAwaitsReturn') return;
+      strictEqual(response.statusCode, 200);
       recordRefund(claim);
     }
   }

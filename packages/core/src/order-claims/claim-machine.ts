@@ -24,6 +24,10 @@ export function getNextClaimStatus(status: ClaimStatus, event: ClaimEvent): Clai
   return next.value === status ? null : next.value;
 }
 
+export function isClaimOpen(status: ClaimStatus): boolean {
+  return status !== 'completed' && !isClaimVoid(status);
+}
+
 /** A void claim has no effect on its order. */
 export function isClaimVoid(status: ClaimStatus): boolean {
   return status === 'withdrawn' || status === 'rejected';

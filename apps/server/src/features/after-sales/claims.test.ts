@@ -17,7 +17,7 @@ const server = await startTestServer();
 afterAll(server.close);
 const { context, db, request } = server;
 const { getStock, listCharges, listLedgerEntries } = createCheckoutClient(server);
-const { merchandiser, getOrder, sendClaim, withdrawClaim, moveClaim } = await createAfterSalesClient(server);
+const { merchandiser, getOrder, sendClaim, withdrawClaim, moveClaim, moveShipments } = await createAfterSalesClient(server);
 
 afterEach(async () => {
   server.clock.set(TEST_START_TIME);
@@ -244,6 +244,69 @@ describe('returning', () => {
       'claimReceived',
       'claimRejected',
     ]);
+  });
+});
+
+describe('a refund that depends on an open return', () => {
+  const coupon = { appliesTo: 'cart', value: 10_000, minOrder: 50_000 } as const;
+
+  async function completeReturn(claimId: string) {
+    await moveClaim(claimId, 'receive');
+    return moveClaim(claimId, 'complete', { isResellable: true });
+  }
+
+  /** Requests a return of the first line, and then one of the second. */
+  async function arrangeReturns(prices: number[]) {
+    const { member, order, claim, selectUnitOfLine } = await arrangeOrder(prices, { coupon, status: 'delivered' });
+    const earlier = await claim({ kind: 'return', lines: selectUnitOfLine(0) });
+    const later = await claim({ kind: 'return', lines: selectUnitOfLine(1) });
+    return { member, order, earlier, later };
+  }
+
+  test('is not paid before that return', async () => {
+    const { later } = await arrangeReturns([15_000, 45_000]);
+    expect((await completeReturn(later.id)).json().code).toBe('claimAwaitsReturn');
+  });
+
+  test('is paid as shown after that return', async () => {
+    const { order, earlier, later } = await arrangeReturns([15_000, 45_000]);
+    await completeReturn(earlier.id);
+    await completeReturn(later.id);
+    expect(await listRefunds(order.id)).toEqual([2000, 42_000]);
+  });
+
+  test('gives back no deduction of a rejected return', async () => {
+    const { order, earlier, later } = await arrangeReturns([15_000, 45_000]);
+    await moveClaim(earlier.id, 'reject', { reason: '사용 흔적이 있어요' });
+    await completeReturn(later.id);
+    expect(await listRefunds(order.id)).toEqual([34_500]);
+  });
+
+  test('loses its deduction when a withdrawal restores the minimum', async () => {
+    const { member, order, earlier, later } = await arrangeReturns([30_000, 30_000, 40_000]);
+    await withdrawClaim(member, earlier.id);
+    await completeReturn(later.id);
+    expect(later.refundWon).toBe(20_000);
+    expect(await listRefunds(order.id)).toEqual([24_000]);
+  });
+
+  test("is deferred for another shipment's cancellation too", async () => {
+    const member = await createUser(context);
+    await createHeldCoupon(context, member.id, coupon);
+    const lines = await Promise.all(
+      range(2).map(async () => {
+        const { id: sellerId } = await createSeller(context);
+        return { productId: (await createProduct(context, { salePrice: 30_000, sellerId })).id };
+      }),
+    );
+    const order = await createOrder(context, member, lines);
+    const delivered = { ...order, shipments: order.shipments.slice(0, 1) };
+    const unshipped = { ...order, shipments: order.shipments.slice(1) };
+    for (const event of ['prepare', 'ship', 'deliver'] as const) await moveShipments(delivered.shipments, event);
+
+    await sendClaim(member, order.id, buildClaimSelection(delivered, { kind: 'return' }));
+    expect(await sendClaim(member, order.id, buildClaimSelection(unshipped))).toHaveProperty('id');
+    expect(await listRefunds(order.id)).toEqual([]);
   });
 });
 

@@ -21,6 +21,7 @@ function selectClaims({ db }: Context, orderId: string) {
       'id',
       'position',
       'kind',
+      'cause',
       'status',
       'refundWon',
       jsonArrayFrom(
@@ -99,3 +100,7 @@ export async function loadClaimableOrder(context: Context, orderId: string) {
 export type ClaimableOrder = Awaited<ReturnType<typeof loadClaimableOrder>>;
 export type OrderUnit = ClaimableOrder['units'][number];
 export type Claim = ClaimableOrder['claims'][number];
+
+export function getClaimTitle(claim: Claim): string {
+  return claim.units[0]?.title ?? '';
+}

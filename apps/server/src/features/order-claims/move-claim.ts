@@ -9,7 +9,8 @@ import { notifyMember } from '../notifications/notify.ts';
 import { lockOrder, type OrderActor } from '../orders/lock-order.ts';
 import { getRefundDueDay, refundClaim } from './claim-refund.ts';
 import { releaseReplacements, restockUnits } from './claim-stock.ts';
-import { loadClaimableOrder, type Claim, type ClaimableOrder } from './claimable-order.ts';
+import { getClaimTitle, loadClaimableOrder, type Claim, type ClaimableOrder } from './claimable-order.ts';
+import { listPrerequisiteReturns, reviseLaterClaims } from './dependent-claims.ts';
 import { removeUnits } from './remove-units.ts';
 
 /** A claim and its order, read under the buyer's lock. */
@@ -33,10 +34,6 @@ export async function lockClaim(
   const order = await loadClaimableOrder(tx, orderId);
   const claim = order.claims.find(({ id }) => id === claimId);
   return { order, claim: requireFound(claim, 'Claim') };
-}
-
-export function getClaimTitle(claim: Claim): string {
-  return claim.units[0]?.title ?? '';
 }
 
 async function moveClaim(
@@ -76,6 +73,9 @@ export async function completeClaim(
     throw new ApiError('invalidInput', 'tracking is required for an exchange, and not allowed otherwise');
   }
   await moveClaim(tx, claim, 'complete', { closedAt: tx.clock.now(), ...tracking });
+  if (listPrerequisiteReturns(order, claim).length > 0) {
+    throw new ApiError('claimAwaitsReturn', `The refund of claim ${claim.id} depends on a return that is still open`);
+  }
   if (claim.kind === 'return') await removeUnits(tx, order, claim.units, 'return');
   await refundClaim(tx, order, claim);
   const params = { title: getClaimTitle(claim), refundWon: claim.refundWon };
@@ -83,14 +83,9 @@ export async function completeClaim(
   if (isResellable) await restockUnits(tx, claim);
 }
 
-/** A later refund that gives back a deduction or a shipping fee may be due only because this claim's units go too. */
 function hasDependentClaims({ order, claim }: LockedClaim): boolean {
-  const laterClaims = order.claims.filter(
-    ({ position, status }) => position > claim.position && !isClaimVoid(status),
-  );
-  return (
-    claim.kind === 'return' &&
-    laterClaims.some(({ adjustments }) => adjustments.some(({ amountWon }) => amountWon > 0))
+  return order.claims.some(
+    (other) => !isClaimVoid(other.status) && listPrerequisiteReturns(order, other).includes(claim),
   );
 }
 
@@ -102,6 +97,7 @@ export async function withdrawClaim(tx: TransactionContext, { order, claim }: Lo
   const params = { title: getClaimTitle(claim) };
   await notifyMember(tx, order.userId, { message: 'claimWithdrawn', id: order.id, params });
   if (claim.kind === 'exchange') await releaseReplacements(tx, claim);
+  else await reviseLaterClaims(tx, order, claim);
 }
 
 export async function rejectClaim(
@@ -113,4 +109,5 @@ export async function rejectClaim(
   const params = { title: getClaimTitle(claim), reason };
   await notifyMember(tx, order.userId, { message: 'claimRejected', id: order.id, params });
   if (claim.kind === 'exchange') await releaseReplacements(tx, claim);
+  else await reviseLaterClaims(tx, order, claim);
 }

@@ -8,9 +8,10 @@ import { announceQueueChange } from '../console/queues.ts';
 import { notifyMember } from '../notifications/notify.ts';
 import { getRefundDueDay } from './claim-refund.ts';
 import { holdReplacements } from './claim-stock.ts';
-import type { Claim, ClaimableOrder, OrderUnit } from './claimable-order.ts';
+import { getClaimTitle, type Claim, type ClaimableOrder, type OrderUnit } from './claimable-order.ts';
+import { listPrerequisiteReturns } from './dependent-claims.ts';
 import { listExchangeOptions } from './exchange-options.ts';
-import { completeClaim, getClaimTitle } from './move-claim.ts';
+import { completeClaim } from './move-claim.ts';
 import { priceClaim } from './price-claim.ts';
 import { removeUnits } from './remove-units.ts';
 
@@ -104,7 +105,8 @@ async function insertClaim(
 
 /**
  * A cancellation takes its units out of the order at once. It is also refunded at once, unless a seller already has
- * one of its shipments. The caller holds the member's lock, and loaded `order` under it.
+ * one of its shipments or the refund depends on an open return.
+ * The caller holds the member's lock, and loaded `order` under it.
  */
 export async function openClaim(
   tx: TransactionContext,
@@ -118,7 +120,8 @@ export async function openClaim(
 
   if (kind === 'cancellation') {
     await removeUnits(tx, order, claim.units, 'cancel');
-    if (pricedClaim.shipments.every(({ status }) => status === 'paid')) {
+    const needsStop = pricedClaim.shipments.some(({ status }) => status !== 'paid');
+    if (!needsStop && listPrerequisiteReturns(order, claim).length === 0) {
       // Units that the seller cannot supply must not go on sale again.
       await completeClaim(tx, { order, claim }, { isResellable: request.cause !== 'unavailable' });
       return;

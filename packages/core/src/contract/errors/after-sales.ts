@@ -6,6 +6,7 @@ export const afterSalesErrorStatuses = {
   replacementUnavailable: 409,
   claimMoveNotAllowed: 409,
   claimHasDependents: 409,
+  claimAwaitsReturn: 409,
   addressNotChangeable: 409,
   orderNotAwaitingDeposit: 409,
   shipmentHasNoAddress: 409,

@@ -64,6 +64,11 @@ export const afterSalesMessages = {
     ko: { title: '반품·교환 신청을 철회했어요', body: '{{title}}' },
     en: { title: 'Your request was withdrawn', body: '{{title}}' },
   },
+  refundRevised: {
+    type: 'orderStatus',
+    ko: { title: '환불 금액이 바뀌었어요', body: '앞선 반품이 진행되지 않아 {{title}}의 환불 금액은 {{refundWon}}이에요.' },
+    en: { title: 'Your refund has changed', body: 'Without the earlier return, the refund for {{title}} is {{refundWon}}.' },
+  },
   claimRejected: {
     type: 'orderStatus',
     ko: { title: '반품·교환 신청이 반려됐어요', body: '{{title}} · {{reason}}' },
