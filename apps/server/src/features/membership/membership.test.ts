@@ -162,10 +162,28 @@ describe('the monthly coupons', () => {
     expect(notices).toEqual([{ message: 'monthlyCouponsIssued' }]);
   });
 
+  test('members of every id range get them', async () => {
+    const members = range(16).map((digit) => ({
+      id: `${digit.toString(16)}${randomUUID().slice(1)}`,
+      name: 'Range member',
+      createdAt: server.clock.now(),
+    }));
+    await server.db.insertInto('users').values(members).execute();
+    await runReview();
+    const copies = await server.db
+      .selectFrom('userCoupons')
+      .select('userId')
+      .where('userId', 'in', members.map(({ id }) => id))
+      .orderBy('userId')
+      .execute();
+    expect(copies).toEqual(members.map(({ id }) => ({ userId: id })));
+  });
+
   test('a review that fails in its second batch resumes and reaches everyone once', async () => {
     const name = 'Batch member';
     const lastId = 'ffffffff-ffff-4fff-bfff-ffffffffffff';
-    const members = [...range(NOTIFICATION_BATCH_SIZE).map(() => randomUUID()), lastId].map((id) => ({
+    const firstBatchIds = range(NOTIFICATION_BATCH_SIZE).map(() => `e${randomUUID().slice(1)}`);
+    const members = [...firstBatchIds, lastId].map((id) => ({
       id,
       name,
       createdAt: server.clock.now(),

@@ -2,7 +2,7 @@ import type { Level } from '@mall/core/contract/fields';
 import { getEarnedLevel, getReviewPeriod } from '@mall/core/membership/levels';
 import { getKstMonth } from '@mall/core/time/kst';
 import { sql } from 'kysely';
-import type { TransactionContext } from '../../platform/context.ts';
+import type { Context, TransactionContext } from '../../platform/context.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import type { RecurringJob } from '../../platform/jobs/define-job.ts';
 import { refreshAllViewers } from '../../platform/sessions/sessions.ts';
@@ -16,17 +16,32 @@ interface ReviewedMember {
   paidWon: number;
 }
 
+interface IdRange {
+  /** Exclusive. */
+  startId: string;
+  endId: string;
+}
+
+/** One connection uses one core of the database, so the quarters of the random id space are reviewed concurrently. */
+export const MEMBER_ID_RANGES: IdRange[] = [
+  { startId: '00000000-0000-0000-0000-000000000000', endId: '40000000-0000-0000-0000-000000000000' },
+  { startId: '40000000-0000-0000-0000-000000000000', endId: '80000000-0000-0000-0000-000000000000' },
+  { startId: '80000000-0000-0000-0000-000000000000', endId: 'c0000000-0000-0000-0000-000000000000' },
+  { startId: 'c0000000-0000-0000-0000-000000000000', endId: 'ffffffff-ffff-ffff-ffff-ffffffffffff' },
+];
+
 /** The lock makes concurrent runs take turns, each continuing where the other stopped. */
-async function lockReview({ db }: TransactionContext, month: string) {
+async function lockReview({ db }: TransactionContext, month: string, { startId, endId }: IdRange) {
   await db
     .insertInto('membershipReviews')
-    .values({ month })
+    .values({ month, rangeEndId: endId, lastUserId: startId })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
   return db
     .selectFrom('membershipReviews')
     .selectAll()
     .where('month', '=', month)
+    .where('rangeEndId', '=', endId)
     .forUpdate()
     .executeTakeFirstOrThrow();
 }
@@ -41,16 +56,17 @@ async function updateLevels({ db }: TransactionContext, members: ReviewedMember[
     where users.id = earned.id`.execute(db);
 }
 
-/** Returns whether members remain. */
-async function reviewNextBatch(tx: TransactionContext): Promise<boolean> {
+/** Returns whether members remain in `idRange`. */
+async function reviewNextBatch(tx: TransactionContext, idRange: IdRange): Promise<boolean> {
   const now = tx.clock.now();
   const month = getKstMonth(now);
-  const review = await lockReview(tx, month);
+  const review = await lockReview(tx, month, idRange);
   if (review.completedAt) return false;
 
   const period = getReviewPeriod(now);
   const members = await selectPaidTotals(tx, period)
     .where('id', '>', review.lastUserId)
+    .where('id', '<=', idRange.endId)
     .where('createdAt', '<', period.endsAt)
     .where('deletionRequestedAt', 'is', null)
     .orderBy('id')
@@ -68,9 +84,15 @@ async function reviewNextBatch(tx: TransactionContext): Promise<boolean> {
     .updateTable('membershipReviews')
     .set({ lastUserId: memberIds.at(-1), completedAt: isComplete ? now : null })
     .where('month', '=', month)
+    .where('rangeEndId', '=', idRange.endId)
     .execute();
   if (isComplete) refreshAllViewers(tx);
   return !isComplete;
+}
+
+async function reviewRange(context: Context, idRange: IdRange): Promise<void> {
+  let hasMoreMembers = true;
+  while (hasMoreMembers) hasMoreMembers = await runTransaction(context, (tx) => reviewNextBatch(tx, idRange));
 }
 
 /** Sets each member's level for the current month, then issues that level's coupons. */
@@ -79,7 +101,9 @@ export const reviewMembersJob: RecurringJob = {
   // Fires at 00:00 on the 1st. The other firings resume a review that downtime or a failure interrupted.
   cron: '*/10 * * * *',
   async run(context) {
-    let hasMoreMembers = true;
-    while (hasMoreMembers) hasMoreMembers = await runTransaction(context, reviewNextBatch);
+    const reviews = MEMBER_ID_RANGES.map((idRange) => reviewRange(context, idRange));
+    // A failure is thrown only once no range is still running.
+    await Promise.allSettled(reviews);
+    await Promise.all(reviews);
   },
 };
