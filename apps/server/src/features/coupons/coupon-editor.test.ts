@@ -91,6 +91,15 @@ describe('a claimed coupon', () => {
     expect(response.json()).toMatchObject({ code: 'couponLimitBelowIssued', details: { claimedCount: 2 } });
   });
 
+  test("refuses a limit per member below one member's claims", async () => {
+    const { id } = await createCoupon(context, { productScope: [product.id], perUserLimit: 3 });
+    const { id: userId } = await createUser(context);
+    const copy = { userId, couponId: id, claimedAt: context.clock.now() };
+    await context.db.insertInto('userCoupons').values(['claim:1', 'claim:2'].map((issueKey) => ({ ...copy, issueKey }))).execute();
+    const response = await coupons.edit(id, { perUserLimit: 1 });
+    expect(response.json()).toMatchObject({ code: 'couponLimitBelowIssued', details: { claimedCount: 2 } });
+  });
+
   test('is not deleted', async () => {
     const { id } = await createClaimedCoupon();
     expect((await coupons.remove(id)).json().code).toBe('recordInUse');

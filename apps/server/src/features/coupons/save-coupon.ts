@@ -52,6 +52,19 @@ async function countCopies({ db }: Context, couponId: string): Promise<number> {
   return copyCount;
 }
 
+async function getMaxClaimCount({ db }: Context, couponId: string): Promise<number> {
+  const topMember = await db
+    .selectFrom('userCoupons')
+    .select((eb) => eb.fn.countAll<number>().as('claimCount'))
+    .where('couponId', '=', couponId)
+    .where('issueKey', 'like', 'claim:%')
+    .groupBy('userId')
+    .orderBy('claimCount', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return topMember?.claimCount ?? 0;
+}
+
 export async function insertCoupon(tx: TransactionContext, id: string, input: CouponInput): Promise<void> {
   const coupon = await applyBroadcastTimes(tx, input);
   await tx.db
@@ -68,6 +81,12 @@ export async function updateCoupon(tx: TransactionContext, id: string, input: Co
 
   const term = stored.isIssued ? findWithdrawnTerm(stored, edited) : undefined;
   if (term) throw createFieldError('couponTermsLocked', term, `${term} is locked because copies are issued`);
+
+  const maxClaimCount = edited.perUserLimit < stored.perUserLimit ? await getMaxClaimCount(tx, id) : 0;
+  if (edited.perUserLimit < maxClaimCount) {
+    const message = `perUserLimit is below the ${maxClaimCount} copies that one member has claimed`;
+    throw createFieldError('couponLimitBelowIssued', 'perUserLimit', message, { claimedCount: maxClaimCount });
+  }
 
   const claimedCount = edited.totalLimit === null ? 0 : await countCopies(tx, id);
   if (edited.totalLimit !== null && edited.totalLimit < claimedCount) {
