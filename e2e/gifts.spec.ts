@@ -2,6 +2,7 @@ import { encodeCheckoutLines } from '@mall/core/orders/checkout-params';
 import { createProduct } from '@mall/dev-server/fixtures/catalog';
 import { createGiftOrder } from '@mall/dev-server/fixtures/gifts';
 import { createUser } from '@mall/dev-server/fixtures/users';
+import { createCheckoutClient } from '@mall/dev-server/testing/checkout-client';
 import { expect, expectAccessible, setPermissions, signIn, test } from './support/index.ts';
 
 test("acceptance 10: a gift to a contact becomes addressed on the recipient's page", async ({
@@ -53,6 +54,19 @@ test('with contacts denied, the recipient is typed', async ({ page, server }) =>
   await page.getByRole('button', { name: 'Pay 50,000 won' }).click();
   await page.getByRole('button', { name: 'Approve', exact: true }).click();
   await expect(page.getByRole('heading', { name: 'Gift for 박철수' })).toBeVisible();
+});
+
+test('paying again for a gift keeps its recipient', async ({ page, server }) => {
+  const checkout = createCheckoutClient(server);
+  const { member, input } = await checkout.arrangePurchase();
+  const gift = { recipientName: '박철수', recipientPhone: '01055500102', message: '' };
+  const { orderId } = await checkout.payOrder(member, { ...input, addressId: undefined, gift }, 'decline');
+  await signIn(page, member);
+  await page.goto(`/orders/${orderId}`);
+
+  await page.getByRole('button', { name: 'Pay again' }).click();
+  await expect(page.getByLabel("Recipient's name")).toHaveValue('박철수');
+  await expect(page.getByLabel("Recipient's mobile number")).toHaveValue('010-5550-0102');
 });
 
 test('a member declines a received gift', async ({ page, server }) => {

@@ -19,5 +19,6 @@ create table gifts (
 );
 create index gifts_by_sender on gifts (sender_id, created_at, id);
 create index gifts_by_recipient on gifts (recipient_phone, created_at, id);
+create index gifts_by_recipient_name on gifts (lower(recipient_name));
 create index gifts_by_expiry on gifts (expires_at) where status = 'sent';
 create index gifts_by_reminder on gifts (remind_at) where status = 'sent';

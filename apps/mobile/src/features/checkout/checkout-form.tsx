@@ -57,7 +57,7 @@ export function CheckoutForm({ params, ...screenProps }: CheckoutFormProps) {
     });
   }
 
-  const recipientForm = useRecipientForm((gift) => {
+  const recipientForm = useRecipientForm(params.isGift ? params.orderId : undefined, (gift) => {
     if (quoteQuery.data) payQuote(quoteQuery.data, { gift });
   });
 

@@ -1,15 +1,20 @@
+import { useEffect, useEffectEvent } from 'react';
 import { giftInputSchema, MAX_GIFT_MESSAGE_LENGTH, type GiftInput } from '@mall/core/contract/gifts';
 import { GIFT_VALIDITY_DAYS } from '@mall/core/gifts/gift-machine';
 import { TextField } from '../../ui/form/text-field';
 import { useForm, type Form } from '../../ui/form/use-form';
 import { useUnsavedChangesGuard } from '../../ui/form/use-unsaved-changes-guard';
+import { useFormat } from '../../ui/format';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { ContactPickerButton } from './contact-picker-button';
+import { usePendingGift } from './queries';
 import { useGiftStrings } from './strings';
 
-export function useRecipientForm(onSubmit: (gift: GiftInput) => void): Form<GiftInput> {
+/** `pendingOrderId` names a gift order that is being paid again, whose recipient fills the empty form. */
+export function useRecipientForm(pendingOrderId: string | undefined, onSubmit: (gift: GiftInput) => void): Form<GiftInput> {
   const t = useGiftStrings();
+  const format = useFormat();
   const form = useForm({
     schema: giftInputSchema,
     initialValues: { recipientName: '', recipientPhone: '', message: '' },
@@ -17,6 +22,15 @@ export function useRecipientForm(onSubmit: (gift: GiftInput) => void): Form<Gift
     onSubmit,
   });
   useUnsavedChangesGuard(form.hasUnsavedChanges);
+
+  const pendingGift = usePendingGift(pendingOrderId).data;
+  const fillEmptyForm = useEffectEvent(({ recipientName, recipientPhone, message }: GiftInput) => {
+    const isEmpty = Object.values(form.values).every((value) => value === '');
+    if (isEmpty) form.reset({ recipientName, recipientPhone: format.phone(recipientPhone), message });
+  });
+  useEffect(() => {
+    if (pendingGift) fillEmptyForm(pendingGift);
+  }, [pendingGift]);
   return form;
 }
 

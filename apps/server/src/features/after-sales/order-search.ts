@@ -12,10 +12,15 @@ function matchPaidOrder(condition: Condition): Condition {
   return sql`(orders.paid_at is not null and ${condition})`;
 }
 
+function matchGift(giftCondition: Condition): Condition {
+  return sql`orders.id = any(array(select order_id from gifts where ${giftCondition}))`;
+}
+
 function matchPhone(phone: string): Condition[] {
   return [
     matchBuyer(sql`phone = ${phone}`),
     matchPaidOrder(sql`orders.address ->> 'recipientPhone' = ${phone}`),
+    matchGift(sql`recipient_phone = ${phone}`),
   ];
 }
 
@@ -36,6 +41,7 @@ export function listSearchConditions(search: string): Condition[] {
   return [
     matchBuyer(sql`lower(name) collate "C" = lower(${search})`),
     matchPaidOrder(sql`lower(orders.address ->> 'recipientName') = lower(${search})`),
+    matchGift(sql`lower(recipient_name) = lower(${search})`),
   ];
 }
 

@@ -4,6 +4,7 @@ import { ApiError } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
+import { closeCancelledGift } from '../gifts/cancel-gift.ts';
 import { loadClaimableOrder } from '../order-claims/claimable-order.ts';
 import { listExchangeOptions } from '../order-claims/exchange-options.ts';
 import { lockClaim, type LockedClaim } from '../order-claims/move-claim.ts';
@@ -49,6 +50,7 @@ export async function requestClaim(
 
     const order = await loadClaimableOrder(tx, orderId);
     await openClaim(tx, order, { ...input, id, isByStaff: actor.isStaff });
+    if (input.kind === 'cancellation') await closeCancelledGift(tx, orderId);
     return { id };
   });
 }

@@ -84,6 +84,16 @@ describe('sending', () => {
   });
 });
 
+test.each([
+  { recipientName: '한선물', recipientPhone: '01055500191', search: '한선물' },
+  { recipientName: '두선물', recipientPhone: '01055500192', search: '010-5550-0192' },
+])('staff find a gift without an address by $search', async ({ search, ...recipient }) => {
+  const { order } = await arrangeGift(recipient);
+  const consultant = await createUser(context, { role: 'consultant' });
+  const response = await request('GET', '/api/staff/orders', { as: consultant, query: { search } });
+  expect(response.json()).toMatchObject({ items: [{ id: order.id }] });
+});
+
 describe('answering', () => {
   test('the delivery date counts from the address', async () => {
     const { linkPath } = await arrangeGift();
@@ -164,6 +174,14 @@ describe('deadlines', () => {
     await cancelAsSender(gift);
     expect((await request('GET', gift.linkPath)).json()).toMatchObject({ status: 'cancelled' });
     expect((await request('POST', `${gift.linkPath}/address`, { body: ADDRESS })).statusCode).toBe(409);
+  });
+
+  test("the sender's cancellation sends the recipient one SMS", async () => {
+    await cancelAsSender(await arrangeGift({ recipientPhone: '01055500188' }));
+    clock.advance(7 * DAY_MS);
+    await server.runDueJobs();
+    const messages = server.outbox.messages.filter(({ to, text }) => to === '01055500188' && text.includes('취소'));
+    expect(messages).toHaveLength(1);
   });
 
   test('a gift that expires as its sender cancels it is refunded and restocked once', async () => {
