@@ -240,7 +240,8 @@ export async function createMallModel(server: TestServer) {
       }
     } else {
       const response = await afterSales.moveClaim(claim.id, 'complete', { isResellable: true });
-      if (hasEarlierOpenReturn(claim) && response.json<{ code?: string }>().code === 'claimAwaitsReturn') return;
+      if (hasEarlierOpenReturn(claim) && response.json<{ code?: string }>().code === 'claimAwaitsReturn')
+        return;
       strictEqual(response.statusCode, 200);
       recordRefund(claim);
     }

@@ -63,10 +63,18 @@ const claimSchema = z
     status: claimStatusSchema,
     reason: z.string(),
     rejectionReason: z.string().nullable(),
-    lines: z.array(lineSummarySchema.extend({ lineId: idSchema, replacementLabel: z.string().nullable() })),
+    lines: z.array(
+      lineSummarySchema.extend({
+        lineId: idSchema,
+        skuId: idSchema,
+        replacementSkuId: idSchema.nullable(),
+        replacementLabel: z.string().nullable(),
+      }),
+    ),
     /** Those of an exchange's replacement. */
     carrier: carrierSchema.nullable(),
     trackingNumber: z.string().nullable(),
+    isAwaitingReturn: z.boolean().describe('Whether the refund waits for an earlier return of the order'),
     dueOn: daySchema.nullable(),
     createdAt: instantSchema,
     refundSentAt: instantSchema.nullable(),

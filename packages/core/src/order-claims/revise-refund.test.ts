@@ -6,7 +6,11 @@ const COUPON_CREDIT = { kind: 'cartCoupon', sourceId: 'coupon', amountWon: 7500 
 const COUPON_DEDUCTION = { ...COUPON_CREDIT, amountWon: -2500 };
 
 test('a credit that no longer applies is dropped without becoming a deduction', () => {
-  const recomputed = { goodsWon: 37_500, adjustments: [COUPON_DEDUCTION, RETURN_SHIPPING], refundWon: 32_000 };
+  const recomputed = {
+    goodsWon: 37_500,
+    adjustments: [COUPON_DEDUCTION, RETURN_SHIPPING],
+    refundWon: 32_000,
+  };
   expect(reviseRefund([COUPON_CREDIT, RETURN_SHIPPING], recomputed)).toEqual({
     goodsWon: 37_500,
     adjustments: [RETURN_SHIPPING],

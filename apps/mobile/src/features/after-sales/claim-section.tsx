@@ -12,9 +12,12 @@ import { useAfterSalesStrings } from './strings';
 import { TrackingRow } from './tracking-row';
 import { useClaimTitle } from './use-claim-title';
 
-function StatusNotice({ claim: { status, dueOn, rejectionReason } }: { claim: Claim }) {
+function StatusNotice({ claim: { status, dueOn, rejectionReason, isAwaitingReturn } }: { claim: Claim }) {
   const t = useAfterSalesStrings();
   const format = useFormat();
+  if (isAwaitingReturn && status !== 'requested') {
+    return <Notice tone="brand" message={t('nextSteps.awaitingReturn')} />;
+  }
   if (status === 'stopping' || status === 'requested')
     return <Notice tone="brand" message={t(`nextSteps.${status}`)} />;
   if (status === 'received' && dueOn) {

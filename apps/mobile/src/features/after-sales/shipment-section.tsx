@@ -28,7 +28,9 @@ export function ShipmentSection({ order, shipment, renderLine, children }: Shipm
       )}
       <TrackingRow parcel={shipment} />
       {lines.map((line) => (
-        <Fragment key={line.id}>{renderLine ? renderLine(line) : <LineRow line={line} />}</Fragment>
+        <Fragment key={[line.id, line.optionId].join()}>
+          {renderLine ? renderLine(line) : <LineRow line={line} />}
+        </Fragment>
       ))}
       {children}
     </ShipmentFrame>

@@ -31,6 +31,7 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
     },
     nextSteps: {
       stopping: '판매자의 출고 중지가 확인되면 환불해 드려요.',
+      awaitingReturn: '먼저 신청한 반품을 포함해 계산한 금액이라, 그 반품이 끝나면 환불해 드려요.',
       requested: '상품을 포장해 두시면 기사님이 배송지로 방문해요.',
       received: '{{day}}까지 처리해 드려요.',
     },
@@ -116,6 +117,7 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
     },
     nextSteps: {
       stopping: 'We refund you once the seller has stopped the shipment.',
+      awaitingReturn: 'This refund counts on your earlier return, so we pay it once that is settled.',
       requested: 'Pack the items, and a courier will collect them from the delivery address.',
       received: 'We will finish this by {{day}}.',
     },

@@ -12,7 +12,10 @@ import { usePendingGift } from './queries';
 import { useGiftStrings } from './strings';
 
 /** `pendingOrderId` names a gift order that is being paid again, whose recipient fills the empty form. */
-export function useRecipientForm(pendingOrderId: string | undefined, onSubmit: (gift: GiftInput) => void): Form<GiftInput> {
+export function useRecipientForm(
+  pendingOrderId: string | undefined,
+  onSubmit: (gift: GiftInput) => void,
+): Form<GiftInput> {
   const t = useGiftStrings();
   const format = useFormat();
   const form = useForm({

@@ -4070,10 +4070,15 @@ export interface components {
                 qty: number;
                 /** Format: uuid */
                 lineId: string;
+                /** Format: uuid */
+                skuId: string;
+                replacementSkuId: string | null;
                 replacementLabel: string | null;
             }[];
             carrier: ("cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong") | null;
             trackingNumber: string | null;
+            /** @description Whether the refund waits for an earlier return of the order */
+            isAwaitingReturn: boolean;
             dueOn: (string & (unknown & unknown)) | null;
             /** Format: date-time */
             createdAt: string;
@@ -5296,10 +5301,15 @@ export interface components {
                 qty: number;
                 /** Format: uuid */
                 lineId: string;
+                /** Format: uuid */
+                skuId: string;
+                replacementSkuId: string | null;
                 replacementLabel: string | null;
             }[];
             carrier: ("cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong") | null;
             trackingNumber: string | null;
+            /** @description Whether the refund waits for an earlier return of the order */
+            isAwaitingReturn: boolean;
             dueOn: (string & (unknown & unknown)) | null;
             /** Format: date-time */
             createdAt: string;

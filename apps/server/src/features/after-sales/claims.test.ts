@@ -17,7 +17,8 @@ const server = await startTestServer();
 afterAll(server.close);
 const { context, db, request } = server;
 const { getStock, listCharges, listLedgerEntries } = createCheckoutClient(server);
-const { merchandiser, getOrder, sendClaim, withdrawClaim, moveClaim, moveShipments } = await createAfterSalesClient(server);
+const { merchandiser, getOrder, sendClaim, withdrawClaim, moveClaim, moveShipments } =
+  await createAfterSalesClient(server);
 
 afterEach(async () => {
   server.clock.set(TEST_START_TIME);
@@ -257,7 +258,10 @@ describe('a refund that depends on an open return', () => {
 
   /** Requests a return of the first line, and then one of the second. */
   async function arrangeReturns(prices: number[]) {
-    const { member, order, claim, selectUnitOfLine } = await arrangeOrder(prices, { coupon, status: 'delivered' });
+    const { member, order, claim, selectUnitOfLine } = await arrangeOrder(prices, {
+      coupon,
+      status: 'delivered',
+    });
     const earlier = await claim({ kind: 'return', lines: selectUnitOfLine(0) });
     const later = await claim({ kind: 'return', lines: selectUnitOfLine(1) });
     return { member, order, earlier, later };
@@ -302,7 +306,8 @@ describe('a refund that depends on an open return', () => {
     const order = await createOrder(context, member, lines);
     const delivered = { ...order, shipments: order.shipments.slice(0, 1) };
     const unshipped = { ...order, shipments: order.shipments.slice(1) };
-    for (const event of ['prepare', 'ship', 'deliver'] as const) await moveShipments(delivered.shipments, event);
+    for (const event of ['prepare', 'ship', 'deliver'] as const)
+      await moveShipments(delivered.shipments, event);
 
     await sendClaim(member, order.id, buildClaimSelection(delivered, { kind: 'return' }));
     expect(await sendClaim(member, order.id, buildClaimSelection(unshipped))).toHaveProperty('id');
@@ -311,23 +316,29 @@ describe('a refund that depends on an open return', () => {
 });
 
 describe('exchanging', () => {
-  /** A delivered size M. Size L costs the same, and size XL more. */
-  async function arrangeExchange(replacementLabel: string) {
+  /** Requests an exchange of one unit of a delivered size M. Size L costs the same, and size XL more. */
+  async function arrangeExchange(replacementLabel: string, qty = 1) {
     const member = await createUser(context);
     const { id: productId, options } = await createProduct(context, {
       options: [{ label: 'M' }, { label: 'L' }, { label: 'XL', extraPrice: 1000 }],
     });
-    const order = await createOrder(context, member, [{ productId, optionId: options[0]?.id }], {
+    const order = await createOrder(context, member, [{ productId, optionId: options[0]?.id, qty }], {
       status: 'delivered',
     });
     const replacementSkuId = options.find(({ label }) => label === replacementLabel)?.id;
-    const lines = buildClaimSelection(order).lines.map((line) => ({ ...line, replacementSkuId }));
+    const lines = buildClaimSelection(order).lines.map((line) => ({ ...line, qty: 1, replacementSkuId }));
     const exchange = await sendClaim(
       member,
       order.id,
       buildClaimSelection(order, { kind: 'exchange', lines }),
     );
-    return { member, order, exchange, listStocks: () => Promise.all(options.map(({ id }) => getStock(id))) };
+    return {
+      member,
+      order,
+      lines,
+      exchange,
+      listStocks: () => Promise.all(options.map(({ id }) => getStock(id))),
+    };
   }
 
   test('an option of another price is refused', async () => {
@@ -340,6 +351,19 @@ describe('exchanging', () => {
     expect(await listStocks()).toEqual([99, 99, 100]);
     await withdrawClaim(member, exchange.id);
     expect(await listStocks()).toEqual([99, 100, 100]);
+  });
+
+  test('a second exchange of a line takes a unit that has not been exchanged', async () => {
+    const { member, order, lines, exchange, listStocks } = await arrangeExchange('L', 2);
+    const completeExchange = async ({ id }: { id: string }) => {
+      await moveClaim(id, 'receive');
+      await moveClaim(id, 'complete', { isResellable: true, tracking: SAMPLE_TRACKING });
+    };
+    await completeExchange(exchange);
+    await completeExchange(
+      await sendClaim(member, order.id, buildClaimSelection(order, { kind: 'exchange', lines })),
+    );
+    expect(await listStocks()).toEqual([100, 98, 100]);
   });
 
   test('returning an exchanged unit restocks the replacement', async () => {

@@ -2,7 +2,16 @@ import { sql, type ExpressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../platform/context.ts';
 import type { DB } from '../../platform/database/tables.generated.ts';
+import { loadClaimableOrder } from '../order-claims/claimable-order.ts';
+import { listAwaitingClaimIds } from '../order-claims/dependent-claims.ts';
 import { getOrder, getOrderForStaff } from '../orders/read-orders.ts';
+
+const OPTION_COLUMNS = [
+  'orderClaimUnits.skuId',
+  'orderClaimUnits.optionLabel',
+  'replacementSkuId',
+  'replacementLabel',
+] as const;
 
 function selectClaimLines(eb: ExpressionBuilder<DB, 'orderClaims'>) {
   return eb
@@ -14,16 +23,15 @@ function selectClaimLines(eb: ExpressionBuilder<DB, 'orderClaims'>) {
       'title',
       'image',
       'unitPrice',
-      'orderClaimUnits.optionLabel',
-      'replacementLabel',
+      ...OPTION_COLUMNS,
       fn.countAll<number>().as('qty'),
     ])
     .whereRef('claimId', '=', 'orderClaims.id')
-    .groupBy(['orderLines.id', 'orderClaimUnits.optionLabel', 'replacementLabel'])
+    .groupBy(['orderLines.id', ...OPTION_COLUMNS])
     .orderBy('orderLines.position');
 }
 
-function listOrderClaims({ db }: Context, orderId: string) {
+function listClaimRows({ db }: Context, orderId: string) {
   return db
     .selectFrom('orderClaims')
     .selectAll()
@@ -45,6 +53,13 @@ function listOrderClaims({ db }: Context, orderId: string) {
     .where('orderId', '=', orderId)
     .orderBy('position', 'desc')
     .execute();
+}
+
+async function listOrderClaims(context: Context, orderId: string) {
+  const claims = await listClaimRows(context, orderId);
+  const awaitingIds =
+    claims.length > 1 ? listAwaitingClaimIds(await loadClaimableOrder(context, orderId)) : [];
+  return claims.map((claim) => ({ ...claim, isAwaitingReturn: awaitingIds.includes(claim.id) }));
 }
 
 export async function getOrderDetail(context: Context, userId: string, orderId: string) {

@@ -95,7 +95,10 @@ describe('a claimed coupon', () => {
     const { id } = await createCoupon(context, { productScope: [product.id], perUserLimit: 3 });
     const { id: userId } = await createUser(context);
     const copy = { userId, couponId: id, claimedAt: context.clock.now() };
-    await context.db.insertInto('userCoupons').values(['claim:1', 'claim:2'].map((issueKey) => ({ ...copy, issueKey }))).execute();
+    await context.db
+      .insertInto('userCoupons')
+      .values(['claim:1', 'claim:2'].map((issueKey) => ({ ...copy, issueKey })))
+      .execute();
     const response = await coupons.edit(id, { perUserLimit: 1 });
     expect(response.json()).toMatchObject({ code: 'couponLimitBelowIssued', details: { claimedCount: 2 } });
   });

@@ -85,7 +85,9 @@ export async function updateCoupon(tx: TransactionContext, id: string, input: Co
   const maxClaimCount = edited.perUserLimit < stored.perUserLimit ? await getMaxClaimCount(tx, id) : 0;
   if (edited.perUserLimit < maxClaimCount) {
     const message = `perUserLimit is below the ${maxClaimCount} copies that one member has claimed`;
-    throw createFieldError('couponLimitBelowIssued', 'perUserLimit', message, { claimedCount: maxClaimCount });
+    throw createFieldError('couponLimitBelowIssued', 'perUserLimit', message, {
+      claimedCount: maxClaimCount,
+    });
   }
 
   const claimedCount = edited.totalLimit === null ? 0 : await countCopies(tx, id);

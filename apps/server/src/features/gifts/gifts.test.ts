@@ -180,7 +180,9 @@ describe('deadlines', () => {
     await cancelAsSender(await arrangeGift({ recipientPhone: '01055500188' }));
     clock.advance(7 * DAY_MS);
     await server.runDueJobs();
-    const messages = server.outbox.messages.filter(({ to, text }) => to === '01055500188' && text.includes('취소'));
+    const messages = server.outbox.messages.filter(
+      ({ to, text }) => to === '01055500188' && text.includes('취소'),
+    );
     expect(messages).toHaveLength(1);
   });
 

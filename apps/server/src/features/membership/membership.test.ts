@@ -173,7 +173,11 @@ describe('the monthly coupons', () => {
     const copies = await server.db
       .selectFrom('userCoupons')
       .select('userId')
-      .where('userId', 'in', members.map(({ id }) => id))
+      .where(
+        'userId',
+        'in',
+        members.map(({ id }) => id),
+      )
       .orderBy('userId')
       .execute();
     expect(copies).toEqual(members.map(({ id }) => ({ userId: id })));

@@ -18,12 +18,21 @@ export function listPrerequisiteReturns(order: ClaimableOrder, claim: Claim): Cl
   const credits = claim.adjustments.filter(({ amountWon }) => amountWon > 0);
   const creditSourceIds = new Set(credits.map(({ sourceId }) => sourceId));
   return order.claims
-    .filter(({ kind, status, position }) => kind === 'return' && isClaimOpen(status) && position < claim.position)
+    .filter(
+      ({ kind, status, position }) => kind === 'return' && isClaimOpen(status) && position < claim.position,
+    )
     .filter(
       (earlier) =>
-        earlier.adjustments.some(({ sourceId, amountWon }) => amountWon < 0 && creditSourceIds.has(sourceId)) ||
-        listClaimedUnits(order, [earlier]).some(({ shipmentId }) => creditSourceIds.has(shipmentId)),
+        earlier.adjustments.some(
+          ({ sourceId, amountWon }) => amountWon < 0 && creditSourceIds.has(sourceId),
+        ) || listClaimedUnits(order, [earlier]).some(({ shipmentId }) => creditSourceIds.has(shipmentId)),
     );
+}
+
+export function listAwaitingClaimIds(order: ClaimableOrder): string[] {
+  return order.claims
+    .filter((claim) => isClaimOpen(claim.status) && listPrerequisiteReturns(order, claim).length > 0)
+    .map(({ id }) => id);
 }
 
 /** Stores and returns `claim` as it is priced after `precedingClaims`. */
@@ -59,7 +68,9 @@ export async function reviseLaterClaims(
   voidedClaim: Claim,
 ): Promise<void> {
   const [laterClaims, precedingClaims] = partition(
-    order.claims.filter(({ id, kind, status }) => id !== voidedClaim.id && kind !== 'exchange' && !isClaimVoid(status)),
+    order.claims.filter(
+      ({ id, kind, status }) => id !== voidedClaim.id && kind !== 'exchange' && !isClaimVoid(status),
+    ),
     ({ position, status }) => position > voidedClaim.position && isClaimOpen(status),
   );
   for (const claim of laterClaims) precedingClaims.push(await reviseClaim(tx, order, claim, precedingClaims));

@@ -74,7 +74,10 @@ export async function completeClaim(
   }
   await moveClaim(tx, claim, 'complete', { closedAt: tx.clock.now(), ...tracking });
   if (listPrerequisiteReturns(order, claim).length > 0) {
-    throw new ApiError('claimAwaitsReturn', `The refund of claim ${claim.id} depends on a return that is still open`);
+    throw new ApiError(
+      'claimAwaitsReturn',
+      `The refund of claim ${claim.id} depends on a return that is still open`,
+    );
   }
   if (claim.kind === 'return') await removeUnits(tx, order, claim.units, 'return');
   await refundClaim(tx, order, claim);

@@ -1,6 +1,7 @@
 import type { ClaimSelection } from '@mall/core/contract/order-claims';
 import { isClaimKindAllowed, isReturnWindowOpen } from '@mall/core/order-claims/claim-rules';
 import { computeRefund } from '@mall/core/order-claims/compute-refund';
+import { sortBy } from 'es-toolkit';
 import { ApiError } from '../../platform/api-error.ts';
 import type { ClaimableOrder, OrderUnit } from './claimable-order.ts';
 
@@ -13,7 +14,8 @@ function pickUnits(order: ClaimableOrder, lines: ClaimSelection['lines']): Order
         `Line ${lineId} has ${units.length} claimable units, not ${qty}`,
       );
     }
-    return units.slice(0, qty);
+    // Units that still have the ordered option go first, so that a second exchange does not take the first one's replacement.
+    return sortBy(units, [({ heldSkuId, skuId }) => Number(heldSkuId !== skuId)]).slice(0, qty);
   });
 }
 

@@ -66,8 +66,14 @@ export const afterSalesMessages = {
   },
   refundRevised: {
     type: 'orderStatus',
-    ko: { title: '환불 금액이 바뀌었어요', body: '앞선 반품이 진행되지 않아 {{title}}의 환불 금액은 {{refundWon}}이에요.' },
-    en: { title: 'Your refund has changed', body: 'Without the earlier return, the refund for {{title}} is {{refundWon}}.' },
+    ko: {
+      title: '환불 금액이 바뀌었어요',
+      body: '앞선 반품이 진행되지 않아 {{title}}의 환불 금액은 {{refundWon}}이에요.',
+    },
+    en: {
+      title: 'Your refund has changed',
+      body: 'Without the earlier return, the refund for {{title}} is {{refundWon}}.',
+    },
   },
   claimRejected: {
     type: 'orderStatus',
