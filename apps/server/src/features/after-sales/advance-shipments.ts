@@ -12,16 +12,19 @@ const STEPS = {
   deliver: { status: 'delivered', message: 'shipmentDelivered' },
 } as const;
 
-/** Locks the shipments' buyers, in id order so that two batches cannot deadlock, and then reads the shipments. */
+/**
+ * Locks the shipments' orders, in id order so that two batches cannot deadlock, and then reads the shipments.
+ * The buyers stay unlocked, so they can check out during a long import.
+ */
 export async function lockShipments({ db }: TransactionContext, shipmentIds: readonly string[]) {
   const shipments = db
     .selectFrom('shipments')
     .innerJoin('orders', 'orders.id', 'shipments.orderId')
     .where('shipments.id', '=', anyOf(shipmentIds));
   await db
-    .selectFrom('users')
+    .selectFrom('orders')
     .select('id')
-    .where('id', '=', anyRowOf(shipments.select('userId')))
+    .where('id', '=', anyRowOf(shipments.select('orderId')))
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();

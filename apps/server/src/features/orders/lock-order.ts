@@ -1,4 +1,4 @@
-import { requireFound } from '../../platform/api-error.ts';
+import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
 import { lockMember } from '../../platform/database/lock-member.ts';
 
@@ -14,7 +14,18 @@ export async function getBuyerId({ db }: Context, actor: OrderActor, orderId: st
   return requireFound(await query.executeTakeFirst(), 'Order').userId;
 }
 
-/** Every change of an order is made under its buyer's lock. Read the order after this call. */
+/**
+ * Locks the buyer and then the order. Read the order after this call. A tracking import holds its orders' locks until it
+ * commits, so this throws `orderBusy` instead of waiting with the buyer's lock and a connection.
+ */
 export async function lockOrder(tx: TransactionContext, actor: OrderActor, orderId: string): Promise<void> {
   await lockMember(tx, await getBuyerId(tx, actor, orderId));
+  const order = await tx.db
+    .selectFrom('orders')
+    .select('id')
+    .where('id', '=', orderId)
+    .forNoKeyUpdate()
+    .skipLocked()
+    .executeTakeFirst();
+  if (!order) throw new ApiError('orderBusy', `Another transaction is moving the shipments of order ${orderId}`);
 }

@@ -42,7 +42,7 @@ async function updateOrderStatuses(tx: TransactionContext, shipments: Shipment[]
 
 /**
  * Applies `event` to those shipments of the orders that are in `shipmentIds`, by default all, and derives each order's
- * status anew. The caller holds the members' locks.
+ * status anew. The caller holds the orders' locks. The buyer's is enough for an unpaid or unaddressed order, which cannot ship.
  */
 export async function moveShipmentsOfOrders(
   tx: TransactionContext,

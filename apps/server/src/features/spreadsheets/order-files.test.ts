@@ -6,6 +6,7 @@ import {
   makeDeposit,
 } from '@mall/dev-server/fixtures/bank-transfers';
 import { createProduct } from '@mall/dev-server/fixtures/catalog';
+import { createClaim } from '@mall/dev-server/fixtures/order-claims';
 import { createOrder } from '@mall/dev-server/fixtures/orders';
 import { createImportClient } from '@mall/dev-server/fixtures/spreadsheets';
 import { createUser } from '@mall/dev-server/fixtures/users';
@@ -16,6 +17,8 @@ import { readSheet } from 'read-excel-file/node';
 import { afterAll, describe, expect, test } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { z } from 'zod';
+import { runTransaction } from '../../platform/database/transaction.ts';
+import { planTrackingRows } from './importers/plan-tracking-rows.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
@@ -27,13 +30,14 @@ const { previewFile, importFile } = createImportClient(server, staff);
 async function createSellerOrder(status: 'paid' | 'preparing' | 'delivered' = 'paid') {
   const { id, sellerId } = await createProduct(context);
   const second = await createProduct(context, { sellerId });
+  const buyer = await createUser(context);
   const order = await createOrder(
     context,
-    await createUser(context),
+    buyer,
     [{ productId: id }, { productId: second.id }],
     { status },
   );
-  return { ...order, sellerId };
+  return { ...order, sellerId, buyer };
 }
 
 function listShipments(orderId: string) {
@@ -161,6 +165,32 @@ describe('a tracking import', () => {
     const order = await createOrder(context, await createUser(context), lines);
     const { report } = await previewFile('trackingNumbers', buildFile(order.number, '612345678901'));
     expect(report.problems).toMatchObject([{ code: 'severalShipments' }]);
+  });
+});
+
+describe('before a tracking import commits', () => {
+  function runDuringImport<Result>(orderNumber: string, action: () => Promise<Result>) {
+    return runTransaction(context, async (tx) => {
+      const plan = await planTrackingRows(tx, [
+        { rowNumber: 2, orderNumber, shipmentNumber: 1, carrier: 'hanjin', trackingNumber: '045678901234' },
+      ]);
+      await plan.write(tx, randomUUID());
+      return action();
+    });
+  }
+
+  test('a buyer in its file can check out', async () => {
+    const { number, buyer } = await createSellerOrder();
+    const { id: productId } = await createProduct(context);
+    const newOrder = await runDuringImport(number, () => createOrder(context, buyer, [{ productId }]));
+    expect(newOrder.status).toBe('paid');
+  });
+
+  test('cancelling an order in its file is refused without waiting', async () => {
+    const order = await createSellerOrder();
+    await expect(runDuringImport(order.number, () => createClaim(context, order))).rejects.toMatchObject({
+      code: 'orderBusy',
+    });
   });
 });
 

@@ -34,7 +34,7 @@ export function listSellersToExport(context: Context) {
     .execute();
 }
 
-/** Short transactions keep each buyer's lock brief. After a crash, the next export takes what was already moved. */
+/** Short transactions keep each order's lock brief. After a crash, the next export takes what was already moved. */
 async function preparePaidShipments(context: Context, sellerId: string | null): Promise<void> {
   const options = { sellerId: sellerId ?? undefined, limit: SHIPMENTS_PER_TRANSACTION };
   for (let movedCount = 0; movedCount < MAX_SPREADSHEET_ROWS;) {

@@ -1,3 +1,4 @@
 export const orderErrorStatuses = {
+  orderBusy: 409,
   shipmentMoveNotAllowed: 409,
 } as const;
