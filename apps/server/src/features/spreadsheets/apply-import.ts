@@ -14,6 +14,10 @@ import { planBatch } from './importers/plan-batch.ts';
 import { finishProductImport } from './importers/write-products.ts';
 import { getImport } from './read-imports.ts';
 
+const importJobSchema = z.object({ importId: idSchema, staffId: idSchema });
+
+type ImportJob = z.infer<typeof importJobSchema>;
+
 /** Rolls back an import whose rows were valid in the preview and no longer are. */
 class InvalidRowsError extends Error {
   readonly report: ImportReport;
@@ -51,12 +55,12 @@ async function* readBatches({ db }: Context, importId: string): AsyncGenerator<s
 
 async function writeBatches(
   tx: TransactionContext,
-  importId: string,
+  { importId, staffId }: ImportJob,
   reportProgress: (processedRowCount: number) => Promise<void>,
 ): Promise<void> {
   // A second run of the job waits here, then finds the import applied. A row lock would block the progress updates.
   await sql`select pg_advisory_xact_lock(hashtextextended(${importId}, 0))`.execute(tx.db);
-  const { kind, status, rowCount, report: previewReport } = await getImport(tx, importId);
+  const { kind, status, fileName, rowCount, report: previewReport } = await getImport(tx, importId);
   if (status !== 'applying') return;
 
   const skippedCount = previewReport.outcomeCounts.skipped ?? 0;
@@ -77,14 +81,15 @@ async function writeBatches(
     processedRowCount: rowCount,
     report: JSON.stringify(report),
   });
-  if (kind === 'products') await finishProductImport(tx, importId);
+  if (kind === 'products') await finishProductImport(tx, { importId, staffId, fileName });
 }
 
-async function applyImport(context: Context, importId: string): Promise<void> {
+async function applyImport(context: Context, job: ImportJob): Promise<void> {
+  const { importId } = job;
   const reportProgress = (processedRowCount: number) =>
     updateApplyingImport(context, importId, { processedRowCount });
   try {
-    await runTransaction(context, (tx) => writeBatches(tx, importId, reportProgress));
+    await runTransaction(context, (tx) => writeBatches(tx, job, reportProgress));
   } catch (error) {
     if (!(error instanceof InvalidRowsError)) throw error;
     await updateApplyingImport(context, importId, {
@@ -96,11 +101,12 @@ async function applyImport(context: Context, importId: string): Promise<void> {
 
 export const applyImportJob = defineJob({
   name: 'apply-import',
-  schema: z.object({ importId: idSchema }),
-  async run(context, { importId }) {
+  schema: importJobSchema,
+  async run(context, job) {
+    const { importId } = job;
     try {
       // A concurrent sale or cancellation can abort the transaction. Staff are waiting, so it is retried at once.
-      await retry(() => applyImport(context, importId), { retries: 2 });
+      await retry(() => applyImport(context, job), { retries: 2 });
     } catch (error) {
       context.logger.error({ err: error, importId }, 'Could not apply an import');
       await updateApplyingImport(context, importId, { status: 'failed' });
@@ -109,7 +115,7 @@ export const applyImportJob = defineJob({
 });
 
 /** Queues the import. Repeating the call while it is being applied, or afterwards, changes nothing. */
-export async function startImport(context: Context, importId: string): Promise<void> {
+export async function startImport(context: Context, staffId: string, importId: string): Promise<void> {
   const { kind, status } = await getImport(context, importId);
   if (status === 'invalid') throw new ApiError('importHasProblems', `Import ${importId} has problems`);
   try {
@@ -121,7 +127,7 @@ export async function startImport(context: Context, importId: string): Promise<v
         .where('status', 'in', ['ready', 'failed'])
         .returning('id')
         .executeTakeFirst();
-      if (started) await applyImportJob.enqueue(tx, { importId });
+      if (started) await applyImportJob.enqueue(tx, { importId, staffId });
     });
   } catch (error) {
     if (!isConstraintViolation(error, 'spreadsheet_imports_one_applying')) throw error;

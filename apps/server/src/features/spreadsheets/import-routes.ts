@@ -10,6 +10,7 @@ import {
 import { importLayouts } from '@mall/core/spreadsheets/layouts';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
+import { requireViewer } from '../../platform/http/access.ts';
 import type { Api } from '../../platform/http/api.ts';
 import { startImport } from './apply-import.ts';
 import { writeFileInWorker } from './files/run-in-worker.ts';
@@ -105,7 +106,7 @@ export function registerImportRoutes(api: Api, context: Context): void {
       },
     },
     async (request) => {
-      await startImport(context, request.params.id);
+      await startImport(context, requireViewer(request).id, request.params.id);
       return getImport(context, request.params.id);
     },
   );

@@ -83,6 +83,13 @@ test('a new figure replaces the stock and leaves the other values', async () => 
   expect(await listSkus('RECOUNT')).toMatchObject([{ stock: 50, title: '햅쌀', salePrice: 29_900 }]);
 });
 
+test("a new figure appears in the product's stock history", async () => {
+  const { id, code } = await createProduct(context, { stock: 10 });
+  const { fileName } = await importFile('products', `상품코드,재고\n${code},50`);
+  const response = await server.request('GET', `/api/staff/products/${id}/stock-adjustments`, { as: staff });
+  expect(response.json().items).toMatchObject([{ delta: 40, stockAfter: 50, reason: fileName, staffName: staff.name }]);
+});
+
 test('applying an import a second time changes nothing', async () => {
   const first = await importFile('products', buildFile(buildRow('TWICE', 10)));
   await importFile('products', buildFile(buildRow('TWICE', 4)));

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { TransactionContext } from '../../../platform/context.ts';
 import { announceCatalogChange } from '../../catalog/catalog-changes.ts';
 import { moveStock } from '../../catalog/move-stock.ts';
+import { applyAdjustments } from '../../catalog/stock-adjustments.ts';
 import { upsertProducts, type ProductValues } from '../../catalog/upsert-products.ts';
 import type { SkuChange } from './resolve-skus.ts';
 
@@ -27,14 +28,14 @@ export async function writeProducts(
 }
 
 /** Brings existing SKUs to their new figures. It is the last step, since their buyers wait from here to the commit. */
-export async function finishProductImport(tx: TransactionContext, importId: string): Promise<void> {
-  const moves = await tx.db
+export async function finishProductImport(tx: TransactionContext, { importId, staffId, fileName }: { importId: string; staffId: string; fileName: string }): Promise<void> {
+  const adjustments = await tx.db
     .selectFrom('importedStockCounts as counts')
     .innerJoin('stockLevels', 'stockLevels.skuId', 'counts.skuId')
-    .select((eb) => ['counts.skuId', eb('counts.stock', '-', eb.ref('stockLevels.stock')).as('delta')])
+    .select((eb) => ['productId', 'counts.skuId', 'counts.stock as stockAfter', eb('counts.stock', '-', eb.ref('stockLevels.stock')).as('delta')])
     .where('importId', '=', importId)
     .whereRef('counts.stock', '<>', 'stockLevels.stock')
     .execute();
-  await moveStock(tx, `import:${importId}`, moves);
+  await applyAdjustments(tx, { causeKey: `import:${importId}`, staffId, reason: fileName }, adjustments);
   announceCatalogChange(tx, 'all');
 }
