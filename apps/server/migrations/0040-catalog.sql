@@ -58,7 +58,8 @@ create table product_options (
   position integer not null,
   -- Orders and stock movements refer to an option, so a removed one is kept.
   is_removed boolean not null default false,
-  unique (product_id, label)
+  -- Deferrable, so that it is checked after the statement and one save can swap two labels.
+  unique (product_id, label) deferrable
 );
 
 -- Stock has a narrow table of its own, so that a rush updates no product row and waits on no foreign-key lock.
