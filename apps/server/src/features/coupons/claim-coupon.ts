@@ -42,11 +42,13 @@ async function insertCopy(context: Context, userId: string, coupon: Coupon, hold
       update coupons set claimed_count = claimed_count + 1
       where id = ${coupon.id} and claimed_count < total_limit
       returning claimed_count = total_limit as is_last_copy
+    ), uncapped as (
+      select from coupons where id = ${coupon.id} and total_limit is null for key share
     )
     insert into user_coupons (user_id, coupon_id, issue_key, claimed_at, expires_at)
     select ${userId}, id, ${getNextClaimKey(holding)}, ${now}, ${getCopyExpiry(coupon, now)}
     from coupons
-    where id = ${coupon.id} and (total_limit is null or exists (select from reserved))
+    where id = ${coupon.id} and (exists (select from reserved) or exists (select from uncapped))
     returning (select is_last_copy from reserved)
   `.execute(context.db);
   return rows[0];
@@ -70,6 +72,8 @@ export async function claimCoupon(
   const copy = await insertCopy(context, member.id, coupon, holding).catch((error: unknown) => {
     throw isConstraintViolation(error, 'user_coupons_issued_once') ? createRefusal(coupon, 'held') : error;
   });
+  // Staff added a totalLimit after the read above, so the claim starts again and is counted against it.
+  if (!copy && coupon.totalLimit === null) return claimCoupon(context, member, couponId, source);
   if (!copy) throw createRefusal(coupon, 'exhausted');
   if (copy.isLastCopy) productCouponsCache.invalidate(context);
   return { ...toCouponView(coupon), claimState: 'held' };

@@ -7,10 +7,13 @@ import { createCoupon, createHeldCoupon } from '@mall/dev-server/fixtures/coupon
 import { createUser } from '@mall/dev-server/fixtures/users';
 import { startTestServer, TEST_START_TIME } from '@mall/dev-server/testing/test-server';
 import { countBy, range } from 'es-toolkit';
+import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { runTransaction } from '../../platform/database/transaction.ts';
+import { advanceVersion } from '../console/advance-version.ts';
 import { holdCoupons, releaseCoupons } from './hold-coupons.ts';
 import { issueEventCoupon, issueMonthlyCoupons, issueWelcomeCoupons } from './issue-coupons.ts';
+import { updateCoupon } from './save-coupon.ts';
 import { loadUsableCoupons } from './usable-coupons.ts';
 
 const server = await startTestServer();
@@ -210,4 +213,37 @@ test('the wallet pages from the newest coupon', async () => {
   const firstPage = await getWallet(member, { limit: '2' });
   const secondPage = await getWallet(member, { limit: '2', cursor: firstPage.nextCursor ?? '' });
   expect([...firstPage.items, ...secondPage.items].map(({ coupon }) => coupon.name)).toEqual(['C', 'B', 'A']);
+});
+
+describe('a totalLimit that is being added', () => {
+  async function countLockWaiters() {
+    const { rows } = await sql`
+      select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`.execute(db);
+    return rows.length;
+  }
+
+  test.for([
+    { name: 'claim', issueCopy: claimCoupon },
+    {
+      name: 'event copy',
+      issueCopy: (member: Member, { id: couponId }: { id: string }) =>
+        runTransaction(context, (tx) =>
+          issueEventCoupon(tx, { couponId, eventId: randomUUID(), userIds: [member.id] }),
+        ),
+    },
+  ])('counts a concurrent $name', async ({ issueCopy }) => {
+    const coupon = await createCoupon(context);
+    const member = await createUser(context);
+    const { pendingCopy } = await runTransaction(context, async (tx) => {
+      await advanceVersion(tx, 'coupons', coupon.id, coupon.version);
+      await updateCoupon(tx, coupon.id, { ...coupon, totalLimit: 5 });
+      const blockedIssue = issueCopy(member, coupon);
+      await expect.poll(countLockWaiters, { timeout: 10_000 }).toBe(1);
+      return { pendingCopy: blockedIssue };
+    });
+    await pendingCopy;
+
+    const stored = await db.selectFrom('coupons').select('claimedCount').where('id', '=', coupon.id).execute();
+    expect(stored).toEqual([{ claimedCount: 1 }]);
+  });
 });

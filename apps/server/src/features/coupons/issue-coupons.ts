@@ -15,7 +15,15 @@ interface Issue {
 
 /** Locks a capped coupon until the commit. Returns null where there is no cap. */
 async function lockRemainingCount({ db }: TransactionContext, coupon: Coupon): Promise<number | null> {
-  if (coupon.totalLimit === null) return null;
+  // This lock waits for an edit in progress, which may be adding a cap, but not for other issues.
+  const uncappedCoupon = await db
+    .selectFrom('coupons')
+    .select('id')
+    .where('id', '=', coupon.id)
+    .where('totalLimit', 'is', null)
+    .forKeyShare()
+    .executeTakeFirst();
+  if (uncappedCoupon) return null;
   const { totalLimit, claimedCount } = await db
     .selectFrom('coupons')
     .select(['totalLimit', 'claimedCount'])
@@ -118,11 +126,27 @@ export async function issueMonthlyCoupons(
   return [...servedIds];
 }
 
+function getEventIssueKey(eventId: string): string {
+  return `event:${eventId}`;
+}
+
 /** Issues `couponId` once per member and event, and returns the members who got it. */
 export async function issueEventCoupon(
   tx: TransactionContext,
   { couponId, eventId, userIds }: { couponId: string; eventId: string; userIds: readonly string[] },
 ): Promise<string[]> {
   const coupon = await selectCoupons(tx).where('coupons.id', '=', couponId).executeTakeFirstOrThrow();
-  return issueCopies(tx, { coupon, userIds, issueKey: `event:${eventId}` });
+  return issueCopies(tx, { coupon, userIds, issueKey: getEventIssueKey(eventId) });
+}
+
+export async function hasEventCoupon(
+  { db }: Context,
+  { couponId, eventId, userId }: { couponId: string; eventId: string; userId: string },
+): Promise<boolean> {
+  const copy = await db
+    .selectFrom('userCoupons')
+    .select('id')
+    .where((eb) => eb.and({ userId, couponId, issueKey: getEventIssueKey(eventId) }))
+    .executeTakeFirst();
+  return copy !== undefined;
 }

@@ -72,7 +72,11 @@ export function announceResults(
     await sendResultNoticesJob.enqueue(tx, { eventId });
     announceQueueChange(tx);
     if (event.couponId && event.couponTiming === 'selection') {
-      await issueEventCoupon(tx, { couponId: event.couponId, eventId, userIds });
+      const recipientIds = await issueEventCoupon(tx, { couponId: event.couponId, eventId, userIds });
+      if (recipientIds.length < userIds.length) {
+        const message = `Coupon ${event.couponId} is issuable to ${recipientIds.length} of ${userIds.length} winners`;
+        throw new ApiError('eventCouponUnavailable', message);
+      }
     }
     if (event.type === 'experienceGroup') await createWinnerOrders(tx, eventId);
   });

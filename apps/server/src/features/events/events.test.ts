@@ -5,15 +5,17 @@ import { createCoupon } from '@mall/dev-server/fixtures/coupons';
 import { closeApplications, createEvent } from '@mall/dev-server/fixtures/events';
 import { createClaim } from '@mall/dev-server/fixtures/order-claims';
 import { createUser } from '@mall/dev-server/fixtures/users';
+import { createAfterSalesClient } from '@mall/dev-server/testing/after-sales-client';
 import { startTestServer } from '@mall/dev-server/testing/test-server';
 import { afterAll, describe, expect, test } from 'vitest';
 import { auditBooks } from '../after-sales/audit/audit-books.ts';
-import { getOrder } from '../orders/read-orders.ts';
+import { getOrder, type Order } from '../orders/read-orders.ts';
 
 const server = await startTestServer();
 afterAll(server.close);
 const { context, db } = server;
 const merchandiser = await createUser(context, { role: 'merchandiser' });
+const { moveClaim, moveShipments } = await createAfterSalesClient(server);
 
 type Member = Awaited<ReturnType<typeof createUser>>;
 
@@ -105,6 +107,15 @@ describe('applying', () => {
     expect(await listCouponHolderIds(coupon)).toHaveLength(2);
   });
 
+  test('an exhausted coupon on entry is named only to the member who got it', async () => {
+    const coupon = await createCoupon(context, { source: 'event', totalLimit: 1 });
+    const event = await createEvent(context, { couponId: coupon.id, couponTiming: 'entry' });
+    const [firstApplicant, secondApplicant] = await createApplicants(event, 2);
+    expect((await fetchEvent(event, firstApplicant)).couponName).toBe(coupon.name);
+    expect((await fetchEvent(event, secondApplicant)).couponName).toBeNull();
+    expect((await fetchEvent(event)).couponName).toBeNull();
+  });
+
   test('a member lists only their own entries', async () => {
     const event = await createEvent(context);
     const [member] = await createApplicants(event, 2);
@@ -143,6 +154,17 @@ describe('results', () => {
     expect(await listCouponHolderIds(coupon)).toEqual([entry?.userId]);
   });
 
+  test.for([{ totalLimit: 1 }, { validTo: context.clock.now() }])(
+    'are not announced when a coupon with %j cannot go to every winner',
+    async (terms) => {
+      const coupon = await createCoupon(context, { source: 'event', ...terms });
+      const event = await createEvent(context, { capacity: 2, couponId: coupon.id });
+      await createApplicants(event, 2);
+      expect((await closeAndAnnounce(event)).json().code).toBe('eventCouponUnavailable');
+      expect(await readEntries(event)).toMatchObject([{ status: 'applied' }, { status: 'applied' }]);
+    },
+  );
+
   test('every applicant is notified of their result', async () => {
     const event = await createEvent(context);
     await createApplicants(event, 3);
@@ -162,6 +184,19 @@ describe('results', () => {
 });
 
 describe('an experience group', () => {
+  async function createWinnerOrder() {
+    const { id: productId } = await createProduct(context);
+    const event = await createEvent(context, { productId });
+    const [member] = await createApplicants(event, 1);
+    await closeAndAnnounce(event);
+    const order = await getOrder(context, member.id, (await fetchEvent(event, member)).orderId);
+    return { member, order, productId };
+  }
+
+  async function deliverOrder({ shipments }: Order) {
+    for (const step of ['prepare', 'ship', 'deliver'] as const) await moveShipments(shipments, step);
+  }
+
   test("refuses another member's address", async () => {
     const event = await createEvent(context, { productId: (await createProduct(context)).id });
     const address = await createAddress(context, merchandiser);
@@ -185,13 +220,29 @@ describe('an experience group', () => {
     expect(await auditBooks(context)).toEqual([]);
   });
 
-  test('keeps the books balanced when a winner cancels the order', async () => {
-    const event = await createEvent(context, { productId: (await createProduct(context)).id });
-    const member = await createUser(context);
-    await sendEntry(member, event, { addressId: (await createAddress(context, member)).id });
-    await closeAndAnnounce(event);
+  test("marks a winner's review as sponsored", async () => {
+    const { member, order, productId } = await createWinnerOrder();
+    await deliverOrder(order);
+    await server.request('POST', `/api/review-lines/${order.shipments[0].lines[0].id}/review`, {
+      as: member,
+      body: { rating: 5, text: '체험단으로 받아 잘 써 보았어요.', photoIds: [] },
+    });
+    const response = await server.request('GET', `/api/products/${productId}/reviews`);
+    expect(response.json().items).toMatchObject([{ text: '[협찬] 체험단으로 받아 잘 써 보았어요.' }]);
+  });
 
-    const order = await getOrder(context, member.id, (await fetchEvent(event, member)).orderId);
+  test('keeps the books balanced when a winner returns the product', async () => {
+    const { member, order } = await createWinnerOrder();
+    await deliverOrder(order);
+    const claim = await createClaim(context, order, { kind: 'return' });
+    await moveClaim(claim.id, 'receive');
+    await moveClaim(claim.id, 'complete', { isResellable: true });
+    expect((await getOrder(context, member.id, order.id)).status).toBe('returned');
+    expect(await auditBooks(context)).toEqual([]);
+  });
+
+  test('keeps the books balanced when a winner cancels the order', async () => {
+    const { member, order } = await createWinnerOrder();
     await createClaim(context, order);
     expect((await getOrder(context, member.id, order.id)).status).toBe('cancelled');
     expect(await auditBooks(context)).toEqual([]);

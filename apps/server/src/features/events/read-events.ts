@@ -3,11 +3,14 @@ import { idSchema, instantSchema } from '@mall/core/contract/fields';
 import type { PageQuery } from '@mall/core/contract/pagination';
 import { findEntryRefusal, getEventPhase } from '@mall/core/events/eligibility';
 import { maskName } from '@mall/core/accounts/mask-name';
+import { isIssuableAt } from '@mall/core/pricing/coupon-claims';
 import { z } from 'zod';
 import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
+import { selectCoupons } from '../coupons/coupon-queries.ts';
+import { hasEventCoupon } from '../coupons/issue-coupons.ts';
 
 export const deadlineCursorSchema = z.tuple([instantSchema, idSchema]);
 
@@ -97,10 +100,25 @@ async function listWinnerNames({ db }: Context, eventId: string): Promise<string
   return winners.map((winner) => maskName(winner.name));
 }
 
+/** A coupon on entry that has expired or run out is named only to the members who got it. */
+async function findCouponName(
+  context: Context,
+  viewer: Viewer | null,
+  { id, couponId, couponTiming, entryStatus }: EventRow,
+): Promise<string | null> {
+  if (couponId === null) return null;
+  const coupon = await selectCoupons(context).where('coupons.id', '=', couponId).executeTakeFirstOrThrow();
+  if (couponTiming === 'selection') return coupon.name;
+  if (!viewer || entryStatus === null) {
+    const hasCopiesLeft = coupon.totalLimit === null || coupon.claimedCount < coupon.totalLimit;
+    return hasCopiesLeft && isIssuableAt(coupon, context.clock.now()) ? coupon.name : null;
+  }
+  return (await hasEventCoupon(context, { couponId, eventId: id, userId: viewer.id })) ? coupon.name : null;
+}
+
 export async function getEvent(context: Context, viewer: Viewer | null, eventId: string) {
   const row = await selectEvents(context, viewer?.id ?? null)
-    .leftJoin('coupons', 'coupons.id', 'events.couponId')
-    .select(['products.title as productTitle', 'coupons.name as couponName', 'entry.orderId'])
+    .select(['products.title as productTitle', 'entry.orderId'])
     .where('events.id', '=', eventId)
     .executeTakeFirst();
   const event = toSummary(context, requireFound(row, 'Event'));
@@ -108,6 +126,7 @@ export async function getEvent(context: Context, viewer: Viewer | null, eventId:
   return {
     ...event,
     refusal: viewer && findEntryRefusal(event, { level: viewer.level, hasApplied }, context.clock.now()),
+    couponName: await findCouponName(context, viewer, event),
     options: event.productId ? await listProductOptions(context, event.productId) : [],
     winnerNames: event.announcedAt ? await listWinnerNames(context, eventId) : [],
   };

@@ -8,4 +8,5 @@ export const eventErrorStatuses = {
   eventHasEntries: 409,
   eventHasNoPicks: 409,
   eventStockShort: 409,
+  eventCouponUnavailable: 409,
 } as const;
