@@ -1,6 +1,6 @@
 import { MAX_POST_LENGTH, postFormSchema } from '@mall/core/contract/community';
 import { countCharacters } from '@mall/core/text/count-characters';
-import { api, useIdempotencyKey } from '../../platform/api';
+import { api } from '../../platform/api';
 import { useAppNavigation } from '../../platform/navigation';
 import { Button } from '../../ui/button';
 import { createFormDrafts } from '../../ui/form/form-drafts';
@@ -13,6 +13,7 @@ import { Screen } from '../../ui/screen';
 import { showToast } from '../../ui/toast';
 import { PhotoPicker } from '../photos/photo-picker';
 import { usePhotoDraft } from '../photos/use-photo-draft';
+import { clearPostIdempotencyKeys, getPostIdempotencyKey } from './post-idempotency-key';
 import { useRefreshCommunity } from './queries';
 import { useCommunityStrings } from './strings';
 
@@ -24,7 +25,6 @@ const postDrafts = createFormDrafts<typeof EMPTY_VALUES>('post-drafts');
 function PostForm() {
   const t = useCommunityStrings();
   const navigation = useAppNavigation();
-  const withIdempotencyKey = useIdempotencyKey();
   const refreshCommunity = useRefreshCommunity();
   const photos = usePhotoDraft(DRAFT_KEY);
   const form = useForm({
@@ -32,9 +32,9 @@ function PostForm() {
     initialValues: postDrafts.readDraft(DRAFT_KEY) ?? EMPTY_VALUES,
     onSubmit: async ({ text }) => {
       const body = { text, photoIds: photos.photoIds };
-      const post = await withIdempotencyKey(body, (header) =>
-        api.post('/api/posts', { params: { header }, body }),
-      );
+      const header = { 'idempotency-key': getPostIdempotencyKey(body) };
+      const post = await api.post('/api/posts', { params: { header }, body });
+      clearPostIdempotencyKeys();
       postDrafts.clearDraft(DRAFT_KEY);
       photos.clear();
       void refreshCommunity();

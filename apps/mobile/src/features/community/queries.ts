@@ -1,5 +1,11 @@
 import type { FeedQuery } from '@mall/core/contract/community';
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import { api, type ApiResponse } from '../../platform/api';
 import { cursorPaging } from '../../platform/query';
 import { showErrorToast } from '../../ui/toast';
@@ -51,4 +57,33 @@ export function useCommunityMutation<Variables = void>(
 ) {
   const refreshCommunity = useRefreshCommunity();
   return useMutation({ mutationFn, onSuccess, onError: showErrorToast, onSettled: refreshCommunity });
+}
+
+export function applyLike(post: Post, isLiked: boolean): Post {
+  return { ...post, isLiked, likeCount: post.likeCount + Number(isLiked) - Number(post.isLiked) };
+}
+
+/** Updates the cached copies of the post, since a refetch would request every loaded page of the feed. */
+export function useSetPostLiked(id: string) {
+  const queryClient = useQueryClient();
+  const options = { params: { path: { id } } };
+  return useMutation({
+    // Requests in one scope are sent in order, so the last of several quick taps decides.
+    scope: { id: `post-like:${id}` },
+    mutationFn: (isLiked: boolean) =>
+      isLiked ? api.put('/api/posts/{id}/like', options) : api.delete('/api/posts/{id}/like', options),
+    onSuccess: (_result, isLiked) => {
+      const updatePost = (post: Post) => (post.id === id ? applyLike(post, isLiked) : post);
+      queryClient.setQueryData<Post>(['community', 'post', id], (post) => post && updatePost(post));
+      queryClient.setQueriesData<InfiniteData<ApiResponse<'/api/posts'>>>(
+        { queryKey: ['community', 'feed'] },
+        (feed) =>
+          feed && {
+            ...feed,
+            pages: feed.pages.map((page) => ({ ...page, items: page.items.map(updatePost) })),
+          },
+      );
+    },
+    onError: showErrorToast,
+  });
 }

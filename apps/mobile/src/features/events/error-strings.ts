@@ -12,7 +12,8 @@ export const eventErrorStrings: ErrorStrings<typeof eventErrorStatuses> = {
     eventHasEntries: '응모자가 있는 이벤트는 상품과 쿠폰을 바꿀 수 없어요.',
     eventHasNoPicks: '먼저 응모자를 선정해 주세요.',
     eventStockShort: '당첨자에게 보낼 재고가 부족해요. 재고를 늘린 뒤 다시 발표해 주세요.',
-    eventCouponUnavailable: '당첨자 모두에게 쿠폰을 줄 수 없어요. 쿠폰의 기간과 수량을 확인한 뒤 다시 발표해 주세요.',
+    eventCouponUnavailable:
+      '당첨자 모두에게 쿠폰을 줄 수 없어요. 쿠폰의 기간과 수량을 확인한 뒤 다시 발표해 주세요.',
   },
   en: {
     eventNotOpen: 'Applications are not open.',
@@ -24,6 +25,7 @@ export const eventErrorStrings: ErrorStrings<typeof eventErrorStatuses> = {
     eventHasEntries: "The product and the coupon can't change after the first entry.",
     eventHasNoPicks: 'Pick at least one applicant first.',
     eventStockShort: "There isn't enough stock for the winners. Add stock and announce again.",
-    eventCouponUnavailable: "The coupon can't go to every winner. Check its dates and total limit, then announce again.",
+    eventCouponUnavailable:
+      "The coupon can't go to every winner. Check its dates and total limit, then announce again.",
   },
 };

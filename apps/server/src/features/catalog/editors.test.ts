@@ -111,9 +111,20 @@ describe('products', () => {
   });
 
   test('two options can swap their labels in one save', async () => {
-    const { id, options: [small, large] } = await createProduct(context, { options: [{ label: 'S' }, { label: 'L' }] });
-    const response = await products.edit(id, { options: [{ ...small, label: 'L' }, { ...large, label: 'S' }] });
-    expect(response.json().options).toMatchObject([{ id: small.id, label: 'L' }, { id: large.id, label: 'S' }]);
+    const {
+      id,
+      options: [small, large],
+    } = await createProduct(context, { options: [{ label: 'S' }, { label: 'L' }] });
+    const response = await products.edit(id, {
+      options: [
+        { ...small, label: 'L' },
+        { ...large, label: 'S' },
+      ],
+    });
+    expect(response.json().options).toMatchObject([
+      { id: small.id, label: 'L' },
+      { id: large.id, label: 'S' },
+    ]);
   });
 
   test('renamed and reordered options keep their stock', async () => {

@@ -218,7 +218,9 @@ test('the wallet pages from the newest coupon', async () => {
 describe('a totalLimit that is being added', () => {
   async function countLockWaiters() {
     const { rows } = await sql`
-      select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`.execute(db);
+      select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`.execute(
+      db,
+    );
     return rows.length;
   }
 
@@ -243,7 +245,11 @@ describe('a totalLimit that is being added', () => {
     });
     await pendingCopy;
 
-    const stored = await db.selectFrom('coupons').select('claimedCount').where('id', '=', coupon.id).execute();
+    const stored = await db
+      .selectFrom('coupons')
+      .select('claimedCount')
+      .where('id', '=', coupon.id)
+      .execute();
     expect(stored).toEqual([{ claimedCount: 1 }]);
   });
 });

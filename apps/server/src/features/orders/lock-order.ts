@@ -27,5 +27,6 @@ export async function lockOrder(tx: TransactionContext, actor: OrderActor, order
     .forNoKeyUpdate()
     .skipLocked()
     .executeTakeFirst();
-  if (!order) throw new ApiError('orderBusy', `Another transaction is moving the shipments of order ${orderId}`);
+  if (!order)
+    throw new ApiError('orderBusy', `Another transaction is moving the shipments of order ${orderId}`);
 }

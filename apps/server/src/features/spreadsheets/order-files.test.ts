@@ -31,12 +31,7 @@ async function createSellerOrder(status: 'paid' | 'preparing' | 'delivered' = 'p
   const { id, sellerId } = await createProduct(context);
   const second = await createProduct(context, { sellerId });
   const buyer = await createUser(context);
-  const order = await createOrder(
-    context,
-    buyer,
-    [{ productId: id }, { productId: second.id }],
-    { status },
-  );
+  const order = await createOrder(context, buyer, [{ productId: id }, { productId: second.id }], { status });
   return { ...order, sellerId, buyer };
 }
 

@@ -87,7 +87,9 @@ test("a new figure appears in the product's stock history", async () => {
   const { id, code } = await createProduct(context, { stock: 10 });
   const { fileName } = await importFile('products', `상품코드,재고\n${code},50`);
   const response = await server.request('GET', `/api/staff/products/${id}/stock-adjustments`, { as: staff });
-  expect(response.json().items).toMatchObject([{ delta: 40, stockAfter: 50, reason: fileName, staffName: staff.name }]);
+  expect(response.json().items).toMatchObject([
+    { delta: 40, stockAfter: 50, reason: fileName, staffName: staff.name },
+  ]);
 });
 
 test('applying an import a second time changes nothing', async () => {

@@ -28,11 +28,19 @@ export async function writeProducts(
 }
 
 /** Brings existing SKUs to their new figures. It is the last step, since their buyers wait from here to the commit. */
-export async function finishProductImport(tx: TransactionContext, { importId, staffId, fileName }: { importId: string; staffId: string; fileName: string }): Promise<void> {
+export async function finishProductImport(
+  tx: TransactionContext,
+  { importId, staffId, fileName }: { importId: string; staffId: string; fileName: string },
+): Promise<void> {
   const adjustments = await tx.db
     .selectFrom('importedStockCounts as counts')
     .innerJoin('stockLevels', 'stockLevels.skuId', 'counts.skuId')
-    .select((eb) => ['productId', 'counts.skuId', 'counts.stock as stockAfter', eb('counts.stock', '-', eb.ref('stockLevels.stock')).as('delta')])
+    .select((eb) => [
+      'productId',
+      'counts.skuId',
+      'counts.stock as stockAfter',
+      eb('counts.stock', '-', eb.ref('stockLevels.stock')).as('delta'),
+    ])
     .where('importId', '=', importId)
     .whereRef('counts.stock', '<>', 'stockLevels.stock')
     .execute();
