@@ -69,6 +69,22 @@ test('a returning member pays the maximum-benefit price in three taps', async ({
   expect(await listOrders(server)).toEqual([{ status: 'paid', total: 42_000 }]);
 });
 
+test('Home stops counting a coupon that a payment has used', async ({ page, server }) => {
+  await signInWithAddress(page, server);
+  const product = await createProduct(server.context);
+  await createCoupon(server.context, { productScope: [product.id] });
+  await page.goto('/');
+
+  await page.getByRole('link', { name: 'Maximum-benefit price 45,000 won' }).click();
+  await tapButton(page, 'Buy now');
+  await tapButton(page, 'Pay 45,000 won');
+  await tapButton(page, 'Approve');
+  await tapButton(page, 'Keep shopping');
+  await tapButton(page, 'Go to Home');
+
+  await expect(page.getByRole('link', { name: 'Maximum-benefit price 50,000 won' })).toBeVisible();
+});
+
 test('choosing an option adds one tap', async ({ page, server }) => {
   await signInWithAddress(page, server);
   const product = await createProduct(server.context, {
