@@ -70,6 +70,7 @@ test('the timeline opens at now, and its states change with no refresh', async (
   const next = page.getByRole('article', { name: '김치' });
   await expect(current.getByText('ON AIR')).toBeInViewport();
   await expect(next).toContainText('Upcoming');
+  await expectAccessible(page);
 
   server.clock.set('2027-01-11T14:01:00+09:00');
   await page.clock.fastForward('01:00');

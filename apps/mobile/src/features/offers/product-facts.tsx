@@ -1,4 +1,5 @@
 import Star from 'lucide-react-native/icons/star';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../ui/format';
 import { Icon } from '../../ui/icon';
@@ -15,11 +16,21 @@ interface ProductFactsProps {
   compact?: boolean;
 }
 
+/** Screen readers read `label` in place of `children`. React Native would drop the label of a collapsed view. */
+function LabelledGroup({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <Stack role="group" aria-label={label} collapsable={false}>
+      {children}
+    </Stack>
+  );
+}
+
 function SalePrice({ product, compact }: ProductFactsProps) {
   const format = useFormat();
+  const { describeSalePrice } = useOfferText();
   const isDiscounted = product.discountPercent > 0;
   return (
-    <>
+    <LabelledGroup label={describeSalePrice(product)}>
       {isDiscounted && !compact && (
         <Text variant="small" color="textMuted" strike tabular>
           {format.won(product.listPrice)}
@@ -35,16 +46,16 @@ function SalePrice({ product, compact }: ProductFactsProps) {
           {format.won(product.salePrice)}
         </Text>
       </Row>
-    </>
+    </LabelledGroup>
   );
 }
 
 function MaxBenefitPrice({ product }: ProductFactsProps) {
   const t = useOfferStrings();
   const format = useFormat();
-  const { describeConditions } = useOfferText();
+  const { describeConditions, describeMaxBenefit } = useOfferText();
   return (
-    <>
+    <LabelledGroup label={describeMaxBenefit(product)}>
       <Row wrap align="baseline" style={styles.inline}>
         <Text bold color="brand" tabular>
           {format.won(product.maxBenefit.price)}
@@ -56,17 +67,23 @@ function MaxBenefitPrice({ product }: ProductFactsProps) {
       <Text variant="small" color="textMuted">
         {describeConditions(product)}
       </Text>
-    </>
+    </LabelledGroup>
   );
 }
 
 function Rating({ rating, reviewCount }: { rating: number; reviewCount: number }) {
+  const t = useOfferStrings();
   const format = useFormat();
   return (
-    <Row gap={2}>
-      <Icon icon={Star} size={13} color="star" filled />
-      <Text variant="small" color="textMuted">{`${rating.toFixed(1)} (${format.number(reviewCount)})`}</Text>
-    </Row>
+    <LabelledGroup label={t('spokenRating', { rating, count: reviewCount })}>
+      <Row gap={2}>
+        <Icon icon={Star} size={13} color="star" filled />
+        <Text
+          variant="small"
+          color="textMuted"
+        >{`${rating.toFixed(1)} (${format.number(reviewCount)})`}</Text>
+      </Row>
+    </LabelledGroup>
   );
 }
 

@@ -2,7 +2,6 @@ import type { ComponentProps } from 'react';
 import { useAppNavigation } from '../../platform/navigation';
 import { Pressable } from '../../ui/pressable';
 import type { ProductCardData, PurchaseSource } from './queries';
-import { useOfferText } from './use-offer-text';
 
 export interface ProductLinkProps {
   product: ProductCardData;
@@ -11,7 +10,7 @@ export interface ProductLinkProps {
   onPress?: () => void;
 }
 
-/** Opens Product Detail. A screen reader reads it as one phrase rather than as separate figures. */
+/** Opens Product Detail. Its content is its accessible name, so voice control can address what it shows. */
 export function ProductLink({
   product,
   source,
@@ -19,14 +18,6 @@ export function ProductLink({
   ...props
 }: ProductLinkProps & ComponentProps<typeof Pressable>) {
   const navigation = useAppNavigation();
-  const { describeProduct } = useOfferText();
   const openProduct = () => navigation.push('Product', { productId: product.id, ...source });
-  return (
-    <Pressable
-      role="link"
-      aria-label={describeProduct(product)}
-      onPress={onPress ?? openProduct}
-      {...props}
-    />
-  );
+  return <Pressable role="link" onPress={onPress ?? openProduct} {...props} />;
 }

@@ -37,27 +37,11 @@ export function useOfferText() {
     return shippingFee === 0 ? t('freeShipping') : t('shippingFee', { amount: format.won(shippingFee) });
   }
 
-  function describeProduct(product: ProductCardData): string {
-    const phrases = [
-      product.title,
-      product.isSoldOut && t('soldOut'),
-      describeSalePrice(product),
-      describeMaxBenefit(product),
-      product.lowStock !== null && t('lowStock', { count: product.lowStock }),
-      !product.isSoldOut && product.shippingType === 'fast' && t('fastShip'),
-      !product.isSoldOut && describeArrival(product.deliveryDate),
-      describeShippingFee(product.shippingFee),
-      product.rating !== null && t('spokenRating', { rating: product.rating, count: product.reviewCount }),
-    ];
-    return phrases.filter(Boolean).join('. ');
-  }
-
   return {
     describeConditions,
     describeSalePrice,
     describeMaxBenefit,
     describeArrival,
     describeShippingFee,
-    describeProduct,
   };
 }
