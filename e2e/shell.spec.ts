@@ -1,3 +1,4 @@
+import { createProduct } from '@mall/dev-server/fixtures/catalog';
 import { expect, expectAccessible, showDevPanel, test } from './support/index.ts';
 
 test('an unknown link leads back to the tabs, which have links of their own', async ({ page }) => {
@@ -32,4 +33,14 @@ test('the dev panel shows the outbox and moves the clock', async ({ page, server
   await page.getByRole('radio', { name: 'Clock' }).click();
   await page.getByRole('button', { name: '+1 day' }).click();
   await expect(page.getByRole('dialog')).toContainText(/Jan\w* 12/);
+});
+
+test("Home's products do not wait for the session", async ({ page, server }) => {
+  await createProduct(server.context, { title: '햅쌀' });
+  // A handler that does nothing leaves the request unanswered.
+  await page.route('**/api/session', () => undefined);
+
+  await page.goto('/');
+
+  await expect(page.getByRole('link', { name: '햅쌀' })).toBeVisible();
 });
