@@ -7,4 +7,5 @@ export { createIdempotencyKey, useIdempotencyKey } from './idempotency';
 export { getImageSource } from './images';
 export { useIsOnline } from './online-state';
 export type { ApiBody, ApiQuery, ApiResponse } from './operation-types';
+export { sendLongRequest } from './send-request';
 export { getServerNow, useServerNow } from './server-clock';

@@ -9,6 +9,7 @@ import { syncServerClock } from './server-clock';
 const READ_TIMEOUT_MS = 15_000;
 /** Writes include photo uploads and payments that wait for a gateway. */
 export const WRITE_TIMEOUT_MS = 60_000;
+const LONG_REQUEST_TIMEOUT_MS = 300_000;
 const MAX_OVERLOAD_RETRIES = 3;
 const MAX_RETRY_AFTER_SECONDS = 5;
 
@@ -19,8 +20,7 @@ export function createNetworkError(cause: unknown) {
   return new ApiError({ code: 'networkError', message: 'No reply from the server' }, { cause });
 }
 
-async function fetchOnce(request: Request): Promise<Response> {
-  const timeoutMs = request.method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS;
+async function fetchOnce(request: Request, timeoutMs: number): Promise<Response> {
   const signal = AbortSignal.any([request.signal, AbortSignal.timeout(timeoutMs)]);
   try {
     return await fetch(request.clone(), { signal });
@@ -54,13 +54,13 @@ async function readError(response: Response): Promise<ApiError> {
 }
 
 /** Resolves to a successful response or throws an ApiError. Retries keep the idempotency key. */
-export async function sendRequest(request: Request): Promise<Response> {
+async function sendWithTimeout(request: Request, timeoutMs: number): Promise<Response> {
   for (const [name, value] of Object.entries(getAuthorizationHeaders())) request.headers.set(name, value);
 
-  let response = await fetchOnce(request);
+  let response = await fetchOnce(request, timeoutMs);
   for (let retryCount = 0; retryCount < MAX_OVERLOAD_RETRIES && isOverloaded(response); retryCount++) {
     await waitForRetry(response);
-    response = await fetchOnce(request);
+    response = await fetchOnce(request, timeoutMs);
   }
   syncServerClock(response.headers);
 
@@ -71,4 +71,13 @@ export async function sendRequest(request: Request): Promise<Response> {
   const error = await readError(response);
   if (error.code === 'unauthenticated') unauthenticatedReplies.emit();
   throw error;
+}
+
+export function sendRequest(request: Request): Promise<Response> {
+  return sendWithTimeout(request, request.method === 'GET' ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS);
+}
+
+/** The `fetch` option of an `api` call that may take minutes, such as one for a large spreadsheet. */
+export function sendLongRequest(request: Request): Promise<Response> {
+  return sendWithTimeout(request, LONG_REQUEST_TIMEOUT_MS);
 }

@@ -1,5 +1,5 @@
 import { getKstDay } from '@mall/core/time/kst';
-import { api } from '../../../platform/api';
+import { api, sendLongRequest } from '../../../platform/api';
 import { useFormat } from '../../../ui/format';
 import { KeyValue } from '../../../ui/key-value';
 import { Stack } from '../../../ui/layout';
@@ -34,7 +34,7 @@ export function ExportPage({ id }: { id: string }) {
             fetchFile={(query) =>
               api.get('/api/staff/shipment-exports/{id}/file', {
                 params: { path: { id }, query },
-                parseAs: 'arrayBuffer',
+                parseAs: 'arrayBuffer', fetch: sendLongRequest,
               })
             }
           />

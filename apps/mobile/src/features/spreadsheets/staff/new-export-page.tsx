@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
-import { api, useIdempotencyKey } from '../../../platform/api';
+import { api, sendLongRequest, useIdempotencyKey } from '../../../platform/api';
 import { Button } from '../../../ui/button';
 import { RadioGroup } from '../../../ui/choice';
 import { EmptyState } from '../../../ui/empty-state';
@@ -29,7 +29,7 @@ export function NewExportPage() {
     mutationFn: () => {
       const body = { sellerId: selection === ALL_SELLERS ? null : selection };
       return withIdempotencyKey(body, (header) =>
-        api.post('/api/staff/shipment-exports', { params: { header }, body }),
+        api.post('/api/staff/shipment-exports', { params: { header }, body, fetch: sendLongRequest }),
       );
     },
     onSuccess: () => void queryClient.invalidateQueries(),

@@ -1,7 +1,7 @@
 import { MAX_SPREADSHEET_BYTES, type ImportOptions } from '@mall/core/contract/spreadsheets';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { api, ApiError, type ApiResponse } from '../../../platform/api';
+import { api, ApiError, sendLongRequest, type ApiResponse } from '../../../platform/api';
 import type { LocalFile } from '../../../platform/device';
 import { showErrorToast } from '../../../ui/toast';
 
@@ -21,7 +21,7 @@ export async function uploadSpreadsheet({ name: fileName, blob }: LocalFile, opt
   }
   const body = new FormData();
   body.append('file', blob);
-  return api.post('/api/staff/imports', { params: { query: { ...options, fileName } }, body });
+  return api.post('/api/staff/imports', { params: { query: { ...options, fileName } }, body, fetch: sendLongRequest });
 }
 
 /** Polls while the import is being applied, and refreshes the app's other data when that ends. */
