@@ -26,6 +26,25 @@ test('a member posts with a photo, likes and comments, but not while offline', a
   await expect(commentField).not.toBeEditable();
 });
 
+test('a post whose reply was lost is published once when it is resent after a restart', async ({
+  page,
+  server,
+}) => {
+  const listPosts = () => server.db.selectFrom('posts').select('id').execute();
+  await signIn(page, await createUser(server.context));
+  await page.goto('/community');
+  await page.getByRole('button', { name: 'Write a post' }).click();
+  await page.getByRole('textbox', { name: 'Your post' }).fill('군고구마 요령 나눠요');
+  await page.route('**/api/posts', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.getByRole('button', { name: 'Publish' }).click();
+  await expect.poll(listPosts).toHaveLength(1);
+
+  await page.reload();
+  await page.getByRole('button', { name: 'Publish' }).click();
+  await expect(page.getByRole('textbox', { name: 'Write a comment' })).toBeVisible();
+  expect(await listPosts()).toHaveLength(1);
+});
+
 test('a merchandiser hides a reported post, and its author sees the reason', async ({
   page,
   server,

@@ -88,10 +88,15 @@ test('an upload is retried three times, then shows "Not sent" and can be resent'
     attemptCount += 1;
     return route.abort();
   });
+  await page.clock.install();
   await page.goto(`/reviews/write/${line.id}`);
   await pickPhotos(page, [await createJpeg()]);
 
-  await page.getByText('Not sent', { exact: true }).waitFor();
+  // Each pass skips one backoff delay.
+  await expect(async () => {
+    await page.clock.fastForward(4000);
+    expect(await page.getByText('Not sent', { exact: true }).count()).toBe(1);
+  }).toPass({ intervals: [100] });
   expect(attemptCount).toBe(4);
   await expect(page.getByRole('button', { name: 'Post review' })).toBeDisabled();
 

@@ -34,7 +34,8 @@ export function ExportPage({ id }: { id: string }) {
             fetchFile={(query) =>
               api.get('/api/staff/shipment-exports/{id}/file', {
                 params: { path: { id }, query },
-                parseAs: 'arrayBuffer', fetch: sendLongRequest,
+                parseAs: 'arrayBuffer',
+                fetch: sendLongRequest,
               })
             }
           />

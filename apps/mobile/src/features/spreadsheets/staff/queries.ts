@@ -21,7 +21,11 @@ export async function uploadSpreadsheet({ name: fileName, blob }: LocalFile, opt
   }
   const body = new FormData();
   body.append('file', blob);
-  return api.post('/api/staff/imports', { params: { query: { ...options, fileName } }, body, fetch: sendLongRequest });
+  return api.post('/api/staff/imports', {
+    params: { query: { ...options, fileName } },
+    body,
+    fetch: sendLongRequest,
+  });
 }
 
 /** Polls while the import is being applied, and refreshes the app's other data when that ends. */
