@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { getKstDay } from '@mall/core/time/kst';
 import { sendResetMailJob } from '@mall/server/features/accounts/reset-password';
-import { generatePhone, readResetLink, readVerificationCode, TEST_PASSWORD } from '../fixtures/accounts.ts';
+import {
+  createUserWithPassword,
+  generatePhone,
+  readResetLink,
+  readVerificationCode,
+  TEST_PASSWORD,
+} from '../fixtures/accounts.ts';
 import { SAMPLE_ADDRESS } from '../fixtures/addresses.ts';
 import { createUser } from '../fixtures/users.ts';
 import { REASON_BODY, type Walk } from './walk.ts';
@@ -95,9 +101,16 @@ async function walkMemberLookup({ context, member, asStaff }: Walk) {
   await asStaff('POST /api/staff/members/{id}/release-phone', { params: otherMember, body: REASON_BODY });
 }
 
+async function walkDeletion({ context, asMember, createCaller }: Walk) {
+  await asMember('GET /api/account/deletion');
+  const asLeavingMember = createCaller(await createUserWithPassword(context));
+  await asLeavingMember('POST /api/account/deletion', { body: { currentPassword: TEST_PASSWORD } });
+}
+
 export async function walkAccounts(walk: Walk): Promise<void> {
   await walkCredentials(walk);
   await walkProfile(walk);
   await walkNotifications(walk);
   await walkMemberLookup(walk);
+  await walkDeletion(walk);
 }

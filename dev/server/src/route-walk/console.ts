@@ -60,6 +60,19 @@ async function walkSpreadsheets({ context, product, asStaff }: Walk) {
   await asStaff('GET /api/staff/shipment-exports');
 }
 
+async function walkDiagnostics({ asGuest, asStaff }: Walk) {
+  await asGuest('POST /api/diagnostics', {
+    body: {
+      platform: 'ios',
+      appVersion: '1.0.0',
+      osVersion: null,
+      model: null,
+      events: [{ type: 'screenView', screen: 'Product' }],
+    },
+  });
+  await asStaff('GET /api/staff/diagnostics');
+}
+
 export async function walkConsole(walk: Walk): Promise<void> {
   const { context, asStaff } = walk;
   await asStaff('GET /api/staff/queue-counts');
@@ -70,4 +83,5 @@ export async function walkConsole(walk: Walk): Promise<void> {
   await walkRecordSearch(walk);
   await walkStaffLog(walk);
   await walkSpreadsheets(walk);
+  await walkDiagnostics(walk);
 }
