@@ -10,11 +10,11 @@ create table staff_log_entries (
   status_code integer,
   created_at timestamptz not null
 );
-create index staff_log_entries_by_staff on staff_log_entries (staff_id, id);
-create index staff_log_entries_by_action on staff_log_entries (action, id);
-create index staff_log_entries_by_target on staff_log_entries (target_id, id) where target_id is not null;
-create index staff_log_entries_by_time on staff_log_entries (created_at);
-create index staff_log_entries_with_reason on staff_log_entries (id) where input ->> 'reason' is not null;
+create index staff_log_entries_by_staff on staff_log_entries (staff_id, created_at, id);
+create index staff_log_entries_by_action on staff_log_entries (action, created_at, id);
+create index staff_log_entries_by_target on staff_log_entries (target_id) where target_id is not null;
+create index staff_log_entries_by_time on staff_log_entries (created_at, id);
+create index staff_log_entries_with_reason on staff_log_entries (created_at, id) where input ->> 'reason' is not null;
 -- Every string in the request at any depth, so that a bulk action is found by each of its ids.
 create index staff_log_entries_by_input on staff_log_entries
   using gin (jsonb_path_query_array(input, 'strict $.** ? (@.type() == "string")'));

@@ -62,6 +62,10 @@ create index product_listings_by_category_age on product_listings (category_id, 
 create index products_unlisted_by_gram on products using gin (list_search_grams(build_search_text(title)))
   with (gin_pending_list_limit = 512) where status in ('draft', 'hidden');
 
+create index staff_log_entries_by_reason_gram on staff_log_entries
+  using gin (list_search_grams(normalize_search_text(input ->> 'reason')))
+  with (gin_pending_list_limit = 512) where input ->> 'reason' is not null;
+
 create function sync_product_listings() returns trigger
   language plpgsql
 as $$

@@ -170,6 +170,14 @@ describe('staff log', () => {
     });
   });
 
+  test('a reason that fills several pages is listed once for each entry, newest first', async () => {
+    const reasons = ['Restock 1', 'Restock 2', 'Restock 3', 'Restock 4', 'Restock 5'];
+    for (const reason of reasons)
+      await sendAction('2027-01-14T00:00:00+09:00', merchandiser, randomUUID(), { reason });
+    const entries = await fetchAllPages('/api/staff/log', { search: 'restock' });
+    expect(entries.map((entry) => entry.reason)).toEqual(reasons.toReversed());
+  });
+
   test('an unknown entry is not found', async () => {
     expect((await server.request('GET', '/api/staff/log/999', { as: merchandiser })).statusCode).toBe(404);
   });
