@@ -59,7 +59,9 @@ create table product_options (
   -- Orders and stock movements refer to an option, so a removed one is kept.
   is_removed boolean not null default false,
   -- Deferrable, so that it is checked after the statement and one save can swap two labels.
-  unique (product_id, label) deferrable
+  unique (product_id, label) deferrable,
+  -- Cart and order lines refer to this pair, so that their index by product also serves the foreign key.
+  unique (id, product_id)
 );
 
 -- Stock has a narrow table of its own, so that a rush updates no product row and waits on no foreign-key lock.

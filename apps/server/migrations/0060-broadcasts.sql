@@ -16,7 +16,8 @@ create table broadcasts (
   ends_at timestamptz not null check (ends_at > starts_at),
   version integer not null default 1
 );
-create index broadcasts_by_start on broadcasts (channel, starts_at);
+create index broadcasts_by_start on broadcasts (starts_at, id);
+create index broadcasts_by_end on broadcasts (ends_at);
 
 create table broadcast_products (
   broadcast_id uuid not null references broadcasts on delete cascade,
@@ -24,7 +25,7 @@ create table broadcast_products (
   position integer not null,
   primary key (broadcast_id, product_id)
 );
-create index broadcast_products_by_product on broadcast_products (product_id);
+create index broadcast_products_by_product on broadcast_products (product_id, broadcast_id);
 
 -- A row is deleted in the transaction that notifies its member.
 create table broadcast_alarms (

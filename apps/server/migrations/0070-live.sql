@@ -38,7 +38,7 @@ create table live_stream_products (
   chapter_seconds integer,
   primary key (live_stream_id, product_id)
 );
-create index live_stream_products_by_product on live_stream_products (product_id);
+create index live_stream_products_by_product on live_stream_products (product_id, live_stream_id);
 
 alter table live_streams add constraint live_streams_pin_own_product
   foreign key (id, pinned_product_id) references live_stream_products on delete set null (pinned_product_id);

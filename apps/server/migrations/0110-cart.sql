@@ -2,7 +2,7 @@
 create table cart_lines (
   user_id uuid not null references users,
   product_id uuid not null references products,
-  option_id uuid references product_options,
+  option_id uuid,
   -- The line's id within its cart.
   sku_id uuid not null generated always as (coalesce(option_id, product_id)) stored,
   qty integer not null check (qty between 1 and 99),
@@ -12,8 +12,10 @@ create table cart_lines (
   live_stream_id uuid references live_streams on delete set null,
   -- Orders the lines as they were added.
   position bigint generated always as identity,
-  primary key (user_id, sku_id)
+  primary key (user_id, sku_id),
+  foreign key (option_id, product_id) references product_options (id, product_id)
 ) with (fillfactor = 80);
+create index cart_lines_by_product on cart_lines (product_id);
 create index cart_lines_by_broadcast on cart_lines (broadcast_id) where broadcast_id is not null;
 create index cart_lines_by_live_stream on cart_lines (live_stream_id) where live_stream_id is not null;
 

@@ -60,6 +60,7 @@ create table shipments (
   delivered_at timestamptz,
   unique (order_id, position)
 );
+create index shipments_by_seller on shipments (seller_id, status);
 
 create table order_lines (
   id uuid primary key,
@@ -67,7 +68,7 @@ create table order_lines (
   shipment_id uuid not null references shipments on delete cascade,
   position integer not null,
   product_id uuid not null references products,
-  option_id uuid references product_options,
+  option_id uuid,
   sku_id uuid not null generated always as (coalesce(option_id, product_id)) stored,
   title text not null,
   option_label text,
@@ -80,7 +81,8 @@ create table order_lines (
   live_stream_id uuid,
   -- The start of the broadcast, where that was still upcoming at purchase.
   preorder_starts_at timestamptz,
-  unique (order_id, position)
+  unique (order_id, position),
+  foreign key (option_id, product_id) references product_options (id, product_id)
 );
 create index order_lines_by_shipment on order_lines (shipment_id);
 create index order_lines_by_product on order_lines (product_id);

@@ -8,4 +8,5 @@ create table saved_products (
   position bigint generated always as identity,
   primary key (user_id, list, product_id)
 );
+create index saved_products_by_product on saved_products (product_id);
 create index restock_alerts_by_product on saved_products (product_id, user_id) where list = 'restockAlerts';

@@ -28,7 +28,7 @@ create table reviews (
   hidden_reason text,
   created_at timestamptz not null
 );
-create index reviews_newest on reviews (product_id, created_at, id) where hidden_reason is null;
+create index reviews_newest on reviews (product_id, created_at, id);
 create index reviews_highest on reviews (product_id, rating, created_at, id) where hidden_reason is null;
 create index reviews_lowest on reviews (product_id, (-rating), created_at, id) where hidden_reason is null;
 create index reviews_with_photos on reviews (product_id, created_at, id) where hidden_reason is null and photo_ids <> '{}';

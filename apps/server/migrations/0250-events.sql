@@ -17,6 +17,8 @@ create table events (
   coupon_id uuid references coupons,
   coupon_timing event_coupon_timing not null default 'selection',
   announced_at timestamptz,
+  -- Stored at the announcement, so that listing past events counts no entries.
+  final_entry_count integer,
   version integer not null default 1
 );
 create index events_by_deadline on events (apply_until, id);
@@ -42,4 +44,5 @@ create index event_entries_by_event on event_entries (event_id, position);
 create index event_entries_by_user on event_entries (user_id, position);
 create index event_entries_picked on event_entries (event_id, position) where is_picked;
 create index event_entries_to_notify on event_entries (event_id, status) where is_notice_due;
+create index event_entries_by_option on event_entries (option_id) where option_id is not null;
 create index event_entries_by_order on event_entries (order_id) where order_id is not null;

@@ -39,11 +39,11 @@ async function findSellerIds({ db }: Context, search: string): Promise<string[]>
 export async function listShipments(context: Context, { status, search, cursor, limit }: ShipmentQuery) {
   let query = selectAddressedShipments(context, status)
     .innerJoin('users', 'users.id', 'orders.userId')
-    .innerJoin('sellers', 'sellers.id', 'shipments.sellerId')
     .select([
       'number as orderNumber',
       'users.name as buyerName',
-      'sellers.name as sellerName',
+      // A join would be planned as a hash join, which loses the index's order and sorts the whole queue.
+      sql<string>`(select name from sellers where id = shipments.seller_id)`.as('sellerName'),
       shipmentTitle.as('title'),
       'shipments.status',
       'deliveryDate',

@@ -5,6 +5,7 @@ import type { Context } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/expressions.ts';
 import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
 import { decryptText, encryptText } from '../../platform/encryption.ts';
+import type { RecurringJob } from '../../platform/jobs/define-job.ts';
 import { announceQueueChange } from '../console/queues.ts';
 import { cursorSchema, joinTransfers } from './read-transfers.ts';
 
@@ -71,6 +72,21 @@ export function selectReceiptsToIssue(context: Context) {
     .where('paymentAttempts.status', '=', 'paid')
     .where(netAmountWon, '>', 0);
 }
+
+/** Deletes the requests that can no longer need a receipt, which the queue would otherwise read past forever. */
+export const deleteVoidReceiptRequestsJob: RecurringJob = {
+  name: 'delete-void-receipt-requests',
+  cron: '30 4 * * *',
+  async run({ db }) {
+    await db
+      .deleteFrom('cashReceipts')
+      .using('paymentAttempts')
+      .whereRef('paymentAttempts.id', '=', 'attemptId')
+      .where('isIssued', '=', false)
+      .where((eb) => eb('status', 'in', ['cancelled', 'expired']).or(netAmountWon, '=', 0))
+      .execute();
+  },
+};
 
 /** Requests come oldest first, and issued receipts newest first. */
 export async function listCashReceipts(context: Context, { status, cursor, limit }: CashReceiptQuery) {

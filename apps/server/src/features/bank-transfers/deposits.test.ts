@@ -276,6 +276,33 @@ describe('cash receipts', () => {
     ]);
   });
 
+  async function readReceiptAfterJobs({ member, order }: Transfer) {
+    await server.runDueJobs();
+    const response = await request('GET', `/api/orders/${order.id}/bank-transfer`, { as: member });
+    return response.json().cashReceipt;
+  }
+
+  test('the request of an order that awaits its deposit is kept', async () => {
+    const transfer = await arrangeTransfer();
+    await requestReceipt(transfer);
+    expect(await readReceiptAfterJobs(transfer)).toMatchObject({ isIssued: false });
+  });
+
+  test('the request of an order cancelled before its deposit is deleted', async () => {
+    const transfer = await arrangeTransfer();
+    await requestReceipt(transfer);
+    await request('POST', `/api/orders/${transfer.order.id}/cancel-unpaid`, { as: transfer.member });
+    expect(await readReceiptAfterJobs(transfer)).toBeNull();
+  });
+
+  test('the request of a fully refunded order is deleted', async () => {
+    const transfer = await arrangeTransfer();
+    await requestReceipt(transfer);
+    await makeDeposit(context, transfer.order.id);
+    await runTransaction(context, (tx) => cancelWholeOrder(tx, transfer.order.id));
+    expect(await readReceiptAfterJobs(transfer)).toBeNull();
+  });
+
   test('a mobile number is not a business number', async () => {
     expect((await requestReceipt(await arrangeTransfer(), 'expenseProof')).statusCode).toBe(400);
   });

@@ -1,7 +1,7 @@
 import type { Feature } from '../../platform/feature.ts';
 import { selectLowPoolWarning, syncAccountPool } from './account-pool.ts';
 import { applyDepositsJob } from './apply-deposits.ts';
-import { selectReceiptsToIssue } from './cash-receipts.ts';
+import { deleteVoidReceiptRequestsJob, selectReceiptsToIssue } from './cash-receipts.ts';
 import { registerMemberTransferRoutes } from './member-routes.ts';
 import { registerDepositNoticeRoute } from './notice-route.ts';
 import { selectUnsentRefunds } from './refund-queue.ts';
@@ -18,7 +18,7 @@ export const bankTransfersFeature: Feature = {
     registerStaffQueueRoutes,
   ],
   jobs: [applyDepositsJob, sendDepositReminderJob],
-  recurringJobs: [enqueueDepositRemindersJob],
+  recurringJobs: [enqueueDepositRemindersJob, deleteVoidReceiptRequestsJob],
   onStart: syncAccountPool,
   staffQueues: [
     { name: 'accountPool', access: 'staff', selectWaiting: selectLowPoolWarning },

@@ -29,16 +29,20 @@ async function insertReports(
   source: DepositSource,
   deposits: (DepositReport & { id: string })[],
 ): Promise<void> {
+  // The planner knows the length of an array. It assumes 100 rows of JSON, and scans all deposits for them.
   await sql`
     with given as (
-      select * from json_to_recordset(${JSON.stringify(deposits)})
-        as given (id uuid, "depositedAt" timestamptz, "transactionId" text)
+      select * from unnest(
+        ${deposits.map(({ id }) => id)}::uuid[],
+        ${deposits.map(({ depositedAt }) => depositedAt)}::timestamptz[],
+        ${deposits.map(({ transactionId }) => transactionId)}::text[]
+      ) as given (id, deposited_at, transaction_id)
     ), identified as (
-      update deposits set transaction_id = given."transactionId" from given
-      where deposits.id = given.id and given."transactionId" is not null
+      update deposits set transaction_id = given.transaction_id from given
+      where deposits.id = given.id and given.transaction_id is not null
     )
     insert into deposit_reports (deposit_id, source, deposited_at)
-    select id, ${source}::deposit_source, "depositedAt" from given
+    select id, ${source}::deposit_source, deposited_at from given
     on conflict do nothing`.execute(tx.db);
 }
 

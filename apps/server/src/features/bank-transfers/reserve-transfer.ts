@@ -56,10 +56,14 @@ async function countUnpaidFeaturedUnits(
 ): Promise<number[]> {
   const now = tx.clock.now();
   const horizon = addDuration(now, DAY_MS);
+  // MATERIALIZED keeps the planner from reading every line of a best seller through the index by product.
   const { rows } = await sql<{ unitCount: number }>`
-    select sum(qty) as unit_count from order_lines as line
-    where order_id in ${selectOpenTransfers(tx, userId).select('orderId')}
-      and product_id in (select product_id from order_lines where order_id = ${orderId})
+    with unpaid_lines as materialized (
+      select order_id, product_id, qty from order_lines
+      where order_id in ${selectOpenTransfers(tx, userId).select('orderId')}
+    )
+    select sum(qty) as unit_count from unpaid_lines as line
+    where product_id in (select product_id from unpaid_lines where order_id = ${orderId})
       and (
         exists (
           select from broadcast_products join broadcasts on broadcasts.id = broadcast_products.broadcast_id

@@ -42,7 +42,11 @@ export async function saveBroadcast(
 export async function updateTimes({ db }: TransactionContext, broadcasts: BroadcastRow[]): Promise<void> {
   await sql`
     update broadcasts
-    set starts_at = moved."startsAt", ends_at = moved."endsAt", version = version + 1
-    from json_to_recordset(${JSON.stringify(broadcasts)}) as moved (id uuid, "startsAt" timestamptz, "endsAt" timestamptz)
+    set starts_at = moved.starts_at, ends_at = moved.ends_at, version = version + 1
+    from unnest(
+      ${broadcasts.map(({ id }) => id)}::uuid[],
+      ${broadcasts.map(({ startsAt }) => startsAt)}::timestamptz[],
+      ${broadcasts.map(({ endsAt }) => endsAt)}::timestamptz[]
+    ) as moved (id, starts_at, ends_at)
     where broadcasts.id = moved.id`.execute(db);
 }

@@ -7,8 +7,9 @@ import type { Database } from '../../platform/database/define-query.ts';
 const validFrom = sql<Date>`coalesce(broadcasts.starts_at, coupons.valid_from)`;
 export const couponValidTo = sql<Date | null>`coalesce(broadcasts.ends_at, coupons.valid_to)`;
 
-export function hasNotEnded(now: Date) {
-  return sql<boolean>`(coupons.valid_to is null or ${couponValidTo} > ${now})`;
+export function hasNotEnded(now: Date | Expression<Date>) {
+  const broadcastEnd = sql`(select ends_at from broadcasts where id = coupons.broadcast_id)`;
+  return sql<boolean>`(coupons.valid_to is null or coalesce(${broadcastEnd}, coupons.valid_to) > ${now})`;
 }
 
 /** Selects coupons with their effective dates. */

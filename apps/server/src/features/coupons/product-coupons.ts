@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@mall/core/time/durations';
+import { sql } from 'kysely';
 import { defineCachedValue } from '../../platform/cluster/cache.ts';
 import { hasNotEnded, selectCoupons, type Coupon } from './coupon-queries.ts';
 
@@ -11,9 +12,16 @@ export const productCouponsCache = defineCachedValue<ProductCouponIndex>({
   name: 'product-coupons',
   ttlMs: MINUTE_MS,
   async load(context) {
+    const now = context.clock.now();
+    // Implied by hasNotEnded, but in a form that the indexes serve.
+    const mayBeCurrent = sql<boolean>`(
+      coupons.valid_to is null or coupons.valid_to > ${now}
+      or coupons.broadcast_id = any(array(select id from broadcasts where ends_at > ${now}))
+    )`;
     const coupons = await selectCoupons(context)
       .where('source', '=', 'product')
-      .where(hasNotEnded(context.clock.now()))
+      .where(mayBeCurrent)
+      .where(hasNotEnded(now))
       .orderBy('coupons.createdAt')
       .orderBy('coupons.id')
       .execute();

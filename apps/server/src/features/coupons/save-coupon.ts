@@ -1,6 +1,7 @@
 import { lockedCouponTerms, type CouponInput } from '@mall/core/contract/coupons-staff';
 import type { ErrorCode, ErrorDetails } from '@mall/core/contract/errors';
 import { isEqual, isSubset } from 'es-toolkit';
+import { sql } from 'kysely';
 import { ApiError } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
 import { selectCoupons } from './coupon-queries.ts';
@@ -9,15 +10,17 @@ function createFieldError(code: ErrorCode, path: keyof CouponInput, message: str
   return new ApiError(code, message, { details, fieldErrors: [{ path, message }] });
 }
 
+// Always one index probe. EXISTS can be planned as a hash of every issued copy.
+const isIssued = sql<boolean>`coupons.id is not distinct from (
+  select coupon_id from user_coupons where coupon_id >= coupons.id order by coupon_id limit 1
+)`;
+
 export function selectStaffCoupons(context: Context) {
-  return selectCoupons(context).select((eb) => [
+  return selectCoupons(context).select([
     'broadcastId',
     'coupons.version',
     'coupons.createdAt as sortKey',
-    eb
-      .exists(eb.selectFrom('userCoupons').select('couponId').whereRef('couponId', '=', 'coupons.id'))
-      .$castTo<boolean>()
-      .as('isIssued'),
+    isIssued.as('isIssued'),
   ]);
 }
 

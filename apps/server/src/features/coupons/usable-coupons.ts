@@ -2,7 +2,7 @@ import { getUsableUntil, type Holding } from '@mall/core/pricing/coupon-claims';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
-import { groupHoldings, joinHoldings, selectCoupons, type Coupon } from './coupon-queries.ts';
+import { groupHoldings, hasNotEnded, joinHoldings, selectCoupons, type Coupon } from './coupon-queries.ts';
 import type { Shopper } from './viewer-coupons.ts';
 
 /** A PricingCoupon whose `validTo` is that of the member's copy. */
@@ -12,11 +12,15 @@ export interface UsableCoupon extends Coupon {
 }
 
 const candidateCouponsQuery = defineQuery(
-  (database, { userId, productIds }: Placeholders<{ userId: string; productIds: readonly string[] }>) => {
+  (
+    database,
+    { userId, productIds, now }: Placeholders<{ userId: string; productIds: readonly string[]; now: Date }>,
+  ) => {
     const isCandidate = sql<boolean>`coupons.id = any(array(
       select coupon_id from user_coupons where user_id = ${userId} and used_order_id is null
       union all
-      select id from coupons where source = 'product' and (product_scope is null or product_scope && ${productIds})
+      select id from coupons
+      where source = 'product' and (product_scope is null or product_scope && ${productIds}) and ${hasNotEnded(now)}
     ))`;
     return joinHoldings(selectCoupons(database).where(isCandidate), userId);
   },
@@ -29,7 +33,7 @@ export async function loadUsableCoupons(
   productIds: readonly string[],
 ): Promise<UsableCoupon[]> {
   const now = context.clock.now();
-  const rows = await candidateCouponsQuery.execute(context, { userId: member.id, productIds });
+  const rows = await candidateCouponsQuery.execute(context, { userId: member.id, productIds, now });
   return groupHoldings(rows, now).flatMap(({ coupon, holding }) => {
     if (coupon.source !== 'product' && !holding.unusedCopy) return [];
     const validTo = getUsableUntil(coupon, member.level, holding, now);

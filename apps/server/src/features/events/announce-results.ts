@@ -41,7 +41,7 @@ async function lockWinners(
 
 async function recordResults({ db, clock }: TransactionContext, eventId: string, winnerIds: string[]) {
   const isWinner = sql<boolean>`user_id = ${anyOf(winnerIds)}`;
-  await db
+  const { numUpdatedRows } = await db
     .updateTable('eventEntries')
     .set({
       isPicked: isWinner,
@@ -49,8 +49,12 @@ async function recordResults({ db, clock }: TransactionContext, eventId: string,
       isNoticeDue: true,
     })
     .where('eventId', '=', eventId)
+    .executeTakeFirstOrThrow();
+  await db
+    .updateTable('events')
+    .set({ announcedAt: clock.now(), finalEntryCount: Number(numUpdatedRows) })
+    .where('id', '=', eventId)
     .execute();
-  await db.updateTable('events').set({ announcedAt: clock.now() }).where('id', '=', eventId).execute();
 }
 
 /** Decides the results, issues the coupons and writes the winners' orders, all or nothing. */

@@ -17,7 +17,9 @@ function selectStaffEvents({ db }: Context) {
     .selectFrom('events')
     .selectAll()
     .select([
-      sql<number>`(select count(*) from event_entries where event_id = events.id)`.as('entryCount'),
+      sql<number>`coalesce(final_entry_count, (select count(*) from event_entries where event_id = events.id))`.as(
+        'entryCount',
+      ),
       sql<number>`(select count(*) from event_entries where event_id = events.id and is_picked)`.as(
         'pickedCount',
       ),

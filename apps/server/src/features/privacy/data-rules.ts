@@ -127,8 +127,8 @@ export const columnRules = {
     dashboard_rollups: 'bucket_start item_count metric subject_id total',
     dashboard_watermark: 'id rolled_up_until',
     events: `
-      announced_at apply_until capacity coupon_id coupon_timing description id level_required opens_at
-      product_id title type version`,
+      announced_at apply_until capacity coupon_id coupon_timing description final_entry_count id level_required
+      opens_at product_id title type version`,
     held_notices: 'cause_key message params target_id type',
     holidays: 'day id name version',
     imported_holiday_years: 'year',
