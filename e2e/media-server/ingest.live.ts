@@ -1,5 +1,5 @@
 import { liveDetailSchema } from '@mall/core/contract/live';
-import { MINUTE_MS } from '@mall/core/time/durations';
+import { MINUTE_MS, SECOND_MS } from '@mall/core/time/durations';
 import { createProduct } from '@mall/dev-server/fixtures/catalog';
 import { createScheduledStream } from '@mall/dev-server/fixtures/live';
 import { createUser } from '@mall/dev-server/fixtures/users';
@@ -14,7 +14,7 @@ import { downloadHls } from './download-hls.ts';
 import { readFrame, startEncoder } from './encoder.ts';
 import { test } from './test.ts';
 
-const DELAY_SAMPLE_COUNT = 20;
+const SAMPLING_DURATION_MS = 10 * SECOND_MS;
 
 async function waitForFrameAfter(video: Locator, instantMs: number) {
   await expect
@@ -24,7 +24,8 @@ async function waitForFrameAfter(video: Locator, instantMs: number) {
 
 async function reportDelay(video: Locator) {
   const delaysMs: number[] = [];
-  while (delaysMs.length < DELAY_SAMPLE_COUNT) {
+  const deadlineMs = Date.now() + SAMPLING_DURATION_MS;
+  while (Date.now() < deadlineMs) {
     const { capturedAtMs, delayMs } = await readFrame(video);
     delaysMs.push(delayMs);
     await waitForFrameAfter(video, capturedAtMs + 500);
@@ -77,13 +78,15 @@ test('a host publishes, drops, resumes and leaves one replay with chapters', asy
   await page.goto(`/live/${id}`);
   await expect(page.getByText(/^Starts /)).toBeVisible();
 
-  await test.step('publish and watch', async () => {
+  const lastFrame = await test.step('publish and watch', async () => {
     await using encoder = await startEncoder(rtmpUrl);
     await expect(page.getByText('LIVE', { exact: true })).toBeVisible();
     await expectFramesToAdvance(video);
     await reportDelay(video);
     await expectNoKeyLeak(server, id, password);
+    const frame = await readFrame(video);
     await encoder.stop();
+    return frame;
   });
   await expect(page.getByText('Reconnecting')).toBeVisible();
   const resumedAtMs = Date.now();
@@ -116,6 +119,11 @@ test('a host publishes, drops, resumes and leaves one replay with chapters', asy
   });
 
   await test.step('play across the drop', async () => {
+    // On a loaded machine, the first connection lasts longer than an assertion's timeout.
+    const skippedSeconds = (lastFrame.capturedAtMs - (await readFrame(video)).capturedAtMs) / SECOND_MS - 2;
+    await video.evaluate((element: HTMLVideoElement, seconds) => {
+      element.currentTime = seconds;
+    }, skippedSeconds);
     await page.getByRole('button', { name: 'Play', exact: true }).click();
     await waitForFrameAfter(video, resumedAtMs);
   });
