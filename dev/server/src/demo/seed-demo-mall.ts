@@ -12,6 +12,7 @@ import { seedHistory } from './history.ts';
 import { refreshLiveStreams } from './live.ts';
 import { seedEvents } from './events.ts';
 import { seedGifts } from './gifts.ts';
+import { sortInboxes } from './notifications.ts';
 import { seedOrders } from './orders.ts';
 import { seedReviews } from './reviews.ts';
 import { refreshSchedule, seedChannels } from './schedule.ts';
@@ -38,6 +39,7 @@ const initialSteps: SeedStep[] = [
   refreshSchedule,
   seedHistory,
   seedDiagnostics,
+  sortInboxes,
 ];
 
 /** Run at every start, because their data follows the present. Each must be safe to repeat. */
