@@ -2,7 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ScreenProps } from '../../platform/navigation';
-import { Backdrop } from '../../ui/backdrop';
+import { Backdrop, TransparentBackdropContext } from '../../ui/backdrop';
 import { EnterTransition } from '../../ui/enter-transition';
 import { IconButton } from '../../ui/icon-button';
 import { useUiStrings } from '../../ui/strings';
@@ -26,7 +26,9 @@ export default function CheckoutSheetScreen({ route }: ScreenProps<'CheckoutShee
       onAccessibilityEscape={goBack}
       style={{ flex: 1, justifyContent: 'flex-end', paddingTop: insets.top }}
     >
-      <Backdrop transparent onPress={goBack} />
+      <TransparentBackdropContext value>
+        <Backdrop onPress={goBack} />
+      </TransparentBackdropContext>
       <EnterTransition offsetY={320} style={[styles.panel, { height }]}>
         <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
           <CheckoutForm

@@ -4,6 +4,7 @@ import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { TransparentBackdropContext } from '../../../ui/backdrop';
 import { Stack } from '../../../ui/layout';
 import { palettes } from '../../../ui/theme';
 import { COLUMN_WIDTH } from '../../../ui/tokens';
@@ -69,7 +70,7 @@ export function PlayerFrame({ title, video, isCompact, children }: PlayerFramePr
             onResponderRelease={() => Keyboard.dismiss()}
             style={{ paddingTop: insets.top + 4, paddingBottom: insets.bottom + 12 }}
           >
-            {children}
+            <TransparentBackdropContext value>{children}</TransparentBackdropContext>
           </Stack>
         </KeyboardAvoidingView>
       </View>
