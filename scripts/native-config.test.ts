@@ -70,6 +70,7 @@ test('Android asks only for permissions that the app uses', () => {
     'android.permission.POST_NOTIFICATIONS',
     'android.permission.READ_CONTACTS',
     'android.permission.RECEIVE_BOOT_COMPLETED',
+    'android.permission.SCHEDULE_EXACT_ALARM',
     'android.permission.USE_BIOMETRIC',
     'android.permission.USE_FINGERPRINT',
     'android.permission.VIBRATE',

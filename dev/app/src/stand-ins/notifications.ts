@@ -23,6 +23,8 @@ export const notifications: NotificationsService = {
     }
     return Promise.resolve();
   },
+  canScheduleExactly: () => Promise.resolve(true),
+  requestExactScheduling: () => Promise.resolve(),
   getScheduledIds: () => Promise.resolve(getScheduled().map(({ id }) => id)),
   cancel: (id) => {
     useDevDevice.setState({ scheduledNotifications: getScheduledExcept(id) });

@@ -6,6 +6,7 @@ import { usePermission } from '../../platform/device';
 import { reportError } from '../../platform/error-reports';
 import { getLocalNotificationId, replaceDeviceAlarms } from './device-alarms';
 import { useNotificationSettings } from './queries';
+import { useExactAlarms } from './use-exact-alarms';
 import { useMessageText } from './use-message-text';
 
 interface Alarm {
@@ -23,6 +24,8 @@ export function useDeviceAlarms(message: MessageKey, alarms: Alarm[] | undefined
   const isPermitted = usePermission('notifications').state === 'granted';
   const { type } = notificationMessages[message];
   const isMuted = useNotificationSettings().data?.mutedKinds.includes(kindsByType[type]);
+  // An alarm stays inexact until it is scheduled again.
+  const isInexact = useExactAlarms().isDenied;
 
   useEffect(() => {
     if (!isPermitted || alarms === undefined || isMuted === undefined) return;
@@ -37,5 +40,5 @@ export function useDeviceAlarms(message: MessageKey, alarms: Alarm[] | undefined
     replaceDeviceAlarms(`${message}:`, isMuted ? [] : deviceAlarms).catch((error: unknown) =>
       reportError({ error, source: 'Alarms' }),
     );
-  }, [message, type, alarms, isPermitted, isMuted, getMessageText]);
+  }, [message, type, alarms, isPermitted, isMuted, isInexact, getMessageText]);
 }

@@ -61,6 +61,10 @@ export interface NotificationsService extends PermissionedService {
   show: (notification: LocalNotification) => Promise<void>;
   /** Fires at `date` even if the app is closed. Does nothing unless permission is granted. */
   schedule: (notification: LocalNotification, date: Date) => Promise<void>;
+  /** False where the system may delay what `schedule` sets, which is the default from Android 14. */
+  canScheduleExactly: () => Promise<boolean>;
+  /** Opens the system setting for exact alarms, and resolves when the user returns. */
+  requestExactScheduling: () => Promise<void>;
   getScheduledIds: () => Promise<string[]>;
   cancel: (id: string) => Promise<void>;
   /** Cancels what is scheduled and dismisses what is shown. */

@@ -13,6 +13,8 @@ export const notifications: NotificationsService = {
   ...unavailablePermission,
   show: doNothing,
   schedule: doNothing,
+  canScheduleExactly: () => Promise.resolve(false),
+  requestExactScheduling: doNothing,
   getScheduledIds: () => Promise.resolve([]),
   cancel: doNothing,
   clearAll: doNothing,

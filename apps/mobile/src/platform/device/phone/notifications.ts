@@ -74,6 +74,10 @@ export const notifications: NotificationsService = {
       date,
       channelId: CHANNEL_ID,
     }),
+  canScheduleExactly: async () => (await Notifications.getExactAlarmPermissionsAsync()).granted,
+  requestExactScheduling: async () => {
+    await Notifications.requestExactAlarmPermissionsAsync();
+  },
   getScheduledIds: async () => {
     const requests = await Notifications.getAllScheduledNotificationsAsync();
     return requests.map((request) => request.identifier);
