@@ -286,6 +286,18 @@ describe('a refund that depends on an open return', () => {
     expect(await listRefunds(order.id)).toEqual([34_500]);
   });
 
+  test('is revised with a notice to the member', async () => {
+    const { member, earlier } = await arrangeReturns([15_000, 45_000]);
+    await moveClaim(earlier.id, 'reject', { reason: '사용 흔적이 있어요' });
+    const notices = await db
+      .selectFrom('notifications')
+      .select('params')
+      .where('userId', '=', member.id)
+      .where('message', '=', 'refundRevised')
+      .execute();
+    expect(notices).toMatchObject([{ params: { refundWon: 34_500 } }]);
+  });
+
   test('loses its deduction when a withdrawal restores the minimum', async () => {
     const { member, order, earlier, later } = await arrangeReturns([30_000, 30_000, 40_000]);
     await withdrawClaim(member, earlier.id);
