@@ -9,12 +9,17 @@ const ENTRY_PATH = `${__dirname}/../../../dev/server/src/testing/purchase-server
 
 /**
  * Starts the server in a child process, on a database of its own, and sends the app's requests to it.
- * `token` is that of a member who has an address.
- * @returns {Promise<{ token: string, productId: string, stopServer: () => Promise<void> }>}
+ * `member` has an address, and `token` is their session's.
+ * @returns {Promise<{
+ *   member: import('../src/platform/session').SessionUser,
+ *   token: string,
+ *   productId: string,
+ *   stopServer: () => Promise<void>,
+ * }>}
  */
 export async function startRealServer() {
   const child = fork(ENTRY_PATH);
-  const { url, token, productId } = await new Promise((resolve, reject) => {
+  const { url, member, token, productId } = await new Promise((resolve, reject) => {
     child.once('message', resolve);
     child.once('exit', (exitCode) => reject(new Error(`${ENTRY_PATH} exited with code ${exitCode}`)));
   });
@@ -32,5 +37,5 @@ export async function startRealServer() {
     child.disconnect();
     await once(child, 'exit');
   }
-  return { token, productId, stopServer };
+  return { member, token, productId, stopServer };
 }

@@ -22,8 +22,8 @@ async function pressButton(name: string) {
 test('a member buys a product from the real server', async () => {
   const services = createTestServices();
   services.paymentStep = { methods: ['card'], authorize: () => Promise.resolve('approve') };
-  await services.tokenStorage?.writeToken(server.token);
-  await renderApp(`/products/${server.productId}`, null, services);
+  services.tokenStorage &&= { ...services.tokenStorage, readToken: () => Promise.resolve(server.token) };
+  await renderApp(`/products/${server.productId}`, server.member, services);
 
   await pressButton('Buy now');
   await pressButton('Pay 50,000 won');

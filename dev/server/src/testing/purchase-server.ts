@@ -11,7 +11,8 @@ try {
   const member = await createUser(server.context);
   await createAddress(server.context, member);
   const product = await createProduct(server.context);
-  process.send?.({ url: server.url, token: member.token, productId: product.id });
+  const { id, name, role, level, token } = member;
+  process.send?.({ url: server.url, member: { id, name, role, level }, token, productId: product.id });
   await parentDisconnected;
 } finally {
   await server.close();
