@@ -35,7 +35,9 @@ async function walkCredentials(walk: Walk) {
     body: { ...signUpProof, name: '김가입', email, password, consents },
   });
 
-  await asGuest('POST /api/email-lookups', { body: await verifyPhone(walk, walk.member.phone) });
+  const lookupProof = await verifyPhone(walk, walk.member.phone);
+  await asGuest('POST /api/email-lookups', { body: lookupProof });
+  await asGuest('POST /api/email-lookups/password-reset', { body: lookupProof });
   await asGuest('POST /api/password-resets', { body: { email } });
   await sendResetMailJob.handle(context, { email });
   const resetToken = readResetLink(server.outbox, email).searchParams.get('token');

@@ -44,7 +44,7 @@ async function walkStaffLog({ context, member, merchandiser, asStaff }: Walk) {
   await asStaff('GET /api/staff/log/{id}', { params: entries[0] });
 }
 
-async function walkSpreadsheets({ context, product, asStaff }: Walk) {
+async function walkSpreadsheets({ context, merchandiser, product, asStaff }: Walk) {
   await asStaff('GET /api/staff/import-templates/{kind}', {
     params: { kind: 'products' },
     query: { format: 'csv' },
@@ -54,7 +54,7 @@ async function walkSpreadsheets({ context, product, asStaff }: Walk) {
     body: buildUploadForm(`상품코드,판매상태\n${product.code},판매중`),
   });
   await asStaff('POST /api/staff/imports/{id}/apply', { params: upload });
-  await applyImportJob.handle(context, { importId: upload.id });
+  await applyImportJob.handle(context, { importId: upload.id, staffId: merchandiser.id });
   await asStaff('GET /api/staff/imports');
   await asStaff('GET /api/staff/imports/{id}', { params: upload });
   await asStaff('GET /api/staff/shipment-exports');
