@@ -17,7 +17,8 @@ const confirmCallSchema = gatewayCallSchema.extend({ authorization: z.string().n
 const refundCallSchema = gatewayCallSchema.extend({
   refund: z.object({ id: idSchema, amountWon: wonSchema }),
 });
-const messageSchema = z.object({ to: z.string() });
+const smsSchema = z.object({ to: z.string(), text: z.string() });
+const mailSchema = smsSchema.extend({ subject: z.string() });
 const callerSchema = z.object({ processId: z.coerce.number() });
 
 export type ServiceCallName = 'createSession' | 'confirm' | 'lookup' | 'refund' | 'mail' | 'sms';
@@ -25,15 +26,9 @@ export type ServiceCallName = 'createSession' | 'confirm' | 'lookup' | 'refund' 
 /** Replaces the handling of a call. `perform` makes the call take effect, and a rejection fails it for the server. */
 type Interceptor = (call: { processId: number; perform: () => Promise<unknown> }) => Promise<unknown>;
 
-/** Serves the test gateway of `server`, mail and SMS over HTTP, for server processes that the test kills. */
+/** Serves a test server's gateway and senders over HTTP, for server processes that the test kills. */
 export async function startExternalServices({ context, gateway }: TestServer) {
-  const recipients = new Set<string>();
   const interceptors = new Map<string, Interceptor>();
-
-  function recordMessage(body: unknown) {
-    recipients.add(messageSchema.parse(body).to);
-    return Promise.resolve();
-  }
 
   const handlers: Record<ServiceCallName, (body: unknown) => Promise<unknown>> = {
     createSession: (body) => gateway.createSession(context, gatewayCallSchema.parse(body).payment),
@@ -46,8 +41,8 @@ export async function startExternalServices({ context, gateway }: TestServer) {
       const { payment, refund } = refundCallSchema.parse(body);
       return gateway.refund(context, payment, refund);
     },
-    mail: recordMessage,
-    sms: recordMessage,
+    mail: (body) => context.mail.send(mailSchema.parse(body)),
+    sms: (body) => context.sms.send(smsSchema.parse(body)),
   };
 
   const app = fastify({ forceCloseConnections: true });
@@ -66,5 +61,5 @@ export async function startExternalServices({ context, gateway }: TestServer) {
   }
 
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
-  return { url, recipients, interceptNextCall, close: () => app.close() };
+  return { url, interceptNextCall, close: () => app.close() };
 }

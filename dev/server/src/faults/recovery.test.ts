@@ -32,7 +32,7 @@ const listPaidVisits = () => traffic.visits.filter(({ kind }) => kind !== 'decli
 /** Every fault at least twice, in the order that TEST_SEED gives. */
 async function injectFaults() {
   const names = Object.keys(faults);
-  const permutations = fc.sample(fc.shuffledSubarray(names, { minLength: names.length }), KILL_COUNT);
+  const permutations = await fc.sample(fc.shuffledSubarray(names, { minLength: names.length }), KILL_COUNT);
   for (const name of permutations.flat().slice(0, KILL_COUNT)) {
     await faults[name](cluster, traffic);
     await cluster.addProcess();
