@@ -1,5 +1,6 @@
+import { readFile } from 'node:fs/promises';
 import { expect, test } from 'vitest';
-import { parseProductionSettings } from './settings.ts';
+import { parseProductionSettings, productionSettingsSchema } from './settings.ts';
 
 const REQUIRED_ENVIRONMENT = {
   DATABASE_URL: 'postgres://mall@localhost/mall',
@@ -46,4 +47,11 @@ test.each([
   ['MALL_ADDRESS', ' '],
 ])('%s=%j is refused by name', (name, value) => {
   expect(() => parseProductionSettings({ ...REQUIRED_ENVIRONMENT, [name]: value })).toThrow(`${name}:`);
+});
+
+test('the table in docs/operations.md lists exactly the settings that exist', async () => {
+  const page = await readFile(new URL('../../../../docs/operations.md', import.meta.url), 'utf8');
+  const firstCells = page.match(/^\|[^|]+/gm).join('');
+
+  expect(new Set(firstCells.match(/(?<=`)[A-Z_]+(?=`)/g))).toEqual(new Set(Object.keys(productionSettingsSchema.shape)));
 });
