@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { channels, getDurationMs, MAX_BROADCAST_MINUTES } from '../broadcasts/schedule.ts';
 import { DAY_MS, MINUTE_MS } from '../time/durations.ts';
-import { createTextSchema, daySchema, idSchema, instantSchema } from './fields.ts';
+import { createTextSchema, daySchema, idSchema, instantSchema, versionSchema } from './fields.ts';
 import { productCardSchema } from './offers.ts';
 
 export const channelSchema = z.enum(channels);
@@ -69,7 +69,6 @@ export const broadcastInputSchema = z.object({
 });
 export type BroadcastInput = z.infer<typeof broadcastInputSchema>;
 
-const versionSchema = z.int32().min(1);
 
 export const broadcastUpdateSchema = broadcastInputSchema.extend({ version: versionSchema });
 export type BroadcastUpdate = z.infer<typeof broadcastUpdateSchema>;

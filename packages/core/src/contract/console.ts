@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, daySchema, idSchema, instantSchema } from './fields.ts';
+import { createTextSchema, daySchema, idSchema, instantSchema, versionSchema } from './fields.ts';
 import { pageQuerySchema } from './pagination.ts';
 
 /** Its one event, `queuesChanged`, tells consoles to fetch their counts again. */
@@ -74,7 +74,7 @@ export const staffLogEntrySchema = z.object({
 export const versionedRecordSchema = z.object({ id: z.string(), version: z.int() });
 
 export const versionBodySchema = z.object({
-  version: z.int32().min(1).describe('The version that the editor loaded'),
+  version: versionSchema.describe('The version that the editor loaded'),
 });
 
 /** Lower positions come first. */

@@ -20,6 +20,9 @@ export function createTextSchema(maxLength: number, minLength = 1) {
   return z.string().trim().normalize('NFC').min(minLength).max(maxLength);
 }
 
+/** A staff-edited record's version. A save stores the next one, which must still fit a PostgreSQL integer. */
+export const versionSchema = z.int().min(1).max(2 ** 31 - 2);
+
 export const idParamsSchema = z.object({ id: idSchema });
 
 export const roleSchema = z.enum(['member', 'consultant', 'merchandiser']);

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 import { videoUrlSchema } from './broadcasts.ts';
 import { staffListQuerySchema } from './console.ts';
-import { createTextSchema, idSchema, instantSchema, wonSchema } from './fields.ts';
+import { createTextSchema, idSchema, instantSchema, wonSchema, versionSchema } from './fields.ts';
 import { liveHeadingSchema, liveStatusSchema } from './live.ts';
 
-const versionSchema = z.int32().min(1);
 
 export const liveStreamInputSchema = z.object({
   title: createTextSchema(100),
