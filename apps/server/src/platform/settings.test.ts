@@ -53,5 +53,7 @@ test('the table in docs/operations.md lists exactly the settings that exist', as
   const page = await readFile(new URL('../../../../docs/operations.md', import.meta.url), 'utf8');
   const firstCells = page.match(/^\|[^|]+/gm).join('');
 
-  expect(new Set(firstCells.match(/(?<=`)[A-Z_]+(?=`)/g))).toEqual(new Set(Object.keys(productionSettingsSchema.shape)));
+  expect(new Set(firstCells.match(/(?<=`)[A-Z_]+(?=`)/g))).toEqual(
+    new Set(Object.keys(productionSettingsSchema.shape)),
+  );
 });

@@ -98,7 +98,10 @@ describe('ownership', () => {
     for (const operation of shopperOperations.filter(({ method }) => method === 'get')) {
       const input = buildSampleInput(operation, { id: product.id });
       const { body } = await callOperation(server, operation, otherMember.user, input);
-      expect(secrets.filter((secret) => body.includes(secret)), operation.id).toEqual([]);
+      expect(
+        secrets.filter((secret) => body.includes(secret)),
+        operation.id,
+      ).toEqual([]);
     }
   });
 });
@@ -134,7 +137,8 @@ describe('rate limits', () => {
   });
 
   test("every route that posts a text is limited, apart from the consultants' own templates", () => {
-    const hasText = ({ schemas }) => ['text', 'body', 'comment'].some((name) => schemas.body?.properties?.[name]);
+    const hasText = ({ schemas }) =>
+      ['text', 'body', 'comment'].some((name) => schemas.body?.properties?.[name]);
 
     expect(listUnlimitedIds(hasText)).toEqual(['createSavedReply']);
   });

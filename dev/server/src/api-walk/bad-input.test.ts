@@ -28,7 +28,9 @@ async function buildValidInput(operation) {
   const input = buildSampleInput(operation, knownValues);
   if (operation.method !== 'put' || !operation.schemas.body?.properties?.version) return input;
 
-  const record = await callOperation(server, { ...operation, method: 'get' }, caller, { params: input.params });
+  const record = await callOperation(server, { ...operation, method: 'get' }, caller, {
+    params: input.params,
+  });
   return record.statusCode === 200 ? { ...input, body: { ...input.body, ...record.json() } } : input;
 }
 
@@ -70,7 +72,10 @@ test.each(operationsWithFields)('$id refuses invalid values', async (operation) 
 });
 
 test.each(operationsWithFields)('$id answers extreme and random values without a 5xx', async (operation) => {
-  const listValues = (field) => [...listExtremeValues(field), randomValues[field.path.length % randomValues.length]];
+  const listValues = (field) => [
+    ...listExtremeValues(field),
+    randomValues[field.path.length % randomValues.length],
+  ];
 
   expect(await listFailures(operation, listValues, isSuccessOrClearRefusal)).toEqual([]);
 });
@@ -98,7 +103,10 @@ test.each(UPLOAD_URLS)('%s refuses empty, corrupt, truncated and oversize upload
     { body: buildUploadForm('') },
     { body: buildUploadForm('PK\x03\x04\0\0') },
     { body: buildUploadForm(new Uint8Array(31 * 2 ** 20)) },
-    { body: '--x\r\ncontent-disposition: form-data; name="f"; filename="f"\r\n\r\nab', headers: MULTIPART_HEADERS },
+    {
+      body: '--x\r\ncontent-disposition: form-data; name="f"; filename="f"\r\n\r\nab',
+      headers: MULTIPART_HEADERS,
+    },
     { body: { file: 'text' } },
   ];
 

@@ -39,7 +39,8 @@ export function createRecordFactory({ context, db, request }: TestServer, user: 
     createPhoto: async () => ({ id: await createPhoto(context, user) }),
     createCoupon: () => createHeldCoupon(context, user.id),
     createEvent: () => createEvent(context, { productId }),
-    createAttempt: (options?: Parameters<typeof startPayment>[3]) => startPayment(context, user, lines, options),
+    createAttempt: (options?: Parameters<typeof startPayment>[3]) =>
+      startPayment(context, user, lines, options),
     createOrder: (options?: Parameters<typeof createOrder>[3]) => createOrder(context, user, lines, options),
     createGiftOrder: () => createGiftOrder(context, user, lines),
     createUnpaidTransfer: () => createTransferOrder(context, user, lines),
@@ -50,7 +51,7 @@ export function createRecordFactory({ context, db, request }: TestServer, user: 
     },
     createClaim: async () => {
       const order = await createOrder(context, user, lines, { status: 'delivered' });
- return createClaim(context, order, { kind: 'return' });
+      return createClaim(context, order, { kind: 'return' });
     },
     createCartLine: async () => {
       await postRecord('/api/cart/lines', { productId, qty: 1 });

@@ -6,7 +6,16 @@ import { getCollectionName, listFields, type Operation } from './operations.ts';
 
 /** Collections and fields whose ids belong to no member, or are themselves the secret that admits their holder. */
 const SHARED_REFERENCES = new Set([
-  ...['products', 'sellers', 'pictures', 'coupons', 'broadcasts', 'live-streams', 'events', 'blocked-members'],
+  ...[
+    'products',
+    'sellers',
+    'pictures',
+    'coupons',
+    'broadcasts',
+    'live-streams',
+    'events',
+    'blocked-members',
+  ],
   ...['productId', 'optionId', 'skuId', 'replacementSkuId', 'categoryId', 'couponId', 'broadcastId'],
   ...['liveStreamId', 'contentId', 'verificationId'],
 ]);
@@ -53,7 +62,10 @@ const attachOrder: ArrangeInput = async (owner) => ({
 
 const claimOrder: ArrangeInput = async (owner) => {
   const order = await owner.createOrder();
-  return { params: { id: order.id }, body: { ...buildClaimSelection(order), expectedRefundWon: order.total } };
+  return {
+    params: { id: order.id },
+    body: { ...buildClaimSelection(order), expectedRefundWon: order.total },
+  };
 };
 
 const claimLine: ArrangeInput = async (owner, caller) => {
@@ -64,19 +76,25 @@ const claimLine: ArrangeInput = async (owner, caller) => {
 /** Only the owner may use these fields, apart from STAFF_READABLE_FIELDS. */
 export const ownershipRules: Record<string, ArrangeInput> = {
   'revokeSession params.id': async (owner) => ({
- params: await owner.findSession(),
- hasReachedRecord: async () => !(await owner.isSignedIn()) }),
+    params: await owner.findSession(),
+    hasReachedRecord: async () => !(await owner.isSignedIn()),
+  }),
   'updateAddress params.id': referInPath((owner) => owner.createAddress(), SAMPLE_ADDRESS),
   'deleteAddress params.id': referInPath((owner) => owner.createAddress()),
   'applyToEvent body.addressId': async (owner) => ({
- params: { id: (await owner.createEvent()).id }, body: { addressId: (await owner.createAddress()).id, comment: 'I would like to try it' } }),
+    params: { id: (await owner.createEvent()).id },
+    body: { addressId: (await owner.createAddress()).id, comment: 'I would like to try it' },
+  }),
   'getPhoto params.id': referInPath((owner) => owner.createPhoto()),
   'setCartLineQty params.id': referInPath((owner) => owner.createCartLine()),
 
   'placeOrder body.addressId': async (owner) => ({ body: await owner.buildOrderInput() }),
   'placeOrder body.orderId': async (owner, caller) => {
     const { id: orderId } = await owner.createOrder({ authorization: 'decline' });
-    return { body: { ...(await caller.buildOrderInput()), orderId }, hasReachedRecord: (responseBody) => responseBody.includes(orderId) };
+    return {
+      body: { ...(await caller.buildOrderInput()), orderId },
+      hasReachedRecord: (responseBody) => responseBody.includes(orderId),
+    };
   },
   'confirmPayment params.id': referInPath((owner) => owner.createAttempt()),
   'getOrder params.id': referInPath((owner) => owner.createOrder()),
@@ -94,9 +112,9 @@ export const ownershipRules: Record<string, ArrangeInput> = {
   'requestCashReceipt params.id': referInPath((owner) => owner.createPaidTransfer()),
 
   'listOrderReviewLines params.id': async (owner) => {
- const { id: lineId, orderId } = await owner.createDeliveredLine();
- return { params: { id: orderId }, hasReachedRecord: (responseBody) => responseBody.includes(lineId) };
- },
+    const { id: lineId, orderId } = await owner.createDeliveredLine();
+    return { params: { id: orderId }, hasReachedRecord: (responseBody) => responseBody.includes(lineId) };
+  },
   'getReviewLine params.id': referInPath((owner) => owner.createDeliveredLine()),
   'createReview params.id': referInPath((owner) => owner.createDeliveredLine()),
   'createReview body.photoIds.0': attachPhoto((caller) => caller.createDeliveredLine()),

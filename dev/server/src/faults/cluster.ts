@@ -15,9 +15,14 @@ import { startServerProcess, type ServerProcess } from './server-process.ts';
 export async function startCluster(processCount: number) {
   await using cleanup = new AsyncDisposableStack();
   const recipients = new Set<string>();
-  const sender = { send({ to }: { to: string }) { recipients.add(to); return Promise.resolve(); } };
+  const sender = {
+    send({ to }: { to: string }) {
+      recipients.add(to);
+      return Promise.resolve();
+    },
+  };
   const observer = await startTestServer({
- services: { mail: sender, sms: sender },
+    services: { mail: sender, sms: sender },
     clock: createSettableClock(),
     environment: { DATABASE_POOL_SIZE: '3' },
   });

@@ -124,7 +124,7 @@ test("every paid order's mail and every gift's SMS was sent", () => {
     gift ? [member.email, gift.recipientPhone] : [member.email],
   );
 
-  expect([...cluster.services.recipients].toSorted()).toEqual(expectedRecipients.toSorted());
+  expect([...cluster.recipients].toSorted()).toEqual(expectedRecipients.toSorted());
 });
 
 test('no job is left unfinished', async () => {

@@ -69,7 +69,6 @@ export const broadcastInputSchema = z.object({
 });
 export type BroadcastInput = z.infer<typeof broadcastInputSchema>;
 
-
 export const broadcastUpdateSchema = broadcastInputSchema.extend({ version: versionSchema });
 export type BroadcastUpdate = z.infer<typeof broadcastUpdateSchema>;
 

@@ -21,7 +21,10 @@ export function createTextSchema(maxLength: number, minLength = 1) {
 }
 
 /** A staff-edited record's version. A save stores the next one, which must still fit a PostgreSQL integer. */
-export const versionSchema = z.int().min(1).max(2 ** 31 - 2);
+export const versionSchema = z
+  .int()
+  .min(1)
+  .max(2 ** 31 - 2);
 
 export const idParamsSchema = z.object({ id: idSchema });
 

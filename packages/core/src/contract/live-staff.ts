@@ -4,7 +4,6 @@ import { staffListQuerySchema } from './console.ts';
 import { createTextSchema, idSchema, instantSchema, wonSchema, versionSchema } from './fields.ts';
 import { liveHeadingSchema, liveStatusSchema } from './live.ts';
 
-
 export const liveStreamInputSchema = z.object({
   title: createTextSchema(100),
   hostName: createTextSchema(40),
