@@ -11,7 +11,7 @@ import { rescheduleDelivery } from '../orders/reschedule-delivery.ts';
 import { setOrderAddress } from '../orders/set-order-address.ts';
 import { getGift, getGiftByCode, type Gift } from './read-gifts.ts';
 
-/** Takes the sender's lock, under which every change of the order is made, and applies `event`. */
+/** Takes the sender's lock, under which every change of an unaddressed gift is made, and applies `event`. */
 async function moveGift(tx: TransactionContext, code: string, event: GiftEvent): Promise<Gift> {
   const { id, senderId } = await getGiftByCode(tx, code);
   await lockMember(tx, senderId);

@@ -5,7 +5,7 @@ import { openClaim } from './open-claim.ts';
 
 /**
  * Cancels what is left of a paid order, and does nothing where nothing is. Throws `shipmentMoveNotAllowed` if any of it
- * has shipped. The caller holds the member's lock.
+ * has shipped. The caller holds the member's lock and, unless it is an unaddressed gift, the order's.
  */
 export async function cancelWholeOrder(tx: TransactionContext, orderId: string): Promise<void> {
   const order = await loadClaimableOrder(tx, orderId);

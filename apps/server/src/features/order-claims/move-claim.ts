@@ -13,7 +13,7 @@ import { getClaimTitle, loadClaimableOrder, type Claim, type ClaimableOrder } fr
 import { listPrerequisiteReturns, reviseLaterClaims } from './dependent-claims.ts';
 import { removeUnits } from './remove-units.ts';
 
-/** A claim and its order, read under the buyer's lock. */
+/** A claim and its order, read after `lockOrder`. */
 export interface LockedClaim {
   order: ClaimableOrder;
   claim: Claim;

@@ -106,7 +106,7 @@ async function insertClaim(
 /**
  * A cancellation takes its units out of the order at once. It is also refunded at once, unless a seller already has
  * one of its shipments or the refund depends on an open return.
- * The caller holds the member's lock, and loaded `order` under it.
+ * The caller loaded `order` after `lockOrder`.
  */
 export async function openClaim(
   tx: TransactionContext,
