@@ -137,10 +137,11 @@ export const columnRules = {
     live_stream_products: 'chapter_seconds first_pinned_at live_stream_id position product_id',
     live_streams: `
       disconnected_at ended_at heart_count host_name id key_version notice pinned_product_id
-      recording_status replay_url slow_mode_seconds starts_at status stream_url title version`,
+      recording_status replay_url slow_mode_seconds starts_at status stream_url title
+      unreachable_since version`,
     live_viewer_counts: 'live_stream_id minute peak_count process_id reported_at viewer_count',
     live_word_list: 'allowed_words banned_words is_only_row version',
-    membership_reviews: 'completed_at last_user_id month',
+    membership_reviews: 'completed_at last_user_id month range_end_id',
     policy_versions: 'english_text kind korean_text published_at version',
     product_listings: `
       category_id created_at_ms discount_basis_points popularity product_id sale_price search_text
