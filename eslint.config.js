@@ -59,6 +59,6 @@ export default defineConfig(
   },
   {
     files: ['{apps/mobile,dev/app}/**/*.js'],
-    languageOptions: { sourceType: 'commonjs' },
+    languageOptions: { sourceType: 'commonjs', globals: { process: 'readonly', URL: 'readonly' } },
   },
 );

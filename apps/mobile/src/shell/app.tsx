@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { DeviceServices } from '../platform/device';
-import { useLanguage } from '../platform/i18n';
+import { StringsProvider, useLanguage } from '../platform/i18n';
 import { queryClient } from '../platform/query/query-client';
 import { UiProvider } from '../ui/ui-provider';
 import { Navigation } from './navigation';
@@ -38,14 +38,16 @@ export function App({ services, apiUrl, children }: AppProps) {
   return (
     <QueryClientProvider client={queryClient}>
       <SafeAreaProvider onLayout={SplashScreen.hide}>
-        <UiProvider>
-          <OfflineBanner />
-          {/* Measures again below the banner, so that screens do not add the top inset twice. */}
-          <SafeAreaProvider>
-            <Navigation />
-          </SafeAreaProvider>
-          {children}
-        </UiProvider>
+        <StringsProvider>
+          <UiProvider>
+            <OfflineBanner />
+            {/* Measures again below the banner, so that screens do not add the top inset twice. */}
+            <SafeAreaProvider>
+              <Navigation />
+            </SafeAreaProvider>
+            {children}
+          </UiProvider>
+        </StringsProvider>
       </SafeAreaProvider>
     </QueryClientProvider>
   );

@@ -2,6 +2,7 @@ import { expect, test } from '@jest/globals';
 import { act, renderHook } from '@testing-library/react-native';
 import { setPreferences } from '../preferences';
 import { defineStrings } from './define-strings';
+import { StringsProvider } from './strings-provider';
 
 const useStrings = defineStrings('test', {
   ko: { greeting: '{{name}}님', cart: { itemCount: '상품 {{count}}개' } },
@@ -24,7 +25,9 @@ test('an interpolated value stays plain text', () => {
 
 test('a mounted component follows the language preference', async () => {
   setPreferences({ language: 'en' });
-  const { result } = await renderHook(() => useStrings()('cart.itemCount', { count: 1 }));
+  const { result } = await renderHook(() => useStrings()('cart.itemCount', { count: 1 }), {
+    wrapper: StringsProvider,
+  });
   await act(() => setPreferences({ language: 'ko' }));
   expect(result.current).toBe('상품 1개');
 });

@@ -1,4 +1,6 @@
-import { getLanguage, i18n, useLanguage, type Language } from './instance';
+import { useContext, useMemo } from 'react';
+import { i18n } from './instance';
+import { TranslateContext, translateInCurrentLanguage, type TranslateWithOptions } from './strings-provider';
 
 interface StringTable {
   [key: string]: string | StringTable;
@@ -20,8 +22,8 @@ function toOptions(values: Record<string, unknown> = {}) {
   return { replace: values, count: typeof values.count === 'number' ? values.count : undefined };
 }
 
-function createTranslator(namespace: string, language: Language): Translate<string> {
-  return (key, values) => i18n.t(key, { ...toOptions(values), ns: namespace, lng: language });
+function createTranslator(namespace: string, translateKey: TranslateWithOptions): Translate<string> {
+  return (key, values) => translateKey(key, { ...toOptions(values), ns: namespace });
 }
 
 /**
@@ -35,15 +37,12 @@ export function defineStrings<Table extends StringTable>(
   i18n.addResourceBundle('ko', namespace, tables.ko);
   i18n.addResourceBundle('en', namespace, tables.en);
 
-  // Shared by every caller, because a product card alone calls about 20 of these hooks.
-  const translators = { ko: createTranslator(namespace, 'ko'), en: createTranslator(namespace, 'en') };
-
   function useStrings(): Translate<StringKey<Table>> {
-    return translators[useLanguage()];
+    const translateKey = useContext(TranslateContext);
+    return useMemo(() => createTranslator(namespace, translateKey), [translateKey]);
   }
 
-  const translate: Translate<StringKey<Table>> = (key: string, values) =>
-    translators[getLanguage()](key, values);
+  const translate: Translate<StringKey<Table>> = createTranslator(namespace, translateInCurrentLanguage);
 
   return Object.assign(useStrings, { translate });
 }
