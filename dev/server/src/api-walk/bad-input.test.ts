@@ -4,6 +4,7 @@ import { set } from 'es-toolkit/compat';
 import * as fc from 'fast-check';
 import { afterAll, expect, test } from 'vitest';
 import { buildUploadForm } from '../fixtures/spreadsheets.ts';
+import { createUser } from '../fixtures/users.ts';
 import { startTestServer } from '../testing/test-server.ts';
 import { FORGED_CURSORS, INVALID_BODIES, listExtremeValues, listInvalidValues } from './bad-values.ts';
 import { callOperation } from './call-operation.ts';
@@ -99,6 +100,7 @@ const UPLOAD_URLS = ['/api/photos', '/api/staff/pictures', '/api/staff/imports?k
 const MULTIPART_HEADERS = { 'content-type': 'multipart/form-data; boundary=x' };
 
 test.each(UPLOAD_URLS)('%s refuses empty, corrupt, truncated and oversize uploads', async (url) => {
+  const caller = await createUser(server.context, { role: 'merchandiser' });
   const uploads = [
     { body: buildUploadForm('') },
     { body: buildUploadForm('PK\x03\x04\0\0') },
