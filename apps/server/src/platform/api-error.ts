@@ -18,6 +18,15 @@ export class ApiError extends Error {
   }
 }
 
+/** A refusal that the app shows beside the input field at `path`. */
+export function createFieldError(
+  path: string,
+  message: string,
+  { code = 'invalidInput', details }: { code?: ErrorCode; details?: ErrorDetails } = {},
+): ApiError {
+  return new ApiError(code, message, { details, fieldErrors: [{ path, message }] });
+}
+
 /** Also used for another member's record, so that a refusal does not confirm that the record exists. */
 export function requireFound<Value>(value: Value | null | undefined, entityName: string): Value {
   if (value === undefined || value === null) throw new ApiError('notFound', `${entityName} not found`);

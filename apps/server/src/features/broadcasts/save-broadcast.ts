@@ -1,6 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
-import { ApiError } from '../../platform/api-error.ts';
+import { ApiError, createFieldError } from '../../platform/api-error.ts';
 import type { TransactionContext } from '../../platform/context.ts';
 import { isConstraintViolation } from '../../platform/database/expressions.ts';
 import { listOverlappingBroadcasts, type BroadcastRow } from './broadcast-queries.ts';
@@ -14,8 +14,7 @@ async function replaceProducts({ db }: TransactionContext, broadcastId: string, 
       .execute();
   } catch (error) {
     if (!isConstraintViolation(error, 'broadcast_products_product_id_fkey')) throw error;
-    const message = 'productIds contains an unknown product';
-    throw new ApiError('invalidInput', message, { fieldErrors: [{ path: 'productIds', message }] });
+    throw createFieldError('productIds', 'productIds contains an unknown product');
   }
 }
 

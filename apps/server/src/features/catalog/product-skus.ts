@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { ProductInput } from '@mall/core/contract/catalog-staff';
-import { ApiError } from '../../platform/api-error.ts';
+import { createFieldError } from '../../platform/api-error.ts';
 import type { TransactionContext } from '../../platform/context.ts';
 import { anyRowOf } from '../../platform/database/expressions.ts';
 
@@ -15,8 +15,7 @@ async function assignOptionIds({ db }: TransactionContext, productId: string, op
     .execute();
   const givenIds = new Set(options.flatMap(({ id }) => id ?? []));
   if (!givenIds.isSubsetOf(new Set(storedOptions.map(({ id }) => id)))) {
-    const message = `options has an id that is not an option of product ${productId}`;
-    throw new ApiError('invalidInput', message, { fieldErrors: [{ path: 'options', message }] });
+    throw createFieldError('options', `options has an id that is not an option of product ${productId}`);
   }
 
   const unusedOptions = storedOptions.filter(({ id }) => !givenIds.has(id));

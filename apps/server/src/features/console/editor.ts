@@ -1,7 +1,7 @@
 import type { Page } from '@mall/core/contract/pagination';
 import { DatabaseError } from 'pg';
 import type { z } from 'zod';
-import { ApiError } from '../../platform/api-error.ts';
+import { ApiError, createFieldError } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
@@ -37,9 +37,7 @@ function toFieldError(editor: Editor, error: unknown): unknown {
   if (path === undefined) return error;
   const isDuplicate = error.code === UNIQUE_VIOLATION;
   const message = isDuplicate ? `Another record has this ${path}` : `${path} refers to no record`;
-  return new ApiError(isDuplicate ? 'duplicateValue' : 'invalidInput', message, {
-    fieldErrors: [{ path, message }],
-  });
+  return createFieldError(path, message, { code: isDuplicate ? 'duplicateValue' : 'invalidInput' });
 }
 
 /** Returns the record's id, which a repeat of `intent` gets too. */

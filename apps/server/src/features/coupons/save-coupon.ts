@@ -1,14 +1,9 @@
 import { lockedCouponTerms, type CouponInput } from '@mall/core/contract/coupons-staff';
-import type { ErrorCode, ErrorDetails } from '@mall/core/contract/errors';
 import { isEqual, isSubset } from 'es-toolkit';
 import { sql } from 'kysely';
-import { ApiError } from '../../platform/api-error.ts';
+import { createFieldError } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
 import { selectCoupons } from './coupon-queries.ts';
-
-function createFieldError(code: ErrorCode, path: keyof CouponInput, message: string, details?: ErrorDetails) {
-  return new ApiError(code, message, { details, fieldErrors: [{ path, message }] });
-}
 
 // Always one index probe. EXISTS can be planned as a hash of every issued copy.
 const isIssued = sql<boolean>`coupons.id is not distinct from (
@@ -31,7 +26,7 @@ async function applyBroadcastTimes({ db }: Context, input: CouponInput): Promise
     .select(['startsAt as validFrom', 'endsAt as validTo'])
     .where('id', '=', input.broadcastId)
     .executeTakeFirst();
-  if (!times) throw createFieldError('invalidInput', 'broadcastId', 'broadcastId refers to no record');
+  if (!times) throw createFieldError('broadcastId', 'broadcastId refers to no record');
   return { ...input, ...times };
 }
 
@@ -83,20 +78,18 @@ export async function updateCoupon(tx: TransactionContext, id: string, input: Co
   const edited = await applyBroadcastTimes(tx, input);
 
   const term = stored.isIssued ? findWithdrawnTerm(stored, edited) : undefined;
-  if (term) throw createFieldError('couponTermsLocked', term, `${term} is locked because copies are issued`);
+  if (term) throw createFieldError(term, `${term} is locked because copies are issued`, { code: 'couponTermsLocked' });
 
   const maxClaimCount = edited.perUserLimit < stored.perUserLimit ? await getMaxClaimCount(tx, id) : 0;
   if (edited.perUserLimit < maxClaimCount) {
     const message = `perUserLimit is below the ${maxClaimCount} copies that one member has claimed`;
-    throw createFieldError('couponLimitBelowIssued', 'perUserLimit', message, {
-      claimedCount: maxClaimCount,
-    });
+    throw createFieldError('perUserLimit', message, { code: 'couponLimitBelowIssued', details: { claimedCount: maxClaimCount } });
   }
 
   const claimedCount = edited.totalLimit === null ? 0 : await countCopies(tx, id);
   if (edited.totalLimit !== null && edited.totalLimit < claimedCount) {
     const message = `totalLimit is below the ${claimedCount} copies issued`;
-    throw createFieldError('couponLimitBelowIssued', 'totalLimit', message, { claimedCount });
+    throw createFieldError('totalLimit', message, { code: 'couponLimitBelowIssued', details: { claimedCount } });
   }
   await tx.db
     .updateTable('coupons')

@@ -1,13 +1,12 @@
 import type { EntryInput } from '@mall/core/contract/events';
 import { findEntryRefusal } from '@mall/core/events/eligibility';
-import { ApiError, requireFound } from '../../platform/api-error.ts';
+import { ApiError, createFieldError, requireFound } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
 import { lockMember } from '../../platform/database/lock-member.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
 import { markAddressUsed } from '../addresses/address-book.ts';
 import { issueEventCoupon } from '../coupons/issue-coupons.ts';
-import { createFieldError } from './field-error.ts';
 import { listProductOptions } from './read-events.ts';
 
 async function resolveDelivery(tx: TransactionContext, userId: string, productId: string, input: EntryInput) {

@@ -3,13 +3,12 @@ import { eventInputSchema, staffEventSchema, type EventInput } from '@mall/core/
 import type { PageQuery } from '@mall/core/contract/pagination';
 import { getEventPhase } from '@mall/core/events/eligibility';
 import { sql } from 'kysely';
-import { ApiError, requireFound } from '../../platform/api-error.ts';
+import { ApiError, createFieldError, requireFound } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
 import { containsText } from '../../platform/database/expressions.ts';
 import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
 import { defineEditorRoutes } from '../console/editor-routes.ts';
 import { announceQueueChange } from '../console/queues.ts';
-import { createFieldError } from './field-error.ts';
 import { deadlineCursorSchema } from './read-events.ts';
 
 function selectStaffEvents({ db }: Context) {
