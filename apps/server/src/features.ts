@@ -19,7 +19,6 @@ import { inquiriesFeature } from './features/inquiries/feature.ts';
 import { liveFeature } from './features/live/feature.ts';
 import { membershipFeature } from './features/membership/feature.ts';
 import { moderationFeature } from './features/moderation/feature.ts';
-import { myFeature } from './features/my/feature.ts';
 import { notificationsFeature } from './features/notifications/feature.ts';
 import { offersFeature } from './features/offers/feature.ts';
 import { ordersFeature } from './features/orders/feature.ts';
@@ -67,7 +66,6 @@ const mallFeatures: Feature[] = [
   storefrontFeature,
   privacyFeature,
   dashboardFeature,
-  myFeature,
 ];
 
 export const features = [createConsoleFeature(mallFeatures), ...mallFeatures];

@@ -52,7 +52,6 @@ export const staffCategorySchema = versionedRecordSchema.extend({
 });
 
 export const productStatusSchema = z.enum(['draft', 'onSale', 'soldOut', 'hidden']);
-export type ProductStatus = z.infer<typeof productStatusSchema>;
 
 const openingStockSchema = z
   .int()

@@ -21,7 +21,7 @@ export function getDeliveryGroupKey(line: Pick<PricingLine, 'sellerId' | 'shippi
 }
 
 /** `groupSubtotal` is before coupons. */
-export function getShippingFee(groupSubtotal: number): number {
+function getShippingFee(groupSubtotal: number): number {
   return groupSubtotal >= FREE_SHIPPING_MINIMUM_WON ? 0 : SHIPPING_FEE_WON;
 }
 

@@ -5,7 +5,7 @@ import type { Context } from '../../platform/context.ts';
 import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
 import { anyOf, toOpaqueArray } from '../../platform/database/expressions.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
-import { selectCoupons, toCouponView, type Coupon } from './coupon-queries.ts';
+import { toCouponView, type Coupon } from './coupon-queries.ts';
 
 /** Null for a guest. */
 export type Shopper = Pick<Viewer, 'id' | 'level'> | null;
@@ -54,14 +54,4 @@ export async function loadViewerCoupons(
 
 export function toClaimableCoupon({ coupon, claimState }: ViewerCoupon): ClaimableCoupon {
   return { ...toCouponView(coupon), claimState };
-}
-
-/** Describes any coupons, such as a live stream's drops, with the viewer's claim state. */
-export async function getClaimableCoupons(
-  context: Context,
-  viewer: Shopper,
-  couponIds: string[],
-): Promise<ClaimableCoupon[]> {
-  const coupons = await selectCoupons(context).where('coupons.id', '=', anyOf(couponIds)).execute();
-  return (await loadViewerCoupons(context, viewer, coupons)).map(toClaimableCoupon);
 }
