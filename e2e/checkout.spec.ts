@@ -122,10 +122,10 @@ test('a first buyer enters an address and changes the coupon', async ({ page, se
 
 test('a line that sells out is marked, and one tap pays for the rest', async ({ page, server }) => {
   await signInWithAddress(page, server);
-  const scarceProduct = await createProduct(server.context, { salePrice: 30_000, stock: 1 });
-  await openCheckout(page, await createProduct(server.context), scarceProduct);
+  const lowStockProduct = await createProduct(server.context, { salePrice: 30_000, stock: 1 });
+  await openCheckout(page, await createProduct(server.context), lowStockProduct);
   await expect(page.getByRole('button', { name: 'Pay 80,000 won' })).toBeEnabled();
-  await createOrder(server.context, await createUser(server.context), [{ productId: scarceProduct.id }]);
+  await createOrder(server.context, await createUser(server.context), [{ productId: lowStockProduct.id }]);
 
   await tapButton(page, 'Pay 80,000 won');
   await expect(page.getByRole('main').last().getByText('Sold out', { exact: true })).toBeVisible();

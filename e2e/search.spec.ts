@@ -13,14 +13,14 @@ test.beforeEach(async ({ page, server }) => {
 
 test('suggestions follow Hangul while it is composed', async ({ page, context }) => {
   const inputMethod = await context.newCDPSession(page);
-  const compose = (text: string) =>
+  const composeText = (text: string) =>
     inputMethod.send('Input.imeSetComposition', { text, selectionStart: 1, selectionEnd: 1 });
   await page.getByRole('searchbox').fill('냉');
 
-  await compose('ㅈ');
+  await composeText('ㅈ');
   await expect(page.getByRole('button', { name: '김치냉장고', exact: true })).toBeVisible();
-  await compose('자');
-  await compose('장');
+  await composeText('자');
+  await composeText('장');
 
   await expect(page.getByRole('searchbox')).toHaveValue('냉장');
   await page.getByRole('button', { name: '김치냉장고', exact: true }).click();

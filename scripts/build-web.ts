@@ -2,7 +2,7 @@ import { globSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { addServiceWorker } from './add-service-worker.ts';
-import { assertLeanEntryBundle, assertNoStandIns, listSourceMaps } from './check-bundles.ts';
+import { assertNoLazyModulesInEntry, assertNoStandIns, listSourceMaps } from './check-bundles.ts';
 import { exportApp } from './export-app.ts';
 
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../apps/mobile/dist');
@@ -16,7 +16,7 @@ function precompressFile(filePath: string): void {
 
 exportApp(path.dirname(OUTPUT_DIRECTORY), '--platform web --source-maps external');
 assertNoStandIns(OUTPUT_DIRECTORY);
-assertLeanEntryBundle(OUTPUT_DIRECTORY);
+assertNoLazyModulesInEntry(OUTPUT_DIRECTORY);
 // Everything in the output directory is served publicly.
 for (const mapPath of listSourceMaps(OUTPUT_DIRECTORY)) rmSync(mapPath);
 await addServiceWorker(OUTPUT_DIRECTORY);

@@ -2,7 +2,7 @@ import { mkdtempDisposableSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { assertLeanEntryBundle, assertNoStandIns } from './check-bundles.ts';
+import { assertNoLazyModulesInEntry, assertNoStandIns } from './check-bundles.ts';
 
 function createExport(sources) {
   const directory = mkdtempDisposableSync(path.join(tmpdir(), 'onshop-export-'));
@@ -31,6 +31,6 @@ test('source maps that do not name the app fail', () => {
 test.each(['/node_modules/zod/index.js', '/apps/mobile/src/features/live/staff/pin-panel.tsx'])(
   'an entry bundle with %s fails',
   (source) => {
-    expect(() => assertLeanEntryBundle(createExport([source]))).toThrow(source);
+    expect(() => assertNoLazyModulesInEntry(createExport([source]))).toThrow(source);
   },
 );

@@ -33,7 +33,7 @@ export function assertNoStandIns(outputDirectory: string): void {
 }
 
 /** Throws when the web entry bundle, which every visitor downloads, holds staff code, zod or hls.js. */
-export function assertLeanEntryBundle(outputDirectory: string): void {
+export function assertNoLazyModulesInEntry(outputDirectory: string): void {
   const lazySource = listSourceMaps(outputDirectory)
     .filter((mapPath) => path.basename(mapPath).startsWith('index'))
     .flatMap(readSources)

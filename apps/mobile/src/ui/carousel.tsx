@@ -24,7 +24,7 @@ export function Carousel<Item>({ label, items, getKey, renderItem }: CarouselPro
   const [width, setWidth] = useState(Math.min(useWindowDimensions().width, COLUMN_WIDTH));
   const [pageIndex, setPageIndex] = useState(0);
 
-  function turnPage(step: number) {
+  function scrollByPages(step: number) {
     const nextIndex = (pageIndex + step + items.length) % items.length;
     scrollRef.current?.scrollTo({ x: nextIndex * width, animated: !isMotionReduced });
   }
@@ -63,7 +63,7 @@ export function Carousel<Item>({ label, items, getKey, renderItem }: CarouselPro
             size={16}
             color="onScrim"
             label={t('previous')}
-            onPress={() => turnPage(-1)}
+            onPress={() => scrollByPages(-1)}
           />
           <Text
             variant="small"
@@ -80,7 +80,7 @@ export function Carousel<Item>({ label, items, getKey, renderItem }: CarouselPro
             size={16}
             color="onScrim"
             label={t('next')}
-            onPress={() => turnPage(1)}
+            onPress={() => scrollByPages(1)}
           />
         </Row>
       )}

@@ -8,7 +8,7 @@ const MAX_QUOTED_LENGTH = 60;
 const EXCEL_ERROR_PATTERN = /^#(N\/A|NAME\?|(VALUE|REF|DIV\/0|NUM|NULL|SPILL|CALC)!)$/;
 const TOTAL_LABEL_PATTERN = /^(합 ?계|총 ?계|소 ?계|총합계|(grand |sub)?total):?$/i;
 
-function nameCells(header: Header, cells: string[]): NamedCells {
+function mapCellsToColumns(header: Header, cells: string[]): NamedCells {
   const namedCells: NamedCells = {};
   for (const { name, index } of header.columns) {
     if (cells[index]) namedCells[name] = cells[index];
@@ -86,7 +86,7 @@ export function parseRows(layout: ImportLayout, header: Header, tableRows: Table
       continue;
     }
 
-    const namedCells = nameCells(header, cells);
+    const namedCells = mapCellsToColumns(header, cells);
     const input = layout.prepareCells ? layout.prepareCells(namedCells) : namedCells;
     if (!input || isRepeatedHeader(header, cells) || isTotalRow(cells)) {
       skippedCount += 1;

@@ -18,7 +18,7 @@ export function SearchResults({ query, onSearch }: { query: string; onSearch: (q
   const productsQuery = useProductList({ ...options, q: query });
 
   const correctedQuery = productsQuery.data?.pages[0]?.correctedQuery;
-  const advice = correctedQuery
+  const emptyStateProps = correctedQuery
     ? {
         message: t('wrongKeyboard'),
         action: { label: t('searchFor', { query: correctedQuery }), onPress: () => onSearch(correctedQuery) },
@@ -42,7 +42,7 @@ export function SearchResults({ query, onSearch }: { query: string; onSearch: (q
         // A new list starts at its top.
         key={JSON.stringify(options)}
         query={productsQuery}
-        empty={<NoProducts options={options} onChange={setOptions} {...advice} />}
+        empty={<NoProducts options={options} onChange={setOptions} {...emptyStateProps} />}
       />
     </>
   );

@@ -7,12 +7,12 @@ export function hashPassword(password: string): Promise<string> {
   return hash(password);
 }
 
-const getDecoyHash = once(() => hashPassword(randomUUID()));
+const getDummyHash = once(() => hashPassword(randomUUID()));
 
 /** Takes as long without a `passwordHash`, so the response time does not reveal whether an account exists. */
 export async function verifyPassword(
   passwordHash: string | null | undefined,
   password: string,
 ): Promise<boolean> {
-  return verify(passwordHash ?? (await getDecoyHash()), password);
+  return verify(passwordHash ?? (await getDummyHash()), password);
 }

@@ -42,14 +42,14 @@ async function arrangeOrder(prices: number[], { qty = 1, coupon, status }: Order
   const lines = products.map(({ id }) => ({ productId: id, qty }));
   const order = await createOrder(context, member, lines, { status });
 
-  const claim = (overrides?: Partial<ClaimSelection>) =>
+  const claimUnits = (overrides?: Partial<ClaimSelection>) =>
     sendClaim(member, order.id, buildClaimSelection(order, overrides));
   const selectUnitOfLine = (index: number) =>
     buildClaimSelection(order)
       .lines.slice(index, index + 1)
       .map((line) => ({ ...line, qty: 1 }));
   const listStocks = () => Promise.all(products.map(({ id }) => getStock(id)));
-  return { member, order, claim, selectUnitOfLine, listStocks };
+  return { member, order, claimUnits, selectUnitOfLine, listStocks };
 }
 
 async function listRefunds(orderId: string) {
@@ -65,8 +65,8 @@ async function countUsedCoupons(orderId: string) {
 
 describe('cancelling', () => {
   test('a whole order returns its money, stock and coupon', async () => {
-    const { member, order, claim, listStocks } = await arrangeOrder([20_000], { coupon: {} });
-    await claim();
+    const { member, order, claimUnits, listStocks } = await arrangeOrder([20_000], { coupon: {} });
+    await claimUnits();
     await server.runQueuedJobs();
 
     expect(await listCharges(member)).toMatchObject([{ amountWon: 18_000, refundedWon: 18_000 }]);
@@ -79,9 +79,9 @@ describe('cancelling', () => {
   });
 
   test('the ledger records a deduction, which the last cancellation gives back', async () => {
-    const { order, claim, selectUnitOfLine } = await arrangeOrder([25_000, 10_000]);
-    await claim({ lines: selectUnitOfLine(1) });
-    await claim({ lines: selectUnitOfLine(0) });
+    const { order, claimUnits, selectUnitOfLine } = await arrangeOrder([25_000, 10_000]);
+    await claimUnits({ lines: selectUnitOfLine(1) });
+    await claimUnits({ lines: selectUnitOfLine(0) });
     expect(await listLedgerEntries(order.id)).toEqual([
       { kind: 'charge', amountWon: 35_000 },
       { kind: 'deduction', amountWon: 3000 },
@@ -92,18 +92,18 @@ describe('cancelling', () => {
 
   test('a line cannot go alone where the lost coupon exceeds its refund', async () => {
     const coupon = { appliesTo: 'cart', value: 10_000, minOrder: 50_000 } as const;
-    const { claim, selectUnitOfLine } = await arrangeOrder([45_000, 5000], { coupon });
-    expect(await claim({ lines: selectUnitOfLine(1) })).toMatchObject({ code: 'deductionExceedsRefund' });
+    const { claimUnits, selectUnitOfLine } = await arrangeOrder([45_000, 5000], { coupon });
+    expect(await claimUnits({ lines: selectUnitOfLine(1) })).toMatchObject({ code: 'deductionExceedsRefund' });
   });
 
   test.each(['line', 'cart'] as const)('a %s coupon returns only with its last unit', async (appliesTo) => {
-    const { order, claim, selectUnitOfLine } = await arrangeOrder([40_000], {
+    const { order, claimUnits, selectUnitOfLine } = await arrangeOrder([40_000], {
       qty: 2,
       coupon: { appliesTo },
     });
-    await claim({ lines: selectUnitOfLine(0) });
+    await claimUnits({ lines: selectUnitOfLine(0) });
     expect(await countUsedCoupons(order.id)).toBe(1);
-    await claim({ lines: selectUnitOfLine(0) });
+    await claimUnits({ lines: selectUnitOfLine(0) });
     expect(await countUsedCoupons(order.id)).toBe(0);
   });
 
@@ -124,15 +124,15 @@ describe('cancelling', () => {
   });
 
   test('concurrent cancellations of one order refund and restock it once', async () => {
-    const { order, claim, listStocks } = await arrangeOrder([50_000]);
-    await Promise.all(range(4).map(() => claim()));
+    const { order, claimUnits, listStocks } = await arrangeOrder([50_000]);
+    await Promise.all(range(4).map(() => claimUnits()));
     expect(await listRefunds(order.id)).toEqual([50_000]);
     expect(await listStocks()).toEqual([100]);
   });
 
   test('a refund whose reply is lost is paid once after its retry', async () => {
-    const { member, order, claim, selectUnitOfLine } = await arrangeOrder([50_000], { qty: 2 });
-    await claim({ lines: selectUnitOfLine(0) });
+    const { member, order, claimUnits, selectUnitOfLine } = await arrangeOrder([50_000], { qty: 2 });
+    await claimUnits({ lines: selectUnitOfLine(0) });
     const refund = await db
       .selectFrom('refunds')
       .select('id')
@@ -147,8 +147,8 @@ describe('cancelling', () => {
   });
 
   test('a preparing shipment is refunded only when staff confirm the stop', async () => {
-    const { order, claim } = await arrangeOrder([50_000], { status: 'preparing' });
-    const { id } = await claim();
+    const { order, claimUnits } = await arrangeOrder([50_000], { status: 'preparing' });
+    const { id } = await claimUnits();
     const queue = await request('GET', '/api/staff/order-claims', {
       as: merchandiser,
       query: { status: 'stopping', search: order.number },
@@ -161,13 +161,13 @@ describe('cancelling', () => {
   });
 
   test('a shipped order is refused', async () => {
-    const { claim } = await arrangeOrder([50_000], { status: 'shipped' });
-    expect(await claim()).toMatchObject({ code: 'shipmentMoveNotAllowed' });
+    const { claimUnits } = await arrangeOrder([50_000], { status: 'shipped' });
+    expect(await claimUnits()).toMatchObject({ code: 'shipmentMoveNotAllowed' });
   });
 
   test('a member cannot avoid deductions by blaming the seller', async () => {
-    const { claim } = await arrangeOrder([50_000]);
-    expect(await claim({ cause: 'unavailable' })).toMatchObject({ code: 'invalidInput' });
+    const { claimUnits } = await arrangeOrder([50_000]);
+    expect(await claimUnits({ cause: 'unavailable' })).toMatchObject({ code: 'invalidInput' });
   });
 
   test("another member's order is not found", async () => {
@@ -179,8 +179,8 @@ describe('cancelling', () => {
 
 describe('returning', () => {
   test('the refund is due 3 business days after the goods are back', async () => {
-    const { member, order, claim } = await arrangeOrder([50_000], { status: 'delivered' });
-    const { id } = await claim({ kind: 'return' });
+    const { member, order, claimUnits } = await arrangeOrder([50_000], { status: 'delivered' });
+    const { id } = await claimUnits({ kind: 'return' });
     server.clock.set('2027-01-15T10:00:00+09:00');
     await moveClaim(id, 'receive');
     expect((await getOrder(member, order.id)).claims).toMatchObject([
@@ -194,8 +194,8 @@ describe('returning', () => {
   ] as const)(
     'a completed $cause return refunds $expectedRefundWon',
     async ({ cause, isResellable, expectedRefundWon, expectedStock }) => {
-      const { member, order, claim, listStocks } = await arrangeOrder([50_000], { status: 'delivered' });
-      const { id } = await claim({ kind: 'return', cause });
+      const { member, order, claimUnits, listStocks } = await arrangeOrder([50_000], { status: 'delivered' });
+      const { id } = await claimUnits({ kind: 'return', cause });
       await moveClaim(id, 'receive');
       await Promise.all(range(2).map(() => moveClaim(id, 'complete', { isResellable })));
 
@@ -206,30 +206,30 @@ describe('returning', () => {
   );
 
   test('on the eighth day, only faulty goods can be returned', async () => {
-    const { claim } = await arrangeOrder([50_000], { status: 'delivered' });
+    const { claimUnits } = await arrangeOrder([50_000], { status: 'delivered' });
     server.clock.set('2027-01-19T00:00:00+09:00');
-    expect(await claim({ kind: 'return' })).toMatchObject({ code: 'returnWindowClosed' });
-    expect(await claim({ kind: 'return', cause: 'faulty' })).toHaveProperty('id');
+    expect(await claimUnits({ kind: 'return' })).toMatchObject({ code: 'returnWindowClosed' });
+    expect(await claimUnits({ kind: 'return', cause: 'faulty' })).toHaveProperty('id');
   });
 
   test('units under an open request can be claimed again once it is withdrawn', async () => {
-    const { member, claim } = await arrangeOrder([50_000], { status: 'delivered' });
-    const { id } = await claim({ kind: 'return' });
-    expect(await claim({ kind: 'return' })).toMatchObject({ code: 'unitsNotClaimable' });
+    const { member, claimUnits } = await arrangeOrder([50_000], { status: 'delivered' });
+    const { id } = await claimUnits({ kind: 'return' });
+    expect(await claimUnits({ kind: 'return' })).toMatchObject({ code: 'unitsNotClaimable' });
     await withdrawClaim(member, id);
-    expect(await claim({ kind: 'return' })).toHaveProperty('id');
+    expect(await claimUnits({ kind: 'return' })).toHaveProperty('id');
   });
 
   test('a return cannot be withdrawn while a later refund gives its deduction back', async () => {
-    const { member, claim, selectUnitOfLine } = await arrangeOrder([25_000, 10_000], { status: 'delivered' });
-    const { id } = await claim({ kind: 'return', lines: selectUnitOfLine(1) });
-    await claim({ kind: 'return', lines: selectUnitOfLine(0) });
+    const { member, claimUnits, selectUnitOfLine } = await arrangeOrder([25_000, 10_000], { status: 'delivered' });
+    const { id } = await claimUnits({ kind: 'return', lines: selectUnitOfLine(1) });
+    await claimUnits({ kind: 'return', lines: selectUnitOfLine(0) });
     expect((await withdrawClaim(member, id)).json().code).toBe('claimHasDependents');
   });
 
   test('each step notifies the member', async () => {
-    const { member, claim } = await arrangeOrder([50_000], { status: 'delivered' });
-    const { id } = await claim({ kind: 'return' });
+    const { member, claimUnits } = await arrangeOrder([50_000], { status: 'delivered' });
+    const { id } = await claimUnits({ kind: 'return' });
     await moveClaim(id, 'receive');
     await moveClaim(id, 'reject', { reason: '사용 흔적이 있어요' });
 
@@ -258,12 +258,12 @@ describe('a refund that depends on an open return', () => {
 
   /** Requests a return of the first line, and then one of the second. */
   async function arrangeReturns(prices: number[]) {
-    const { member, order, claim, selectUnitOfLine } = await arrangeOrder(prices, {
+    const { member, order, claimUnits, selectUnitOfLine } = await arrangeOrder(prices, {
       coupon,
       status: 'delivered',
     });
-    const earlier = await claim({ kind: 'return', lines: selectUnitOfLine(0) });
-    const later = await claim({ kind: 'return', lines: selectUnitOfLine(1) });
+    const earlier = await claimUnits({ kind: 'return', lines: selectUnitOfLine(0) });
+    const later = await claimUnits({ kind: 'return', lines: selectUnitOfLine(1) });
     return { member, order, earlier, later };
   }
 

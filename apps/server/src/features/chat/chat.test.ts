@@ -12,7 +12,7 @@ const server = await startTestServer();
 afterAll(server.close);
 const { context } = server;
 const consultant = await createUser(context, { role: 'consultant' });
-const colleague = await createUser(context, { role: 'consultant' });
+const otherConsultant = await createUser(context, { role: 'consultant' });
 beforeEach(() => {
   server.clock.set(TEST_START_TIME);
 });
@@ -66,24 +66,24 @@ describe('the queue', () => {
     await server.runQueuedJobs();
     const { threadId } = await startThread();
     await server.runQueuedJobs();
-    expect((await fetchNotices(colleague))[0]).toMatchObject({ type: 'chatWaiting', id: threadId });
+    expect((await fetchNotices(otherConsultant))[0]).toMatchObject({ type: 'chatWaiting', id: threadId });
   });
 
   test('one of two consultants who take a thread at once gets it', async () => {
     const { threadId } = await startThread();
     const responses = await Promise.all(
-      [consultant, colleague].map((staff) => sendStaffAction(staff, threadId, 'take')),
+      [consultant, otherConsultant].map((staff) => sendStaffAction(staff, threadId, 'take')),
     );
     expect(responses.map((response) => response.statusCode).sort()).toEqual([204, 409]);
   });
 
   test('after a hand-over only the new consultant can reply', async () => {
     const { threadId } = await startActiveThread();
-    await sendStaffAction(consultant, threadId, 'hand-over', { consultantId: colleague.id });
+    await sendStaffAction(consultant, threadId, 'hand-over', { consultantId: otherConsultant.id });
     expect((await sendStaffAction(consultant, threadId, 'messages', { text: '네' })).json().code).toBe(
       'threadNotAssigned',
     );
-    expect((await sendStaffAction(colleague, threadId, 'messages', { text: '네' })).statusCode).toBe(200);
+    expect((await sendStaffAction(otherConsultant, threadId, 'messages', { text: '네' })).statusCode).toBe(200);
   });
 
   test('a message after the close opens a new thread', async () => {

@@ -32,11 +32,11 @@ test(
       consultant: await createUser(context, { role: 'consultant' }),
     };
     const servers = { member: server, consultant: await server.startReplica() };
-    const opening = await server.request('POST', '/api/chat/messages', {
+    const firstResponse = await server.request('POST', '/api/chat/messages', {
       as: users.member,
       body: { text: 'Hello' },
     });
-    const { threadId } = opening.json();
+    const { threadId } = firstResponse.json();
     await takeThread(context, users.consultant.id, threadId);
 
     async function sendAllMessages(side: ChatSide) {

@@ -91,12 +91,12 @@ describe('the quote', () => {
 
   test('leaves a short line out of the total and says how many are left', async () => {
     const { member, lines } = await arrangePurchase();
-    const scarceProduct = await createProduct(context, { stock: 2 });
+    const lowStockProduct = await createProduct(context, { stock: 2 });
 
     expect(
-      await getQuote(member, { lines: [...lines, { productId: scarceProduct.id, qty: 3 }] }),
+      await getQuote(member, { lines: [...lines, { productId: lowStockProduct.id, qty: 3 }] }),
     ).toMatchObject({
-      shortLines: [{ skuId: scarceProduct.id, shortage: 'soldOut', availableQty: 2 }],
+      shortLines: [{ skuId: lowStockProduct.id, shortage: 'soldOut', availableQty: 2 }],
       total: 50_000,
     });
   });

@@ -17,7 +17,7 @@ import { findLinesOverLimit, loadCheckoutLines, type CheckoutLine } from './chec
 import { assertOrderSize } from './order-size.ts';
 import { getPaymentHistory } from './payment-history.ts';
 
-type Basket = Omit<PricingInput<CheckoutLine>, 'method'>;
+type BasePricingInput = Omit<PricingInput<CheckoutLine>, 'method'>;
 
 async function separateShortLines(context: Context, userId: string, requestedLines: CheckoutLine[]) {
   const stockedLines = requestedLines.filter((line) => line.stock >= line.qty);
@@ -35,15 +35,15 @@ async function separateShortLines(context: Context, userId: string, requestedLin
   return { lines, shortLines };
 }
 
-function getCardDiscount(basket: Basket, method: PaymentMethod, choices: readonly CouponChoice[]): number {
-  return quoteOrder({ ...basket, method }, choices).cardDiscount;
+function getCardDiscount(baseInput: BasePricingInput, method: PaymentMethod, choices: readonly CouponChoice[]): number {
+  return quoteOrder({ ...baseInput, method }, choices).cardDiscount;
 }
 
 /** The method with the largest benefit, so that a first purchase meets the maximum-benefit price. A card wins ties. */
-function findBestMethod(basket: Basket, methods: PaymentMethod[]): PaymentMethod | null {
+function findBestMethod(baseInput: BasePricingInput, methods: PaymentMethod[]): PaymentMethod | null {
   const candidates = methods.map((method) => ({
     method,
-    discount: getCardDiscount(basket, method, []),
+    discount: getCardDiscount(baseInput, method, []),
     isCard: method === 'card',
   }));
   return orderBy(candidates, ['discount', 'isCard'], ['desc', 'desc'])[0]?.method ?? null;
@@ -68,13 +68,13 @@ export async function quoteCheckout(
   const { lines, shortLines } = await separateShortLines(context, member.id, requestedLines);
   const productIds = lines.map((line) => line.productId);
   const coupons = lines.length > 0 ? await loadUsableCoupons(context, member, productIds) : [];
-  const basket = { lines, coupons, benefits, now };
+  const baseInput = { lines, coupons, benefits, now };
 
   const methods = listOfferedMethods(context).filter((method) => input.deviceMethods.includes(method));
   const preferredMethod = input.paymentMethod ?? history.lastMethod;
   const paymentMethod =
-    methods.find((method) => method === preferredMethod) ?? findBestMethod(basket, methods);
-  const pricingInput = { ...basket, method: paymentMethod };
+    methods.find((method) => method === preferredMethod) ?? findBestMethod(baseInput, methods);
+  const pricingInput = { ...baseInput, method: paymentMethod };
   const quote = quoteOrder(pricingInput, input.coupons ?? chooseCoupons(pricingInput).choices);
   assertOrderSize(quote);
 
@@ -98,7 +98,7 @@ export async function quoteCheckout(
     paymentMethod,
     methods: methods.map((method) => ({
       method,
-      cardDiscount: getCardDiscount(basket, method, quote.coupons),
+      cardDiscount: getCardDiscount(baseInput, method, quote.coupons),
       benefits: benefits.filter((benefit) => benefit.paymentMethod === method && now < benefit.validTo),
     })),
     unknownAttemptId: history.unknownAttemptId,

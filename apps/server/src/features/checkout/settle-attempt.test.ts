@@ -147,9 +147,9 @@ describe('a failed payment', () => {
 
   test('cannot be taken over by another member', async () => {
     const owner = await arrangePurchase();
-    const stranger = await arrangePurchase();
+    const otherPurchase = await arrangePurchase();
     const { orderId } = await payOrder(owner.member, owner.input, 'decline');
-    await payOrder(stranger.member, { ...stranger.input, orderId });
+    await payOrder(otherPurchase.member, { ...otherPurchase.input, orderId });
     expect(await listOrders(owner.member)).toMatchObject([{ id: orderId, status: 'pending' }]);
   });
 

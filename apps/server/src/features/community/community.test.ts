@@ -44,12 +44,12 @@ test('the eleventh post in ten minutes is rate limited', async () => {
 });
 
 test('repeated likes and unlikes count once', async () => {
-  const sendThrice = (method) =>
+  const sendThreeRequests = (method) =>
     Promise.all([1, 2, 3].map(() => server.request(method, `/api/posts/${post.id}/like`, { as: reader })));
 
-  await sendThrice('PUT');
+  await sendThreeRequests('PUT');
   expect(await getJson(`/api/posts/${post.id}`, reader)).toMatchObject({ likeCount: 1, isLiked: true });
-  await sendThrice('DELETE');
+  await sendThreeRequests('DELETE');
   expect(await getJson(`/api/posts/${post.id}`, reader)).toMatchObject({ likeCount: 0, isLiked: false });
 });
 

@@ -22,7 +22,7 @@ export function ReplyBar({ view }: { view: ThreadView }) {
   const composerRef = useRef<MessageComposerHandle>(null);
   const [isPickingReply, setIsPickingReply] = useState(false);
   const { thread } = view;
-  const taking = useMutation({
+  const takeMutation = useMutation({
     mutationFn: (id: string) => api.post('/api/staff/chat/threads/{id}/take', { params: { path: { id } } }),
     onError: showErrorToast,
     onSettled: view.catchUp,
@@ -34,9 +34,9 @@ export function ReplyBar({ view }: { view: ThreadView }) {
     return (
       <Button
         label={t('take')}
-        loading={taking.isPending}
+        loading={takeMutation.isPending}
         requiresNetwork
-        onPress={() => taking.mutate(thread.id)}
+        onPress={() => takeMutation.mutate(thread.id)}
       />
     );
   }

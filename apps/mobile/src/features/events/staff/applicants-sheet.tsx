@@ -21,7 +21,7 @@ export function ApplicantsSheet({
   const format = useFormat();
   const getLevelName = useLevelName();
   const query = useApplicants(event.id);
-  const picking = usePickApplicant();
+  const pickMutation = usePickApplicant();
 
   return (
     <Sheet visible title={t('entries')} scroll={false} onClose={onClose} footer={<Text bold>{summary}</Text>}>
@@ -35,7 +35,7 @@ export function ApplicantsSheet({
             description={comment || format.dateTime(appliedAt)}
             value={isPicked}
             disabled={event.phase === 'announced'}
-            onChange={(value) => picking.mutate({ id, isPicked: value })}
+            onChange={(value) => pickMutation.mutate({ id, isPicked: value })}
           />
         )}
         empty={<EmptyState title={t('noEntries')} />}

@@ -23,7 +23,7 @@ export const FloatingHeart = memo(function FloatingHeart({ serial }: { serial: n
 
   const color = COLORS[serial % COLORS.length];
   const driftX = ((serial * 37) % 60) - 44;
-  const interpolate = (outputRange: number[]) =>
+  const interpolateProgress = (outputRange: number[]) =>
     progress.interpolate({ inputRange: [0, 0.5, 1], outputRange });
   return (
     <Animated.View
@@ -32,11 +32,11 @@ export const FloatingHeart = memo(function FloatingHeart({ serial }: { serial: n
         position: 'absolute',
         alignSelf: 'center',
         pointerEvents: 'none',
-        opacity: interpolate([1, 1, 0]),
+        opacity: interpolateProgress([1, 1, 0]),
         transform: [
-          { translateY: interpolate([0, -140, -280 + driftX]) },
-          { translateX: interpolate([0, driftX, driftX / 2]) },
-          { scale: interpolate([0.5, 1.2, 1]) },
+          { translateY: interpolateProgress([0, -140, -280 + driftX]) },
+          { translateX: interpolateProgress([0, driftX, driftX / 2]) },
+          { scale: interpolateProgress([0.5, 1.2, 1]) },
         ],
       }}
     >

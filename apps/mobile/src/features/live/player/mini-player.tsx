@@ -27,10 +27,10 @@ export default function MiniPlayer({
   useEffect(() => session.onProgress(playback.positionSeconds), [session, playback.positionSeconds]);
   useTopic<LiveEvent>(`live:${session.streamId}`, {
     onEvents(events) {
-      const isVideoGone = events.some(
+      const isVideoUnavailable = events.some(
         (event) => event.type === 'state' && event.state.videoUrl !== session.url,
       );
-      if (isVideoGone) closeMiniPlayer();
+      if (isVideoUnavailable) closeMiniPlayer();
     },
   });
 

@@ -25,7 +25,7 @@ const MessageRow = memo(function MessageRow({
   const tLive = useLiveStrings();
   const queryClient = useQueryClient();
   const options = { params: { path: { id: streamId, messageId: message.id } } };
-  const moderate = useMutation({
+  const moderationMutation = useMutation({
     mutationFn: (action: 'delete' | 'mute') =>
       action === 'delete'
         ? api.delete('/api/staff/live-streams/{id}/messages/{messageId}', options)
@@ -38,7 +38,7 @@ const MessageRow = memo(function MessageRow({
   async function confirmAndModerate(action: 'delete' | 'mute') {
     const title = t(`chat.${action}`);
     if (await askConfirmation({ title, message: message.text, confirmLabel: title, destructive: true }))
-      moderate.mutate(action);
+      moderationMutation.mutate(action);
   }
 
   return (

@@ -34,7 +34,7 @@ function PolicyForm({ id }: { id: string }) {
 
   function buildTextField(name: keyof PolicyTexts): FieldDescriptor<PolicyTexts> {
     const label = t(`editor.${name}`);
-    const render = (form: Form<PolicyTexts>) => (
+    const renderField = (form: Form<PolicyTexts>) => (
       <TextField
         multiline
         label={label}
@@ -44,7 +44,7 @@ function PolicyForm({ id }: { id: string }) {
         {...form.field(name)}
       />
     );
-    return { type: 'custom', name, label, render };
+    return { type: 'custom', name, label, render: renderField };
   }
 
   return (

@@ -25,15 +25,15 @@ export const STATUS_TONES = {
 function ImportAction({ item: { id, status } }: { item: SpreadsheetImport }) {
   const t = useImportStrings();
   const { openRecord } = useConsole();
-  const apply = useApplyImport(id);
+  const applyMutation = useApplyImport(id);
   if (status === 'invalid')
     return <Button label={t('uploadAgain')} onPress={() => openRecord(NEW_RECORD_ID)} />;
   return (
     <Button
       label={t('apply')}
-      loading={apply.isPending || status === 'applying'}
+      loading={applyMutation.isPending || status === 'applying'}
       requiresNetwork
-      onPress={() => apply.mutate()}
+      onPress={() => applyMutation.mutate()}
     />
   );
 }
