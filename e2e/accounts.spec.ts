@@ -7,17 +7,9 @@ import {
 import { createCoupon } from '@mall/dev-server/fixtures/coupons';
 import { createUser } from '@mall/dev-server/fixtures/users';
 import { revokeSessions } from '@mall/server/platform/sessions/sessions';
-import { expect, expectAccessible, setPermissions, signIn, test } from './support/index.ts';
+import { expect, expectAccessible, getButton, getField, setPermissions, signIn, test } from './support/index.ts';
 
 const NEW_PHONE = '01012345678';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function getField(page, name) {
-  return page.getByRole('textbox', { name, exact: true });
-}
 
 async function verifyPhone(page, server, phone) {
   await getField(page, 'Mobile number').fill(phone);

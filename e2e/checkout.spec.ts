@@ -7,7 +7,7 @@ import { createOrder } from '@mall/dev-server/fixtures/orders';
 import { createUser } from '@mall/dev-server/fixtures/users';
 import type { TestServer } from '@mall/dev-server/testing/test-server';
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, signIn, test } from './support/index.ts';
+import { expect, expectAccessible, getButton, signIn, test } from './support/index.ts';
 
 async function signInWithAddress(page: Page, { context }: TestServer) {
   const member = await createUser(context);
@@ -18,10 +18,6 @@ async function signInWithAddress(page: Page, { context }: TestServer) {
 
 function openCheckout(page: Page, ...products: { id: string }[]) {
   return page.goto(`/checkout/${encodeCheckoutLines(products.map(({ id }) => ({ productId: id, qty: 1 })))}`);
-}
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 function expectOrderComplete(page: Page) {
@@ -41,9 +37,9 @@ test('acceptance 6: a declined payment shows the error and leaves the cart intac
   await server.request('POST', '/api/cart/lines', { as: member, body: { productId: product.id, qty: 2 } });
   await page.goto('/cart');
 
-  await tapButton(page, /^Check out/);
-  await tapButton(page, 'Pay 100,000 won');
-  await tapButton(page, 'Decline');
+  await getButton(page, /^Check out/).click();
+  await getButton(page, 'Pay 100,000 won').click();
+  await getButton(page, 'Decline').click();
   await expect(page.getByRole('alert')).toContainText('Payment declined');
   await expectAccessible(page);
 
@@ -60,9 +56,9 @@ test('a returning member pays the maximum-benefit price in three taps', async ({
   await createCardBenefit(server.context);
   await page.goto(`/products/${product.id}`);
 
-  await tapButton(page, 'Buy now');
-  await tapButton(page, 'Pay 42,000 won');
-  await tapButton(page, 'Approve');
+  await getButton(page, 'Buy now').click();
+  await getButton(page, 'Pay 42,000 won').click();
+  await getButton(page, 'Approve').click();
 
   await expectOrderComplete(page);
   await expectAccessible(page);
@@ -76,11 +72,11 @@ test('Home stops counting a coupon that a payment has used', async ({ page, serv
   await page.goto('/');
 
   await page.getByRole('link', { name: 'Maximum-benefit price 45,000 won' }).click();
-  await tapButton(page, 'Buy now');
-  await tapButton(page, 'Pay 45,000 won');
-  await tapButton(page, 'Approve');
-  await tapButton(page, 'Keep shopping');
-  await tapButton(page, 'Go to Home');
+  await getButton(page, 'Buy now').click();
+  await getButton(page, 'Pay 45,000 won').click();
+  await getButton(page, 'Approve').click();
+  await getButton(page, 'Keep shopping').click();
+  await getButton(page, 'Go to Home').click();
 
   await expect(page.getByRole('link', { name: 'Maximum-benefit price 50,000 won' })).toBeVisible();
 });
@@ -92,10 +88,10 @@ test('choosing an option adds one tap', async ({ page, server }) => {
   });
   await page.goto(`/products/${product.id}`);
 
-  await tapButton(page, 'Buy now');
+  await getButton(page, 'Buy now').click();
   await page.getByRole('dialog').getByText('세트').click();
-  await tapButton(page, 'Pay 55,000 won');
-  await tapButton(page, 'Approve');
+  await getButton(page, 'Pay 55,000 won').click();
+  await getButton(page, 'Approve').click();
 
   await expectOrderComplete(page);
 });
@@ -107,14 +103,14 @@ test('a first buyer enters an address and changes the coupon', async ({ page, se
   await signIn(page, member);
   await openCheckout(page, await createProduct(server.context));
 
-  await tapButton(page, 'Pay 45,000 won');
+  await getButton(page, 'Pay 45,000 won').click();
   await page.getByRole('textbox', { name: 'Phone number' }).fill('010 1234 5678');
   await page.getByRole('textbox', { name: 'Address', exact: true }).fill('서울 중구 예시로 1');
-  await tapButton(page, 'Save');
-  await tapButton(page, /^큰 쿠폰/);
+  await getButton(page, 'Save').click();
+  await getButton(page, /^큰 쿠폰/).click();
   await page.getByRole('radio', { name: /^작은 쿠폰/ }).click();
-  await tapButton(page, 'Pay 49,000 won');
-  await tapButton(page, 'Approve');
+  await getButton(page, 'Pay 49,000 won').click();
+  await getButton(page, 'Approve').click();
 
   await expectOrderComplete(page);
   await expect(page.getByText('010-1234-5678')).toBeVisible();
@@ -127,10 +123,10 @@ test('a line that sells out is marked, and one tap pays for the rest', async ({ 
   await expect(page.getByRole('button', { name: 'Pay 80,000 won' })).toBeEnabled();
   await createOrder(server.context, await createUser(server.context), [{ productId: lowStockProduct.id }]);
 
-  await tapButton(page, 'Pay 80,000 won');
+  await getButton(page, 'Pay 80,000 won').click();
   await expect(page.getByRole('main').last().getByText('Sold out', { exact: true })).toBeVisible();
-  await tapButton(page, 'Pay 50,000 won for the rest');
-  await tapButton(page, 'Approve');
+  await getButton(page, 'Pay 50,000 won for the rest').click();
+  await getButton(page, 'Approve').click();
 
   await expectOrderComplete(page);
 });
@@ -142,9 +138,9 @@ test('a declined order is paid again from the order list', async ({ page, server
   await page.goto('/orders');
 
   await page.getByRole('link', { name: /^Pending/ }).click();
-  await tapButton(page, 'Pay again');
-  await tapButton(page, 'Pay 50,000 won');
-  await tapButton(page, 'Approve');
+  await getButton(page, 'Pay again').click();
+  await getButton(page, 'Pay 50,000 won').click();
+  await getButton(page, 'Approve').click();
 
   await expectOrderComplete(page);
   expect(await listOrders(server)).toEqual([{ status: 'paid', total: 50_000 }]);
@@ -162,10 +158,10 @@ test('pressing Pay again after a lost reply makes one order', async ({ page, ser
     { times: 1 },
   );
 
-  await tapButton(page, 'Pay 50,000 won');
+  await getButton(page, 'Pay 50,000 won').click();
   await expect(page.getByRole('alert')).toContainText("We couldn't connect");
-  await tapButton(page, 'Pay 50,000 won');
-  await tapButton(page, 'Approve');
+  await getButton(page, 'Pay 50,000 won').click();
+  await getButton(page, 'Approve').click();
 
   await expectOrderComplete(page);
   expect(await listOrders(server)).toEqual([{ status: 'paid', total: 50_000 }]);
@@ -176,8 +172,8 @@ test('a stalled gateway keeps Pay unavailable until it approves', async ({ page,
   await page.clock.install();
   await openCheckout(page, await createProduct(server.context));
 
-  await tapButton(page, 'Pay 50,000 won');
-  await tapButton(page, 'Stall');
+  await getButton(page, 'Pay 50,000 won').click();
+  await getButton(page, 'Stall').click();
   await expect.poll(server.gateway.countStalls).toBe(1);
   await page.clock.fastForward('00:05');
   await expect(page.getByText("We're checking your payment")).toBeVisible();
@@ -191,8 +187,8 @@ test('an approval whose reply the gateway loses completes with one charge', asyn
   await signInWithAddress(page, server);
   await openCheckout(page, await createProduct(server.context));
 
-  await tapButton(page, 'Pay 50,000 won');
-  await tapButton(page, 'Lose reply');
+  await getButton(page, 'Pay 50,000 won').click();
+  await getButton(page, 'Lose reply').click();
 
   await expectOrderComplete(page);
   expect(await server.gateway.listCharges()).toMatchObject([{ amountWon: 50_000 }]);

@@ -1,7 +1,7 @@
 import { readVerificationCode, TEST_PASSWORD } from '@mall/dev-server/fixtures/accounts';
 import { createProduct } from '@mall/dev-server/fixtures/catalog';
 import { createDeliveredLine } from '@mall/dev-server/fixtures/reviews';
-import { expect, expectAccessible, setPermissions, test } from './support/index.ts';
+import { expect, expectAccessible, getButton, getField, setPermissions, test } from './support/index.ts';
 
 const PHONE = '01012345678';
 
@@ -23,8 +23,6 @@ test('all denied: a shopper signs up, gifts, chats and reviews with every option
   page,
   server,
 }) => {
-  const getButton = (name) => page.getByRole('button', { name, exact: true });
-  const getField = (name) => page.getByRole('textbox', { name, exact: true });
   const product = await createProduct(server.context);
   await setPermissions(page, {
     camera: 'denied',
@@ -36,37 +34,37 @@ test('all denied: a shopper signs up, gifts, chats and reviews with every option
 
   await test.step('sign up', async () => {
     await page.goto('/my');
-    await getButton('Sign up').click();
-    await getField('Mobile number').fill(PHONE);
-    await getButton('Send code').click();
-    await getField('Verification code').waitFor();
-    await getField('Verification code').fill(readVerificationCode(server.outbox, PHONE));
-    await getField('Name').fill('김온샵');
-    await getField('Email').fill('kim@example.com');
-    await getField('Password').fill(TEST_PASSWORD);
+    await getButton(page, 'Sign up').click();
+    await getField(page, 'Mobile number').fill(PHONE);
+    await getButton(page, 'Send code').click();
+    await getField(page, 'Verification code').waitFor();
+    await getField(page, 'Verification code').fill(readVerificationCode(server.outbox, PHONE));
+    await getField(page, 'Name').fill('김온샵');
+    await getField(page, 'Email').fill('kim@example.com');
+    await getField(page, 'Password').fill(TEST_PASSWORD);
     await page.getByRole('checkbox', { name: 'Agree to all' }).click();
-    await getButton('Create account').click();
+    await getButton(page, 'Create account').click();
     await expect(page).toHaveURL('/my');
   });
 
   await test.step('send a gift to a typed recipient', async () => {
     await page.goto(`/products/${product.id}`);
-    await getButton('Gift').click();
+    await getButton(page, 'Gift').click();
     await expect(page.getByText('Access to contacts is off')).toBeVisible();
-    await expect(getButton('Open device settings')).toBeVisible();
+    await expect(getButton(page, 'Open device settings')).toBeVisible();
     await page.getByLabel("Recipient's name").fill('박철수');
     await page.getByLabel("Recipient's mobile number").fill('010-5550-0102');
-    await getButton('Pay 50,000 won').click();
-    await getButton('Approve').click();
+    await getButton(page, 'Pay 50,000 won').click();
+    await getButton(page, 'Approve').click();
     await expect(page.getByRole('heading', { name: 'Gift for 박철수' })).toBeVisible();
   });
 
   await test.step('chat in text', async () => {
     await page.goto('/chat');
-    await getField('Message').fill('When does my gift arrive?');
-    await getField('Message').press('Enter');
+    await getField(page, 'Message').fill('When does my gift arrive?');
+    await getField(page, 'Message').press('Enter');
     await expect(page.getByText('You are number 1 in the queue')).toBeVisible();
-    await getButton('Add photo').click();
+    await getButton(page, 'Add photo').click();
     await expect(page.getByText('Camera access is off.')).toBeVisible();
   });
 
@@ -76,10 +74,10 @@ test('all denied: a shopper signs up, gifts, chats and reviews with every option
     await page.goto(`/orders/${line.orderId}`);
     await page.getByRole('button', { name: 'Write review' }).click();
     await expect(page.getByText('Camera and photo access is off')).toBeVisible();
-    await expect(getButton('Open device settings')).toBeVisible();
+    await expect(getButton(page, 'Open device settings')).toBeVisible();
     await page.getByRole('radio', { name: '4 out of 5 stars' }).click();
-    await getField('Your review').fill('Light, strong and quiet.');
-    await getButton('Post review').click();
+    await getField(page, 'Your review').fill('Light, strong and quiet.');
+    await getButton(page, 'Post review').click();
     await expect(page.getByRole('button', { name: 'Edit review' })).toBeVisible();
   });
 });

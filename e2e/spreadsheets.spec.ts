@@ -5,11 +5,7 @@ import { createUser } from '@mall/dev-server/fixtures/users';
 import type { TestServer } from '@mall/dev-server/testing/test-server';
 import { createFirstMerchandiser } from '@mall/server/features/accounts/create-first-merchandiser';
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, signIn, test } from './support/index.ts';
-
-function tapButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { expect, expectAccessible, getButton, signIn, test } from './support/index.ts';
 
 async function fillFields(page: Page, valuesByLabel: Record<string, string>) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
@@ -26,19 +22,19 @@ async function chooseOption(page: Page, label: string, option: string) {
 }
 
 async function saveRecord(page: Page) {
-  await tapButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
 }
 
 async function uploadCsv(page: Page, buffer: Buffer) {
   const fileChooser = page.waitForEvent('filechooser');
-  await tapButton(page, 'Choose a file');
+  await getButton(page, 'Choose a file').click();
   await (await fileChooser).setFiles({ name: '자료.csv', mimeType: 'text/csv', buffer });
-  await tapButton(page, 'Check the file');
+  await getButton(page, 'Check the file').click();
 }
 
 async function applyImport(page: Page, server: TestServer) {
-  await tapButton(page, 'Apply');
+  await getButton(page, 'Apply').click();
   await expect(page.getByRole('progressbar', { name: 'Applying' })).toBeVisible();
   await server.runQueuedJobs();
   await expect(page.getByText('The whole file was applied.')).toBeVisible();
@@ -64,7 +60,7 @@ test('empty mall: staff open it, and a bank transfer order is paid, shipped and 
     const password = await createFirstMerchandiser(server.context, { email, name: '박대표' });
     await staffPage.goto('/staff/sellers/new');
     await fillFields(staffPage, { Email: email, Password: password });
-    await tapButton(staffPage, 'Sign in');
+    await getButton(staffPage, 'Sign in').click();
   });
 
   await test.step('staff create a seller and a category', async () => {
@@ -103,10 +99,10 @@ test('empty mall: staff open it, and a bank transfer order is paid, shipped and 
     await fillFields(staffPage, { Name: '오픈 기념', Discount: '5,000' });
     await saveRecord(staffPage);
     await staffPage.goto('/staff/schedule');
-    await tapButton(staffPage, 'Add broadcast');
-    await tapButton(staffPage, /^Start,/);
+    await getButton(staffPage, 'Add broadcast').click();
+    await getButton(staffPage, /^Start,/).click();
     await fillFields(staffPage, { 'Hour (0–23)': '14', Minute: '0' });
-    await tapButton(staffPage, 'OK');
+    await getButton(staffPage, 'OK').click();
     await fillFields(staffPage, { Title: '첫 방송' });
     await chooseOption(staffPage, 'Products', '햅쌀 10kg');
     await staffPage.keyboard.press('Escape');
@@ -122,7 +118,7 @@ test('empty mall: staff open it, and a bank transfer order is paid, shipped and 
     await expect(page).toHaveURL(/\/products\//);
     await page.getByRole('button', { name: 'Buy now' }).click();
     await page.getByRole('radio', { name: /Bank transfer/ }).click();
-    await tapButton(page, 'Pay 55,000 won');
+    await getButton(page, 'Pay 55,000 won').click();
     return page.getByText(/^\d{14}$/).innerText();
   });
 
@@ -135,9 +131,9 @@ test('empty mall: staff open it, and a bank transfer order is paid, shipped and 
   const exportedCsv = await test.step('staff export the order', async () => {
     await staffPage.goto('/staff/exports/new');
     await staffPage.getByRole('radio', { name: /예시상회/ }).click();
-    await tapButton(staffPage, 'Export');
+    await getButton(staffPage, 'Export').click();
     const download = staffPage.waitForEvent('download');
-    await tapButton(staffPage, 'Download CSV');
+    await getButton(staffPage, 'Download CSV').click();
     return readFile(await (await download).path(), 'utf8');
   });
 
@@ -148,8 +144,8 @@ test('empty mall: staff open it, and a bank transfer order is paid, shipped and 
   await test.step('staff deliver it, and the shopper sees so', async () => {
     const order = await server.db.selectFrom('orders').select('id').executeTakeFirstOrThrow();
     await staffPage.goto(`/staff/orders/${order.id}`);
-    await tapButton(staffPage, 'Mark delivered');
-    await tapButton(staffPage, 'OK');
+    await getButton(staffPage, 'Mark delivered').click();
+    await getButton(staffPage, 'OK').click();
     await expect(staffPage.getByRole('heading', { name: 'Delivered', exact: true })).toBeVisible();
     await page.goto(`/orders/${order.id}`);
     await expect(page.getByRole('heading', { name: 'Delivered', exact: true })).toBeVisible();
@@ -171,7 +167,7 @@ test('on a phone, a mismatched encoding is named and the corrected choice is rem
   await expect(page.getByText("The file isn't in the chosen encoding.")).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('radio', { name: /CP949/ }).click();
-  await tapButton(page, 'Check the file');
+  await getButton(page, 'Check the file').click();
   await expect(page.getByText('예시 똠얌꿍 밀키트')).toBeVisible();
   await applyImport(page, server);
 

@@ -1,0 +1,9 @@
+import type { Page } from '@playwright/test';
+
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getField(page: Page, name: string) {
+  return page.getByRole('textbox', { name, exact: true });
+}
