@@ -7,7 +7,15 @@ import {
 import { createCoupon } from '@mall/dev-server/fixtures/coupons';
 import { createUser } from '@mall/dev-server/fixtures/users';
 import { revokeSessions } from '@mall/server/platform/sessions/sessions';
-import { expect, expectAccessible, getButton, getField, setPermissions, signIn, test } from './support/index.ts';
+import {
+  expect,
+  expectAccessible,
+  getButton,
+  getField,
+  setPermissions,
+  signIn,
+  test,
+} from './support/index.ts';
 
 const NEW_PHONE = '01012345678';
 

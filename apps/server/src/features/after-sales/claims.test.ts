@@ -93,7 +93,9 @@ describe('cancelling', () => {
   test('a line cannot go alone where the lost coupon exceeds its refund', async () => {
     const coupon = { appliesTo: 'cart', value: 10_000, minOrder: 50_000 } as const;
     const { claimUnits, selectUnitOfLine } = await arrangeOrder([45_000, 5000], { coupon });
-    expect(await claimUnits({ lines: selectUnitOfLine(1) })).toMatchObject({ code: 'deductionExceedsRefund' });
+    expect(await claimUnits({ lines: selectUnitOfLine(1) })).toMatchObject({
+      code: 'deductionExceedsRefund',
+    });
   });
 
   test.each(['line', 'cart'] as const)('a %s coupon returns only with its last unit', async (appliesTo) => {
@@ -221,7 +223,9 @@ describe('returning', () => {
   });
 
   test('a return cannot be withdrawn while a later refund gives its deduction back', async () => {
-    const { member, claimUnits, selectUnitOfLine } = await arrangeOrder([25_000, 10_000], { status: 'delivered' });
+    const { member, claimUnits, selectUnitOfLine } = await arrangeOrder([25_000, 10_000], {
+      status: 'delivered',
+    });
     const { id } = await claimUnits({ kind: 'return', lines: selectUnitOfLine(1) });
     await claimUnits({ kind: 'return', lines: selectUnitOfLine(0) });
     expect((await withdrawClaim(member, id)).json().code).toBe('claimHasDependents');

@@ -83,7 +83,9 @@ describe('the queue', () => {
     expect((await sendStaffAction(consultant, threadId, 'messages', { text: '네' })).json().code).toBe(
       'threadNotAssigned',
     );
-    expect((await sendStaffAction(otherConsultant, threadId, 'messages', { text: '네' })).statusCode).toBe(200);
+    expect((await sendStaffAction(otherConsultant, threadId, 'messages', { text: '네' })).statusCode).toBe(
+      200,
+    );
   });
 
   test('a message after the close opens a new thread', async () => {

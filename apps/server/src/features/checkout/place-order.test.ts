@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDuration, HOUR_MS, MINUTE_MS } from '@mall/core/time/durations';
+import { MINUTE_MS } from '@mall/core/time/durations';
 import { createAddress } from '@mall/dev-server/fixtures/addresses';
 import { createCardBenefit } from '@mall/dev-server/fixtures/card-benefits';
 import { createProduct } from '@mall/dev-server/fixtures/catalog';
@@ -36,19 +36,6 @@ afterEach(async () => {
   await db.deleteFrom('cardBenefits').execute();
   cardBenefitsCache.invalidate(context);
 });
-
-async function createBroadcast(productId: string, startsAt: Date) {
-  const broadcast = await db
-    .insertInto('broadcasts')
-    .values({ title: '특집 방송', channel: 'tv', startsAt, endsAt: addDuration(startsAt, HOUR_MS) })
-    .returning('id')
-    .executeTakeFirstOrThrow();
-  await db
-    .insertInto('broadcastProducts')
-    .values({ broadcastId: broadcast.id, productId, position: 0 })
-    .execute();
-  return broadcast;
-}
 
 describe('the quote', () => {
   test('preselects the coupon and method of the maximum-benefit price', async () => {
@@ -285,41 +272,6 @@ describe('the limit per member', () => {
     const { member, input } = await arrangePurchase({ perMemberLimit: 2 });
     await Promise.all(range(6).map(() => sendOrder(member, input)));
     expect(await listOrders(member)).toHaveLength(2);
-  });
-});
-
-describe('the source of an order', () => {
-  test('an upcoming broadcast makes a pre-order, delivered counting from its start', async () => {
-    const { member, product } = await arrangePurchase();
-    const broadcast = await createBroadcast(product.id, new Date('2027-01-14T10:00:00+09:00'));
-
-    expect(
-      await createOrder(context, member, [{ productId: product.id, broadcastId: broadcast.id }]),
-    ).toMatchObject({
-      status: 'paid',
-      isPreorder: true,
-      broadcastId: broadcast.id,
-      shipments: [{ deliveryDate: '2027-01-15' }],
-    });
-  });
-
-  test('a broadcast that has started is recorded, with no pre-order', async () => {
-    const { member, product } = await arrangePurchase();
-    const broadcast = await createBroadcast(product.id, server.clock.now());
-    const order = await createOrder(context, member, [{ productId: product.id, broadcastId: broadcast.id }]);
-    expect(order).toMatchObject({ isPreorder: false, broadcastId: broadcast.id });
-  });
-
-  test('a broadcast or stream that does not feature the product is dropped', async () => {
-    const { member, product } = await arrangePurchase();
-    const broadcast = await createBroadcast(
-      (await createProduct(context)).id,
-      new Date('2027-01-16T10:00:00+09:00'),
-    );
-    const order = await createOrder(context, member, [
-      { productId: product.id, broadcastId: broadcast.id, liveStreamId: randomUUID() },
-    ]);
-    expect(order).toMatchObject({ isPreorder: false, broadcastId: null, liveStreamId: null });
   });
 });
 

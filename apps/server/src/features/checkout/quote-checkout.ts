@@ -35,7 +35,11 @@ async function separateShortLines(context: Context, userId: string, requestedLin
   return { lines, shortLines };
 }
 
-function getCardDiscount(baseInput: BasePricingInput, method: PaymentMethod, choices: readonly CouponChoice[]): number {
+function getCardDiscount(
+  baseInput: BasePricingInput,
+  method: PaymentMethod,
+  choices: readonly CouponChoice[],
+): number {
   return quoteOrder({ ...baseInput, method }, choices).cardDiscount;
 }
 

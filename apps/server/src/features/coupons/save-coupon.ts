@@ -78,18 +78,27 @@ export async function updateCoupon(tx: TransactionContext, id: string, input: Co
   const edited = await applyBroadcastTimes(tx, input);
 
   const term = stored.isIssued ? findWithdrawnTerm(stored, edited) : undefined;
-  if (term) throw createFieldError(term, `${term} is locked because copies are issued`, { code: 'couponTermsLocked' });
+  if (term)
+    throw createFieldError(term, `${term} is locked because copies are issued`, {
+      code: 'couponTermsLocked',
+    });
 
   const maxClaimCount = edited.perUserLimit < stored.perUserLimit ? await getMaxClaimCount(tx, id) : 0;
   if (edited.perUserLimit < maxClaimCount) {
     const message = `perUserLimit is below the ${maxClaimCount} copies that one member has claimed`;
-    throw createFieldError('perUserLimit', message, { code: 'couponLimitBelowIssued', details: { claimedCount: maxClaimCount } });
+    throw createFieldError('perUserLimit', message, {
+      code: 'couponLimitBelowIssued',
+      details: { claimedCount: maxClaimCount },
+    });
   }
 
   const claimedCount = edited.totalLimit === null ? 0 : await countCopies(tx, id);
   if (edited.totalLimit !== null && edited.totalLimit < claimedCount) {
     const message = `totalLimit is below the ${claimedCount} copies issued`;
-    throw createFieldError('totalLimit', message, { code: 'couponLimitBelowIssued', details: { claimedCount } });
+    throw createFieldError('totalLimit', message, {
+      code: 'couponLimitBelowIssued',
+      details: { claimedCount },
+    });
   }
   await tx.db
     .updateTable('coupons')

@@ -8,7 +8,10 @@ export function assertStorable(value: unknown, path: string[] = []): void {
     throw createFieldError(path.join('.'), 'Text must not contain NUL or an unpaired surrogate');
   if (typeof value !== 'object' || value === null) return;
   if (path.length >= MAX_NESTING_DEPTH)
-    throw createFieldError(path.join('.'), `Values must not be nested more than ${MAX_NESTING_DEPTH} levels deep`);
+    throw createFieldError(
+      path.join('.'),
+      `Values must not be nested more than ${MAX_NESTING_DEPTH} levels deep`,
+    );
 
   for (const [key, child] of Object.entries(value)) {
     assertStorable(key, path);
