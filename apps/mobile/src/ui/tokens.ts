@@ -22,3 +22,6 @@ export type TextVariant = keyof typeof typography;
 export const LARGE_TEXT_SCALE = 1.25;
 /** Upper limit of the large-text setting multiplied by the system's font scale. */
 export const MAX_TEXT_SCALE = 2;
+
+/** The share of the screen's height that the checkout sheet leaves to the video above it. */
+export const COMPACT_VIDEO_HEIGHT_RATIO = 0.4;

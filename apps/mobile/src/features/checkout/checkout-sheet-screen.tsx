@@ -6,10 +6,9 @@ import { Backdrop, TransparentBackdropContext } from '../../ui/backdrop';
 import { EnterTransition } from '../../ui/enter-transition';
 import { IconButton } from '../../ui/icon-button';
 import { useUiStrings } from '../../ui/strings';
-import { COLUMN_WIDTH, radii } from '../../ui/tokens';
+import { COLUMN_WIDTH, COMPACT_VIDEO_HEIGHT_RATIO, radii } from '../../ui/tokens';
 import { useGoBack } from '../../ui/use-go-back';
 import { CheckoutForm } from './checkout-form';
-import { UNCOVERED_HEIGHT_RATIO } from './sheet-layout';
 
 /** Drawn in the route, not in a `Sheet`: iOS could not present a gateway's own sheet beside a Modal. */
 export default function CheckoutSheetScreen({ route }: ScreenProps<'CheckoutSheet'>) {
@@ -17,7 +16,7 @@ export default function CheckoutSheetScreen({ route }: ScreenProps<'CheckoutShee
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  const height = frame.height * (1 - UNCOVERED_HEIGHT_RATIO);
+  const height = frame.height * (1 - COMPACT_VIDEO_HEIGHT_RATIO);
   return (
     // The form avoids the keyboard as if it began at the top of the screen, so the whole sheet has to move up.
     <KeyboardAvoidingView

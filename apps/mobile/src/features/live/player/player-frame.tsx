@@ -7,8 +7,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { TransparentBackdropContext } from '../../../ui/backdrop';
 import { Stack } from '../../../ui/layout';
 import { palettes } from '../../../ui/theme';
-import { COLUMN_WIDTH } from '../../../ui/tokens';
-import { UNCOVERED_HEIGHT_RATIO } from '../../checkout/sheet-layout';
+import { COLUMN_WIDTH, COMPACT_VIDEO_HEIGHT_RATIO } from '../../../ui/tokens';
 
 const SCRIM_STOPS = [
   { offset: 0, opacity: 0.7 },
@@ -49,7 +48,10 @@ export function PlayerFrame({ title, video, isCompact, children }: PlayerFramePr
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
-  const compactBounds = { marginTop: insets.top, height: frame.height * UNCOVERED_HEIGHT_RATIO - insets.top };
+  const compactBounds = {
+    marginTop: insets.top,
+    height: frame.height * COMPACT_VIDEO_HEIGHT_RATIO - insets.top,
+  };
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   return (
