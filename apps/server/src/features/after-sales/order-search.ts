@@ -4,8 +4,13 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 type Condition = Expression<SqlBool>;
 
+/** Leaves out the retained orders of anonymised members, whose `email` is null. Only an order's number or id finds those. */
+function excludeAnonymizedBuyers(condition: Condition): Condition {
+  return sql`(${condition} and (select email is not null from users where users.id = orders.user_id))`;
+}
+
 function matchBuyer(userCondition: Condition): Condition {
-  return sql`orders.user_id = any(array(select id from users where ${userCondition}))`;
+  return sql`orders.user_id = any(array(select id from users where ${userCondition} and email is not null))`;
 }
 
 function matchPaidOrder(condition: Condition): Condition {
@@ -13,13 +18,17 @@ function matchPaidOrder(condition: Condition): Condition {
 }
 
 function matchGift(giftCondition: Condition): Condition {
-  return sql`orders.id = any(array(select order_id from gifts where ${giftCondition}))`;
+  return excludeAnonymizedBuyers(sql`orders.id = any(array(select order_id from gifts where ${giftCondition}))`);
+}
+
+function matchAddress(addressCondition: Condition): Condition {
+  return excludeAnonymizedBuyers(matchPaidOrder(addressCondition));
 }
 
 function matchPhone(phone: string): Condition[] {
   return [
     matchBuyer(sql`phone = ${phone}`),
-    matchPaidOrder(sql`orders.address ->> 'recipientPhone' = ${phone}`),
+    matchAddress(sql`orders.address ->> 'recipientPhone' = ${phone}`),
     matchGift(sql`recipient_phone = ${phone}`),
   ];
 }
@@ -30,7 +39,7 @@ export function listSearchConditions(search: string): Condition[] {
   const digits = text.replace(/[\s-]/g, '');
   const phone = normalizePhoneNumber(text);
 
-  if (idSchema.safeParse(text).success) return [sql`orders.user_id = ${text}`, sql`orders.id = ${text}`];
+  if (idSchema.safeParse(text).success) return [excludeAnonymizedBuyers(sql`orders.user_id = ${text}`), sql`orders.id = ${text}`];
   if (/^\d{16}$/.test(digits)) return [sql`orders.number = ${`${digits.slice(0, 8)}-${digits.slice(8)}`}`];
   if (/^\d{8}$/.test(digits)) {
     return [matchPaidOrder(sql`right(orders.number, 8) = ${digits}`), ...matchPhone(`010${digits}`)];
@@ -40,7 +49,7 @@ export function listSearchConditions(search: string): Condition[] {
   if (text.includes('@')) return [matchBuyer(sql`email = ${normalizeEmail(text)}`)];
   return [
     matchBuyer(sql`lower(name) collate "C" = lower(${search})`),
-    matchPaidOrder(sql`lower(orders.address ->> 'recipientName') = lower(${search})`),
+    matchAddress(sql`lower(orders.address ->> 'recipientName') = lower(${search})`),
     matchGift(sql`lower(recipient_name) = lower(${search})`),
   ];
 }
