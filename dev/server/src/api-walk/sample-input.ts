@@ -44,7 +44,7 @@ function buildSampleObject({ properties = {}, required = [] }: JsonSchema, known
 }
 
 /** The smallest value that `schema` accepts. */
-export function buildSampleValue(schema: JsonSchema, name: string, knownValues: ValuesByName): unknown {
+function buildSampleValue(schema: JsonSchema, name: string, knownValues: ValuesByName): unknown {
   const { type, items, format = '', pattern = '' } = schema;
   const [alternative] = schema.anyOf ?? schema.oneOf ?? [];
   if (alternative) return buildSampleValue(alternative, name, knownValues);

@@ -18,7 +18,9 @@ function matchPaidOrder(condition: Condition): Condition {
 }
 
 function matchGift(giftCondition: Condition): Condition {
-  return excludeAnonymizedBuyers(sql`orders.id = any(array(select order_id from gifts where ${giftCondition}))`);
+  return excludeAnonymizedBuyers(
+    sql`orders.id = any(array(select order_id from gifts where ${giftCondition}))`,
+  );
 }
 
 function matchAddress(addressCondition: Condition): Condition {
@@ -39,7 +41,8 @@ export function listSearchConditions(search: string): Condition[] {
   const digits = text.replace(/[\s-]/g, '');
   const phone = normalizePhoneNumber(text);
 
-  if (idSchema.safeParse(text).success) return [excludeAnonymizedBuyers(sql`orders.user_id = ${text}`), sql`orders.id = ${text}`];
+  if (idSchema.safeParse(text).success)
+    return [excludeAnonymizedBuyers(sql`orders.user_id = ${text}`), sql`orders.id = ${text}`];
   if (/^\d{16}$/.test(digits)) return [sql`orders.number = ${`${digits.slice(0, 8)}-${digits.slice(8)}`}`];
   if (/^\d{8}$/.test(digits)) {
     return [matchPaidOrder(sql`right(orders.number, 8) = ${digits}`), ...matchPhone(`010${digits}`)];

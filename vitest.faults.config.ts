@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import rootConfig from '../../../../vitest.config.ts';
+import rootConfig from './vitest.config.ts';
 
 // Each kill waits for a server to start, which takes several times longer on a loaded machine.
 const TIMEOUT_MS = 900_000;
