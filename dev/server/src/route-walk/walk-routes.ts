@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { createUser } from '../fixtures/users.ts';
+import { listOperations } from '../testing/operations.ts';
 import type { TestServer } from '../testing/test-server.ts';
 import { walkAccounts } from './accounts.ts';
 import { walkBankTransfers } from './bank-transfers.ts';
@@ -64,10 +65,8 @@ export async function walkRoutes({ server, send, member, product }: WalkOptions)
 }
 
 /** Lists the routes of the OpenAPI document that are neither in `walkedRoutes` nor exempt. */
-export function listMissedRoutes({ app }: TestServer, walkedRoutes: ReadonlySet<string>): string[] {
-  return Object.entries<object | undefined>(app.swagger().paths ?? {})
-    .flatMap(([path, operations = {}]) =>
-      Object.keys(operations).map((method) => `${method.toUpperCase()} ${path}`),
-    )
+export function listMissedRoutes(server: TestServer, walkedRoutes: ReadonlySet<string>): string[] {
+  return listOperations(server)
+    .map(({ method, path }) => `${method.toUpperCase()} ${path}`)
     .filter((route) => !walkedRoutes.has(route) && !(route in exemptions));
 }

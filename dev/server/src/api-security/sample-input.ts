@@ -1,6 +1,6 @@
 import { mapValues, pick } from 'es-toolkit';
 import type { OperationInput } from './call-operation.ts';
-import type { JsonSchema, Operation } from './operations.ts';
+import type { JsonSchema, Operation } from '../testing/operations.ts';
 
 export const UNKNOWN_ID = '00000000-0000-4000-8000-000000000000';
 

@@ -8,7 +8,7 @@ import { createUser } from '../fixtures/users.ts';
 import { startTestServer } from '../testing/test-server.ts';
 import { FORGED_CURSORS, INVALID_BODIES, listExtremeValues, listInvalidValues } from './bad-values.ts';
 import { callOperation } from './call-operation.ts';
-import { listFields, listOperations } from './operations.ts';
+import { listFields, listOperations } from '../testing/operations.ts';
 import { buildSampleInput } from './sample-input.ts';
 import { createSampleRecords } from './sample-records.ts';
 

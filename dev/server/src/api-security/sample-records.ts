@@ -6,7 +6,7 @@ import { createLiveStream } from '../fixtures/live.ts';
 import { createUser } from '../fixtures/users.ts';
 import type { TestServer } from '../testing/test-server.ts';
 import { createRecordFactory } from './member-records.ts';
-import { getCollectionName, type Operation } from './operations.ts';
+import { getCollectionName, type Operation } from '../testing/operations.ts';
 
 type CreateRecord = () => Promise<{ id: string; lineId?: string }>;
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { TestServer } from '../testing/test-server.ts';
+import type { TestServer } from './test-server.ts';
 
 /** The part of JSON Schema that the API's inputs use. */
 const jsonSchemaSchema = z.object({

@@ -1,7 +1,7 @@
 import { escape } from 'node:querystring';
 import { mapValues } from 'es-toolkit';
 import type { TestServer } from '../testing/test-server.ts';
-import type { Operation } from './operations.ts';
+import type { Operation } from '../testing/operations.ts';
 
 export interface OperationInput {
   params?: Record<string, unknown>;

@@ -2,7 +2,7 @@ import { SAMPLE_ADDRESS } from '../fixtures/addresses.ts';
 import { buildClaimSelection } from '../fixtures/order-claims.ts';
 import type { OperationInput } from './call-operation.ts';
 import type { RecordFactory } from './member-records.ts';
-import { getCollectionName, listFields, type Operation } from './operations.ts';
+import { getCollectionName, listFields, type Operation } from '../testing/operations.ts';
 
 /** Collections and fields whose ids belong to no member, or are themselves the secret that admits their holder. */
 const SHARED_REFERENCES = new Set([

@@ -8,7 +8,7 @@ import { startTestServer } from '../testing/test-server.ts';
 import { connectTestSocket } from '../testing/test-socket.ts';
 import { callOperation } from './call-operation.ts';
 import { createRecordFactory } from './member-records.ts';
-import { listOperations } from './operations.ts';
+import { listOperations } from '../testing/operations.ts';
 import { listOwnedFields, ownershipRules, STAFF_READABLE_FIELDS } from './ownership-rules.ts';
 import { buildSampleInput } from './sample-input.ts';
 

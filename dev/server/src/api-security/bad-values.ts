@@ -1,4 +1,4 @@
-import type { Field, JsonSchema } from './operations.ts';
+import type { Field, JsonSchema } from '../testing/operations.ts';
 import { UNKNOWN_ID } from './sample-input.ts';
 
 const INSTANT = '2027-01-11T00:00:00.000Z';
