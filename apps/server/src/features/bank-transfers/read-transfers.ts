@@ -64,7 +64,8 @@ function matchSearch(search: string) {
     union all
     select attempt_id from orders where number = ${`${digits.slice(0, 8)}-${digits.slice(8)}`}
     union all
-    select attempt_id from orders join users on users.id = user_id where lower(name) collate "C" = lower(${search})
+    select attempt_id from orders join users on users.id = user_id
+    where lower(name) collate "C" = lower(${search}) and email is not null
   ))`;
 }
 
