@@ -2,18 +2,13 @@ import { createProduct } from '@mall/dev-server/fixtures/catalog';
 import { createOrder } from '@mall/dev-server/fixtures/orders';
 import { createJpeg } from '@mall/dev-server/fixtures/photos';
 import { createUser } from '@mall/dev-server/fixtures/users';
-import { expect, expectAccessible, getButton, signIn, test } from './support/index.ts';
+import { expect, expectAccessible, getButton, saveForm, signIn, test } from './support/index.ts';
 
 const DESKTOP_VIEWPORT = { width: 1280, height: 800 };
 
 async function openAsMerchandiser(page, server, path) {
   await signIn(page, await createUser(server.context, { role: 'merchandiser' }));
   await page.goto(path);
-}
-
-async function saveForm(page) {
-  await getButton(page, 'Save').click();
-  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
 }
 
 function loadProduct({ db }) {

@@ -5,7 +5,7 @@ import { createUser } from '@mall/dev-server/fixtures/users';
 import type { TestServer } from '@mall/dev-server/testing/test-server';
 import { createFirstMerchandiser } from '@mall/server/features/accounts/create-first-merchandiser';
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, getButton, signIn, test } from './support/index.ts';
+import { expect, expectAccessible, getButton, saveForm, signIn, test } from './support/index.ts';
 
 async function fillFields(page: Page, valuesByLabel: Record<string, string>) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
@@ -19,11 +19,6 @@ async function chooseOption(page: Page, label: string, option: string) {
     .last()
     .click();
   await page.getByRole('dialog').getByText(option, { exact: true }).click();
-}
-
-async function saveRecord(page: Page) {
-  await getButton(page, 'Save').click();
-  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
 }
 
 async function uploadCsv(page: Page, buffer: Buffer) {
@@ -73,10 +68,10 @@ test('empty mall: staff open it, and a bank transfer order is paid, shipped and 
       Phone: '02-123-4567',
       Email: 'seller@example.com',
     });
-    await saveRecord(staffPage);
+    await saveForm(staffPage);
     await staffPage.goto('/staff/categories/new');
     await fillFields(staffPage, { 'Korean name': '식품', 'English name': 'Food' });
-    await saveRecord(staffPage);
+    await saveForm(staffPage);
   });
 
   await test.step('staff create a product', async () => {
@@ -91,13 +86,13 @@ test('empty mall: staff open it, and a bank transfer order is paid, shipped and 
     await chooseOption(staffPage, 'Status', 'On sale');
     await chooseOption(staffPage, 'Category', '식품');
     await chooseOption(staffPage, 'Seller', '예시상회');
-    await saveRecord(staffPage);
+    await saveForm(staffPage);
   });
 
   await test.step('staff create a coupon and a broadcast', async () => {
     await staffPage.goto('/staff/coupons/new');
     await fillFields(staffPage, { Name: '오픈 기념', Discount: '5,000' });
-    await saveRecord(staffPage);
+    await saveForm(staffPage);
     await staffPage.goto('/staff/schedule');
     await getButton(staffPage, 'Add broadcast').click();
     await getButton(staffPage, /^Start,/).click();
@@ -106,7 +101,7 @@ test('empty mall: staff open it, and a bank transfer order is paid, shipped and 
     await fillFields(staffPage, { Title: '첫 방송' });
     await chooseOption(staffPage, 'Products', '햅쌀 10kg');
     await staffPage.keyboard.press('Escape');
-    await saveRecord(staffPage);
+    await saveForm(staffPage);
   });
 
   const accountNumber = await test.step('a shopper buys with the coupon, by bank transfer', async () => {

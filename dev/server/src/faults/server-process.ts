@@ -1,19 +1,15 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
+import { forkServer } from '../testing/fork-server.ts';
 
 /** Starts server-entry.ts and resolves once it listens. */
 export async function startServerProcess(servicesUrl: string, environment: Record<string, string>) {
-  const child = fork(new URL('./server-entry.ts', import.meta.url), [servicesUrl], {
-    env: { ...process.env, ...environment },
-    execArgv: [],
-  });
-  const exited = once(child, 'exit');
-  const url = await new Promise<string>((resolve, reject) => {
-    child.once('message', resolve);
-    child.once('exit', (exitCode) => {
-      reject(new Error(`The server exited with code ${String(exitCode)} before listening`));
-    });
-  });
+  const { child, exited, url } = await forkServer(
+    new URL('./server-entry.ts', import.meta.url),
+    [servicesUrl],
+    {
+      env: { ...process.env, ...environment },
+      execArgv: [],
+    },
+  );
 
   /** Resolves to the exit code, which is null when the signal itself ended the process. */
   async function sendSignal(signal: NodeJS.Signals): Promise<number | null> {
