@@ -1,4 +1,5 @@
 import type { ErrorBody } from '@mall/core/contract/errors';
+import { getOverloadRetryDelayMs, MAX_OVERLOAD_RETRIES } from '@mall/core/overload-retry';
 import { onlineManager } from '@tanstack/react-query';
 import { createEmitter } from '../create-emitter';
 import { ApiError } from './api-error';
@@ -10,8 +11,6 @@ const READ_TIMEOUT_MS = 15_000;
 /** Writes include photo uploads and payments that wait for a gateway. */
 export const WRITE_TIMEOUT_MS = 60_000;
 const LONG_REQUEST_TIMEOUT_MS = 300_000;
-const MAX_OVERLOAD_RETRIES = 3;
-const MAX_RETRY_AFTER_SECONDS = 5;
 
 const unauthenticatedReplies = createEmitter();
 export const onUnauthenticated = unauthenticatedReplies.subscribe;
@@ -35,9 +34,8 @@ function isOverloaded(response: Response): boolean {
 }
 
 function waitForRetry(response: Response): Promise<void> {
-  const seconds = Math.min(Number(response.headers.get('retry-after')) || 1, MAX_RETRY_AFTER_SECONDS);
-  // Jitter keeps the clients that were refused together from returning together.
-  return new Promise((resolve) => setTimeout(resolve, seconds * 1000 * (1 + Math.random() / 2)));
+  const delayMs = getOverloadRetryDelayMs(Number(response.headers.get('retry-after')));
+  return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 
 export function isErrorBody(body: unknown): body is ErrorBody {
