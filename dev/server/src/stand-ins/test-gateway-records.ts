@@ -32,11 +32,12 @@ export async function openGatewayRecords(databaseUrl: string, logger: ReturnType
 
   /** The first decision about a payment is final; returns that one. */
   async function recordDecision(paymentId: string, amountWon: number, decision: Decision): Promise<Decision> {
-    const { rows } = await pool.query<{ status: Decision }>(
-      `insert into test_gateway.payments (id, amount_won, status) values ($1, $2, $3)
+    const { rows } = await pool.query<{ status: Decision }>({
+      name: 'record-decision',
+      text: `insert into test_gateway.payments (id, amount_won, status) values ($1, $2, $3)
        on conflict (id) do update set status = payments.status returning status`,
-      [paymentId, amountWon, decision],
-    );
+      values: [paymentId, amountWon, decision],
+    });
     return rows[0]?.status ?? decision;
   }
 

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { defineQuery, type Database, type Placeholders } from '../../platform/database/define-query.ts';
-import { anyOf } from '../../platform/database/expressions.ts';
+import { anyOf, toOpaqueArray, toOpaqueId } from '../../platform/database/expressions.ts';
 
 /** For the update of an upsert: a line that is added again without a source keeps the one that it had. */
 export const sourceColumnUpdates = {
@@ -38,12 +38,12 @@ export function buildCartLineValues({ db }: Database, line: MemberCartLine | Pla
     broadcastId: db
       .selectFrom('broadcastProducts')
       .select('broadcastId')
-      .where('broadcastId', '=', broadcastId)
+      .where('broadcastId', '=', toOpaqueId(broadcastId))
       .where('productId', '=', productId),
     liveStreamId: db
       .selectFrom('liveStreamProducts')
       .select('liveStreamId')
-      .where('liveStreamId', '=', liveStreamId)
+      .where('liveStreamId', '=', toOpaqueId(liveStreamId))
       .where('productId', '=', productId),
   };
 }
@@ -80,7 +80,10 @@ export async function setCartLineQty(
 
 const deleteLinesQuery = defineQuery(
   ({ db }, { userId, skuIds }: Placeholders<{ userId: string; skuIds: readonly string[] }>) =>
-    db.deleteFrom('cartLines').where('userId', '=', userId).where('skuId', '=', anyOf(skuIds)),
+    db
+      .deleteFrom('cartLines')
+      .where('userId', '=', userId)
+      .where('skuId', '=', anyOf(toOpaqueArray(skuIds, 'uuid'))),
 );
 
 export async function removeCartLines(

@@ -1,6 +1,8 @@
 import type { CartLineInput } from '@mall/core/contract/cart';
 import { sql } from 'kysely';
+import { batchLoads } from '../../platform/cluster/batch-loads.ts';
 import type { Context } from '../../platform/context.ts';
+import { defineRawQuery, type Placeholders } from '../../platform/database/define-query.ts';
 import { toOpaqueArray } from '../../platform/database/expressions.ts';
 import { countPurchasedUnits } from '../orders/count-purchased-units.ts';
 import type { OrderLineDraft } from '../orders/insert-order.ts';
@@ -12,16 +14,21 @@ export interface CheckoutLine extends OrderLineDraft {
   stock: number;
 }
 
-/**
- * Reads the current price and stock of `lines`, in their order, past every cache. Leaves out a line that names no
- * published product or option. Drops a source that does not feature the product, such as a broadcast since edited.
- */
-export async function loadCheckoutLines(
-  { db, clock }: Context,
-  lines: readonly CartLineInput[],
-): Promise<CheckoutLine[]> {
-  const { rows } = await sql<CheckoutLine>`
-    select coalesce(option.id, product.id) as sku_id, product.id as product_id, option.id as option_id, requested.qty,
+interface LineParams {
+  productIds: string[];
+  optionIds: (string | null)[];
+  quantities: number[];
+  broadcastIds: (string | null)[];
+  liveStreamIds: (string | null)[];
+  now: Date;
+}
+
+const linesQuery = defineRawQuery(
+  ({ productIds, optionIds, quantities, broadcastIds, liveStreamIds, now }: Placeholders<LineParams>) => sql<
+    CheckoutLine & { index: number }
+  >`
+    select requested.position - 1 as index,
+      coalesce(option.id, product.id) as sku_id, product.id as product_id, option.id as option_id, requested.qty,
       product.title, option.label as option_label, product.images[1] as image,
       product.sale_price + coalesce(option.extra_price, 0) as unit_price,
       product.shipping_type, product.lead_days, product.per_member_limit, product.seller_id,
@@ -31,32 +38,14 @@ export async function loadCheckoutLines(
         where sku_id = coalesce(option.id, product.id) and product.status = 'onSale' and option.is_removed is not true
       ), 0) as stock,
       featured.broadcast_id,
-      (select starts_at from broadcasts where id = featured.broadcast_id and starts_at > ${clock.now()}) as preorder_starts_at,
+      (select starts_at from broadcasts where id = featured.broadcast_id and starts_at > ${now}) as preorder_starts_at,
       (
         select live_stream_id from live_stream_products
         where live_stream_id = requested.live_stream_id and product_id = product.id
       ) as live_stream_id
     from unnest(
-      ${toOpaqueArray(
-        lines.map((line) => line.productId),
-        'uuid',
-      )},
-      ${toOpaqueArray(
-        lines.map((line) => line.optionId),
-        'uuid',
-      )},
-      ${toOpaqueArray(
-        lines.map((line) => line.qty),
-        'int',
-      )},
-      ${toOpaqueArray(
-        lines.map((line) => line.broadcastId),
-        'uuid',
-      )},
-      ${toOpaqueArray(
-        lines.map((line) => line.liveStreamId),
-        'uuid',
-      )}
+      ${toOpaqueArray(productIds, 'uuid')}, ${toOpaqueArray(optionIds, 'uuid')}, ${toOpaqueArray(quantities, 'int')},
+      ${toOpaqueArray(broadcastIds, 'uuid')}, ${toOpaqueArray(liveStreamIds, 'uuid')}
     ) with ordinality as requested (product_id, option_id, qty, broadcast_id, live_stream_id, position)
     join products as product on product.id = requested.product_id and product.status <> 'draft'
     left join product_options as option on option.id = requested.option_id and option.product_id = product.id
@@ -64,9 +53,30 @@ export async function loadCheckoutLines(
       on featured.broadcast_id = requested.broadcast_id and featured.product_id = product.id
     where option.id is not null or requested.option_id is null and not exists (
       select from product_options where product_id = product.id and not is_removed
-    )
-    order by requested.position`.execute(db);
-  return rows;
+    )`,
+);
+
+/** A batch's query starts after its last caller has asked, so no caller gets an older price than a query of its own. */
+const loadLineBatch = batchLoads(async (context, inputs: CartLineInput[]) => {
+  const rows = await linesQuery.execute(context, {
+    productIds: inputs.map((input) => input.productId),
+    optionIds: inputs.map((input) => input.optionId),
+    quantities: inputs.map((input) => input.qty),
+    broadcastIds: inputs.map((input) => input.broadcastId),
+    liveStreamIds: inputs.map((input) => input.liveStreamId),
+    now: context.clock.now(),
+  });
+  const linesByIndex = new Map(rows.map(({ index, ...line }) => [index, line]));
+  return new Map(inputs.map((input, index) => [input, linesByIndex.get(index)]));
+});
+
+/**
+ * Reads the current price and stock of `lines`, in their order, past every cache. Leaves out a line that names no
+ * published product or option. Drops a source that does not feature the product, such as a broadcast since edited.
+ */
+export async function loadCheckoutLines(context: Context, inputs: CartLineInput[]): Promise<CheckoutLine[]> {
+  const linesByInput = await loadLineBatch(context, inputs);
+  return inputs.flatMap((input) => linesByInput.get(input) ?? []);
 }
 
 /** Returns, by SKU id, how many units the member may still buy of each line that exceeds its product's limit. */

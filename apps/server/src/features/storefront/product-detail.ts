@@ -3,11 +3,28 @@ import { MINUTE_MS } from '@mall/core/time/durations';
 import { requireFound } from '../../platform/api-error.ts';
 import { defineCache } from '../../platform/cluster/cache.ts';
 import type { Context } from '../../platform/context.ts';
-import { anyOf } from '../../platform/database/expressions.ts';
+import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
+import { anyOf, toOpaqueArray } from '../../platform/database/expressions.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
 import { findProductAiring } from '../broadcasts/product-airings.ts';
 import { findLiveMoment } from '../live/product-moments.ts';
 import { getProductOffer } from '../offers/product-offer.ts';
+
+const contentQuery = defineQuery(({ db }, { productIds }: Placeholders<{ productIds: string[] }>) =>
+  db
+    .selectFrom('products')
+    .innerJoin('categories', 'categories.id', 'products.categoryId')
+    .innerJoin('sellers', 'sellers.id', 'products.sellerId')
+    .select((eb) => [
+      'products.id',
+      'products.code',
+      'products.description',
+      'products.images',
+      eb.fn.toJson('categories').as('category'),
+      eb.fn.toJson('sellers').as('seller'),
+    ])
+    .where('products.id', '=', anyOf(toOpaqueArray(productIds, 'uuid'))),
+);
 
 /** The part of Product Detail that depends on neither the viewer nor the time. */
 export const productContentCache = defineCache({
@@ -15,21 +32,8 @@ export const productContentCache = defineCache({
   ttlMs: MINUTE_MS,
   maxEntries: 10_000,
   isBatched: true,
-  async load({ db }, productIds) {
-    const rows = await db
-      .selectFrom('products')
-      .innerJoin('categories', 'categories.id', 'products.categoryId')
-      .innerJoin('sellers', 'sellers.id', 'products.sellerId')
-      .select((eb) => [
-        'products.id',
-        'products.code',
-        'products.description',
-        'products.images',
-        eb.fn.toJson('categories').as('category'),
-        eb.fn.toJson('sellers').as('seller'),
-      ])
-      .where('products.id', '=', anyOf(productIds))
-      .execute();
+  async load(context, productIds) {
+    const rows = await contentQuery.execute(context, { productIds });
     return new Map(rows.map(({ id, ...content }) => [id, content]));
   },
 });

@@ -2,11 +2,11 @@ import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../context.ts';
 import { defineServerState } from './server-state.ts';
 
-export type Loader<Value> = (context: Context, keys: string[]) => Promise<Map<string, Value>>;
+export type Loader<Value, Key = string> = (context: Context, keys: Key[]) => Promise<Map<Key, Value>>;
 
 /** Merges the calls of one event-loop turn into one call of `load`. Not for use inside a transaction. */
-export function batchLoads<Value>(load: Loader<Value>): Loader<Value> {
-  const getBatch = defineServerState<{ keys: string[]; values?: Promise<Map<string, Value>> }>(() => ({
+export function batchLoads<Value, Key = string>(load: Loader<Value, Key>): Loader<Value, Key> {
+  const getBatch = defineServerState<{ keys: Key[]; values?: Promise<Map<Key, Value>> }>(() => ({
     keys: [],
   }));
 

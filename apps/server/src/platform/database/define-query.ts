@@ -1,4 +1,4 @@
-import { sql, type Compilable, type CompiledQuery, type Expression } from 'kysely';
+import { sql, type Compilable, type CompiledQuery, type Expression, type RawBuilder } from 'kysely';
 import type { Context } from '../context.ts';
 
 export type Database = Pick<Context, 'db'>;
@@ -62,4 +62,13 @@ export function defineQuery<Params extends object, Row>(
   }
 
   return { execute, executeTakeFirst, executeTakeFirstOrThrow };
+}
+
+/** `defineQuery` for a statement that is written with the `sql` tag. */
+export function defineRawQuery<Params extends object, Row>(
+  buildStatement: (placeholders: Placeholders<Params>) => RawBuilder<Row>,
+) {
+  return defineQuery<Params, Row>(({ db }, placeholders) => ({
+    compile: () => buildStatement(placeholders).compile(db),
+  }));
 }

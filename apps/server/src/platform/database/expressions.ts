@@ -20,6 +20,11 @@ export function toOpaqueArray<Value>(
   return sql<Value[]>`(select ${values}::${arrayType})::${arrayType}`;
 }
 
+/** A nullable id whose value the planner cannot see. A visible null makes every call's own plan look cheaper. */
+export function toOpaqueId(id: string | null | Expression<string | null>): Expression<string | null> {
+  return sql<string | null>`(select ${id}::uuid)`;
+}
+
 /** `= any(array(subquery))`. Unlike `in`, it always runs the subquery first and then looks each value up by index. */
 export function anyRowOf<Value>(subquery: Expression<Record<string, Value>>): Expression<Value> {
   return sql<Value>`any(array(${subquery}))`;
