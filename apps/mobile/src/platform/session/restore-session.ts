@@ -4,13 +4,19 @@ import { onUnauthenticated } from '../api/send-request';
 import { getDeviceServices, type TokenStorage } from '../device';
 import { clearAccountData } from './account-data';
 import { unlockToken } from './biometric-login';
-import { refreshSession } from './session';
+import { endSession, refreshSession } from './session';
 import { useSession } from './session-store';
 
 async function readStoredToken(tokenStorage: TokenStorage): Promise<string | null> {
   if (!useSession.getState().hasBiometricLogin) return tokenStorage.readToken();
   const result = await unlockToken();
   return result.status === 'unlocked' ? result.token : null;
+}
+
+/** Continues as a guest, but keeps the protected token and the member's alarms for a later unlock. */
+async function lockSession() {
+  useSession.setState({ user: null });
+  await clearAccountData();
 }
 
 /** Resolves once the stored session is loaded. */
@@ -22,10 +28,7 @@ export async function restoreSession() {
   if (tokenStorage && useSession.getState().user) {
     const token = await readStoredToken(tokenStorage);
     setBearerToken(token);
-    if (token === null) {
-      useSession.setState({ user: null });
-      await clearAccountData();
-    }
+    if (token === null) await (useSession.getState().hasBiometricLogin ? lockSession() : endSession());
   }
   useSession.setState({ isRestoring: !tokenStorage && !useSession.getState().user });
 }

@@ -10,6 +10,7 @@ import {
   createAccountStore,
   enableBiometricLogin,
   endSession,
+  onSessionEnd,
   refreshSession,
   startSession,
   unlockSession,
@@ -113,6 +114,15 @@ describe('biometric login', () => {
     await restartAndCancelPrompt();
     mockServer({ 'GET /api/session': () => createReply({ user: null }) });
     expect(await unlockSession()).toBe('expired');
+  });
+
+  test("runs sign-out's clean-up when the enrolled fingerprints change", async () => {
+    const cleanUp = jest.fn();
+    const unsubscribe = onSessionEnd(cleanUp);
+    await getDeviceServices().biometrics.removeToken();
+    await restartApp();
+    unsubscribe();
+    expect(cleanUp).toHaveBeenCalledTimes(1);
   });
 
   test('turns off when the enrolled fingerprints change', async () => {
