@@ -83,7 +83,7 @@ export function ProductStrip({ streamId, products, pinnedProductId, onOpenProduc
   const { startPurchase, purchaseSheet } = usePurchase({ checkoutRoute: 'CheckoutSheet' });
   const isPinned = (product: ProductCardData) => product.id === pinnedProductId;
   useEffect(() => {
-    stripRef.current?.scrollTo({ x: 0 });
+    stripRef.current?.scrollTo({ x: 0, animated: false });
   }, [pinnedProductId]);
 
   return (
