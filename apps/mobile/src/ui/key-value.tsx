@@ -17,24 +17,18 @@ interface KeyValueProps {
 }
 
 export function KeyValue({ label, value, color, strong, trailing }: KeyValueProps) {
+  const canWrap = value.length <= MAX_UNBROKEN_LENGTH;
   return (
     <Row gap={8}>
-      <Row
-        flex
-        accessible
-        wrap={value.length <= MAX_UNBROKEN_LENGTH}
-        align="baseline"
-        style={{ columnGap: 16 }}
-      >
-        <Text bold={strong} color={strong ? 'text' : 'textMuted'} style={{ maxWidth: '55%', flexShrink: 0 }}>
+      <Row flex accessible wrap={canWrap} align="baseline" style={{ columnGap: 16 }}>
+        <Text
+          bold={strong}
+          color={strong ? 'text' : 'textMuted'}
+          style={{ maxWidth: canWrap ? '100%' : '55%', flexShrink: 0 }}
+        >
           {label}
         </Text>
-        <Text
-          style={{ flexGrow: 1, minWidth: 0 }}
-          variant={strong ? 'title' : 'body'}
-          color={color}
-          align="right"
-        >
+        <Text style={{ flexGrow: 1 }} variant={strong ? 'title' : 'body'} color={color} align="right">
           {value}
         </Text>
       </Row>

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Icon, type IconComponent } from './icon';
-import { Stack } from './layout';
+import { Row, Stack } from './layout';
 import { Pressable } from './pressable';
 import { Text } from './text';
 import type { ColorName } from './theme';
@@ -10,6 +10,8 @@ const rowLayout = { direction: 'row', gap: 12, paddingY: 8, style: { minHeight: 
 
 interface ListRowProps {
   title: string;
+  /** Follows the title, and wraps below it, so that the description keeps its width. */
+  badge?: ReactNode;
   description?: string;
   /** Muted text before the chevron, such as the current setting. */
   value?: string;
@@ -23,6 +25,7 @@ interface ListRowProps {
 
 export function ListRow({
   title,
+  badge,
   description,
   value,
   icon,
@@ -36,7 +39,10 @@ export function ListRow({
       {icon && <Icon icon={icon} size={22} color={color ?? 'textMuted'} />}
       {leading}
       <Stack flex gap={2}>
-        <Text color={color}>{title}</Text>
+        <Row wrap justify="space-between" gap={4}>
+          <Text color={color}>{title}</Text>
+          {badge}
+        </Row>
         {description !== undefined && (
           <Text variant="caption" color="textMuted">
             {description}

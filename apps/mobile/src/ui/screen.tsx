@@ -19,6 +19,8 @@ import { usePullToRefresh } from './use-pull-to-refresh';
 interface ScreenProps {
   /** Shown in the header and as the browser's document title. */
   title: string;
+  /** Keeps `actions` beside a long title, such as a product's. */
+  truncateTitle?: boolean;
   /** Replaces the title in the header, as a logo or a search field does. */
   headerContent?: ReactNode;
   actions?: ReactNode;
@@ -40,6 +42,7 @@ interface ScreenProps {
 
 export function Screen({
   title,
+  truncateTitle,
   headerContent,
   actions,
   hideHeader,
@@ -84,7 +87,12 @@ export function Screen({
         style={[!wide && styles.column, { paddingTop: insets.top, paddingBottom: bottomInset }]}
       >
         {!hideHeader && (
-          <Header title={title} actions={actions} onBack={hasBack ? (onBack ?? goBack) : undefined}>
+          <Header
+            title={title}
+            truncateTitle={truncateTitle}
+            actions={actions}
+            onBack={hasBack ? (onBack ?? goBack) : undefined}
+          >
             {headerContent}
           </Header>
         )}

@@ -50,6 +50,8 @@ export function Text({
     color: colors[color],
     textAlign: align,
     flexShrink: 1,
+    // Yoga's default. A browser would otherwise let a long word, such as a URL, overflow its Row.
+    minWidth: 0,
     ...(flex && { flex: 1 }),
     ...(tabular && { fontVariant: ['tabular-nums'] }),
     ...(strike && { textDecorationLine: 'line-through' }),

@@ -13,6 +13,9 @@ import { useBroadcastStrings } from './strings';
 import { useAiringTime } from './use-airing-time';
 import { useScheduleClock } from './use-schedule-clock';
 
+/** The alarm button moves to a second line rather than leave less than this. */
+const MIN_NOTICE_WIDTH = 190;
+
 /** Says when a product aired or will air. `refetch` runs as the broadcast starts and ends. */
 export function AiringNotice({ airing, refetch }: { airing: Airing; refetch: () => unknown }) {
   const t = useBroadcastStrings();
@@ -21,9 +24,8 @@ export function AiringNotice({ airing, refetch }: { airing: Airing; refetch: () 
   const now = useScheduleClock([airing], refetch);
   const status = getBroadcastStatus(airing, now);
   return (
-    <Row gap={8} align="stretch">
+    <Row wrap gap={8} align="stretch">
       <Pressable
-        flex
         role="link"
         direction="row"
         gap={8}
@@ -32,7 +34,7 @@ export function AiringNotice({ airing, refetch }: { airing: Airing; refetch: () 
         radius="medium"
         background="surface"
         onPress={() => navigation.navigate('Broadcast', { broadcastId: airing.id })}
-        style={{ minHeight: TOUCH_TARGET }}
+        style={{ flexGrow: 1, flexBasis: MIN_NOTICE_WIDTH, minHeight: TOUCH_TARGET }}
       >
         {status === 'onAir' ? (
           <Badge tone="sale" label={t('status.onAir')} />

@@ -50,7 +50,7 @@ export const useChatStrings = defineStrings('chat', {
     message: 'Message',
     attachment: 'Attachment',
     attachOrder: 'Attach an order',
-    newChatPlaceholder: 'Start a new chat',
+    newChatPlaceholder: 'New chat',
     queuePosition: 'Waiting for a consultant. You are number {{position}} in the queue.',
     closedNow: "We're closed right now",
     afterHours: "Our consultants are away. We'll reply in order once we open, and notify you.",

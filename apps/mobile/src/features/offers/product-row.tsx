@@ -7,6 +7,8 @@ import { ProductPicture } from './product-picture';
 
 const PICTURE_WIDTH = 112;
 const COMPACT_PICTURE_WIDTH = 76;
+/** `trailing` moves to a second line rather than leave the link less than this, which would split a price. */
+const MIN_LINK_WIDTH = 200;
 
 interface ProductRowProps extends ProductLinkProps {
   /** Keeps one line of the title, the sale price and the shipping fee. */
@@ -17,8 +19,14 @@ interface ProductRowProps extends ProductLinkProps {
 
 export function ProductRow({ compact, trailing, ...linkProps }: ProductRowProps) {
   return (
-    <Row gap={8}>
-      <ProductLink {...linkProps} flex direction="row" align="flex-start" gap={12}>
+    <Row wrap justify="flex-end" gap={8}>
+      <ProductLink
+        {...linkProps}
+        direction="row"
+        align="flex-start"
+        gap={12}
+        style={{ flexGrow: 1, flexBasis: MIN_LINK_WIDTH }}
+      >
         <ProductPicture product={linkProps.product} width={compact ? COMPACT_PICTURE_WIDTH : PICTURE_WIDTH} />
         <Stack flex>
           <ProductFacts product={linkProps.product} compact={compact} />

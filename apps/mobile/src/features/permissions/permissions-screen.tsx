@@ -8,7 +8,7 @@ import { usePermission, type PermissionName } from '../../platform/device';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
 import type { IconComponent } from '../../ui/icon';
-import { Divider, Stack } from '../../ui/layout';
+import { Divider } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -30,13 +30,7 @@ function PermissionRow({ name, icon }: { name: PermissionName; icon: IconCompone
       icon={icon}
       title={t(`${name}.name`)}
       description={t(`${name}.reason`)}
-      trailing={
-        state && (
-          <Stack>
-            <Badge label={t(`state.${state}`)} tone={tonesByState[state]} />
-          </Stack>
-        )
-      }
+      badge={state && <Badge label={t(`state.${state}`)} tone={tonesByState[state]} />}
     />
   );
 }

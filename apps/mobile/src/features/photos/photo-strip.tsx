@@ -10,14 +10,14 @@ import { usePhotoStrings } from './strings';
 interface PhotoStripProps {
   photoIds: readonly string[];
   isPrivate?: boolean;
-  /** The side of a thumbnail in points. */
+  /** The side of a thumbnail in points. Three of the default size fit a 320-point screen. */
   size?: number;
   /** Scrolls sideways within its own gutters instead of wrapping. */
   scroll?: boolean;
 }
 
 /** Thumbnails that open the full-screen viewer. */
-export function PhotoStrip({ photoIds, isPrivate = false, size = 104, scroll = false }: PhotoStripProps) {
+export function PhotoStrip({ photoIds, isPrivate = false, size = 90, scroll = false }: PhotoStripProps) {
   const t = usePhotoStrings();
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   if (photoIds.length === 0) return null;

@@ -44,6 +44,7 @@ export default function ProductScreen({ route }: ScreenProps<'Product'>) {
   return (
     <Screen
       title={product?.offer.title ?? t('title')}
+      truncateTitle
       onRefresh={productQuery.refetch}
       actions={
         <>
