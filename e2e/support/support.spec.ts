@@ -1,4 +1,5 @@
 import { createUser } from '@mall/dev-server/fixtures/users';
+import { findViolations } from './accessibility.ts';
 import { expect, setPermissions, signIn, test } from './index.ts';
 
 async function fetchSessionUser(page) {
@@ -29,4 +30,10 @@ test('setting permissions keeps the dev panel hidden', async ({ page }) => {
 
   const stored = await page.evaluate(() => JSON.parse(localStorage.getItem('dev-device')));
   expect(stored.state).toEqual({ isPanelHidden: true, permissions: { camera: 'denied' } });
+});
+
+test('findViolations reports text with too little contrast', async ({ page }) => {
+  await page.setContent('<p style="color: #ccc">Pale text</p>');
+
+  expect(await findViolations(page)).toContainEqual(expect.objectContaining({ rule: 'color-contrast' }));
 });
