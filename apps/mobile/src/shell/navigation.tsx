@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState } from 'react';
 import { navigationRef } from '../platform/navigation';
+import { useSession } from '../platform/session';
 import { useTheme } from '../ui/theme';
 import { createLinking } from './linking';
 import { Overlays } from './overlays';
@@ -42,9 +43,19 @@ function useNavigationTheme() {
   }, [colors, isDark]);
 }
 
-function preloadScreens() {
+/** Evaluating a screen's modules blocks several frames, so a guest loads only the screens that admit guests. */
+function preloadScreens(isSignedIn: boolean) {
+  const routes = stackRoutes.filter(({ preload, access }) => preload && (isSignedIn || access === 'guest'));
   // A screen that fails to load here is downloaded again when it opens.
-  void Promise.allSettled(stackRoutes.filter((route) => route.preload).map((route) => route.load()));
+  void Promise.allSettled(routes.map((route) => route.load()));
+}
+
+function usePreloadScreens() {
+  const isSignedIn = useSession((session) => session.user !== null);
+  useEffect(() => {
+    const timer = setTimeout(() => preloadScreens(isSignedIn), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isSignedIn]);
 }
 
 export function Navigation() {
@@ -52,11 +63,7 @@ export function Navigation() {
   const theme = useNavigationTheme();
   const [linking] = useState(createLinking);
   const [isReady, setIsReady] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(preloadScreens, PRELOAD_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  usePreloadScreens();
 
   function formatDocumentTitle(options?: { title?: string }) {
     const appName = t('appName');

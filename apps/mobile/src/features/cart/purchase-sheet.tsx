@@ -76,7 +76,7 @@ function OptionChooser({ offer, action, onChoose }: OptionChooserProps) {
         <Picture path={offer.image} width={56} />
         <Stack flex gap={4}>
           <Text numberOfLines={2}>{offer.title}</Text>
-          <DeliveryEstimate product={offer} />
+          <DeliveryEstimate shippingType={offer.shippingType} deliveryDate={offer.deliveryDate} />
         </Stack>
       </Row>
       <Row gap={8}>

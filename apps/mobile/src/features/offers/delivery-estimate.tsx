@@ -1,4 +1,5 @@
 import Zap from 'lucide-react-native/icons/zap';
+import { memo } from 'react';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/text';
@@ -11,16 +12,16 @@ export function FastShipBadge() {
   return <Badge tone="brand" icon={Zap} label={t('fastShip')} />;
 }
 
-export function DeliveryEstimate({
-  product,
-}: {
-  product: Pick<ProductCardData, 'shippingType' | 'deliveryDate'>;
-}) {
+/** Memoised, because a recycled card's next product often has the same estimate. */
+export const DeliveryEstimate = memo(function DeliveryEstimate({
+  shippingType,
+  deliveryDate,
+}: Pick<ProductCardData, 'shippingType' | 'deliveryDate'>) {
   const { describeArrival } = useOfferText();
   return (
     <Row wrap gap={4}>
-      {product.shippingType === 'fast' && <FastShipBadge />}
-      <Text variant="small">{describeArrival(product.deliveryDate)}</Text>
+      {shippingType === 'fast' && <FastShipBadge />}
+      <Text variant="small">{describeArrival(deliveryDate)}</Text>
     </Row>
   );
-}
+});

@@ -97,7 +97,9 @@ export function ProductFacts({ product, compact }: ProductFactsProps) {
         <SalePrice product={product} compact={compact} />
         {!compact && <MaxBenefitPrice product={product} />}
       </Stack>
-      {!compact && !product.isSoldOut && <DeliveryEstimate product={product} />}
+      {!compact && !product.isSoldOut && (
+        <DeliveryEstimate shippingType={product.shippingType} deliveryDate={product.deliveryDate} />
+      )}
       <Row wrap style={styles.inline}>
         <Text variant="small" color="textMuted">
           {describeShippingFee(product.shippingFee)}

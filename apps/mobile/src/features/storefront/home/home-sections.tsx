@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Divider } from '../../../ui/layout';
 import { Section } from '../../../ui/section';
 import { HomeBroadcasts } from '../../broadcasts/home-broadcasts';
@@ -8,8 +9,13 @@ import { BannerCarousel } from './banner-carousel';
 import type { HomeSectionData } from './queries';
 import { useHomeStrings } from './strings';
 
-/** Everything above the grid of deals. */
-export function HomeSections({ sections, refetch }: { sections: HomeSectionData; refetch: () => unknown }) {
+interface HomeSectionsProps {
+  sections: HomeSectionData;
+  refetch: () => unknown;
+}
+
+/** Everything above the grid of deals. Memoised, because Home renders twice for each page of the grid. */
+export const HomeSections = memo(function HomeSections({ sections, refetch }: HomeSectionsProps) {
   const t = useHomeStrings();
   return (
     <>
@@ -24,4 +30,4 @@ export function HomeSections({ sections, refetch }: { sections: HomeSectionData;
       <Section title={t('deals')} description={t('dealsDescription')} />
     </>
   );
-}
+});

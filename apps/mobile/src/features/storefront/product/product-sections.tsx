@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { Divider } from '../../../ui/layout';
 import { Section } from '../../../ui/section';
 import { AiringNotice } from '../../broadcasts/airing-notice';
@@ -20,8 +21,29 @@ interface ProductSectionsProps {
   refetch: () => unknown;
 }
 
-export function ProductSections({ product, refetch }: ProductSectionsProps) {
+const LowerSections = memo(function LowerSections({ product }: { product: ProductDetail }) {
   const translateSeller = useSellerStrings();
+  return (
+    <>
+      <Divider band />
+      <DescriptionSection product={product} />
+      <Divider band />
+      <ReviewsSection productId={product.offer.id} />
+      <Divider band />
+      <SupportLinks subject={{ productId: product.offer.id }} />
+      <Divider band />
+      <Section title={translateSeller('title')}>
+        <SellerDetails seller={product.seller} />
+      </Section>
+      <Divider band />
+      <ReturnsSection />
+    </>
+  );
+});
+
+export function ProductSections({ product, refetch }: ProductSectionsProps) {
+  // The lower sections start off screen, so they render in the background after the first paint.
+  const showsLowerSections = useDeferredValue(true, false);
   const { offer } = product;
 
   return (
@@ -37,18 +59,7 @@ export function ProductSections({ product, refetch }: ProductSectionsProps) {
           <ClaimTicket key={coupon.id} coupon={coupon} onClaimed={refetch} />
         ))}
       </Section>
-      <Divider band />
-      <DescriptionSection product={product} />
-      <Divider band />
-      <ReviewsSection productId={offer.id} />
-      <Divider band />
-      <SupportLinks subject={{ productId: offer.id }} />
-      <Divider band />
-      <Section title={translateSeller('title')}>
-        <SellerDetails seller={product.seller} />
-      </Section>
-      <Divider band />
-      <ReturnsSection />
+      {showsLowerSections && <LowerSections product={product} />}
     </>
   );
 }
