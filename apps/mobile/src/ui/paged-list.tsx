@@ -35,6 +35,8 @@ interface PagedListProps<Item> {
   /** Removes the gutters beside the items. */
   bleed?: boolean;
   estimatedRowHeight?: number;
+  /** Reuses the views of rows that scroll away. An item's local state would carry over to the next item. */
+  recycleItems?: boolean;
 }
 
 function splitIntoRows<Item>(items: Item[], columns: number): Item[][] {
@@ -77,6 +79,7 @@ export function PagedList<Item>({
   dividers,
   bleed,
   estimatedRowHeight = columns > 1 ? 340 : 96,
+  recycleItems = false,
 }: PagedListProps<Item>) {
   const refreshProps = usePullToRefresh(query.refetch);
   const pages = query.data?.pages;
@@ -114,7 +117,7 @@ export function PagedList<Item>({
       keyExtractor={(row) => row.map(getKey).join()}
       // Rows are memoised, so state that `renderItem` closes over must invalidate them.
       extraData={renderItem}
-      recycleItems={false}
+      recycleItems={recycleItems}
       estimatedItemSize={estimatedRowHeight}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}

@@ -19,6 +19,7 @@ export function ProductGrid(props: ProductGridProps) {
       {...props}
       columns={2}
       estimatedRowHeight={400}
+      recycleItems
       getKey={(product) => product.id}
       renderItem={renderProduct}
     />
