@@ -193,3 +193,21 @@ test('an approval whose reply the gateway loses completes with one charge', asyn
   await expectOrderComplete(page);
   expect(await server.gateway.listCharges()).toMatchObject([{ amountWon: 50_000 }]);
 });
+
+test('an overloaded server shows a short wait, and Pay is sent again with the same key', async ({ page, server }) => {
+  await signInWithAddress(page, server);
+  await openCheckout(page, await createProduct(server.context));
+  const sentKeys = [];
+  await page.route('**/api/orders', (route) => {
+    sentKeys.push(route.request().headers()['idempotency-key']);
+    if (sentKeys.length > 1) return route.continue();
+    const json = { code: 'overloaded', message: 'Overloaded' };
+    return route.fulfill({ status: 503, headers: { 'retry-after': '3' }, json });
+  });
+
+  await getButton(page, 'Pay 50,000 won').click();
+  await expect(page.getByRole('alert')).toContainText('Please wait a moment');
+  await expect(getButton(page, 'Approve')).toBeVisible();
+
+  expect(sentKeys).toEqual([expect.any(String), sentKeys[0]]);
+});

@@ -7,8 +7,8 @@ import type { DeviceServices } from '../platform/device';
 import { StringsProvider, useLanguage } from '../platform/i18n';
 import { queryClient } from '../platform/query/query-client';
 import { UiProvider } from '../ui/ui-provider';
+import { ConnectionBanner } from './connection-banner';
 import { Navigation } from './navigation';
-import { OfflineBanner } from './offline-banner';
 import { startApp } from './start-app';
 
 void SplashScreen.preventAutoHideAsync();
@@ -40,7 +40,7 @@ export function App({ services, apiUrl, children }: AppProps) {
       <SafeAreaProvider onLayout={SplashScreen.hide}>
         <StringsProvider>
           <UiProvider>
-            <OfflineBanner />
+            <ConnectionBanner />
             {/* Measures again below the banner, so that screens do not add the top inset twice. */}
             <SafeAreaProvider>
               <Navigation />

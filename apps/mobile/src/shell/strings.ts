@@ -4,6 +4,7 @@ export const useShellStrings = defineStrings('shell', {
   ko: {
     appName: '온샵',
     tabs: { Home: '홈', Tv: 'TV', Live: '라이브', Search: '검색', My: '마이' },
+    busy: '접속자가 많아요. 잠시만 기다려 주세요.',
     offline: '오프라인이에요. 저장된 내용만 볼 수 있어요.',
     loading: '불러오는 중',
     goHome: '홈으로 가기',
@@ -15,6 +16,7 @@ export const useShellStrings = defineStrings('shell', {
   en: {
     appName: 'OnShop',
     tabs: { Home: 'Home', Tv: 'TV', Live: 'Live', Search: 'Search', My: 'My' },
+    busy: "It's busy right now. Please wait a moment.",
     offline: "You're offline. Showing saved content.",
     loading: 'Loading',
     goHome: 'Go to Home',

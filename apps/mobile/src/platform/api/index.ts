@@ -9,3 +9,4 @@ export { useIsOnline } from './online-state';
 export type { ApiBody, ApiQuery, ApiResponse } from './operation-types';
 export { sendLongRequest } from './send-request';
 export { getServerNow, useServerNow } from './server-clock';
+export { useIsWaitingForServer } from './overload';

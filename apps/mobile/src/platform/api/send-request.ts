@@ -1,11 +1,12 @@
 import type { ErrorBody } from '@mall/core/contract/errors';
-import { getOverloadRetryDelayMs, MAX_OVERLOAD_RETRIES } from '@mall/core/overload-retry';
+import { MAX_OVERLOAD_RETRIES } from '@mall/core/overload-retry';
 import { onlineManager } from '@tanstack/react-query';
 import { createEmitter } from '../create-emitter';
 import { ApiError } from './api-error';
 import { getAuthorizationHeaders } from './connection';
 import { probeServer } from './online-state';
 import { syncServerClock } from './server-clock';
+import { isOverloaded, waitForRetry } from './overload';
 
 const READ_TIMEOUT_MS = 15_000;
 /** Writes include photo uploads and payments that wait for a gateway. */
@@ -27,15 +28,6 @@ async function fetchOnce(request: Request, timeoutMs: number): Promise<Response>
     if (!request.signal.aborted) void probeServer();
     throw createNetworkError(error);
   }
-}
-
-function isOverloaded(response: Response): boolean {
-  return response.status === 503 && response.headers.has('retry-after');
-}
-
-function waitForRetry(response: Response): Promise<void> {
-  const delayMs = getOverloadRetryDelayMs(Number(response.headers.get('retry-after')));
-  return new Promise((resolve) => setTimeout(resolve, delayMs));
 }
 
 export function isErrorBody(body: unknown): body is ErrorBody {
