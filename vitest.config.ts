@@ -11,6 +11,8 @@ export default defineConfig({
     globalSetup: 'dev/server/src/testing/template-database.ts',
     setupFiles: ['vitest.setup.ts'],
     maxWorkers: Math.min(availableParallelism(), MAX_WORKERS),
+    // Files share their worker's modules, so the server is imported once. Its state belongs to each server.
+    isolate: false,
     // Generous, so that a loaded machine is slow rather than flaky.
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -1,8 +1,8 @@
-import { networkInterfaces } from 'node:os';
-import { expect, test, vi } from 'vitest';
+import os from 'node:os';
+import { afterEach, expect, test, vi } from 'vitest';
 import { readDevOptions } from './dev-options.ts';
 
-vi.mock('node:os', { spy: true });
+afterEach(() => vi.restoreAllMocks());
 
 const loopback = { family: 'IPv4', internal: true, address: '127.0.0.1' };
 const wifi = { family: 'IPv4', internal: false, address: '192.0.2.7' };
@@ -23,13 +23,13 @@ test.each(['http', '0', '80.5', '70000'])('APP_PORT=%s is answered with the vali
 });
 
 test('with --lan, links in messages use the address that a phone can reach', () => {
-  networkInterfaces.mockReturnValue({ lo: [loopback], wlan0: [wifi] });
+  vi.spyOn(os, 'networkInterfaces').mockReturnValue({ lo: [loopback], wlan0: [wifi] });
 
   expect(readDevOptions({}, true).serverEnvironment.PUBLIC_URL).toBe('http://192.0.2.7:8081');
 });
 
 test('--lan without a network says so', () => {
-  networkInterfaces.mockReturnValue({ lo: [loopback] });
+  vi.spyOn(os, 'networkInterfaces').mockReturnValue({ lo: [loopback] });
 
   expect(() => readDevOptions({}, true)).toThrow('This machine has no network address');
 });

@@ -1,4 +1,4 @@
-import { homedir, networkInterfaces } from 'node:os';
+import os from 'node:os';
 import path from 'node:path';
 import { z } from 'zod';
 import { getDatabaseName, resolveDatabaseUrl } from '../databases.ts';
@@ -22,7 +22,7 @@ const environmentSchema = z.object({
 });
 
 function listLanAddresses(): string[] {
-  const addresses = Object.values(networkInterfaces())
+  const addresses = Object.values(os.networkInterfaces())
     .flatMap((assignments = []) => assignments)
     .filter(({ family, internal }) => family === 'IPv4' && !internal)
     .map(({ address }) => address);
@@ -49,7 +49,7 @@ export function readDevOptions(environment: Record<string, string | undefined>, 
     PUBLIC_URL: lanAppUrls[0] ?? appUrl,
     EXTRA_ORIGINS: [appUrl, `http://127.0.0.1:${appPort}`, ...lanAppUrls].join(','),
     // Rows refer to these files, so like the database they must outlive a clone of the repository.
-    MEDIA_DIRECTORY: path.join(homedir(), '.onshop-dev', getDatabaseName(DATABASE_URL)),
+    MEDIA_DIRECTORY: path.join(os.homedir(), '.onshop-dev', getDatabaseName(DATABASE_URL)),
     LOG_LEVEL: 'warn',
     ...environment,
     DATABASE_URL,
