@@ -1,9 +1,11 @@
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, beforeEach, expect, test, vi } from 'vitest';
 import { createSolapiSmsSender } from './sms.ts';
 
 // SOLAPI's own SDK runs, and sends through the global fetch.
 const fetchMock = vi.fn();
-vi.stubGlobal('fetch', fetchMock);
+beforeEach(() => {
+  vi.stubGlobal('fetch', fetchMock);
+});
 afterAll(() => vi.unstubAllGlobals());
 
 const MESSAGE = { to: '01000000001', text: '[온샵] 인증번호는 123456입니다.' };
