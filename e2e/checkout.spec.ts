@@ -194,7 +194,10 @@ test('an approval whose reply the gateway loses completes with one charge', asyn
   expect(await server.gateway.listCharges()).toMatchObject([{ amountWon: 50_000 }]);
 });
 
-test('an overloaded server shows a short wait, and Pay is sent again with the same key', async ({ page, server }) => {
+test('an overloaded server shows a short wait, and Pay is sent again with the same key', async ({
+  page,
+  server,
+}) => {
   await signInWithAddress(page, server);
   await openCheckout(page, await createProduct(server.context));
   const sentKeys = [];
