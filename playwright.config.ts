@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { getLaunchOptions, PHONE_OPTIONS } from './e2e/support/chromium.ts';
 
@@ -7,7 +8,7 @@ export default defineConfig({
   globalSetup: ['./e2e/support/export-dev-app.ts', './dev/server/src/testing/template-database.ts'],
   fullyParallel: true,
   // Each test holds a connection pool, and PostgreSQL allows 100 connections by default.
-  workers: 2,
+  workers: Math.min(availableParallelism(), 3),
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',

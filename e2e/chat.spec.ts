@@ -60,6 +60,8 @@ test('a member and a consultant talk from two browsers', async ({ page, server, 
   await expect(page.getByText('Sujin joined the chat')).toBeVisible();
   await expect(page.getByText(/^Read ·/)).toBeVisible();
 
+  // Until the composer shows, the only button of this name is the side menu's.
+  await expect(getMessageField(staffPage)).toBeVisible();
   await staffPage.getByRole('button', { name: 'Saved replies' }).last().click();
   await staffPage.getByRole('button', { name: /Greeting/ }).click();
   await getMessageField(staffPage).press('End');
