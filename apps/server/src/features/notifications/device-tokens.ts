@@ -26,11 +26,9 @@ export async function registerDevice(context: Context, viewer: Viewer) {
       deliveredSequence: selectLastSequence(viewer.id, now),
     })
     .onConflict((conflict) =>
-      conflict
-        .column('sessionId')
-        .doUpdateSet({
-          deliveredSequence: sql`greatest(device_tokens.delivered_sequence, ${lastExpiredSequence})`,
-        }),
+      conflict.column('sessionId').doUpdateSet({
+        deliveredSequence: sql`greatest(device_tokens.delivered_sequence, ${lastExpiredSequence})`,
+      }),
     )
     .returning(['token', 'deliveredSequence'])
     .executeTakeFirstOrThrow();
