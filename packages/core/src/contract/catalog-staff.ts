@@ -133,7 +133,7 @@ export const staffProductSchema = versionedRecordSchema.extend({
   status: productStatusSchema,
   perMemberLimit: z.int().nullable(),
   options: z.array(z.object({ id: z.string(), label: z.string(), extraPrice: z.int(), stock: z.int() })),
-  stock: z.int().describe('Of all its options together, where it has any'),
+  stock: z.int().describe('The sum over its options, if it has options'),
 });
 
 export const stockAdjustmentInputSchema = z.object({

@@ -7243,7 +7243,7 @@ export interface operations {
                             extraPrice: number;
                             stock: number;
                         }[];
-                        /** @description Of all its options together, where it has any */
+                        /** @description The sum over its options, if it has options */
                         stock: number;
                     };
                 };
@@ -7369,7 +7369,7 @@ export interface operations {
                             extraPrice: number;
                             stock: number;
                         }[];
-                        /** @description Of all its options together, where it has any */
+                        /** @description The sum over its options, if it has options */
                         stock: number;
                     };
                 };
@@ -7416,7 +7416,7 @@ export interface operations {
                             extraPrice: number;
                             stock: number;
                         }[];
-                        /** @description Of all its options together, where it has any */
+                        /** @description The sum over its options, if it has options */
                         stock: number;
                     };
                 };
@@ -7505,7 +7505,7 @@ export interface operations {
                             extraPrice: number;
                             stock: number;
                         }[];
-                        /** @description Of all its options together, where it has any */
+                        /** @description The sum over its options, if it has options */
                         stock: number;
                     };
                 };

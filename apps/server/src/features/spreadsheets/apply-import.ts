@@ -8,6 +8,7 @@ import { ApiError } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
 import { isConstraintViolation } from '../../platform/database/expressions.ts';
 import type { SpreadsheetImports } from '../../platform/database/tables.generated.ts';
+import { preferIndexScans } from '../../platform/database/prefer-index-scans.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { defineJob } from '../../platform/jobs/define-job.ts';
 import { planBatch } from './importers/plan-batch.ts';
@@ -62,6 +63,7 @@ async function writeBatches(
   await sql`select pg_advisory_xact_lock(hashtextextended(${importId}, 0))`.execute(tx.db);
   const { kind, status, fileName, rowCount, report: previewReport } = await getImport(tx, importId);
   if (status !== 'applying') return;
+  await preferIndexScans(tx);
 
   const skippedCount = previewReport.outcomeCounts.skipped ?? 0;
   let report = createReport(skippedCount);
