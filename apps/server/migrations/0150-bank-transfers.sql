@@ -43,6 +43,8 @@ create table deposits (
 create index deposits_by_attempt on deposits (attempt_id);
 create unique index deposits_matched_once on deposits (attempt_id) where outcome = 'matched';
 create index deposits_unmatched on deposits (resolution, recorded_at, id) where outcome <> 'matched';
+-- Matched deposits have no resolution either, so by each column alone the few open ones seem too many for that index.
+create statistics deposits_outcome_resolution (mcv) on outcome, resolution from deposits;
 
 -- Which sources have reported a deposit, and the time that each gave.
 create table deposit_reports (
