@@ -43,7 +43,7 @@ function listRoutes() {
       pattern: pattern === CONSOLE_PATH ? 'staff' : pattern,
       role,
     })),
-    ...sections.map(([, name]) => ({ pattern: `staff/${name}`, role: 'merchandiser' })),
+    ...sections.map(([, name = '']) => ({ pattern: `staff/${name}`, role: 'merchandiser' })),
     ...ROUTE_VARIANTS,
   ];
 }
