@@ -59,6 +59,9 @@ export default defineConfig(
   },
   {
     files: ['{apps/mobile,dev/app}/**/*.js'],
-    languageOptions: { sourceType: 'commonjs', globals: { process: 'readonly', URL: 'readonly' } },
+    languageOptions: {
+      sourceType: 'commonjs',
+      globals: { __dirname: 'readonly', process: 'readonly', Request: 'readonly', URL: 'readonly' },
+    },
   },
 );

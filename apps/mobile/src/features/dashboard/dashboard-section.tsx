@@ -53,7 +53,6 @@ function DashboardPanels({ days, coupons, lowStock }: Dashboard) {
 }
 
 export default function DashboardSection() {
-  const t = useDashboardStrings();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const query = useDashboard(dayCount);
   return (
