@@ -3,6 +3,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { Button } from './button';
 import { Divider, Row, Stack } from './layout';
+import { listKeyboardProps } from './list-keyboard-props';
 import { QueryView, type QueryState } from './query-view';
 import { SkeletonList } from './skeleton';
 import { useUiStrings } from './strings';
@@ -121,7 +122,7 @@ export function PagedList<Item>({
       estimatedItemSize={estimatedRowHeight}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
-      keyboardShouldPersistTaps="handled"
+      {...listKeyboardProps}
       style={{ flex: 1 }}
       {...refreshProps}
       ListHeaderComponent={header}

@@ -3,6 +3,7 @@ import type { ChatMessageJson } from '@mall/core/contract/chat';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useFormat } from '../../ui/format';
 import { Stack } from '../../ui/layout';
+import { listKeyboardProps } from '../../ui/list-keyboard-props';
 import { Text } from '../../ui/text';
 import { GUTTER } from '../../ui/tokens';
 import { CenteredNote, MessageRow, QueuedMessageRow } from './message-rows';
@@ -93,7 +94,7 @@ export function MessageList({ view, showsQueue = true, empty, onOpenOrder }: Mes
           initialScrollAtEnd
           maintainScrollAtEnd
           maintainScrollAtEndThreshold={0.5}
-          keyboardShouldPersistTaps="handled"
+          {...listKeyboardProps}
           tabIndex={0}
           style={{ flex: 1 }}
         />
