@@ -36,6 +36,12 @@ describe('schedule', () => {
     ]);
   });
 
+  test("an upcoming broadcast's card counts delivery from its start", async () => {
+    await createBroadcast(context, { productIds, startsInMinutes: 3 * 24 * 60 });
+    const [broadcast] = (await requestSchedule('2027-01-14', '2027-01-15')).json().broadcasts;
+    expect(broadcast.products[0].deliveryDate).toBe('2027-01-15');
+  });
+
   test('a broadcast that spans midnight is on both days', async () => {
     await createBroadcast(context, { productIds, startsInMinutes: 9.5 * 60 });
     expect((await requestSchedule('2027-01-11', '2027-01-12')).json().broadcasts).toHaveLength(1);

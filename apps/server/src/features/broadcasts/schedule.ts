@@ -6,6 +6,7 @@ import {
   type TimeSlot,
 } from '@mall/core/broadcasts/schedule';
 import type { Schedule, ScheduleQuery } from '@mall/core/contract/broadcasts';
+import { getDeliveryDate } from '@mall/core/delivery/delivery-date';
 import { addDuration, DAY_MS, MINUTE_MS } from '@mall/core/time/durations';
 import { addDays, countDaysBetween, getKstDay } from '@mall/core/time/kst';
 import { range, uniq, uniqBy } from 'es-toolkit';
@@ -14,6 +15,7 @@ import { defineCache } from '../../platform/cluster/cache.ts';
 import type { Context } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/expressions.ts';
 import type { Shopper } from '../coupons/viewer-coupons.ts';
+import { getHolidays } from '../delivery/holidays.ts';
 import { getProductCards } from '../offers/product-cards.ts';
 import { productSummariesCache } from '../offers/product-summaries.ts';
 import { listOverlappingBroadcasts, selectBroadcasts, type BroadcastRow } from './broadcast-queries.ts';
@@ -55,12 +57,26 @@ async function listCachedBroadcasts(context: Context, period: TimeSlot<Date>): P
 }
 
 async function buildSchedule(context: Context, viewer: Shopper, rows: BroadcastRow[]): Promise<Schedule> {
-  const cards = await getProductCards(context, viewer, uniq(rows.flatMap((row) => row.productIds)));
+  const productIds = uniq(rows.flatMap((row) => row.productIds));
+  const cards = await getProductCards(context, viewer, productIds);
   const cardsById = new Map(cards.map((card) => [card.id, card]));
+  const summaries = await productSummariesCache.getMany(context, productIds);
+  const summariesById = new Map(summaries.map((summary) => [summary.id, summary]));
+  const holidays = await getHolidays(context);
+  const now = context.clock.now();
+
+  function findCard(productId: string, startsAt: Date) {
+    const card = cardsById.get(productId);
+    const summary = summariesById.get(productId);
+    if (!card || !summary || startsAt <= now) return card;
+    // A pre-order's delivery counts from the broadcast's start.
+    return { ...card, deliveryDate: getDeliveryDate(summary, startsAt, holidays) };
+  }
+
   return {
     broadcasts: rows.map((row) => ({
       ...row,
-      products: row.productIds.flatMap((id) => cardsById.get(id) ?? []),
+      products: row.productIds.flatMap((id) => findCard(id, row.startsAt) ?? []),
     })),
     streamUrls: await streamUrlsCache.get(context),
   };
