@@ -52,7 +52,7 @@ function BroadcastCard({ broadcast, status }: { broadcast: Broadcast; status: 'e
     <Stack gap={8} style={{ width: CARD_WIDTH }}>
       <Text variant="caption" color="textMuted">
         <Text variant="caption" bold>
-          {format.time(broadcast.startsAt)}
+          {format.time24(broadcast.startsAt)}
         </Text>
         {` ${t(`channels.${broadcast.channel}`)}`}
       </Text>

@@ -52,7 +52,7 @@ export const useCouponEditorStrings = defineStrings('couponEditor', {
       event: 'From an event',
     },
     appliesTo: 'Applies to',
-    targets: { line: 'One product', cart: 'The cart' },
+    targets: { line: 'One item in an order', cart: 'The cart' },
     kind: 'Type',
     kinds: { amount: 'Fixed amount', percent: 'Percentage' },
     value: 'Discount',

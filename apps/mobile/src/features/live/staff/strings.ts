@@ -14,7 +14,7 @@ export const useHostStrings = defineStrings('liveHost', {
     products: '상품',
     productsHint: '첫 상품이 대표 이미지가 돼요.',
     streamUrl: 'HLS 주소 (선택)',
-    streamUrlHint: '비워 두면 OBS나 RTMP 앱에 넣을 송출 주소와 키를 드려요.',
+    streamUrlHint: '미디어 서버가 있으면 비워 두세요. OBS나 RTMP 앱에 넣을 송출 주소와 키를 드려요.',
     replayUrl: '다시보기 주소 (선택)',
     replayUrlHint: '비워 두면 송출한 방송의 녹화본을 보여 줘요.',
     invalidUrl: 'https://로 시작하는 주소를 입력해 주세요.',
@@ -36,7 +36,7 @@ export const useHostStrings = defineStrings('liveHost', {
     },
     pin: '고정',
     unpin: '고정 해제',
-    pinHint: '처음 고정한 순간이 다시보기의 상품별 장면이 돼요.',
+    pinHint: '처음 고정한 순간이 다시보기의 상품별 장면이 돼요. 판매 전이거나 숨긴 상품은 보이지 않아요.',
     notice: { label: '공지', edit: '공지 쓰기', hint: '비워 두면 공지를 내려요.' },
     slowMode: { label: '저속 모드', off: '제한 없음', seconds: '{{count}}초' },
     drop: {
@@ -82,7 +82,7 @@ export const useHostStrings = defineStrings('liveHost', {
     products: 'Products',
     productsHint: 'The first product is the cover.',
     streamUrl: 'HLS address (optional)',
-    streamUrlHint: 'Leave it empty to get an address and key for OBS or an RTMP app.',
+    streamUrlHint: 'With a media server, leave it empty to get an address and key for OBS or an RTMP app.',
     replayUrl: 'Replay address (optional)',
     replayUrlHint: 'Leave it empty to use the recording of what was published.',
     invalidUrl: 'Enter an address that starts with https://.',
@@ -104,7 +104,8 @@ export const useHostStrings = defineStrings('liveHost', {
     },
     pin: 'Pin',
     unpin: 'Unpin',
-    pinHint: 'A product’s first pin becomes its chapter in the replay.',
+    pinHint:
+      'A product’s first pin becomes its chapter in the replay. Draft and hidden products are not shown.',
     notice: { label: 'Notice', edit: 'Set notice', hint: 'Leave it empty to remove the notice.' },
     slowMode: { label: 'Slow mode', off: 'Off', seconds: '{{count}} s' },
     drop: {
