@@ -35,9 +35,9 @@ test('a gap absorbs an overrun', () => {
   expect(shiftLaterSlots(laterSlots, getInstant(75))).toEqual([createSlot(75, 135), createSlot(135, 185)]);
 });
 
-test('shifting keeps every duration and leaves no overlap', () => {
+test('shifting keeps every duration and leaves no overlap', async () => {
   const spacings = fc.array(fc.record({ gap: fc.nat(30), duration: fc.integer({ min: 1, max: 120 }) }));
-  fc.assert(
+  await fc.assert(
     fc.property(spacings, fc.nat(180), (slotSpacings, overrunMinutes) => {
       let endMinute = 0;
       const laterSlots = slotSpacings.map(({ gap, duration }) => {

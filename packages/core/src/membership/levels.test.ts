@@ -14,8 +14,8 @@ test.each([
   expect(getEarnedLevel(paidWon)).toBe(expectedLevel);
 });
 
-test('remainingWon is the least amount that reaches the next level', () => {
-  fc.assert(
+test('remainingWon is the least amount that reaches the next level', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: 0, max: 999_999 }), (paidWon) => {
       const { level, remainingWon } = getNextGoal(paidWon);
       expect(getEarnedLevel(paidWon + remainingWon)).toBe(level);

@@ -49,30 +49,30 @@ function chooseGreedily(input: PricingInput) {
 
 const quoteArbitrary = createInputArbitrary(5, 5).map(quoteBestChoices);
 
-test('the choice equals brute force up to 6 lines and 8 coupons', () => {
+test('the choice equals brute force up to 6 lines and 8 coupons', async () => {
   const property = fc.property(createInputArbitrary(6, 8), (input) => {
     const expected = chooseByBruteForce(input);
     expect(quoteBestChoices(input)).toMatchObject({ total: expected.total, refusals: [] });
     expect(chooseCoupons(input).choices).toHaveLength(expected.choices.length);
   });
-  fc.assert(property, { numRuns: 100, endOnFailure: true });
+  await fc.assert(property, { numRuns: 100, endOnFailure: true });
 });
 
-test('the choice is never worse than greedy on larger carts', () => {
+test('the choice is never worse than greedy on larger carts', async () => {
   const property = fc.property(createInputArbitrary(12, 24), (input) => {
     expect(quoteBestChoices(input).total).toBeLessThanOrEqual(chooseGreedily(input).total);
   });
-  fc.assert(property, { numRuns: 20, endOnFailure: true });
+  await fc.assert(property, { numRuns: 20, endOnFailure: true });
 });
 
-test('the order of the coupons does not change the choice', () => {
+test('the order of the coupons does not change the choice', async () => {
   const property = fc.property(createInputArbitrary(12, 24), (input) => {
     expect(chooseCoupons({ ...input, coupons: input.coupons.toReversed() })).toEqual(chooseCoupons(input));
   });
-  fc.assert(property, { numRuns: 20, endOnFailure: true });
+  await fc.assert(property, { numRuns: 20, endOnFailure: true });
 });
 
-test('checkout for one unit is never above its maximum-benefit price', () => {
+test('checkout for one unit is never above its maximum-benefit price', async () => {
   const property = fc.property(createInputArbitrary(2, 12), (input) => {
     for (const line of input.lines) {
       const { price, paymentMethod } = getMaxBenefit(line, input.coupons, input.benefits, NOW);
@@ -81,19 +81,19 @@ test('checkout for one unit is never above its maximum-benefit price', () => {
       expect(quote.total - quote.shippingFee).toBeLessThanOrEqual(price);
     }
   });
-  fc.assert(property, { numRuns: 500 });
+  await fc.assert(property, { numRuns: 500 });
 });
 
-test('unit shares and shipping sum to the total', () => {
+test('unit shares and shipping sum to the total', async () => {
   const property = fc.property(quoteArbitrary, (quote) => {
     expect(sumAmounts(getUnitShares(quote), (unit) => unit.total) + quote.shippingFee).toBe(quote.total);
   });
-  fc.assert(property, { numRuns: 300 });
+  await fc.assert(property, { numRuns: 300 });
 });
 
-test('no unit costs less than 0', () => {
+test('no unit costs less than 0', async () => {
   const property = fc.property(quoteArbitrary, (quote) => {
     expect(Math.min(...getUnitShares(quote).map((unit) => unit.total))).toBeGreaterThanOrEqual(0);
   });
-  fc.assert(property, { numRuns: 300 });
+  await fc.assert(property, { numRuns: 300 });
 });
