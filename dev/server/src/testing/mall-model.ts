@@ -4,6 +4,7 @@ import type { ClaimCause } from '@mall/core/contract/order-claims';
 import { addDuration, DAY_MS } from '@mall/core/time/durations';
 import { countDaysBetween, getKstDay, type Day } from '@mall/core/time/kst';
 import { createSession } from '@mall/server/platform/sessions/sessions';
+import { sumBy } from 'es-toolkit';
 import { makeDeposit } from '../fixtures/bank-transfers.ts';
 import { createCardBenefit } from '../fixtures/card-benefits.ts';
 import { createProduct } from '../fixtures/catalog.ts';
@@ -29,13 +30,14 @@ const SHIPMENT_STEPS = {
   shipped: { event: 'deliver', nextStatus: 'delivered' },
 } as const;
 
+type ClosingEvent = 'complete' | 'reject' | 'withdraw';
+
 interface ModelOrder {
   id: string;
   attemptId: string;
   isTransfer: boolean;
   placedAt: Date;
   amountWon: number;
-  refundedWon: number;
 }
 
 interface ModelShipment {
@@ -96,6 +98,7 @@ export async function createMallModel(server: TestServer) {
   const orders: ModelOrder[] = [];
   const lines: ModelLine[] = [];
   const openClaims = new Set<ModelClaim>();
+  const refundedClaims: ModelClaim[] = [];
   const unpaidOrders = new Set<ModelOrder>();
   const listTransferOrders = () => orders.filter((order) => order.isTransfer);
   const isRecent = (order: ModelOrder) => clock.now() < addDuration(order.placedAt, DAY_MS);
@@ -104,14 +107,7 @@ export async function createMallModel(server: TestServer) {
 
   async function addOrder(orderId: string, isTransfer: boolean) {
     const { attemptId, total, shipments } = await afterSales.getOrder(member, orderId);
-    const order = {
-      id: orderId,
-      attemptId,
-      isTransfer,
-      placedAt: clock.now(),
-      amountWon: total,
-      refundedWon: 0,
-    };
+    const order = { id: orderId, attemptId, isTransfer, placedAt: clock.now(), amountWon: total };
     orders.push(order);
     if (isTransfer) unpaidOrders.add(order);
     for (const { id: shipmentId, lines: shipmentLines } of shipments) {
@@ -180,25 +176,23 @@ export async function createMallModel(server: TestServer) {
   }
 
   function recordRefund(claim: ModelClaim) {
-    claim.line.order.refundedWon += claim.refundWon;
+    refundedClaims.push(claim);
     claim.line.takenQty -= claim.qty;
     openClaims.delete(claim);
   }
 
-  function listOpenClaims(order: ModelOrder) {
-    return [...openClaims].filter(({ line }) => line.order === order);
-  }
-
-  function hasEarlierOpenReturn(claim: ModelClaim) {
-    const claims = listOpenClaims(claim.line.order);
-    return claims.slice(0, claims.indexOf(claim)).some(({ kind }) => kind === 'return');
-  }
-
-  async function getShownClaim({ id, line }: ModelClaim) {
-    const { claims } = await afterSales.getOrder(member, line.order.id);
-    const shownClaim = claims.find((claim) => claim.id === id);
-    ok(shownClaim);
-    return shownClaim;
+  /** Closing a return may raise the other refunds of its order, but never lower them. */
+  async function readRevisedRefunds(order: ModelOrder) {
+    const { claims: shownClaims } = await afterSales.getOrder(member, order.id);
+    for (const { id, refundWon } of shownClaims) {
+      const claim = [...openClaims, ...refundedClaims].find((candidate) => candidate.id === id);
+      if (!claim) continue;
+      ok(
+        refundWon >= claim.refundWon,
+        `The refund of claim ${id} fell from ${claim.refundWon} to ${refundWon}`,
+      );
+      claim.refundWon = refundWon;
+    }
   }
 
   /** Returns the units if they are delivered, and otherwise cancels them. */
@@ -222,29 +216,28 @@ export async function createMallModel(server: TestServer) {
     line.claimableQty -= qty;
     const claim: ModelClaim = { id, kind, line, qty, refundWon };
     openClaims.add(claim);
-    if (line.shipment.status !== 'paid') return;
-    const isDeferred = hasEarlierOpenReturn(claim) && (await getShownClaim(claim)).status === 'stopping';
-    if (!isDeferred) recordRefund(claim);
+    if (line.shipment.status === 'paid') recordRefund(claim);
   }
 
-  async function closeClaim(index: number, rejectsReturn: boolean) {
+  async function sendClaimEvent({ id, kind }: ModelClaim, event: ClosingEvent) {
+    if (event === 'withdraw') return afterSales.withdrawClaim(member, id);
+    if (kind === 'return') await afterSales.moveClaim(id, 'receive');
+    return afterSales.moveClaim(id, event, event === 'reject' ? { reason: 'Used' } : { isResellable: true });
+  }
+
+  /** A cancellation can only be completed. */
+  async function closeClaim(index: number, returnEvent: ClosingEvent) {
     const claim = pickItem([...openClaims], index);
     if (!claim) return;
-    if (claim.kind === 'return') await afterSales.moveClaim(claim.id, 'receive');
-    if (claim.kind === 'return' && rejectsReturn) {
-      strictEqual((await afterSales.moveClaim(claim.id, 'reject', { reason: 'Used' })).statusCode, 200);
+    const event = claim.kind === 'return' ? returnEvent : 'complete';
+    strictEqual((await sendClaimEvent(claim, event)).statusCode, 200);
+    if (event === 'complete') {
+      recordRefund(claim);
+    } else {
       claim.line.claimableQty += claim.qty;
       openClaims.delete(claim);
-      for (const other of listOpenClaims(claim.line.order)) {
-        other.refundWon = (await getShownClaim(other)).refundWon;
-      }
-    } else {
-      const response = await afterSales.moveClaim(claim.id, 'complete', { isResellable: true });
-      if (hasEarlierOpenReturn(claim) && response.json<{ code?: string }>().code === 'claimAwaitsReturn')
-        return;
-      strictEqual(response.statusCode, 200);
-      recordRefund(claim);
     }
+    await readRevisedRefunds(claim.line.order);
   }
 
   async function advanceClock(durationMs: number) {
@@ -260,18 +253,15 @@ export async function createMallModel(server: TestServer) {
   async function assertServerMatches() {
     await server.runQueuedJobs();
     for (const productId of productIds) {
-      const takenQty = lines.reduce(
-        (sum, line) => sum + (line.productId === productId ? line.takenQty : 0),
-        0,
-      );
+      const takenQty = sumBy(lines, (line) => (line.productId === productId ? line.takenQty : 0));
       strictEqual(await checkout.getStock(productId), INITIAL_STOCK - takenQty);
     }
     const expectedCharges = orders
       .filter((order) => !order.isTransfer)
-      .map(({ attemptId, amountWon, refundedWon }) => ({
+      .map(({ id, attemptId, amountWon }) => ({
         attemptId,
         amountWon,
-        refundedWon,
+        refundedWon: sumBy(refundedClaims, (claim) => (claim.line.order.id === id ? claim.refundWon : 0)),
       }));
     deepStrictEqual(new Set(await checkout.listCharges(member)), new Set(expectedCharges));
   }

@@ -20,6 +20,9 @@ export const refundSchema = z
     goodsWon: wonSchema.describe('What the units cost after their share of the discounts'),
     adjustments: z.array(refundAdjustmentSchema),
     refundWon: z.int().describe('Negative where the units cannot go without the rest of the order'),
+    isProvisional: z
+      .boolean()
+      .describe('Whether the refund can still rise, when an earlier return of the order closes'),
   })
   .meta({ id: 'Refund' });
 export type Refund = z.infer<typeof refundSchema>;
@@ -74,7 +77,6 @@ const claimSchema = z
     /** Those of an exchange's replacement. */
     carrier: carrierSchema.nullable(),
     trackingNumber: z.string().nullable(),
-    isAwaitingReturn: z.boolean().describe('Whether the refund waits for an earlier return of the order'),
     dueOn: daySchema.nullable(),
     createdAt: instantSchema,
     refundSentAt: instantSchema.nullable(),

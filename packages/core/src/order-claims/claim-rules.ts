@@ -39,6 +39,10 @@ export function isHoldingUnits({ kind, status }: { kind: ClaimKind; status: Clai
   return !isClaimVoid(status) && !(kind === 'exchange' && status === 'completed');
 }
 
+export function hasRefund({ kind, status }: { kind: ClaimKind; status: ClaimStatus }): boolean {
+  return kind !== 'exchange' && !isClaimVoid(status);
+}
+
 /** The order has one address, so it is fixed once any shipment has gone to its seller. */
 export function isAddressChangeable(shipments: readonly { status: OrderStatus }[]): boolean {
   const liveShipments = shipments.filter(({ status }) => status !== 'cancelled');

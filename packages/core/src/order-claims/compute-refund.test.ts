@@ -3,42 +3,16 @@ import { describe, expect, test } from 'vitest';
 import type { ClaimKind } from '../contract/claim-states.ts';
 import type { ClaimCause } from '../contract/order-claims.ts';
 import { createInputArbitrary } from '../pricing/arbitraries.ts';
-import { chooseCoupons } from '../pricing/choose-coupons.ts';
 import { sumAmounts } from '../pricing/discounts.ts';
-import { quoteOrder } from '../pricing/quote.ts';
-import { buildBenefit, buildCoupon, buildInput, buildLine } from '../pricing/testing.ts';
+import { buildBenefit, buildCoupon, buildLine } from '../pricing/testing.ts';
 import type { PricingInput } from '../pricing/types.ts';
-import { getUnitShares } from '../pricing/unit-shares.ts';
 import { computeRefund, type RefundableOrder, type RefundUnit } from './compute-refund.ts';
+import { buildBoughtOrder } from './testing.ts';
 
-/** Buys `input` with its best coupons. A claim takes effect unless its refund is negative, as on the server. */
+/** A claim takes effect unless its refund is negative, as on the server. */
 function buyOrder(overrides: Partial<PricingInput>) {
-  const input = buildInput(overrides);
-  const quote = quoteOrder(input, chooseCoupons(input).choices);
-  const shares = getUnitShares(quote);
-  const scopeSkuIds = quote.lines.map((line) => line.skuId);
-  const order: RefundableOrder = {
-    units: quote.groups.flatMap(({ key, lines }) =>
-      shares
-        .filter((share) => lines.some((line) => line.skuId === share.skuId))
-        .map((share) => ({ ...share, shipmentId: key })),
-    ),
-    shipments: quote.groups.map(({ key, shippingFee }) => ({ id: key, shippingFee })),
-    discounts: [
-      ...quote.coupons.map(
-        (coupon) =>
-          ({
-            ...coupon,
-            sourceId: coupon.couponId,
-            kind: coupon.skuId ? 'lineCoupon' : 'cartCoupon',
-          }) as const,
-      ),
-      ...(quote.cardBenefit
-        ? [{ ...quote.cardBenefit, sourceId: 'card', kind: 'cardBenefit', scopeSkuIds } as const]
-        : []),
-    ],
-    adjustments: [],
-  };
+  const { paidWon, ...boughtOrder } = buildBoughtOrder(overrides);
+  const order: RefundableOrder = { ...boughtOrder, adjustments: [] };
 
   function claimUnits(
     units: readonly RefundUnit[],
@@ -57,7 +31,7 @@ function buyOrder(overrides: Partial<PricingInput>) {
     return claimUnits(order.units.filter((unit) => unit.skuId === skuId).slice(0, 1), kind, cause);
   }
 
-  return { order, paidWon: quote.total, claimUnits, claimUnit };
+  return { order, paidWon, claimUnits, claimUnit };
 }
 
 const buildLines = (priceA: number, priceB: number) => [buildLine('A', priceA), buildLine('B', priceB)];
@@ -146,8 +120,8 @@ describe('in any steps', () => {
     return { order, paidWon, refundedWon };
   }
 
-  test('cancelling everything refunds exactly what was paid', () => {
-    fc.assert(
+  test('cancelling everything refunds exactly what was paid', async () => {
+    await fc.assert(
       fc.property(createInputArbitrary(4, 4), stepsArbitrary, (input, steps) => {
         const { paidWon, refundedWon } = claimEverything(input, 'cancellation', steps);
         expect(refundedWon).toBe(paidWon);
@@ -156,8 +130,8 @@ describe('in any steps', () => {
     );
   });
 
-  test('returning everything costs the member nothing but shipping', () => {
-    fc.assert(
+  test('returning everything costs the member nothing but shipping', async () => {
+    await fc.assert(
       fc.property(createInputArbitrary(4, 4), stepsArbitrary, (input, steps) => {
         const { order, paidWon, refundedWon } = claimEverything(input, 'return', steps);
         const shippingAdjustments = order.adjustments.filter(

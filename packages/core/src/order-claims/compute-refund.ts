@@ -31,7 +31,7 @@ export interface RefundableOrder {
   adjustments: readonly RefundAdjustment[];
 }
 
-interface RefundRequest {
+export interface RefundRequest {
   kind: ClaimKind;
   cause: ClaimCause;
   /** Elements of the order's `units`. */
@@ -67,6 +67,14 @@ function describeFreeShipping(shipmentId: string): Benefit {
   };
 }
 
+export function excludeUnits(
+  units: readonly RefundUnit[],
+  excludedUnits: readonly RefundUnit[],
+): RefundUnit[] {
+  const excluded = new Set(excludedUnits);
+  return units.filter((unit) => !excluded.has(unit));
+}
+
 function sumAdjustments(order: RefundableOrder, kind: RefundAdjustment['kind'], sourceId: string): number {
   return sumAmounts(
     order.adjustments.filter((adjustment) => adjustment.kind === kind && adjustment.sourceId === sourceId),
@@ -78,7 +86,12 @@ function sumAdjustments(order: RefundableOrder, kind: RefundAdjustment['kind'], 
  * The mall withholds what a lost benefit is worth to the units that stay. So it is deducted once, and comes back as
  * those units go too.
  */
-function adjustBenefits(order: RefundableOrder, cause: ClaimCause, keptUnits: readonly RefundUnit[]) {
+function adjustBenefits(
+  order: RefundableOrder,
+  cause: ClaimCause,
+  keptUnits: readonly RefundUnit[],
+  unsettledUnits: readonly RefundUnit[],
+) {
   const benefits = [
     ...order.discounts.map(describeDiscount),
     ...order.shipments
@@ -89,9 +102,16 @@ function adjustBenefits(order: RefundableOrder, cause: ClaimCause, keptUnits: re
     const unitsBefore = order.units.filter(isInScope);
     const unitsAfter = keptUnits.filter(isInScope);
     const withheldWon = -sumAdjustments(order, kind, sourceId);
+    // A deduction that was capped at its refund withholds less than the value.
+    if (withheldWon > 0)
+      return { kind, sourceId, amountWon: Math.max(0, withheldWon - getValueWon(unitsAfter)) };
+
     const isLost =
-      withheldWon > 0 || (cause === 'changeOfMind' && meetsMinimum(unitsBefore) && !meetsMinimum(unitsAfter));
-    return { kind, sourceId, amountWon: withheldWon - (isLost ? getValueWon(unitsAfter) : 0) };
+      cause === 'changeOfMind' &&
+      unitsAfter.length < unitsBefore.length &&
+      meetsMinimum(unitsBefore) &&
+      !meetsMinimum(excludeUnits(unitsAfter, unsettledUnits));
+    return { kind, sourceId, amountWon: isLost ? -getValueWon(unitsAfter) : 0 };
   });
 }
 
@@ -115,17 +135,23 @@ function chargeReturnShipping(units: readonly RefundUnit[], availableWon: number
   });
 }
 
-/** Every refund that the mall shows or pays comes from here. */
-export function computeRefund(order: RefundableOrder, { kind, cause, units }: RefundRequest): Refund {
-  if (kind === 'exchange') return { goodsWon: 0, adjustments: [], refundWon: 0 };
+/**
+ * Every refund that the mall shows or pays comes from here. `unsettledUnits` are those of the order's `units` that
+ * an earlier claim may still take: they count towards no minimum, and nothing is given back for them.
+ */
+export function computeRefund(
+  order: RefundableOrder,
+  { kind, cause, units }: RefundRequest,
+  unsettledUnits: readonly RefundUnit[] = [],
+): Refund {
+  if (kind === 'exchange') return { goodsWon: 0, adjustments: [], refundWon: 0, isProvisional: false };
 
-  const claimedUnits = new Set(units);
-  const keptUnits = order.units.filter((unit) => !claimedUnits.has(unit));
+  const keptUnits = excludeUnits(order.units, units);
   const goodsWon = sumAmounts(units, (unit) => unit.total);
   const getRefundWon = (adjustments: RefundAdjustment[]) =>
     goodsWon + sumAmounts(adjustments, (adjustment) => adjustment.amountWon);
 
-  const benefitAdjustments = adjustBenefits(order, cause, keptUnits);
+  const benefitAdjustments = adjustBenefits(order, cause, keptUnits, unsettledUnits);
   const shippingAdjustments =
     kind === 'return' && cause === 'changeOfMind'
       ? chargeReturnShipping(units, getRefundWon(benefitAdjustments))
@@ -133,5 +159,10 @@ export function computeRefund(order: RefundableOrder, { kind, cause, units }: Re
   const adjustments = [...benefitAdjustments, ...shippingAdjustments].filter(
     ({ amountWon }) => amountWon !== 0,
   );
-  return { goodsWon, adjustments, refundWon: getRefundWon(adjustments) };
+  return {
+    goodsWon,
+    adjustments,
+    refundWon: getRefundWon(adjustments),
+    isProvisional: unsettledUnits.length > 0,
+  };
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { isClaimVoid } from '@mall/core/order-claims/claim-machine';
+import { hasRefund } from '@mall/core/order-claims/claim-rules';
 import { useFormat } from '../../ui/format';
 import { Divider } from '../../ui/layout';
 import { Notice } from '../../ui/notice';
@@ -12,12 +12,9 @@ import { useAfterSalesStrings } from './strings';
 import { TrackingRow } from './tracking-row';
 import { useClaimTitle } from './use-claim-title';
 
-function StatusNotice({ claim: { status, dueOn, rejectionReason, isAwaitingReturn } }: { claim: Claim }) {
+function StatusNotice({ claim: { status, dueOn, rejectionReason } }: { claim: Claim }) {
   const t = useAfterSalesStrings();
   const format = useFormat();
-  if (isAwaitingReturn && status !== 'requested') {
-    return <Notice tone="brand" message={t('nextSteps.awaitingReturn')} />;
-  }
   if (status === 'stopping' || status === 'requested')
     return <Notice tone="brand" message={t(`nextSteps.${status}`)} />;
   if (status === 'received' && dueOn) {
@@ -31,7 +28,6 @@ export function ClaimSection({ claim, children }: { claim: Claim; children?: Rea
   const t = useAfterSalesStrings();
   const format = useFormat();
   const getClaimTitle = useClaimTitle();
-  const hasRefund = claim.kind !== 'exchange' && !isClaimVoid(claim.status);
   return (
     <>
       <Divider band />
@@ -52,7 +48,7 @@ export function ClaimSection({ claim, children }: { claim: Claim; children?: Rea
         ))}
         {claim.reason !== '' && <Text color="textMuted">{claim.reason}</Text>}
         <TrackingRow parcel={claim} />
-        {hasRefund && <RefundBreakdown refund={claim} isSent={claim.refundSentAt !== null} />}
+        {hasRefund(claim) && <RefundBreakdown refund={claim} isSent={claim.refundSentAt !== null} />}
         {children}
       </Section>
     </>

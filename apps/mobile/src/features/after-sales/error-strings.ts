@@ -9,10 +9,6 @@ export const afterSalesErrorStrings: ErrorStrings<typeof afterSalesErrorStatuses
     refundChanged: '환불 금액이 바뀌었어요. 확인하고 다시 신청해 주세요.',
     replacementUnavailable: '교환할 상품이 품절됐어요. 다른 옵션을 고르거나 반품을 신청해 주세요.',
     claimMoveNotAllowed: '이미 처리된 신청이에요. 최신 상태를 확인해 주세요.',
-    claimHasDependents:
-      '나중에 신청한 환불이 이 반품을 포함해 계산됐어요. 그 신청을 먼저 철회하거나 고객센터에 문의해 주세요.',
-    claimAwaitsReturn:
-      '이 환불은 같은 주문의 앞선 반품을 포함해 계산됐어요. 그 반품을 먼저 완료하거나 거절해 주세요.',
     addressNotChangeable: '상품 준비가 시작되어 배송지를 바꿀 수 없어요.',
     orderNotAwaitingDeposit: '입금을 기다리는 주문이 아니에요. 최신 상태를 확인해 주세요.',
     shipmentHasNoAddress: '받는 분이 아직 배송지를 입력하지 않은 선물이에요.',
@@ -24,10 +20,6 @@ export const afterSalesErrorStrings: ErrorStrings<typeof afterSalesErrorStatuses
     refundChanged: 'The refund has changed. Please check it and confirm again.',
     replacementUnavailable: 'The replacement is sold out. Choose another option, or return the item.',
     claimMoveNotAllowed: 'That request has already been handled. Please check its latest status.',
-    claimHasDependents:
-      'A later refund counts on this return. Withdraw that request first, or contact customer service.',
-    claimAwaitsReturn:
-      'This refund counts on an earlier return in the order. Complete or reject that return first.',
     addressNotChangeable: "The address can't be changed once preparing has started.",
     orderNotAwaitingDeposit: 'This order no longer awaits a deposit. Please check its latest status.',
     shipmentHasNoAddress: "The gift's recipient hasn't entered an address yet.",

@@ -2,6 +2,7 @@ import type { Refund } from '@mall/core/contract/order-claims';
 import { useFormat } from '../../ui/format';
 import { KeyValue } from '../../ui/key-value';
 import { Card, Divider } from '../../ui/layout';
+import { Text } from '../../ui/text';
 import { useAfterSalesStrings } from './strings';
 
 export function RefundBreakdown({ refund, isSent = false }: { refund: Refund; isSent?: boolean }) {
@@ -28,6 +29,11 @@ export function RefundBreakdown({ refund, isSent = false }: { refund: Refund; is
             label={t(isSent ? 'refund.sent' : 'refund.expected')}
             value={format.won(refund.refundWon)}
           />
+          {refund.isProvisional && (
+            <Text variant="caption" color="textMuted">
+              {t('refund.provisional')}
+            </Text>
+          )}
         </>
       )}
     </Card>

@@ -31,7 +31,6 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
     },
     nextSteps: {
       stopping: '판매자의 출고 중지가 확인되면 환불해 드려요.',
-      awaitingReturn: '먼저 신청한 반품을 포함해 계산한 금액이라, 그 반품이 끝나면 환불해 드려요.',
       requested: '상품을 포장해 두시면 기사님이 배송지로 방문해요.',
       received: '{{day}}까지 처리해 드려요.',
     },
@@ -49,6 +48,7 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
       sent: '환불 완료',
       total: '환불 합계',
       benefitLost: '남은 상품이 혜택의 최소 주문 금액에 못 미쳐 그 혜택을 차감해요.',
+      provisional: '최소 환불 금액이에요. 먼저 신청한 반품이 끝나면 다시 계산해 차액이 있으면 더 돌려드려요.',
       deducted: '{{name}} 차감',
       restored: '{{name}} 환불',
       adjustments: {
@@ -117,7 +117,6 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
     },
     nextSteps: {
       stopping: 'We refund you once the seller has stopped the shipment.',
-      awaitingReturn: 'This refund counts on your earlier return, so we pay it once that is settled.',
       requested: 'Pack the items, and a courier will collect them from the delivery address.',
       received: 'We will finish this by {{day}}.',
     },
@@ -135,6 +134,8 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
       sent: 'Refunded',
       total: 'Total refunds',
       benefitLost: "The rest of the order falls below a benefit's minimum, so that benefit is deducted.",
+      provisional:
+        'You get at least this much. Once your earlier return is settled, we recalculate and refund any extra.',
       deducted: '{{name}} deducted',
       restored: '{{name}} refunded',
       adjustments: {

@@ -4033,6 +4033,8 @@ export interface components {
             }[];
             /** @description Negative where the units cannot go without the rest of the order */
             refundWon: number;
+            /** @description Whether the refund can still rise, when an earlier return of the order closes */
+            isProvisional: boolean;
         };
         OrderClaimInput: {
             /** @description What the units cost after their share of the discounts */
@@ -4050,6 +4052,8 @@ export interface components {
             }[];
             /** @description Negative where the units cannot go without the rest of the order */
             refundWon: number;
+            /** @description Whether the refund can still rise, when an earlier return of the order closes */
+            isProvisional: boolean;
             /** Format: uuid */
             id: string;
             /** @enum {string} */
@@ -4077,8 +4081,6 @@ export interface components {
             }[];
             carrier: ("cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong") | null;
             trackingNumber: string | null;
-            /** @description Whether the refund waits for an earlier return of the order */
-            isAwaitingReturn: boolean;
             dueOn: (string & (unknown & unknown)) | null;
             /** Format: date-time */
             createdAt: string;
@@ -5264,6 +5266,8 @@ export interface components {
             }[];
             /** @description Negative where the units cannot go without the rest of the order */
             refundWon: number;
+            /** @description Whether the refund can still rise, when an earlier return of the order closes */
+            isProvisional: boolean;
         };
         OrderClaim: {
             /** @description What the units cost after their share of the discounts */
@@ -5281,6 +5285,8 @@ export interface components {
             }[];
             /** @description Negative where the units cannot go without the rest of the order */
             refundWon: number;
+            /** @description Whether the refund can still rise, when an earlier return of the order closes */
+            isProvisional: boolean;
             /** Format: uuid */
             id: string;
             /** @enum {string} */
@@ -5308,8 +5314,6 @@ export interface components {
             }[];
             carrier: ("cj" | "hanjin" | "lotte" | "koreaPost" | "logen" | "kyungdong") | null;
             trackingNumber: string | null;
-            /** @description Whether the refund waits for an earlier return of the order */
-            isAwaitingReturn: boolean;
             dueOn: (string & (unknown & unknown)) | null;
             /** Format: date-time */
             createdAt: string;

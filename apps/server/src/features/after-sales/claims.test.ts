@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { ClaimSelection } from '@mall/core/contract/order-claims';
-import { createProduct, createSeller } from '@mall/dev-server/fixtures/catalog';
-import { createHeldCoupon, type CouponOverrides } from '@mall/dev-server/fixtures/coupons';
+import { createProduct } from '@mall/dev-server/fixtures/catalog';
 import { buildClaimSelection } from '@mall/dev-server/fixtures/order-claims';
 import { createOrder } from '@mall/dev-server/fixtures/orders';
 import { createUser } from '@mall/dev-server/fixtures/users';
-import { createAfterSalesClient, SAMPLE_TRACKING } from '@mall/dev-server/testing/after-sales-client';
+import { SAMPLE_TRACKING } from '@mall/dev-server/testing/after-sales-client';
 import { createCheckoutClient } from '@mall/dev-server/testing/checkout-client';
+import { createClaimScenario } from '@mall/dev-server/testing/claim-scenario';
 import { startTestServer, TEST_START_TIME } from '@mall/dev-server/testing/test-server';
 import { range } from 'es-toolkit';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
@@ -17,46 +16,13 @@ const server = await startTestServer();
 afterAll(server.close);
 const { context, db, request } = server;
 const { getStock, listCharges, listLedgerEntries } = createCheckoutClient(server);
-const { merchandiser, getOrder, sendClaim, withdrawClaim, moveClaim, moveShipments } =
-  await createAfterSalesClient(server);
+const { merchandiser, getOrder, sendClaim, withdrawClaim, moveClaim, arrangeOrder, listRefunds } =
+  await createClaimScenario(server);
 
 afterEach(async () => {
   server.clock.set(TEST_START_TIME);
   expect(await auditBooks(context)).toEqual([]);
 });
-
-interface OrderOptions {
-  qty?: number;
-  coupon?: CouponOverrides;
-  status?: 'paid' | 'preparing' | 'shipped' | 'delivered';
-}
-
-/** One shipment, with a line for each of `prices`. */
-async function arrangeOrder(prices: number[], { qty = 1, coupon, status }: OrderOptions = {}) {
-  const member = await createUser(context);
-  const { id: sellerId } = await createSeller(context);
-  const products = await Promise.all(
-    prices.map((salePrice) => createProduct(context, { salePrice, sellerId })),
-  );
-  if (coupon) await createHeldCoupon(context, member.id, coupon);
-  const lines = products.map(({ id }) => ({ productId: id, qty }));
-  const order = await createOrder(context, member, lines, { status });
-
-  const claimUnits = (overrides?: Partial<ClaimSelection>) =>
-    sendClaim(member, order.id, buildClaimSelection(order, overrides));
-  const selectUnitOfLine = (index: number) =>
-    buildClaimSelection(order)
-      .lines.slice(index, index + 1)
-      .map((line) => ({ ...line, qty: 1 }));
-  const listStocks = () => Promise.all(products.map(({ id }) => getStock(id)));
-  return { member, order, claimUnits, selectUnitOfLine, listStocks };
-}
-
-async function listRefunds(orderId: string) {
-  return (await listLedgerEntries(orderId))
-    .filter(({ kind }) => kind === 'refund')
-    .map(({ amountWon }) => amountWon);
-}
 
 async function countUsedCoupons(orderId: string) {
   return (await db.selectFrom('userCoupons').select('id').where('usedOrderId', '=', orderId).execute())
@@ -222,15 +188,6 @@ describe('returning', () => {
     expect(await claimUnits({ kind: 'return' })).toHaveProperty('id');
   });
 
-  test('a return cannot be withdrawn while a later refund gives its deduction back', async () => {
-    const { member, claimUnits, selectUnitOfLine } = await arrangeOrder([25_000, 10_000], {
-      status: 'delivered',
-    });
-    const { id } = await claimUnits({ kind: 'return', lines: selectUnitOfLine(1) });
-    await claimUnits({ kind: 'return', lines: selectUnitOfLine(0) });
-    expect((await withdrawClaim(member, id)).json().code).toBe('claimHasDependents');
-  });
-
   test('each step notifies the member', async () => {
     const { member, claimUnits } = await arrangeOrder([50_000], { status: 'delivered' });
     const { id } = await claimUnits({ kind: 'return' });
@@ -249,85 +206,6 @@ describe('returning', () => {
       'claimReceived',
       'claimRejected',
     ]);
-  });
-});
-
-describe('a refund that depends on an open return', () => {
-  const coupon = { appliesTo: 'cart', value: 10_000, minOrder: 50_000 } as const;
-
-  async function completeReturn(claimId: string) {
-    await moveClaim(claimId, 'receive');
-    return moveClaim(claimId, 'complete', { isResellable: true });
-  }
-
-  /** Requests a return of the first line, and then one of the second. */
-  async function arrangeReturns(prices: number[]) {
-    const { member, order, claimUnits, selectUnitOfLine } = await arrangeOrder(prices, {
-      coupon,
-      status: 'delivered',
-    });
-    const earlier = await claimUnits({ kind: 'return', lines: selectUnitOfLine(0) });
-    const later = await claimUnits({ kind: 'return', lines: selectUnitOfLine(1) });
-    return { member, order, earlier, later };
-  }
-
-  test('is not paid before that return', async () => {
-    const { later } = await arrangeReturns([15_000, 45_000]);
-    expect((await completeReturn(later.id)).json().code).toBe('claimAwaitsReturn');
-  });
-
-  test('is paid as shown after that return', async () => {
-    const { order, earlier, later } = await arrangeReturns([15_000, 45_000]);
-    await completeReturn(earlier.id);
-    await completeReturn(later.id);
-    expect(await listRefunds(order.id)).toEqual([2000, 42_000]);
-  });
-
-  test('gives back no deduction of a rejected return', async () => {
-    const { order, earlier, later } = await arrangeReturns([15_000, 45_000]);
-    await moveClaim(earlier.id, 'reject', { reason: '사용 흔적이 있어요' });
-    await completeReturn(later.id);
-    expect(await listRefunds(order.id)).toEqual([34_500]);
-  });
-
-  test('is revised with a notice to the member', async () => {
-    const { member, earlier } = await arrangeReturns([15_000, 45_000]);
-    await moveClaim(earlier.id, 'reject', { reason: '사용 흔적이 있어요' });
-    const notices = await db
-      .selectFrom('notifications')
-      .select('params')
-      .where('userId', '=', member.id)
-      .where('message', '=', 'refundRevised')
-      .execute();
-    expect(notices).toMatchObject([{ params: { refundWon: 34_500 } }]);
-  });
-
-  test('loses its deduction when a withdrawal restores the minimum', async () => {
-    const { member, order, earlier, later } = await arrangeReturns([30_000, 30_000, 40_000]);
-    await withdrawClaim(member, earlier.id);
-    await completeReturn(later.id);
-    expect(later.refundWon).toBe(20_000);
-    expect(await listRefunds(order.id)).toEqual([24_000]);
-  });
-
-  test("is deferred for another shipment's cancellation too", async () => {
-    const member = await createUser(context);
-    await createHeldCoupon(context, member.id, coupon);
-    const lines = await Promise.all(
-      range(2).map(async () => {
-        const { id: sellerId } = await createSeller(context);
-        return { productId: (await createProduct(context, { salePrice: 30_000, sellerId })).id };
-      }),
-    );
-    const order = await createOrder(context, member, lines);
-    const delivered = { ...order, shipments: order.shipments.slice(0, 1) };
-    const unshipped = { ...order, shipments: order.shipments.slice(1) };
-    for (const event of ['prepare', 'ship', 'deliver'] as const)
-      await moveShipments(delivered.shipments, event);
-
-    await sendClaim(member, order.id, buildClaimSelection(delivered, { kind: 'return' }));
-    expect(await sendClaim(member, order.id, buildClaimSelection(unshipped))).toHaveProperty('id');
-    expect(await listRefunds(order.id)).toEqual([]);
   });
 });
 

@@ -44,7 +44,11 @@ const actionArbitrary = fc.oneof(
     (model) => model.claimUnits,
     fc.tuple(index, count, fc.constantFrom('changeOfMind', 'faulty')),
   ),
-  defineAction(3, (model) => model.closeClaim, fc.tuple(index, fc.boolean())),
+  defineAction(
+    3,
+    (model) => model.closeClaim,
+    fc.tuple(index, fc.constantFrom('complete', 'complete', 'reject', 'withdraw')),
+  ),
   defineAction(1, (model) => model.advanceClock, fc.tuple(fc.constantFrom(HOUR_MS, DAY_MS, 8 * DAY_MS))),
 );
 

@@ -1,9 +1,8 @@
+import { isRefundProvisional } from '@mall/core/order-claims/quote-refund';
 import { sql, type ExpressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../platform/context.ts';
 import type { DB } from '../../platform/database/tables.generated.ts';
-import { loadClaimableOrder } from '../order-claims/claimable-order.ts';
-import { listAwaitingClaimIds } from '../order-claims/dependent-claims.ts';
 import { getOrder, getOrderForStaff } from '../orders/read-orders.ts';
 
 const OPTION_COLUMNS = [
@@ -31,6 +30,13 @@ function selectClaimLines(eb: ExpressionBuilder<DB, 'orderClaims'>) {
     .orderBy('orderLines.position');
 }
 
+/** Null until the claim's refund and any increase of it are sent. */
+const refundSentAt = sql<Date | null>`(
+  select sent_at from refunds
+  where cause_key in ('claim:' || order_claims.id, 'claimIncrease:' || order_claims.id)
+  order by sent_at desc nulls first limit 1
+)`;
+
 function listClaimRows({ db }: Context, orderId: string) {
   return db
     .selectFrom('orderClaims')
@@ -44,11 +50,7 @@ function listClaimRows({ db }: Context, orderId: string) {
           .whereRef('claimId', '=', 'orderClaims.id')
           .orderBy('kind'),
       ).as('adjustments'),
-      eb
-        .selectFrom('refunds')
-        .select('sentAt')
-        .where('causeKey', '=', sql<string>`'claim:' || order_claims.id`)
-        .as('refundSentAt'),
+      refundSentAt.as('refundSentAt'),
     ])
     .where('orderId', '=', orderId)
     .orderBy('position', 'desc')
@@ -57,9 +59,7 @@ function listClaimRows({ db }: Context, orderId: string) {
 
 async function listOrderClaims(context: Context, orderId: string) {
   const claims = await listClaimRows(context, orderId);
-  const awaitingIds =
-    claims.length > 1 ? listAwaitingClaimIds(await loadClaimableOrder(context, orderId)) : [];
-  return claims.map((claim) => ({ ...claim, isAwaitingReturn: awaitingIds.includes(claim.id) }));
+  return claims.map((claim) => ({ ...claim, isProvisional: isRefundProvisional(claim, claims) }));
 }
 
 export async function getOrderDetail(context: Context, userId: string, orderId: string) {

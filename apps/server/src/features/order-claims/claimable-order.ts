@@ -91,16 +91,25 @@ export async function loadClaimableOrder(context: Context, orderId: string) {
       heldSkuId: latest?.unit.replacementSkuId ?? unit.skuId,
       heldLabel: latest?.unit.replacementLabel ?? unit.optionLabel,
       isClaimable: !latest || !isHoldingUnits(latest.claim),
-      isKept: !latest || latest.claim.kind === 'exchange',
     };
   });
-  return { ...order, units, adjustments: activeClaims.flatMap((claim) => claim.adjustments) };
+  return { ...order, units };
 }
 
 export type ClaimableOrder = Awaited<ReturnType<typeof loadClaimableOrder>>;
 export type OrderUnit = ClaimableOrder['units'][number];
 export type Claim = ClaimableOrder['claims'][number];
 
-export function getClaimTitle(claim: Claim): string {
+/** Replaces the unit references of each claim with the order's own units, which the refund rules compare by identity. */
+export function resolveClaimUnits(order: ClaimableOrder) {
+  const unitsByKey = new Map(order.units.map((unit) => [getUnitKey(unit), unit]));
+  const claims = order.claims.map((claim) => ({
+    ...claim,
+    units: claim.units.flatMap((reference) => unitsByKey.get(getUnitKey(reference)) ?? []),
+  }));
+  return { ...order, claims };
+}
+
+export function getClaimTitle(claim: { units: readonly { title: string }[] }): string {
   return claim.units[0]?.title ?? '';
 }

@@ -1,5 +1,5 @@
 import type { ClaimCompletion } from '@mall/core/contract/after-sales';
-import { getNextClaimStatus, isClaimVoid, type ClaimEvent } from '@mall/core/order-claims/claim-machine';
+import { getNextClaimStatus, type ClaimEvent } from '@mall/core/order-claims/claim-machine';
 import type { Updateable } from 'kysely';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { TransactionContext } from '../../platform/context.ts';
@@ -10,8 +10,8 @@ import { lockOrder, type OrderActor } from '../orders/lock-order.ts';
 import { getRefundDueDay, refundClaim } from './claim-refund.ts';
 import { releaseReplacements, restockUnits } from './claim-stock.ts';
 import { getClaimTitle, loadClaimableOrder, type Claim, type ClaimableOrder } from './claimable-order.ts';
-import { listPrerequisiteReturns, reviseLaterClaims } from './dependent-claims.ts';
 import { removeUnits } from './remove-units.ts';
+import { reviseLaterRefunds } from './revise-refunds.ts';
 
 /** A claim and its order, read after `lockOrder`. */
 export interface LockedClaim {
@@ -73,34 +73,24 @@ export async function completeClaim(
     throw new ApiError('invalidInput', 'tracking is required for an exchange, and not allowed otherwise');
   }
   await moveClaim(tx, claim, 'complete', { closedAt: tx.clock.now(), ...tracking });
-  if (listPrerequisiteReturns(order, claim).length > 0) {
-    throw new ApiError(
-      'claimAwaitsReturn',
-      `The refund of claim ${claim.id} depends on a return that is still open`,
-    );
-  }
   if (claim.kind === 'return') await removeUnits(tx, order, claim.units, 'return');
   await refundClaim(tx, order, claim);
   const params = { title: getClaimTitle(claim), refundWon: claim.refundWon };
   await notifyMember(tx, order.userId, { message: `${claim.kind}Completed`, id: order.id, params });
+  if (claim.kind === 'return') await reviseLaterRefunds(tx, order.id, claim);
   if (isResellable) await restockUnits(tx, claim);
 }
 
-function hasDependentClaims({ order, claim }: LockedClaim): boolean {
-  return order.claims.some(
-    (other) => !isClaimVoid(other.status) && listPrerequisiteReturns(order, other).includes(claim),
-  );
+async function releaseVoidClaim(tx: TransactionContext, { order, claim }: LockedClaim): Promise<void> {
+  if (claim.kind === 'exchange') await releaseReplacements(tx, claim);
+  else await reviseLaterRefunds(tx, order.id, claim);
 }
 
 export async function withdrawClaim(tx: TransactionContext, { order, claim }: LockedClaim): Promise<void> {
   await moveClaim(tx, claim, 'withdraw', { closedAt: tx.clock.now() });
-  if (hasDependentClaims({ order, claim })) {
-    throw new ApiError('claimHasDependents', `The refund of a later claim depends on claim ${claim.id}`);
-  }
   const params = { title: getClaimTitle(claim) };
   await notifyMember(tx, order.userId, { message: 'claimWithdrawn', id: order.id, params });
-  if (claim.kind === 'exchange') await releaseReplacements(tx, claim);
-  else await reviseLaterClaims(tx, order, claim);
+  await releaseVoidClaim(tx, { order, claim });
 }
 
 export async function rejectClaim(
@@ -111,6 +101,5 @@ export async function rejectClaim(
   await moveClaim(tx, claim, 'reject', { closedAt: tx.clock.now(), rejectionReason: reason });
   const params = { title: getClaimTitle(claim), reason };
   await notifyMember(tx, order.userId, { message: 'claimRejected', id: order.id, params });
-  if (claim.kind === 'exchange') await releaseReplacements(tx, claim);
-  else await reviseLaterClaims(tx, order, claim);
+  await releaseVoidClaim(tx, { order, claim });
 }

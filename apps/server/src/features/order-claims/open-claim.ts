@@ -9,7 +9,6 @@ import { notifyMember } from '../notifications/notify.ts';
 import { getRefundDueDay } from './claim-refund.ts';
 import { holdReplacements } from './claim-stock.ts';
 import { getClaimTitle, type Claim, type ClaimableOrder, type OrderUnit } from './claimable-order.ts';
-import { listPrerequisiteReturns } from './dependent-claims.ts';
 import { listExchangeOptions } from './exchange-options.ts';
 import { completeClaim } from './move-claim.ts';
 import { priceClaim } from './price-claim.ts';
@@ -105,8 +104,7 @@ async function insertClaim(
 
 /**
  * A cancellation takes its units out of the order at once. It is also refunded at once, unless a seller already has
- * one of its shipments or the refund depends on an open return.
- * The caller loaded `order` after `lockOrder`.
+ * one of its shipments. The caller loaded `order` after `lockOrder`.
  */
 export async function openClaim(
   tx: TransactionContext,
@@ -120,8 +118,7 @@ export async function openClaim(
 
   if (kind === 'cancellation') {
     await removeUnits(tx, order, claim.units, 'cancel');
-    const needsStop = pricedClaim.shipments.some(({ status }) => status !== 'paid');
-    if (!needsStop && listPrerequisiteReturns(order, claim).length === 0) {
+    if (pricedClaim.shipments.every(({ status }) => status === 'paid')) {
       // Units that the seller cannot supply must not go on sale again.
       await completeClaim(tx, { order, claim }, { isResellable: request.cause !== 'unavailable' });
       return;

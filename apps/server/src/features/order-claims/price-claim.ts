@@ -1,9 +1,9 @@
 import type { ClaimSelection } from '@mall/core/contract/order-claims';
 import { isClaimKindAllowed, isReturnWindowOpen } from '@mall/core/order-claims/claim-rules';
-import { computeRefund } from '@mall/core/order-claims/compute-refund';
+import { quoteRefund } from '@mall/core/order-claims/quote-refund';
 import { sortBy } from 'es-toolkit';
 import { ApiError } from '../../platform/api-error.ts';
-import type { ClaimableOrder, OrderUnit } from './claimable-order.ts';
+import { resolveClaimUnits, type ClaimableOrder, type OrderUnit } from './claimable-order.ts';
 
 function pickUnits(order: ClaimableOrder, lines: ClaimSelection['lines']): OrderUnit[] {
   return lines.flatMap(({ lineId, qty }) => {
@@ -31,7 +31,5 @@ export function priceClaim(order: ClaimableOrder, { kind, cause, lines }: ClaimS
       throw new ApiError('returnWindowClosed', `The window of shipment ${id} for cause ${cause} has closed`);
     }
   }
-
-  const keptUnits = order.units.filter((unit) => unit.isKept);
-  return { units, shipments, refund: computeRefund({ ...order, units: keptUnits }, { kind, cause, units }) };
+  return { units, shipments, refund: quoteRefund(resolveClaimUnits(order), { kind, cause, units }) };
 }

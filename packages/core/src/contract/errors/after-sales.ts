@@ -5,8 +5,6 @@ export const afterSalesErrorStatuses = {
   refundChanged: 409,
   replacementUnavailable: 409,
   claimMoveNotAllowed: 409,
-  claimHasDependents: 409,
-  claimAwaitsReturn: 409,
   addressNotChangeable: 409,
   orderNotAwaitingDeposit: 409,
   shipmentHasNoAddress: 409,

@@ -67,12 +67,12 @@ export const afterSalesMessages = {
   refundRevised: {
     type: 'orderStatus',
     ko: {
-      title: '환불 금액이 바뀌었어요',
-      body: '앞선 반품이 진행되지 않아 {{title}}의 환불 금액은 {{refundWon}}이에요.',
+      title: '환불 금액이 늘었어요',
+      body: '먼저 신청한 반품의 결과를 반영해 {{title}}의 환불 금액은 모두 {{refundWon}}이에요.',
     },
     en: {
-      title: 'Your refund has changed',
-      body: 'Without the earlier return, the refund for {{title}} is {{refundWon}}.',
+      title: 'Your refund has gone up',
+      body: 'Now that your earlier return is settled, the refund for {{title}} is {{refundWon}} in all.',
     },
   },
   claimRejected: {

@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 import { createProduct } from '@mall/dev-server/fixtures/catalog';
 import { createCoupon } from '@mall/dev-server/fixtures/coupons';
-import { createClaim } from '@mall/dev-server/fixtures/order-claims';
+import { buildClaimSelection, createClaim } from '@mall/dev-server/fixtures/order-claims';
 import { createOrder } from '@mall/dev-server/fixtures/orders';
 import { createUser } from '@mall/dev-server/fixtures/users';
 import { startTestServer } from '@mall/dev-server/testing/test-server';
@@ -49,6 +49,17 @@ test('finds a second charge', async () => {
     .values({ causeKey: 'planted', kind: 'charge', amountWon: 45_000, orderId, attemptId, createdAt })
     .execute();
   expect(await listFailedChecks(order.number)).toEqual(['orderBalance']);
+});
+
+test('finds a deduction of a coupon whose minimum is still met', async () => {
+  const member = await createUser(context);
+  const product = await createProduct(context);
+  await createCoupon(context, { productScope: [product.id], minOrder: 100_000 });
+  const order = await createOrder(context, member, [{ productId: product.id, qty: 2 }]);
+  const lines = buildClaimSelection(order).lines.map((line) => ({ ...line, qty: 1 }));
+  await createClaim(context, order, { lines });
+  await db.updateTable('orderDiscounts').set({ minOrder: 50_000 }).where('orderId', '=', order.id).execute();
+  expect(await listFailedChecks(order.number)).toEqual(['discountDeduction']);
 });
 
 test("finds a total that is not the sum of the order's units", async () => {

@@ -9,21 +9,35 @@ const attemptBalances = sql`(
   group by attempt_id
 )`;
 
-/** Charges less refunds equal the live units, the shipping fees, the deductions and the refunds that await a stop. */
+// A refund is provisional while a return of its order is open.
+const ordersWithOpenReturn = sql`(
+  select order_id from order_claims where kind = 'return' and status in ('requested', 'received')
+)`;
+
+const adjustmentsInForce = sql`(
+  select order_id, adjustment.*
+  from order_claim_adjustments as adjustment
+  join order_claims as claim on claim.id = claim_id and claim.status in ('stopping', 'completed')
+)`;
+
+/**
+ * Charges less refunds equal the live units, the shipping fees, the deductions and the refunds that await a stop.
+ * Once no return is open, nothing may stay charged for a shipment or an order that is wholly cancelled.
+ */
 const orderBalance = sql<Finding>`
   with live_units as (
     select order_id, sum(total) as amount_won
     from order_units join order_lines on order_lines.id = order_line_id
     where status = 'live' group by order_id
   ), shipping_fees as (
-    select order_id, sum(shipping_fee) as amount_won from shipments where status <> 'cancelled' group by order_id
+    select order_id, sum(shipping_fee) as amount_won from shipments
+    where status <> 'cancelled' or order_id in ${ordersWithOpenReturn} group by order_id
   ), deductions as (
-    select claim.order_id, -sum(amount_won) as amount_won
-    from order_claim_adjustments as adjustment
-    join order_claims as claim on claim.id = claim_id and claim.status in ('stopping', 'completed')
+    select adjustment.order_id, -sum(amount_won) as amount_won
+    from ${adjustmentsInForce} as adjustment
     left join shipments on shipments.id = source_id
-    where shipments.status is distinct from 'cancelled'
-    group by claim.order_id
+    where shipments.status is distinct from 'cancelled' or adjustment.order_id in ${ordersWithOpenReturn}
+    group by adjustment.order_id
   ), deferred_refunds as (
     select order_id, sum(refund_won) as amount_won from order_claims where status = 'stopping' group by order_id
   ), balances as (
@@ -42,6 +56,24 @@ const orderBalance = sql<Finding>`
   select 'order ' || number as subject,
     format('charges less refunds are %s won, but live units and fees cost %s won', actual_won, expected_won) as problem
   from balances where actual_won <> expected_won`;
+
+/** Once no return is open, a coupon or a card benefit stays deducted only if the live units miss its minimum. */
+const discountDeduction = sql<Finding>`
+  with deductions as (
+    select order_id, source_id, -sum(amount_won) as deducted_won from ${adjustmentsInForce} as adjustment
+    where order_id not in ${ordersWithOpenReturn}
+    group by order_id, source_id having sum(amount_won) < 0
+  )
+  select 'order ' || number as subject,
+    format('%s won of discount %s is deducted, but the live units meet its minimum', deducted_won, source_id) as problem
+  from deductions
+  join order_discounts as discount using (order_id, source_id)
+  join orders on orders.id = order_id
+  where min_order <= (
+    select sum(unit_price - case when discount.kind = 'cartCoupon' then unit.line_coupon_discount else 0 end)
+    from order_lines as line join order_units as unit on order_line_id = line.id
+    where line.order_id = orders.id and unit.status = 'live' and line.sku_id = any(scope_sku_ids)
+  )`;
 
 const orderTotal = sql<Finding>`
   select 'order ' || number as subject,
@@ -68,4 +100,4 @@ const refundAmount = sql<Finding>`
   full join refunds using (cause_key)
   where cause_key not like 'deposit%' and owed.amount_won is distinct from refunds.amount_won`;
 
-export const moneyChecks = { orderBalance, orderTotal, chargeWithoutOrder, refundAmount };
+export const moneyChecks = { orderBalance, discountDeduction, orderTotal, chargeWithoutOrder, refundAmount };
