@@ -5,7 +5,7 @@ import { addDays, getKstInstant } from '@mall/core/time/kst';
 import { sql, type RawBuilder, type Expression, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { buildPage, decodeCursor, fetchPage } from '../../platform/database/pagination.ts';
 import { selectMembers } from './members.ts';
 
 const PHONE_SUFFIX_LENGTH = 4;
@@ -40,8 +40,8 @@ function planScans(search: string): IndexScan[] {
   return [nameScan, { ...emailScan, condition: sql`${emailScan.condition} and not ${nameScan.condition}` }];
 }
 
-function selectPage(context: Context, { role, joinedOn, limit }: MemberQuery) {
-  let query = selectMembers(context).limit(limit + 1);
+function selectFilteredMembers(context: Context, { role, joinedOn }: MemberQuery) {
+  let query = selectMembers(context);
   if (role) query = query.where('role', '=', role);
   if (joinedOn) {
     query = query
@@ -55,11 +55,12 @@ async function listMatchingMembers(context: Context, search: string, memberQuery
   const { cursor, limit } = memberQuery;
   const lastKey = decodeCursor(z.tuple([z.string(), idSchema]), cursor);
   const scans = planScans(search).map(({ sortKey, condition }) => {
-    const query = selectPage(context, memberQuery)
+    const query = selectFilteredMembers(context, memberQuery)
       .select(sortKey.as('sortKey'))
       .where(condition)
       .orderBy('sortKey')
-      .orderBy('id');
+      .orderBy('id')
+      .limit(limit + 1);
     const page = lastKey ? query.where(sql<SqlBool>`(${sortKey}, id) > (${sql.join(lastKey)})`) : query;
     return context.db.selectFrom(page.as('page')).selectAll();
   });
@@ -72,11 +73,9 @@ async function listMatchingMembers(context: Context, search: string, memberQuery
   return buildPage(rows, limit, (row) => [row.sortKey, row.id]);
 }
 
-async function listNewestMembers(context: Context, memberQuery: MemberQuery) {
-  let query = selectPage(context, memberQuery).orderBy('createdAt', 'desc').orderBy('id', 'desc');
-  const lastKey = decodeCursor(z.tuple([instantSchema, idSchema]), memberQuery.cursor);
-  if (lastKey) query = query.where((eb) => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...lastKey)));
-  return buildPage(await query.execute(), memberQuery.limit, (row) => [row.createdAt, row.id]);
+function listNewestMembers(context: Context, memberQuery: MemberQuery) {
+  const query = selectFilteredMembers(context, memberQuery);
+  return fetchPage(query, { createdAt: instantSchema, id: idSchema }, 'desc', memberQuery);
 }
 
 export function searchMembers(context: Context, query: MemberQuery) {

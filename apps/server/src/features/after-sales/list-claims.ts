@@ -1,12 +1,9 @@
 import type { ClaimQuery } from '@mall/core/contract/after-sales';
 import { idSchema, instantSchema } from '@mall/core/contract/fields';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage } from '../../platform/database/pagination.ts';
 import { matchOrderId } from './order-search.ts';
-
-const cursorSchema = z.tuple([instantSchema, idSchema]);
 
 const claimTitle = sql<string>`(
   select title from order_claim_units join order_lines on order_lines.id = order_line_id
@@ -21,7 +18,7 @@ export function selectClaims({ db }: Context, status: ClaimQuery['status']) {
 }
 
 /** Lists claims, oldest first. */
-export async function listClaims(context: Context, { status, search, cursor, limit }: ClaimQuery) {
+export function listClaims(context: Context, { status, search, ...pageQuery }: ClaimQuery) {
   let query = selectClaims(context, status)
     .innerJoin('orders', 'orders.id', 'orderClaims.orderId')
     .innerJoin('users', 'users.id', 'orders.userId')
@@ -35,16 +32,8 @@ export async function listClaims(context: Context, { status, search, cursor, lim
       'refundWon',
       'dueOn',
       'orderClaims.createdAt',
-    ])
-    .orderBy('orderClaims.createdAt')
-    .orderBy('orderClaims.id')
-    .limit(limit + 1);
+    ]);
   if (search) query = query.where((eb) => matchOrderId(eb.ref('orderId'), search));
-  const lastKey = decodeCursor(cursorSchema, cursor);
-  if (lastKey) {
-    query = query.where((eb) =>
-      eb(eb.refTuple('orderClaims.createdAt', 'orderClaims.id'), '>', eb.tuple(...lastKey)),
-    );
-  }
-  return buildPage(await query.execute(), limit, (claim) => [claim.createdAt, claim.id]);
+  const sortKey = { 'orderClaims.createdAt': instantSchema, 'orderClaims.id': idSchema };
+  return fetchPage(query, sortKey, 'asc', pageQuery);
 }

@@ -1,13 +1,10 @@
 import type { ShipmentQuery } from '@mall/core/contract/after-sales';
 import { daySchema, idSchema } from '@mall/core/contract/fields';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { anyOf, containsText } from '../../platform/database/expressions.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage } from '../../platform/database/pagination.ts';
 import { matchOrderId } from './order-search.ts';
-
-const cursorSchema = z.tuple([daySchema, idSchema]);
 
 /** The title of the shipment's first line that is not cancelled. */
 export const shipmentTitle = sql<string>`(
@@ -36,7 +33,7 @@ async function findSellerIds({ db }: Context, search: string): Promise<string[]>
 }
 
 /** Lists the shipments under way, the soonest due first. */
-export async function listShipments(context: Context, { status, search, cursor, limit }: ShipmentQuery) {
+export async function listShipments(context: Context, { status, search, ...pageQuery }: ShipmentQuery) {
   let query = selectAddressedShipments(context, status)
     .innerJoin('users', 'users.id', 'orders.userId')
     .select([
@@ -49,10 +46,7 @@ export async function listShipments(context: Context, { status, search, cursor, 
       'deliveryDate',
       'carrier',
       'trackingNumber',
-    ])
-    .orderBy('deliveryDate')
-    .orderBy('shipments.id')
-    .limit(limit + 1);
+    ]);
   if (search) {
     // Read apart, so that a search that names no seller is planned as a lookup by order.
     const sellerIds = await findSellerIds(context, search);
@@ -63,9 +57,5 @@ export async function listShipments(context: Context, { status, search, cursor, 
         : isOrderMatch;
     });
   }
-  const lastKey = decodeCursor(cursorSchema, cursor);
-  if (lastKey) {
-    query = query.where((eb) => eb(eb.refTuple('deliveryDate', 'shipments.id'), '>', eb.tuple(...lastKey)));
-  }
-  return buildPage(await query.execute(), limit, (shipment) => [shipment.deliveryDate, shipment.id]);
+  return fetchPage(query, { deliveryDate: daySchema, 'shipments.id': idSchema }, 'asc', pageQuery);
 }

@@ -1,13 +1,14 @@
 import type { CashReceiptInput, CashReceiptQuery } from '@mall/core/contract/bank-transfers';
+import { idSchema, instantSchema } from '@mall/core/contract/fields';
 import { sql } from 'kysely';
 import { ApiError } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/expressions.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage } from '../../platform/database/pagination.ts';
 import { decryptText, encryptText } from '../../platform/encryption.ts';
 import type { RecurringJob } from '../../platform/jobs/define-job.ts';
 import { announceQueueChange } from '../console/queues.ts';
-import { cursorSchema, joinTransfers } from './read-transfers.ts';
+import { joinTransfers } from './read-transfers.ts';
 
 const KEY_PURPOSE = 'cash-receipt';
 
@@ -89,25 +90,18 @@ export const deleteVoidReceiptRequestsJob: RecurringJob = {
 };
 
 /** Requests come oldest first, and issued receipts newest first. */
-export async function listCashReceipts(context: Context, { status, cursor, limit }: CashReceiptQuery) {
+export async function listCashReceipts(context: Context, { status, ...pageQuery }: CashReceiptQuery) {
   const isIssued = status === 'issued';
-  const direction = isIssued ? 'desc' : 'asc';
-  let query = isIssued
+  const query = isIssued
     ? selectCashReceipts(context).where('isIssued', '=', true)
     : selectReceiptsToIssue(context);
-  query = query
-    .orderBy('requestedAt', direction)
-    .orderBy('cashReceipts.attemptId', direction)
-    .limit(limit + 1);
-  const lastKey = decodeCursor(cursorSchema, cursor);
-  if (lastKey) {
-    query = query.where((eb) =>
-      eb(eb.refTuple('requestedAt', 'cashReceipts.attemptId'), isIssued ? '<' : '>', eb.tuple(...lastKey)),
-    );
-  }
-  const rows = await query.execute();
-  const receipts = await Promise.all(rows.map((row) => decryptIdentifier(context, row)));
-  return buildPage(receipts, limit, (receipt) => [receipt.requestedAt, receipt.id]);
+  const page = await fetchPage(
+    query.select('cashReceipts.attemptId'),
+    { requestedAt: instantSchema, 'cashReceipts.attemptId': idSchema },
+    isIssued ? 'desc' : 'asc',
+    pageQuery,
+  );
+  return { ...page, items: await Promise.all(page.items.map((row) => decryptIdentifier(context, row))) };
 }
 
 export async function markCashReceiptsIssued(context: Context, attemptIds: string[]): Promise<void> {

@@ -1,13 +1,9 @@
 import { idSchema, instantSchema } from '@mall/core/contract/fields';
 import type { PageQuery } from '@mall/core/contract/pagination';
 import { sql, type SqlBool } from 'kysely';
-import { z } from 'zod';
 import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
-
-/** Every list of this feature is ordered by an instant and an id. */
-export const cursorSchema = z.tuple([instantSchema, idSchema]);
+import { fetchPage } from '../../platform/database/pagination.ts';
 
 /** The order is a left join because a failed one is deleted. */
 export function joinTransfers({ db }: Context) {
@@ -70,21 +66,12 @@ function matchSearch(search: string) {
 }
 
 /** Lists the transfers that await a deposit or, with `search`, those of any status. Latest deadline first. */
-export async function listTransfers(
-  context: Context,
-  { search, cursor, limit }: PageQuery & { search?: string },
-) {
-  let query = selectTransfers(context)
-    .orderBy('dueAt', 'desc')
-    .orderBy('bankTransfers.attemptId', 'desc')
-    .limit(limit + 1);
-  query = search
-    ? query.where(matchSearch(search))
-    : query.where('dueAt', '>', context.clock.now()).where('paymentAttempts.status', '=', 'awaitingDeposit');
-  const lastKey = decodeCursor(cursorSchema, cursor);
-  if (lastKey)
-    query = query.where((eb) =>
-      eb(eb.refTuple('dueAt', 'bankTransfers.attemptId'), '<', eb.tuple(...lastKey)),
-    );
-  return buildPage(await query.execute(), limit, (transfer) => [transfer.dueAt, transfer.id]);
+export function listTransfers(context: Context, { search, ...pageQuery }: PageQuery & { search?: string }) {
+  const transfers = selectTransfers(context).select('bankTransfers.attemptId');
+  const query = search
+    ? transfers.where(matchSearch(search))
+    : transfers
+        .where('dueAt', '>', context.clock.now())
+        .where('paymentAttempts.status', '=', 'awaitingDeposit');
+  return fetchPage(query, { dueAt: instantSchema, 'bankTransfers.attemptId': idSchema }, 'desc', pageQuery);
 }

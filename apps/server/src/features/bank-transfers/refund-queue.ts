@@ -1,3 +1,4 @@
+import { idSchema, instantSchema } from '@mall/core/contract/fields';
 import type { PageQuery } from '@mall/core/contract/pagination';
 import { addBusinessDays } from '@mall/core/delivery/delivery-date';
 import { REFUND_DUE_BUSINESS_DAYS } from '@mall/core/order-claims/claim-rules';
@@ -5,14 +6,14 @@ import { getKstDay, type Day } from '@mall/core/time/kst';
 import { sql } from 'kysely';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage, mapPage } from '../../platform/database/pagination.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { announceQueueChange } from '../console/queues.ts';
 import { getHolidays } from '../delivery/holidays.ts';
 import { notifyMembers } from '../notifications/notify.ts';
 import { markRefundSent } from '../payments/refunds.ts';
 import { findCashReceipt } from './cash-receipts.ts';
-import { cursorSchema, joinTransfers } from './read-transfers.ts';
+import { joinTransfers } from './read-transfers.ts';
 import { decryptRefundAccount } from './refund-accounts.ts';
 
 export function getPayoutDueDay(owedSince: Date, holidays: ReadonlySet<Day>): Day {
@@ -49,20 +50,16 @@ export function selectUnsentRefunds(context: Context) {
 }
 
 /** Oldest first. */
-export async function listUnsentRefunds(context: Context, { cursor, limit }: PageQuery) {
-  let query = selectUnsentRefunds(context)
-    .orderBy('requestedAt')
-    .orderBy('refunds.id')
-    .limit(limit + 1);
-  const lastKey = decodeCursor(cursorSchema, cursor);
-  if (lastKey)
-    query = query.where((eb) => eb(eb.refTuple('requestedAt', 'refunds.id'), '>', eb.tuple(...lastKey)));
-  const [refunds, holidays] = await Promise.all([query.execute(), getHolidays(context)]);
-  return buildPage(
-    refunds.map((refund) => addDueDay(refund, holidays)),
-    limit,
-    (refund) => [refund.requestedAt, refund.id],
+export async function listUnsentRefunds(context: Context, pageQuery: PageQuery) {
+  const query = selectUnsentRefunds(context);
+  const page = await fetchPage(
+    query,
+    { requestedAt: instantSchema, 'refunds.id': idSchema },
+    'asc',
+    pageQuery,
   );
+  const holidays = await getHolidays(context);
+  return mapPage(page, (refund) => addDueDay(refund, holidays));
 }
 
 async function getRefund(context: Context, refundId: string) {

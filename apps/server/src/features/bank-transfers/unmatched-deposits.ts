@@ -1,13 +1,13 @@
 import type { DepositResolution, UnmatchedDepositQuery } from '@mall/core/contract/bank-transfers';
+import { idSchema, instantSchema } from '@mall/core/contract/fields';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage, mapPage } from '../../platform/database/pagination.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { announceQueueChange } from '../console/queues.ts';
 import { getHolidays } from '../delivery/holidays.ts';
 import { notifyMember } from '../notifications/notify.ts';
 import { appendLedgerEntry } from '../payments/ledger.ts';
-import { cursorSchema } from './read-transfers.ts';
 import { decryptRefundAccount } from './refund-accounts.ts';
 import { getPayoutDueDay } from './refund-queue.ts';
 
@@ -34,26 +34,16 @@ export function selectOpenDeposits(context: Context) {
 /** Open deposits come oldest first, and resolved ones newest first. */
 export async function listUnmatchedDeposits(
   context: Context,
-  { status, cursor, limit }: UnmatchedDepositQuery,
+  { status, ...pageQuery }: UnmatchedDepositQuery,
 ) {
   const isOpen = status === 'open';
-  const direction = isOpen ? 'asc' : 'desc';
-  let query = isOpen
+  const query = isOpen
     ? selectOpenDeposits(context)
     : selectUnmatchedDeposits(context).where('resolution', '=', status);
-  query = query
-    .orderBy('recordedAt', direction)
-    .orderBy('deposits.id', direction)
-    .limit(limit + 1);
-  const lastKey = decodeCursor(cursorSchema, cursor);
-  if (lastKey) {
-    query = query.where((eb) =>
-      eb(eb.refTuple('recordedAt', 'deposits.id'), isOpen ? '>' : '<', eb.tuple(...lastKey)),
-    );
-  }
-  const [rows, holidays] = await Promise.all([query.execute(), getHolidays(context)]);
-  const deposits = rows.map((row) => ({ ...row, dueOn: getPayoutDueDay(row.recordedAt, holidays) }));
-  return buildPage(deposits, limit, (deposit) => [deposit.recordedAt, deposit.id]);
+  const sortKey = { recordedAt: instantSchema, 'deposits.id': idSchema };
+  const page = await fetchPage(query, sortKey, isOpen ? 'asc' : 'desc', pageQuery);
+  const holidays = await getHolidays(context);
+  return mapPage(page, (deposit) => ({ ...deposit, dueOn: getPayoutDueDay(deposit.recordedAt, holidays) }));
 }
 
 export async function getUnmatchedDeposit(context: Context, depositId: string) {

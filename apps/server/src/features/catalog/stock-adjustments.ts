@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage } from '../../platform/database/pagination.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
 import { moveStock } from './move-stock.ts';
@@ -61,17 +61,13 @@ export function adjustStock(
   });
 }
 
-export async function listStockAdjustments({ db }: Context, productId: string, { cursor, limit }: PageQuery) {
-  const [lastId] = decodeCursor(z.tuple([z.int()]), cursor) ?? [];
-  let query = db
+export function listStockAdjustments({ db }: Context, productId: string, pageQuery: PageQuery) {
+  const query = db
     .selectFrom('stockAdjustments')
     .innerJoin('users', 'users.id', 'staffId')
     .leftJoin('productOptions', 'productOptions.id', 'skuId')
     .selectAll('stockAdjustments')
     .select(['label as optionLabel', 'users.name as staffName'])
-    .where('stockAdjustments.productId', '=', productId)
-    .orderBy('stockAdjustments.id', 'desc')
-    .limit(limit + 1);
-  if (lastId !== undefined) query = query.where('stockAdjustments.id', '<', lastId);
-  return buildPage(await query.execute(), limit, ({ id }) => [id]);
+    .where('stockAdjustments.productId', '=', productId);
+  return fetchPage(query, { 'stockAdjustments.id': z.int() }, 'desc', pageQuery);
 }

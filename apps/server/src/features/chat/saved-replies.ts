@@ -5,28 +5,19 @@ import { z } from 'zod';
 import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { containsText } from '../../platform/database/expressions.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage } from '../../platform/database/pagination.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
 import { advanceVersion } from '../console/advance-version.ts';
 
-export async function listSavedReplies(
-  { db }: Context,
-  { search, cursor, limit }: PageQuery & { search?: string },
-) {
-  const after = decodeCursor(z.tuple([z.string(), idSchema]), cursor);
+export function listSavedReplies({ db }: Context, { search, ...pageQuery }: PageQuery & { search?: string }) {
   let query = db.selectFrom('chatSavedReplies').selectAll();
-  if (search)
+  if (search) {
     query = query.where((eb) =>
       eb.or([containsText(eb.ref('title'), search), containsText(eb.ref('text'), search)]),
     );
-  if (after) query = query.where((eb) => eb(eb.refTuple('title', 'id'), '>', eb.tuple(...after)));
-  const rows = await query
-    .orderBy('title')
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  return buildPage(rows, limit, (reply) => [reply.title, reply.id]);
+  }
+  return fetchPage(query, { title: z.string(), id: idSchema }, 'asc', pageQuery);
 }
 
 export async function getSavedReply({ db }: Context, replyId: string) {

@@ -6,10 +6,8 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage, mapPage } from '../../platform/database/pagination.ts';
 import { getMemberOverview } from '../inquiries/subjects.ts';
-
-const positionCursorSchema = z.tuple([z.int()]);
 
 function selectThreads({ db }: Context) {
   return db
@@ -45,26 +43,18 @@ function selectSummaries(context: Context, side: ChatSide) {
   return selectThreads(context).select([lastText.as('lastText'), unreadCount.as('unreadCount')]);
 }
 
-export async function listMemberThreads(context: Context, userId: string, { cursor, limit }: PageQuery) {
-  const [before] = decodeCursor(positionCursorSchema, cursor) ?? [Number.MAX_SAFE_INTEGER];
-  const rows = await selectSummaries(context, 'member')
-    .where('thread.userId', '=', userId)
-    .where('thread.position', '<', before)
-    .orderBy('thread.position', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return buildPage(rows, limit, (thread) => [thread.position]);
+export function listMemberThreads(context: Context, userId: string, pageQuery: PageQuery) {
+  const query = selectSummaries(context, 'member').where('thread.userId', '=', userId);
+  return fetchPage(query, { 'thread.position': z.int() }, 'desc', pageQuery);
 }
 
 /** Open threads come oldest first, and closed ones newest first. */
 export async function listThreadQueue(
   context: Context,
   staffId: string,
-  { view, cursor, limit }: ThreadQueueQuery,
+  { view, ...pageQuery }: ThreadQueueQuery,
 ) {
-  const [direction, comparison] = view === 'closed' ? (['desc', '<'] as const) : (['asc', '>'] as const);
-  const after = decodeCursor(positionCursorSchema, cursor);
-  let query = selectSummaries(context, 'consultant')
+  const query = selectSummaries(context, 'consultant')
     .innerJoin('users as member', 'member.id', 'thread.userId')
     .select('member.name as memberName')
     .where((eb) =>
@@ -72,13 +62,9 @@ export async function listThreadQueue(
         ? eb.or([eb('status', '=', 'waiting'), eb.and({ status: 'active', consultantId: staffId })])
         : eb('status', '=', view),
     );
-  if (after) query = query.where('thread.position', comparison, after[0]);
-  const rows = await query
-    .orderBy('thread.position', direction)
-    .limit(limit + 1)
-    .execute();
-  const threads = rows.map((row) => ({ ...row, memberName: maskName(row.memberName) }));
-  return buildPage(threads, limit, (thread) => [thread.position]);
+  const direction = view === 'closed' ? 'desc' : 'asc';
+  const page = await fetchPage(query, { 'thread.position': z.int() }, direction, pageQuery);
+  return mapPage(page, (thread) => ({ ...thread, memberName: maskName(thread.memberName) }));
 }
 
 export async function getThreadMember(context: Context, threadId: string): Promise<MemberOverview> {

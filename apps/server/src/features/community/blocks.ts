@@ -1,12 +1,9 @@
 import { maskName } from '@mall/core/accounts/mask-name';
 import { idSchema } from '@mall/core/contract/fields';
 import type { PageQuery } from '@mall/core/contract/pagination';
-import { z } from 'zod';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
-
-const cursorSchema = z.tuple([idSchema]);
+import { fetchPage, mapPage } from '../../platform/database/pagination.ts';
 
 export async function hasBlocked({ db }: Context, userId: string, blockedUserId: string): Promise<boolean> {
   const block = await db
@@ -34,17 +31,12 @@ export async function unblockMember({ db }: Context, userId: string, blockedUser
     .execute();
 }
 
-export async function listBlockedMembers({ db }: Context, userId: string, { cursor, limit }: PageQuery) {
-  let query = db
+export async function listBlockedMembers({ db }: Context, userId: string, pageQuery: PageQuery) {
+  const query = db
     .selectFrom('memberBlocks')
     .innerJoin('users', 'users.id', 'blockedUserId')
-    .select(['users.id', 'users.name'])
-    .where('userId', '=', userId)
-    .orderBy('blockedUserId')
-    .limit(limit + 1);
-
-  const after = decodeCursor(cursorSchema, cursor);
-  if (after) query = query.where('blockedUserId', '>', after[0]);
-  const members = (await query.execute()).map(({ id, name }) => ({ id, name: maskName(name) }));
-  return buildPage(members, limit, (member) => [member.id]);
+    .select(['blockedUserId', 'users.name'])
+    .where('userId', '=', userId);
+  const page = await fetchPage(query, { blockedUserId: idSchema }, 'asc', pageQuery);
+  return mapPage(page, ({ blockedUserId, name }) => ({ id: blockedUserId, name: maskName(name) }));
 }

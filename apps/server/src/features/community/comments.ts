@@ -2,7 +2,7 @@ import type { PageQuery } from '@mall/core/contract/pagination';
 import { z } from 'zod';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage, mapPage } from '../../platform/database/pagination.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
 import { notifyMember } from '../notifications/notify.ts';
@@ -10,16 +10,14 @@ import { hasBlocked } from './blocks.ts';
 import { addMaskedAuthor, isVisibleTo } from './visibility.ts';
 import { adjustPostCount, lockVisiblePost } from './write-posts.ts';
 
-const cursorSchema = z.tuple([z.int()]);
-
 /** Newest first, so that a new comment is on the first page. */
 export async function listComments(
   { db }: Context,
   viewerId: string | undefined,
   postId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ) {
-  let query = db
+  const query = db
     .selectFrom('postComments')
     .innerJoin('posts', 'posts.id', 'postComments.postId')
     .innerJoin('users', 'users.id', 'postComments.userId')
@@ -27,14 +25,8 @@ export async function listComments(
     .select('users.name as authorName')
     .where('postId', '=', postId)
     .where(isVisibleTo(viewerId, 'posts'))
-    .where(isVisibleTo(viewerId, 'postComments'))
-    .orderBy('position', 'desc')
-    .limit(limit + 1);
-
-  const after = decodeCursor(cursorSchema, cursor);
-  if (after) query = query.where('position', '<', after[0]);
-  const comments = (await query.execute()).map(addMaskedAuthor);
-  return buildPage(comments, limit, (comment) => [comment.position]);
+    .where(isVisibleTo(viewerId, 'postComments'));
+  return mapPage(await fetchPage(query, { position: z.int() }, 'desc', pageQuery), addMaskedAuthor);
 }
 
 export function createComment(context: Context, intent: Intent, postId: string, text: string) {

@@ -1,13 +1,10 @@
 import type { FeedQuery } from '@mall/core/contract/community';
 import { idSchema, instantSchema } from '@mall/core/contract/fields';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage, mapPage } from '../../platform/database/pagination.ts';
 import { addMaskedAuthor, isVisibleTo } from './visibility.ts';
-
-const cursorSchema = z.tuple([instantSchema, idSchema]);
 
 function selectPosts({ db }: Context, viewerId: string | undefined) {
   const isLiked = sql<boolean>`exists (
@@ -29,19 +26,13 @@ export async function getPost(context: Context, viewerId: string | undefined, po
 export async function listPosts(
   context: Context,
   viewerId: string | undefined,
-  { filter, cursor, limit }: FeedQuery,
+  { filter, ...pageQuery }: FeedQuery,
 ) {
-  let query = selectPosts(context, viewerId)
-    .orderBy('posts.createdAt', 'desc')
-    .orderBy('posts.id', 'desc')
-    .limit(limit + 1);
+  let query = selectPosts(context, viewerId);
   if (filter === 'mine') {
     if (viewerId === undefined) throw new ApiError('unauthenticated', 'filter=mine requires a session');
     query = query.where('posts.userId', '=', viewerId);
   }
-
-  const after = decodeCursor(cursorSchema, cursor);
-  if (after) query = query.where(sql<boolean>`(posts.created_at, posts.id) < (${sql.join(after)})`);
-  const posts = (await query.execute()).map(addMaskedAuthor);
-  return buildPage(posts, limit, (post) => [post.createdAt, post.id]);
+  const sortKey = { 'posts.createdAt': instantSchema, 'posts.id': idSchema };
+  return mapPage(await fetchPage(query, sortKey, 'desc', pageQuery), addMaskedAuthor);
 }

@@ -2,13 +2,12 @@ import type { PageQuery } from '@mall/core/contract/pagination';
 import { z } from 'zod';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage } from '../../platform/database/pagination.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { lockUnannouncedEvent } from './event-editor.ts';
 
-export async function listEntries({ db }: Context, eventId: string, { cursor, limit }: PageQuery) {
-  const [after] = decodeCursor(z.tuple([z.int()]), cursor) ?? [0];
-  const rows = await db
+export function listEntries({ db }: Context, eventId: string, pageQuery: PageQuery) {
+  const query = db
     .selectFrom('eventEntries')
     .innerJoin('users', 'users.id', 'eventEntries.userId')
     .select([
@@ -21,12 +20,8 @@ export async function listEntries({ db }: Context, eventId: string, { cursor, li
       'isPicked',
       'appliedAt',
     ])
-    .where('eventId', '=', eventId)
-    .where('position', '>', after)
-    .orderBy('position')
-    .limit(limit + 1)
-    .execute();
-  return buildPage(rows, limit, (entry) => [entry.position]);
+    .where('eventId', '=', eventId);
+  return fetchPage(query, { position: z.int() }, 'asc', pageQuery);
 }
 
 export function setEntryPicked(context: Context, entryId: string, isPicked: boolean): Promise<void> {

@@ -1,15 +1,15 @@
 import { staffListQuerySchema } from '@mall/core/contract/console';
 import { eventInputSchema, staffEventSchema, type EventInput } from '@mall/core/contract/events';
+import { idSchema, instantSchema } from '@mall/core/contract/fields';
 import type { PageQuery } from '@mall/core/contract/pagination';
 import { getEventPhase } from '@mall/core/events/eligibility';
 import { sql } from 'kysely';
 import { ApiError, createFieldError, requireFound } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
 import { containsText } from '../../platform/database/expressions.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage, mapPage } from '../../platform/database/pagination.ts';
 import { defineEditorRoutes } from '../console/editor-routes.ts';
 import { announceQueueChange } from '../console/queues.ts';
-import { deadlineCursorSchema } from './read-events.ts';
 
 function selectStaffEvents({ db }: Context) {
   return db
@@ -25,18 +25,11 @@ function selectStaffEvents({ db }: Context) {
     ]);
 }
 
-async function listStaffEvents(context: Context, { search, cursor, limit }: PageQuery & { search?: string }) {
-  const after = decodeCursor(deadlineCursorSchema, cursor);
+async function listStaffEvents(context: Context, { search, ...pageQuery }: PageQuery & { search?: string }) {
   let query = selectStaffEvents(context);
   if (search) query = query.where((eb) => containsText(eb.ref('title'), search));
-  if (after) query = query.where((eb) => eb(eb.refTuple('applyUntil', 'id'), '<', eb.tuple(...after)));
-  const rows = await query
-    .orderBy('applyUntil', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const events = rows.map((row) => ({ ...row, phase: getEventPhase(row, context.clock.now()) }));
-  return buildPage(events, limit, (event) => [event.applyUntil, event.id]);
+  const page = await fetchPage(query, { applyUntil: instantSchema, id: idSchema }, 'desc', pageQuery);
+  return mapPage(page, (event) => ({ ...event, phase: getEventPhase(event, context.clock.now()) }));
 }
 
 async function getStaffEvent(context: Context, eventId: string) {

@@ -7,12 +7,10 @@ import { isIssuableAt } from '@mall/core/pricing/coupon-claims';
 import { z } from 'zod';
 import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage, mapPage } from '../../platform/database/pagination.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
 import { selectCoupons } from '../coupons/coupon-queries.ts';
 import { hasEventCoupon } from '../coupons/issue-coupons.ts';
-
-export const deadlineCursorSchema = z.tuple([instantSchema, idSchema]);
 
 /** The events that have opened, each with the entry of `userId`. */
 function selectEvents({ db, clock }: Context, userId: string | null) {
@@ -37,45 +35,20 @@ function toSummary<Row extends EventRow>({ clock }: Context, row: Row) {
 export async function listEvents(
   context: Context,
   viewer: Viewer | null,
-  { period, cursor, limit }: EventListQuery,
+  { period, ...pageQuery }: EventListQuery,
 ) {
   const isCurrent = period === 'current';
-  const direction = isCurrent ? 'asc' : 'desc';
-  const after = decodeCursor(deadlineCursorSchema, cursor);
-  let query = selectEvents(context, viewer?.id ?? null).where(
-    'applyUntil',
-    isCurrent ? '>' : '<=',
-    context.clock.now(),
-  );
-  if (after)
-    query = query.where((eb) =>
-      eb(eb.refTuple('applyUntil', 'events.id'), isCurrent ? '>' : '<', eb.tuple(...after)),
-    );
-  const rows = await query
-    .orderBy('applyUntil', direction)
-    .orderBy('events.id', direction)
-    .limit(limit + 1)
-    .execute();
-  return buildPage(
-    rows.map((row) => toSummary(context, row)),
-    limit,
-    (event) => [event.applyUntil, event.id],
-  );
+  const now = context.clock.now();
+  const query = selectEvents(context, viewer?.id ?? null).where('applyUntil', isCurrent ? '>' : '<=', now);
+  const sortKey = { applyUntil: instantSchema, 'events.id': idSchema };
+  const page = await fetchPage(query, sortKey, isCurrent ? 'asc' : 'desc', pageQuery);
+  return mapPage(page, (row) => toSummary(context, row));
 }
 
-export async function listEnteredEvents(context: Context, userId: string, { cursor, limit }: PageQuery) {
-  const [before] = decodeCursor(z.tuple([z.int()]), cursor) ?? [Number.MAX_SAFE_INTEGER];
-  const rows = await selectEvents(context, userId)
-    .select((eb) => eb.ref('entry.position').$notNull().as('position'))
-    .where('entry.position', '<', before)
-    .orderBy('entry.position', 'desc')
-    .limit(limit + 1)
-    .execute();
-  return buildPage(
-    rows.map((row) => toSummary(context, row)),
-    limit,
-    (event) => [event.position],
-  );
+export async function listEnteredEvents(context: Context, userId: string, pageQuery: PageQuery) {
+  const query = selectEvents(context, userId).select('entry.position').where('entry.userId', '=', userId);
+  const page = await fetchPage(query, { 'entry.position': z.int() }, 'desc', pageQuery);
+  return mapPage(page, (row) => toSummary(context, row));
 }
 
 export function listProductOptions({ db }: Context, productId: string) {

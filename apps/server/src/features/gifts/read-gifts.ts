@@ -4,12 +4,9 @@ import { getGiftStatus } from '@mall/core/gifts/gift-machine';
 import type { Day } from '@mall/core/time/kst';
 import { sql, type InferResult } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { z } from 'zod';
 import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
-
-const cursorSchema = z.tuple([instantSchema, idSchema]);
+import { fetchPage, mapPage } from '../../platform/database/pagination.ts';
 
 /** Never select the address or a tracking number here: the sender can read every result. */
 function selectGifts({ db }: Context) {
@@ -79,16 +76,9 @@ export function getSentGift(context: Context, senderId: string, orderId: string)
   );
 }
 
-async function fetchGiftPage(context: Context, giftQuery: GiftQuery, { cursor, limit }: PageQuery) {
-  let query = giftQuery
-    .orderBy('gifts.createdAt', 'desc')
-    .orderBy('gifts.id', 'desc')
-    .limit(limit + 1);
-  const lastKey = decodeCursor(cursorSchema, cursor);
-  if (lastKey)
-    query = query.where((eb) => eb(eb.refTuple('gifts.createdAt', 'gifts.id'), '<', eb.tuple(...lastKey)));
-  const gifts = (await query.execute()).map((row) => buildGift(context, row));
-  return buildPage(gifts, limit, (gift) => [gift.createdAt, gift.id]);
+async function fetchGiftPage(context: Context, query: GiftQuery, pageQuery: PageQuery) {
+  const sortKey = { 'gifts.createdAt': instantSchema, 'gifts.id': idSchema };
+  return mapPage(await fetchPage(query, sortKey, 'desc', pageQuery), (row) => buildGift(context, row));
 }
 
 export function listSentGifts(context: Context, senderId: string, pageQuery: PageQuery) {

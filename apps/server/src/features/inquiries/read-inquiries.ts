@@ -5,7 +5,7 @@ import type { PageQuery } from '@mall/core/contract/pagination';
 import { z } from 'zod';
 import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage, mapPage } from '../../platform/database/pagination.ts';
 import { getMemberOverview, selectSubject } from './subjects.ts';
 
 /** `isStaff` is true only on staff routes, which log what they reveal. */
@@ -48,39 +48,23 @@ export async function listInquiries(
   context: Context,
   reader: Reader,
   filter: { userId: string } | { productId: string },
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ) {
-  const [before] = decodeCursor(z.tuple([z.int()]), cursor) ?? [Number.MAX_SAFE_INTEGER];
-  const rows = await selectInquiries(context)
-    .where((eb) => eb.and(filter))
-    .where('position', '<', before)
-    .orderBy('position', 'desc')
-    .limit(limit + 1)
-    .execute();
-  const inquiries = rows.map((row) => toSummary(row, reader));
-  return buildPage(inquiries, limit, (inquiry) => [inquiry.position]);
+  const query = selectInquiries(context).where((eb) => eb.and(filter));
+  const page = await fetchPage(query, { position: z.int() }, 'desc', pageQuery);
+  return mapPage(page, (row) => toSummary(row, reader));
 }
 
 /** Open inquiries that have waited longest come first, and answered ones that were answered last. */
 export async function listInquiryQueue(
   context: Context,
   staffId: string,
-  { status, cursor, limit }: InquiryQueueQuery,
+  { status, ...pageQuery }: InquiryQueueQuery,
 ) {
-  const [direction, comparison] = status === 'open' ? (['asc', '>'] as const) : (['desc', '<'] as const);
-  const after = decodeCursor(z.tuple([instantSchema, z.int()]), cursor);
-  let query = selectInquiries(context).where('status', '=', status);
-  if (after)
-    query = query.where((eb) =>
-      eb(eb.refTuple('statusChangedAt', 'position'), comparison, eb.tuple(...after)),
-    );
-  const rows = await query
-    .orderBy('statusChangedAt', direction)
-    .orderBy('position', direction)
-    .limit(limit + 1)
-    .execute();
-  const inquiries = rows.map((row) => toSummary(row, { id: staffId, isStaff: true }));
-  return buildPage(inquiries, limit, (inquiry) => [inquiry.statusChangedAt, inquiry.position]);
+  const query = selectInquiries(context).where('status', '=', status);
+  const sortKey = { statusChangedAt: instantSchema, position: z.int() };
+  const page = await fetchPage(query, sortKey, status === 'open' ? 'asc' : 'desc', pageQuery);
+  return mapPage(page, (row) => toSummary(row, { id: staffId, isStaff: true }));
 }
 
 export async function getInquiry(context: Context, reader: Reader, inquiryId: string) {

@@ -3,11 +3,10 @@ import { liveStatusSchema, type LiveListQuery, type LiveSummary } from '@mall/co
 import type { StaffLiveListQuery } from '@mall/core/contract/live-staff';
 import type { PageQuery } from '@mall/core/contract/pagination';
 import { addDuration, HOUR_MS, MINUTE_MS } from '@mall/core/time/durations';
-import { z } from 'zod';
 import { defineCachedValue } from '../../platform/cluster/cache.ts';
 import type { Context } from '../../platform/context.ts';
 import { containsText } from '../../platform/database/expressions.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage } from '../../platform/database/pagination.ts';
 import { getProductCards } from '../offers/product-cards.ts';
 import { hasReplay, selectStreams, type Stream } from './stream-queries.ts';
 
@@ -15,29 +14,19 @@ import { hasReplay, selectStreams, type Stream } from './stream-queries.ts';
 const MAX_START_DELAY_MS = 2 * HOUR_MS;
 const HOME_STREAM_COUNT = 8;
 
-async function fetchPage(
+function fetchStreamPage(
   query: ReturnType<typeof selectStreams>,
   direction: 'asc' | 'desc',
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ) {
-  const lastKey = decodeCursor(z.tuple([instantSchema, idSchema]), cursor);
-  const operator = direction === 'asc' ? '>' : '<';
-  const pageQuery = lastKey
-    ? query.where((eb) => eb(eb.refTuple('startsAt', 'id'), operator, eb.tuple(...lastKey)))
-    : query;
-  const rows = await pageQuery
-    .orderBy('startsAt', direction)
-    .orderBy('id', direction)
-    .limit(limit + 1)
-    .execute();
-  return buildPage(rows, limit, ({ startsAt, id }) => [startsAt, id]);
+  return fetchPage(query, { startsAt: instantSchema, id: idSchema }, direction, pageQuery);
 }
 
 function fetchShopperPage(context: Context, { status, ...page }: LiveListQuery) {
   const query = selectStreams(context).where('status', '=', status);
-  if (status === 'live') return fetchPage(query, 'desc', page);
-  if (status === 'ended') return fetchPage(query.where(hasReplay), 'desc', page);
-  return fetchPage(
+  if (status === 'live') return fetchStreamPage(query, 'desc', page);
+  if (status === 'ended') return fetchStreamPage(query.where(hasReplay), 'desc', page);
+  return fetchStreamPage(
     query.where('startsAt', '>', addDuration(context.clock.now(), -MAX_START_DELAY_MS)),
     'asc',
     page,
@@ -87,5 +76,5 @@ export function listStaffStreams(context: Context, { status, search, ...page }: 
       eb.or([containsText(eb.ref('title'), search), containsText(eb.ref('hostName'), search)]),
     );
   }
-  return fetchPage(query, 'desc', page);
+  return fetchStreamPage(query, 'desc', page);
 }

@@ -3,13 +3,10 @@ import { idSchema, instantSchema } from '@mall/core/contract/fields';
 import type { ContentKind, ModerationQuery } from '@mall/core/contract/moderation';
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { z } from 'zod';
 import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { anyRowOf } from '../../platform/database/expressions.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
-
-const cursorSchema = z.tuple([instantSchema, idSchema]);
+import { fetchPage, mapPage } from '../../platform/database/pagination.ts';
 
 interface ContentRow {
   kind: ContentKind;
@@ -71,16 +68,11 @@ export async function getContent(context: Context, contentId: string) {
   return maskAuthor(requireFound(content, 'Content'));
 }
 
-export async function listContent(context: Context, { status, kind, cursor, limit }: ModerationQuery) {
-  let query = selectContent(context)
-    .orderBy('content.createdAt', 'desc')
-    .orderBy('content.id', 'desc')
-    .limit(limit + 1);
+export async function listContent(context: Context, { status, kind, ...pageQuery }: ModerationQuery) {
+  let query = selectContent(context);
   if (status === 'reported') query = query.where('content.id', '=', anyRowOf(selectReportedIds(context)));
   if (status === 'hidden') query = query.where('hiddenReason', 'is not', null);
   if (kind) query = query.where('content.kind', '=', kind);
-
-  const after = decodeCursor(cursorSchema, cursor);
-  if (after) query = query.where(sql<boolean>`(content.created_at, content.id) < (${sql.join(after)})`);
-  return buildPage((await query.execute()).map(maskAuthor), limit, (item) => [item.createdAt, item.id]);
+  const sortKey = { 'content.createdAt': instantSchema, 'content.id': idSchema };
+  return mapPage(await fetchPage(query, sortKey, 'desc', pageQuery), maskAuthor);
 }

@@ -3,9 +3,8 @@ import type { Page, PageQuery } from '@mall/core/contract/pagination';
 import { kindsByType } from '@mall/core/notifications/types';
 import { addDuration, DAY_MS } from '@mall/core/time/durations';
 import { sql } from 'kysely';
-import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage } from '../../platform/database/pagination.ts';
 import type { RecurringJob } from '../../platform/jobs/define-job.ts';
 import { publishTransientEvent } from '../../platform/realtime/publish.ts';
 
@@ -27,17 +26,12 @@ function selectNotifications({ db }: Context, userId: string) {
     .$narrowType<Pick<Notification, 'type' | 'params' | 'isMuted'>>();
 }
 
-export async function listNotifications(
+export function listNotifications(
   context: Context,
   userId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<Notification>> {
-  const lastKey = decodeCursor(z.tuple([sequenceSchema]), cursor);
-  let query = selectNotifications(context, userId)
-    .orderBy('sequence', 'desc')
-    .limit(limit + 1);
-  if (lastKey) query = query.where('sequence', '<', lastKey[0]);
-  return buildPage(await query.execute(), limit, (row) => [row.sequence]);
+  return fetchPage(selectNotifications(context, userId), { sequence: sequenceSchema }, 'desc', pageQuery);
 }
 
 export function listNotificationsAfter(

@@ -3,16 +3,14 @@ import { idSchema, instantSchema } from '@mall/core/contract/fields';
 import type { PageQuery } from '@mall/core/contract/pagination';
 import { sql, type ExpressionBuilder } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
-import { z } from 'zod';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { defineQuery, type Database, type Placeholders } from '../../platform/database/define-query.ts';
 import { anyOf } from '../../platform/database/expressions.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage } from '../../platform/database/pagination.ts';
 import type { DB } from '../../platform/database/tables.generated.ts';
 
 const LINE_SUMMARY_COLUMNS = ['productId', 'title', 'optionLabel', 'image', 'unitPrice', 'qty'] as const;
-const cursorSchema = z.tuple([instantSchema, idSchema]);
 
 function selectOrders({ db }: Database) {
   return db
@@ -30,8 +28,8 @@ function selectOrders({ db }: Database) {
     ]);
 }
 
-export async function listOrders(context: Context, userId: string, { cursor, limit }: PageQuery) {
-  let query = selectOrders(context)
+export function listOrders(context: Context, userId: string, pageQuery: PageQuery) {
+  const query = selectOrders(context)
     .select((eb) => {
       const lines = eb.selectFrom('orderLines').whereRef('orderLines.orderId', '=', 'orders.id');
       return [
@@ -50,16 +48,8 @@ export async function listOrders(context: Context, userId: string, { cursor, lim
         ).as('openClaim'),
       ];
     })
-    .where('orders.userId', '=', userId)
-    .orderBy('orders.createdAt', 'desc')
-    .orderBy('orders.id', 'desc')
-    .limit(limit + 1);
-
-  const after = decodeCursor(cursorSchema, cursor);
-  if (after) {
-    query = query.where((eb) => eb(eb.refTuple('orders.createdAt', 'orders.id'), '<', eb.tuple(...after)));
-  }
-  return buildPage(await query.execute(), limit, (order) => [order.createdAt, order.id]);
+    .where('orders.userId', '=', userId);
+  return fetchPage(query, { 'orders.createdAt': instantSchema, 'orders.id': idSchema }, 'desc', pageQuery);
 }
 
 function selectShipments(eb: ExpressionBuilder<DB, 'orders'>) {

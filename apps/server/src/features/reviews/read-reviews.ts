@@ -7,14 +7,13 @@ import { formatReviewText } from '@mall/core/reviews/review-text';
 import { sql, type InferResult } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { buildPage, decodeCursor, fetchPage, mapPage } from '../../platform/database/pagination.ts';
 
 const SUMMARY_REVIEW_COUNT = 3;
 const SUMMARY_PHOTO_COUNT = 12;
 const NO_RATINGS = { reviewCount: 0, ratingSum: 0, ratingCounts: [0, 0, 0, 0, 0] };
 
 const productCursorSchema = z.tuple([z.int().min(1).max(5), instantSchema, idSchema]);
-const ownCursorSchema = z.tuple([instantSchema, idSchema]);
 
 const hasPhotos = sql<boolean>`photo_ids <> '{}'`;
 
@@ -85,21 +84,15 @@ export async function getReviewSummary(context: Context, viewerId: string | unde
 }
 
 /** Includes hidden reviews, with the reason. */
-export async function listOwnReviews(context: Context, userId: string, { cursor, limit }: PageQuery) {
-  let query = selectReviews(context)
+export async function listOwnReviews(context: Context, userId: string, pageQuery: PageQuery) {
+  const query = selectReviews(context)
     .innerJoin('products', 'products.id', 'reviews.productId')
     .select(['products.title', 'products.images'])
-    .where('reviews.userId', '=', userId)
-    .orderBy('reviews.createdAt', 'desc')
-    .orderBy('reviews.id', 'desc')
-    .limit(limit + 1);
-
-  const after = decodeCursor(ownCursorSchema, cursor);
-  if (after) query = query.where(sql<boolean>`(reviews.created_at, reviews.id) < (${sql.join(after)})`);
-  const reviews = (await query.execute()).map((row) => ({
+    .where('reviews.userId', '=', userId);
+  const sortKey = { 'reviews.createdAt': instantSchema, 'reviews.id': idSchema };
+  return mapPage(await fetchPage(query, sortKey, 'desc', pageQuery), (row) => ({
     ...toReview(row, userId),
     title: row.title,
     image: row.images[0] ?? null,
   }));
-  return buildPage(reviews, limit, (review) => [review.createdAt, review.id]);
 }

@@ -2,12 +2,9 @@ import { idSchema, instantSchema } from '@mall/core/contract/fields';
 import type { PageQuery } from '@mall/core/contract/pagination';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { z } from 'zod';
 import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
-
-const cursorSchema = z.tuple([instantSchema, idSchema]);
+import { fetchPage } from '../../platform/database/pagination.ts';
 
 // A line whose units were all cancelled or returned does not count as delivered.
 const isDelivered = sql<boolean>`(shipments.status = 'delivered' and exists (
@@ -51,15 +48,10 @@ export function listOrderReviewLines(context: Context, userId: string, orderId: 
   return selectLines(context, userId).where('orders.id', '=', orderId).execute();
 }
 
-export async function listUnreviewedLines(context: Context, userId: string, { cursor, limit }: PageQuery) {
-  let query = selectLines(context, userId)
+export function listUnreviewedLines(context: Context, userId: string, pageQuery: PageQuery) {
+  const query = selectLines(context, userId)
     .where(isDelivered)
-    .where((eb) => eb.not(wasReviewed))
-    .orderBy('orders.createdAt', 'desc')
-    .orderBy('orderLines.id', 'desc')
-    .limit(limit + 1);
-
-  const after = decodeCursor(cursorSchema, cursor);
-  if (after) query = query.where(sql<boolean>`(orders.created_at, order_lines.id) < (${sql.join(after)})`);
-  return buildPage(await query.execute(), limit, (line) => [line.createdAt, line.id]);
+    .where((eb) => eb.not(wasReviewed));
+  const sortKey = { 'orders.createdAt': instantSchema, 'orderLines.id': idSchema };
+  return fetchPage(query, sortKey, 'desc', pageQuery);
 }

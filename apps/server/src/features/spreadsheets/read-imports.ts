@@ -1,9 +1,9 @@
+import { idSchema, instantSchema } from '@mall/core/contract/fields';
 import type { PageQuery } from '@mall/core/contract/pagination';
 import { importPreviewSchema, importReportSchema } from '@mall/core/contract/spreadsheets';
 import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
-import { creationCursorSchema } from './creation-cursor.ts';
+import { fetchPage } from '../../platform/database/pagination.ts';
 
 function selectImports({ db }: Context) {
   return db
@@ -24,12 +24,6 @@ export async function getImport(context: Context, importId: string) {
   };
 }
 
-export async function listImports(context: Context, { cursor, limit }: PageQuery) {
-  let query = selectImports(context)
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1);
-  const lastKey = decodeCursor(creationCursorSchema, cursor);
-  if (lastKey) query = query.where((eb) => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...lastKey)));
-  return buildPage(await query.execute(), limit, (row) => [row.createdAt, row.id]);
+export function listImports(context: Context, pageQuery: PageQuery) {
+  return fetchPage(selectImports(context), { createdAt: instantSchema, id: idSchema }, 'desc', pageQuery);
 }

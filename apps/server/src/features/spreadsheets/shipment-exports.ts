@@ -1,13 +1,13 @@
+import { idSchema, instantSchema } from '@mall/core/contract/fields';
 import type { PageQuery } from '@mall/core/contract/pagination';
 import { MAX_SPREADSHEET_ROWS } from '@mall/core/contract/spreadsheets';
 import { sql } from 'kysely';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage } from '../../platform/database/pagination.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { claimIntent, findIntentResultId, type Intent } from '../../platform/http/idempotency.ts';
 import { exportShipments } from '../after-sales/export-shipments.ts';
-import { creationCursorSchema } from './creation-cursor.ts';
 
 const SHIPMENTS_PER_TRANSACTION = 250;
 const MAX_LISTED_SELLERS = 200;
@@ -102,12 +102,6 @@ export async function getShipmentExport(context: Context, exportId: string) {
   return requireFound(await selectExports(context).where('id', '=', exportId).executeTakeFirst(), 'Export');
 }
 
-export async function listShipmentExports(context: Context, { cursor, limit }: PageQuery) {
-  let query = selectExports(context)
-    .orderBy('createdAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit + 1);
-  const lastKey = decodeCursor(creationCursorSchema, cursor);
-  if (lastKey) query = query.where((eb) => eb(eb.refTuple('createdAt', 'id'), '<', eb.tuple(...lastKey)));
-  return buildPage(await query.execute(), limit, (row) => [row.createdAt, row.id]);
+export function listShipmentExports(context: Context, pageQuery: PageQuery) {
+  return fetchPage(selectExports(context), { createdAt: instantSchema, id: idSchema }, 'desc', pageQuery);
 }

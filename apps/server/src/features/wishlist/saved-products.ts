@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { ApiError } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { lockMember } from '../../platform/database/lock-member.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage } from '../../platform/database/pagination.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
 import { getProductCards } from '../offers/product-cards.ts';
@@ -36,15 +36,10 @@ export async function listSavedProducts(
   context: Context,
   viewer: Viewer,
   list: SavedList,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<ProductCard>> {
-  const lastKey = decodeCursor(z.tuple([z.int()]), cursor);
-  let query = selectSavedProducts(context, viewer.id)
-    .where('list', '=', list)
-    .orderBy('position', 'desc')
-    .limit(limit + 1);
-  if (lastKey) query = query.where('position', '<', lastKey[0]);
-  const { items, nextCursor } = buildPage(await query.execute(), limit, (row) => [row.position]);
+  const query = selectSavedProducts(context, viewer.id).where('list', '=', list);
+  const { items, nextCursor } = await fetchPage(query, { position: z.int() }, 'desc', pageQuery);
   const productIds = items.map((row) => row.productId);
   return { items: await getProductCards(context, viewer, productIds), nextCursor };
 }
