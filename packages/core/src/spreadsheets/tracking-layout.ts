@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { carrierSchema, trackingSchema } from '../contract/orders.ts';
+import { formatOrderNumber } from '../orders/order-number.ts';
 import { createChoiceCell, identifierCell, wholeNumberCell } from './cells.ts';
 import { carrierLabels } from './choices.ts';
 import type { ImportLayout, NumberedRow } from './layout.ts';
@@ -8,7 +9,7 @@ const orderNumberSchema = z
   .string()
   .overwrite((text) => text.replace(/[\s\p{Pd}]/gu, ''))
   .regex(/^\d{16}$/)
-  .transform((digits) => `${digits.slice(0, 8)}-${digits.slice(8)}`);
+  .transform(formatOrderNumber);
 
 const rowSchema = z.object({
   orderNumber: identifierCell.pipe(orderNumberSchema),

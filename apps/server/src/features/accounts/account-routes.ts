@@ -37,12 +37,12 @@ export function registerAccountRoutes(api: Api, context: Context): void {
         operationId: 'changeName',
         summary: 'Change the name',
         body: nameChangeSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await changeName(context, requireViewer(request).id, request.body.name);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 
@@ -54,12 +54,12 @@ export function registerAccountRoutes(api: Api, context: Context): void {
         operationId: 'changePhone',
         summary: 'Change to a verified mobile number',
         body: phoneProofSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await changePhone(context, requireViewer(request).id, request.body.verificationId);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 
@@ -71,12 +71,12 @@ export function registerAccountRoutes(api: Api, context: Context): void {
         operationId: 'changePassword',
         summary: 'Change the password and sign the other devices out',
         body: passwordChangeSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await changePassword(context, requireViewer(request), request.body);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 
@@ -88,12 +88,12 @@ export function registerAccountRoutes(api: Api, context: Context): void {
         operationId: 'setMarketingConsents',
         summary: 'Grant or withdraw the marketing consents',
         body: marketingConsentsSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await setMarketingConsents(context, requireViewer(request).id, request.body);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 
@@ -105,12 +105,12 @@ export function registerAccountRoutes(api: Api, context: Context): void {
         operationId: 'setBiometricEnabled',
         summary: "Record the member's latest choice about biometric login",
         body: biometricChangeSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await setBiometricEnabled(context, requireViewer(request).id, request.body.biometricEnabled);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 }

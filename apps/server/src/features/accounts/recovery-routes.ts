@@ -40,13 +40,13 @@ export function registerRecoveryRoutes(api: Api, context: Context): void {
         operationId: 'requestPasswordResetByPhone',
         summary: 'Mail a reset link to the account that has a verified number',
         body: phoneResetRequestSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       const email = await findEmail(context, request.body.verificationId);
       await requestPasswordReset(context, { email, language: request.body.language });
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 
@@ -58,12 +58,12 @@ export function registerRecoveryRoutes(api: Api, context: Context): void {
         operationId: 'requestPasswordReset',
         summary: 'Mail a reset link, if the email has an account',
         body: resetRequestSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await requestPasswordReset(context, request.body);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 

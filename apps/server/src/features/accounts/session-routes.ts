@@ -51,12 +51,12 @@ export function registerSessionRoutes(api: Api, context: Context): void {
     {
       // Public, so that signing out of an expired session still clears its cookie.
       config: { access: 'public' },
-      schema: { operationId: 'signOut', summary: 'Sign out', response: { 204: z.undefined() } },
+      schema: { operationId: 'signOut', summary: 'Sign out', response: { 204: z.void() } },
     },
     async ({ viewer }, reply) => {
       if (viewer) await revokeSessions(context, viewer.id, { only: viewer.sessionId });
       clearSessionCookie(reply);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 
@@ -81,13 +81,13 @@ export function registerSessionRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'revokeOtherSessions',
         summary: 'Sign every other device out',
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       const viewer = requireViewer(request);
       await revokeSessions(context, viewer.id, { except: viewer.sessionId });
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 
@@ -99,12 +99,12 @@ export function registerSessionRoutes(api: Api, context: Context): void {
         operationId: 'revokeSession',
         summary: 'Sign one device out',
         params: idParamsSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await revokeSessions(context, requireViewer(request).id, { only: request.params.id });
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 }

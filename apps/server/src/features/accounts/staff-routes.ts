@@ -53,12 +53,12 @@ export function registerStaffMemberRoutes(api: Api, context: Context): void {
         summary: 'Grant or remove a staff role',
         params: idParamsSchema,
         body: roleChangeSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await changeRole(context, request.params.id, request.body.role);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 
@@ -71,12 +71,12 @@ export function registerStaffMemberRoutes(api: Api, context: Context): void {
         summary: 'Remove a reassigned mobile number from an account. The staff log keeps the reason',
         params: idParamsSchema,
         body: reasonBodySchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await releasePhone(context, request.params.id);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 }

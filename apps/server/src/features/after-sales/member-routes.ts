@@ -119,12 +119,12 @@ export function registerMemberOrderRoutes(api: Api, context: Context): void {
         summary: 'Change the address, until preparing starts',
         params: idParamsSchema,
         body: addressSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await changeAddress(context, readActor(request), request.params.id, request.body);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 
@@ -136,12 +136,12 @@ export function registerMemberOrderRoutes(api: Api, context: Context): void {
         operationId: 'cancelUnpaidOrder',
         summary: 'Cancel an order that awaits its deposit',
         params: idParamsSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await cancelBeforeDeposit(context, readActor(request), request.params.id);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 }

@@ -1,5 +1,6 @@
 import { normalizeEmail, normalizePhoneNumber } from '@mall/core/accounts/contact-details';
 import { idSchema } from '@mall/core/contract/fields';
+import { formatOrderNumber } from '@mall/core/orders/order-number';
 import { sql, type Expression, type SqlBool } from 'kysely';
 
 type Condition = Expression<SqlBool>;
@@ -43,7 +44,7 @@ export function listSearchConditions(search: string): Condition[] {
 
   if (idSchema.safeParse(text).success)
     return [excludeAnonymizedBuyers(sql`orders.user_id = ${text}`), sql`orders.id = ${text}`];
-  if (/^\d{16}$/.test(digits)) return [sql`orders.number = ${`${digits.slice(0, 8)}-${digits.slice(8)}`}`];
+  if (/^\d{16}$/.test(digits)) return [sql`orders.number = ${formatOrderNumber(digits)}`];
   if (/^\d{8}$/.test(digits)) {
     return [matchPaidOrder(sql`right(orders.number, 8) = ${digits}`), ...matchPhone(`010${digits}`)];
   }

@@ -113,12 +113,12 @@ export function registerStaffOrderRoutes(api: Api, context: Context): void {
         summary: 'Change the address for a caller. The staff log keeps the reason',
         params: idParamsSchema,
         body: staffAddressChangeSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await changeAddress(context, STAFF_ACTOR, request.params.id, omit(request.body, ['reason']));
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 
@@ -131,12 +131,12 @@ export function registerStaffOrderRoutes(api: Api, context: Context): void {
         summary: 'Cancel an order that awaits its deposit. The staff log keeps the reason',
         params: idParamsSchema,
         body: reasonBodySchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await cancelBeforeDeposit(context, STAFF_ACTOR, request.params.id);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 }

@@ -34,12 +34,12 @@ export function registerStaffShipmentRoutes(api: Api, context: Context): void {
         operationId: 'prepareShipments',
         summary: 'Move shipments from paid to preparing, all or none',
         body: shipmentIdsSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await runTransaction(context, (tx) => advanceShipments(tx, 'prepare', request.body.shipmentIds));
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 
@@ -51,12 +51,12 @@ export function registerStaffShipmentRoutes(api: Api, context: Context): void {
         operationId: 'shipShipments',
         summary: 'Move shipments from preparing to shipped, all or none, or correct their tracking',
         body: shipmentTrackingsSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await runTransaction(context, (tx) => shipShipments(tx, request.body.shipments));
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 
@@ -68,12 +68,12 @@ export function registerStaffShipmentRoutes(api: Api, context: Context): void {
         operationId: 'deliverShipments',
         summary: 'Move shipments from shipped to delivered, all or none',
         body: shipmentIdsSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await runTransaction(context, (tx) => advanceShipments(tx, 'deliver', request.body.shipmentIds));
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 }

@@ -1,5 +1,6 @@
 import { idSchema, instantSchema } from '@mall/core/contract/fields';
 import type { PageQuery } from '@mall/core/contract/pagination';
+import { formatOrderNumber } from '@mall/core/orders/order-number';
 import { sql, type SqlBool } from 'kysely';
 import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
@@ -58,7 +59,7 @@ function matchSearch(search: string) {
   return sql<SqlBool>`bank_transfers.attempt_id = any(array(
     select attempt_id from bank_transfers where account_number = ${digits}
     union all
-    select attempt_id from orders where number = ${`${digits.slice(0, 8)}-${digits.slice(8)}`}
+    select attempt_id from orders where number = ${formatOrderNumber(digits)}
     union all
     select attempt_id from orders join users on users.id = user_id
     where lower(name) collate "C" = lower(${search}) and email is not null

@@ -10,7 +10,7 @@ import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Api } from '../../platform/http/api.ts';
 import { idempotencyHeadersSchema, readIntent } from '../../platform/http/idempotency.ts';
-import { readUploadedImage } from '../photos/read-upload.ts';
+import { readUploadedImage } from '../../platform/http/read-upload.ts';
 import { storePicture } from './pictures.ts';
 import { findStaffProduct } from './staff-products.ts';
 import { adjustStock, listStockAdjustments } from './stock-adjustments.ts';

@@ -17,12 +17,12 @@ export function registerDiagnosticRoutes(api: Api, context: Context): void {
         operationId: 'sendDiagnostics',
         summary: 'Count a batch of error and usage events',
         body: diagnosticBatchSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await countEvents(context, request.body);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 

@@ -8,7 +8,7 @@ import { submitRefund } from './gateway-calls.ts';
 import { appendLedgerEntry } from './ledger.ts';
 
 interface RefundRequest {
-  /** Names the cause, such as `cancellation:<id>`, so that repeating it refunds nothing more. */
+  /** Names the cause, such as `claim:<id>`, so that repeating it refunds nothing more. */
   causeKey: string;
   orderId: string;
   attemptId: string;

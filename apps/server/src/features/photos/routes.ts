@@ -4,9 +4,9 @@ import type { Context } from '../../platform/context.ts';
 import { requireViewer } from '../../platform/http/access.ts';
 import type { Api } from '../../platform/http/api.ts';
 import type { RateLimit } from '../../platform/http/rate-limit.ts';
+import { readUploadedImage } from '../../platform/http/read-upload.ts';
 import { IMAGE_CONTENT_TYPE, imageQuerySchema } from '../../platform/media/images.ts';
 import { readPhoto, storePhoto } from './photo-files.ts';
-import { readUploadedImage } from './read-upload.ts';
 
 const uploadRateLimit: RateLimit = { name: 'photo-upload', maxRequests: 60, windowSeconds: 600 };
 

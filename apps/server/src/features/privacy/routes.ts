@@ -31,13 +31,13 @@ export function registerPrivacyRoutes(api: Api, context: Context): void {
         operationId: 'requestDeletion',
         summary: 'End every session and have the account deleted',
         body: deletionRequestSchema,
-        response: { 204: z.undefined() },
+        response: { 204: z.void() },
       },
     },
     async (request, reply) => {
       await requestDeletion(context, requireViewer(request).id, request.body.currentPassword);
       clearSessionCookie(reply);
-      return reply.code(204).send();
+      return reply.status(204).send();
     },
   );
 }

@@ -11,13 +11,13 @@ import { getKstDay } from '@mall/core/time/kst';
 import type { Context } from '../../platform/context.ts';
 import type { Api } from '../../platform/http/api.ts';
 import { idempotencyHeadersSchema, readIntent } from '../../platform/http/idempotency.ts';
+import { sendSpreadsheet } from './send-spreadsheet.ts';
 import {
   createShipmentExport,
   getShipmentExport,
   listSellersToExport,
   listShipmentExports,
 } from './shipment-exports.ts';
-import { sendSpreadsheet } from './transfer-files.ts';
 import { writeExportFile } from './write-export-file.ts';
 
 export function registerExportRoutes(api: Api, context: Context): void {

@@ -6,17 +6,19 @@ import {
   importPageSchema,
   importQuerySchema,
   importSchema,
+  MAX_SPREADSHEET_BYTES,
 } from '@mall/core/contract/spreadsheets';
 import { importLayouts } from '@mall/core/spreadsheets/layouts';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { requireViewer } from '../../platform/http/access.ts';
 import type { Api } from '../../platform/http/api.ts';
+import { readUploadedFile } from '../../platform/http/read-upload.ts';
 import { startImport } from './apply-import.ts';
 import { writeFileInWorker } from './files/run-in-worker.ts';
 import { previewImport } from './preview-import.ts';
 import { getImport, listImports } from './read-imports.ts';
-import { readUploadedSpreadsheet, sendSpreadsheet } from './transfer-files.ts';
+import { sendSpreadsheet } from './send-spreadsheet.ts';
 
 // An .xlsx template has empty rows in the Text format, so that Excel keeps long numbers and leading zeros.
 const TEMPLATE_ROWS_JSON = JSON.stringify(Array.from({ length: 1000 }, () => ({})));
@@ -61,7 +63,7 @@ export function registerImportRoutes(api: Api, context: Context): void {
     },
     async (request) => {
       const { fileName, ...options } = request.query;
-      const bytes = await readUploadedSpreadsheet(request);
+      const bytes = await readUploadedFile(request, MAX_SPREADSHEET_BYTES, 'spreadsheetTooLarge');
       return getImport(context, await previewImport(context, fileName, { ...options, bytes }));
     },
   );
