@@ -2,7 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { IconifyJSON } from '@iconify-json/fluent-emoji';
-import { storePicture } from '@mall/server/features/catalog/pictures';
+import { readPicture, storePicture } from '@mall/server/features/catalog/pictures';
 import type { Context } from '@mall/server/platform/context';
 import { memoize, once } from 'es-toolkit';
 import sharp from 'sharp';
@@ -61,6 +61,14 @@ const pictureStyles = {
   closeUp: drawCloseUpPicture,
 };
 
+/** False once the purge has deleted the picture. */
+function isPictureStored(context: Context, picturePath: string): Promise<boolean> {
+  return readPicture(context, path.basename(picturePath), 200).then(
+    () => true,
+    () => false,
+  );
+}
+
 /**
  * Returns a function that draws and stores a picture, and resolves to its path. The media store records the path,
  * so seeding a new database beside the same media directory draws nothing again.
@@ -74,8 +82,8 @@ export function createPictureSeeder(context: Context) {
 
   return async (iconName: string, style: keyof typeof pictureStyles, hue = 0): Promise<string> => {
     const recordKey = `pictures/demo/${iconName}-${style}-${String(hue)}.txt` as const;
-    const record = await context.media.read(recordKey);
-    if (record) return record.toString();
+    const recordedPath = (await context.media.read(recordKey))?.toString();
+    if (recordedPath && (await isPictureStored(context, recordedPath))) return recordedPath;
 
     const picturePath = await storePicture(
       context,

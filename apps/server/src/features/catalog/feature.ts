@@ -3,6 +3,7 @@ import { onCatalogChange } from './catalog-changes.ts';
 import { categoriesCache } from './categories.ts';
 import { registerCategoryEditor } from './category-editor.ts';
 import { registerProductEditor } from './product-editor.ts';
+import { purgeUnusedPicturesJob } from './purge-pictures.ts';
 import { registerCatalogRoutes } from './routes.ts';
 import { registerSellerEditor } from './seller-editor.ts';
 import { registerStaffCatalogRoutes } from './staff-routes.ts';
@@ -15,6 +16,7 @@ export const catalogFeature: Feature = {
     registerCategoryEditor,
     registerSellerEditor,
   ],
+  recurringJobs: [purgeUnusedPicturesJob],
   onStart(context) {
     onCatalogChange(context, (changeContext, productIds) => {
       if (productIds === 'all') categoriesCache.invalidate(changeContext);

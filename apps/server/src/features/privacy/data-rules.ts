@@ -142,6 +142,7 @@ export const columnRules = {
     live_viewer_counts: 'live_stream_id minute peak_count process_id reported_at viewer_count',
     live_word_list: 'allowed_words banned_words is_only_row version',
     membership_reviews: 'completed_at last_user_id month range_end_id',
+    pictures: 'id unused_since',
     policy_versions: 'english_text kind korean_text published_at version',
     product_listings: `
       category_id created_at_ms discount_basis_points popularity product_id sale_price search_text
