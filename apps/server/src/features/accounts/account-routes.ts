@@ -37,7 +37,7 @@ export function registerAccountRoutes(api: Api, context: Context): void {
         operationId: 'changeName',
         summary: 'Change the name',
         body: nameChangeSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -54,7 +54,7 @@ export function registerAccountRoutes(api: Api, context: Context): void {
         operationId: 'changePhone',
         summary: 'Change to a verified mobile number',
         body: phoneProofSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -71,7 +71,7 @@ export function registerAccountRoutes(api: Api, context: Context): void {
         operationId: 'changePassword',
         summary: 'Change the password and sign the other devices out',
         body: passwordChangeSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -88,7 +88,7 @@ export function registerAccountRoutes(api: Api, context: Context): void {
         operationId: 'setMarketingConsents',
         summary: 'Grant or withdraw the marketing consents',
         body: marketingConsentsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -105,7 +105,7 @@ export function registerAccountRoutes(api: Api, context: Context): void {
         operationId: 'setBiometricEnabled',
         summary: "Record the member's latest choice about biometric login",
         body: biometricChangeSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

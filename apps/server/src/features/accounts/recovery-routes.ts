@@ -40,7 +40,7 @@ export function registerRecoveryRoutes(api: Api, context: Context): void {
         operationId: 'requestPasswordResetByPhone',
         summary: 'Mail a reset link to the account that has a verified number',
         body: phoneResetRequestSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -58,7 +58,7 @@ export function registerRecoveryRoutes(api: Api, context: Context): void {
         operationId: 'requestPasswordReset',
         summary: 'Mail a reset link, if the email has an account',
         body: resetRequestSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

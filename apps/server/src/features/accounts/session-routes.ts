@@ -51,7 +51,7 @@ export function registerSessionRoutes(api: Api, context: Context): void {
     {
       // Public, so that signing out of an expired session still clears its cookie.
       config: { access: 'public' },
-      schema: { operationId: 'signOut', summary: 'Sign out', response: { 204: z.void() } },
+      schema: { operationId: 'signOut', summary: 'Sign out', response: { 204: z.undefined() } },
     },
     async ({ viewer }, reply) => {
       if (viewer) await revokeSessions(context, viewer.id, { only: viewer.sessionId });
@@ -81,7 +81,7 @@ export function registerSessionRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'revokeOtherSessions',
         summary: 'Sign every other device out',
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -99,7 +99,7 @@ export function registerSessionRoutes(api: Api, context: Context): void {
         operationId: 'revokeSession',
         summary: 'Sign one device out',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

@@ -53,7 +53,7 @@ export function registerStaffMemberRoutes(api: Api, context: Context): void {
         summary: 'Grant or remove a staff role',
         params: idParamsSchema,
         body: roleChangeSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -71,7 +71,7 @@ export function registerStaffMemberRoutes(api: Api, context: Context): void {
         summary: 'Remove a reassigned mobile number from an account. The staff log keeps the reason',
         params: idParamsSchema,
         body: reasonBodySchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

@@ -119,7 +119,7 @@ export function registerMemberOrderRoutes(api: Api, context: Context): void {
         summary: 'Change the address, until preparing starts',
         params: idParamsSchema,
         body: addressSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -136,7 +136,7 @@ export function registerMemberOrderRoutes(api: Api, context: Context): void {
         operationId: 'cancelUnpaidOrder',
         summary: 'Cancel an order that awaits its deposit',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

@@ -113,7 +113,7 @@ export function registerStaffOrderRoutes(api: Api, context: Context): void {
         summary: 'Change the address for a caller. The staff log keeps the reason',
         params: idParamsSchema,
         body: staffAddressChangeSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -131,7 +131,7 @@ export function registerStaffOrderRoutes(api: Api, context: Context): void {
         summary: 'Cancel an order that awaits its deposit. The staff log keeps the reason',
         params: idParamsSchema,
         body: reasonBodySchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

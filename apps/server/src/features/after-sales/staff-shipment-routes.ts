@@ -34,7 +34,7 @@ export function registerStaffShipmentRoutes(api: Api, context: Context): void {
         operationId: 'prepareShipments',
         summary: 'Move shipments from paid to preparing, all or none',
         body: shipmentIdsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -51,7 +51,7 @@ export function registerStaffShipmentRoutes(api: Api, context: Context): void {
         operationId: 'shipShipments',
         summary: 'Move shipments from preparing to shipped, all or none, or correct their tracking',
         body: shipmentTrackingsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -68,7 +68,7 @@ export function registerStaffShipmentRoutes(api: Api, context: Context): void {
         operationId: 'deliverShipments',
         summary: 'Move shipments from shipped to delivered, all or none',
         body: shipmentIdsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

@@ -37,7 +37,7 @@ export function registerMemberTransferRoutes(api: Api, context: Context): void {
         summary: 'Name the account that refunds of my order go to',
         params: idParamsSchema,
         body: refundAccountSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -56,7 +56,7 @@ export function registerMemberTransferRoutes(api: Api, context: Context): void {
         summary: 'Request a cash receipt for my order',
         params: idParamsSchema,
         body: cashReceiptInputSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

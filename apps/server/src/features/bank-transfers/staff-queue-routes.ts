@@ -56,7 +56,7 @@ export function registerStaffQueueRoutes(api: Api, context: Context): void {
         summary: 'Record that a deposit was returned, or needs no return',
         params: idParamsSchema,
         body: depositResolutionInputSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -101,7 +101,7 @@ export function registerStaffQueueRoutes(api: Api, context: Context): void {
         operationId: 'confirmRefundSent',
         summary: 'Record that a refund was transferred; safe to repeat',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -132,7 +132,7 @@ export function registerStaffQueueRoutes(api: Api, context: Context): void {
         operationId: 'markCashReceiptsIssued',
         summary: 'Record that cash receipts were issued; safe to repeat',
         body: cashReceiptIdsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

@@ -67,7 +67,7 @@ export function registerStaffTransferRoutes(api: Api, context: Context): void {
         summary: 'Enter the refund account for a caller. The staff log keeps the reason',
         params: idParamsSchema,
         body: staffRefundAccountSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

@@ -62,7 +62,7 @@ export function registerBroadcastRoutes(api: Api, context: Context): void {
         operationId: 'setBroadcastAlarm',
         summary: 'Set an alarm for an upcoming broadcast',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -79,7 +79,7 @@ export function registerBroadcastRoutes(api: Api, context: Context): void {
         operationId: 'removeBroadcastAlarm',
         summary: 'Remove the alarm for a broadcast',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

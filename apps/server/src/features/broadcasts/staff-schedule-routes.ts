@@ -90,7 +90,7 @@ export function registerStaffScheduleRoutes(api: Api, context: Context): void {
         operationId: 'deleteBroadcast',
         summary: 'Cancel a broadcast',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -109,7 +109,7 @@ export function registerStaffScheduleRoutes(api: Api, context: Context): void {
         headers: idempotencyHeadersSchema,
         params: idParamsSchema,
         body: extensionSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -127,7 +127,7 @@ export function registerStaffScheduleRoutes(api: Api, context: Context): void {
         summary: "Copy a day of a channel's schedule to another day",
         headers: idempotencyHeadersSchema,
         body: dayCopySchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

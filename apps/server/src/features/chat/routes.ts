@@ -88,7 +88,7 @@ export function registerChatRoutes(api: Api, context: Context): void {
         operationId: 'closeMyChatThread',
         summary: 'End a consultation',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

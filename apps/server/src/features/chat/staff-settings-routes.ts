@@ -114,7 +114,7 @@ export function registerStaffChatSettingsRoutes(api: Api, context: Context): voi
         operationId: 'deleteSavedReply',
         summary: 'Delete a saved reply',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

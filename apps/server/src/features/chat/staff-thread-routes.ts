@@ -92,7 +92,7 @@ export function registerStaffThreadRoutes(api: Api, context: Context): void {
         operationId: 'takeChatThread',
         summary: 'Take a waiting thread',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -110,7 +110,7 @@ export function registerStaffThreadRoutes(api: Api, context: Context): void {
         summary: 'Assign a thread to another consultant',
         params: idParamsSchema,
         body: handOverSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -127,7 +127,7 @@ export function registerStaffThreadRoutes(api: Api, context: Context): void {
         operationId: 'closeChatThread',
         summary: 'Close a thread',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

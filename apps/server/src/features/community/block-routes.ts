@@ -30,7 +30,7 @@ export function registerBlockRoutes(api: Api, context: Context): void {
         operationId: 'blockMember',
         summary: "Hide a member's posts and comments from the caller",
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -47,7 +47,7 @@ export function registerBlockRoutes(api: Api, context: Context): void {
         operationId: 'unblockMember',
         summary: 'Unblock a member',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

@@ -51,7 +51,7 @@ export function registerCommentRoutes(api: Api, context: Context): void {
         operationId: 'deleteComment',
         summary: "Delete the member's comment",
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

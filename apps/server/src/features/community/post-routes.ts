@@ -64,7 +64,7 @@ export function registerPostRoutes(api: Api, context: Context): void {
         operationId: 'deletePost',
         summary: "Delete the member's post with its comments",
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -81,7 +81,7 @@ export function registerPostRoutes(api: Api, context: Context): void {
         operationId: 'likePost',
         summary: 'Like a post',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -98,7 +98,7 @@ export function registerPostRoutes(api: Api, context: Context): void {
         operationId: 'unlikePost',
         summary: "Remove the member's like",
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

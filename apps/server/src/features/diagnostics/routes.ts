@@ -17,7 +17,7 @@ export function registerDiagnosticRoutes(api: Api, context: Context): void {
         operationId: 'sendDiagnostics',
         summary: 'Count a batch of error and usage events',
         body: diagnosticBatchSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

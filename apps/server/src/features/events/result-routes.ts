@@ -33,7 +33,7 @@ export function registerResultRoutes(api: Api, context: Context): void {
         summary: 'Pick an applicant, or undo that, before the announcement',
         params: idParamsSchema,
         body: entryPickSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -52,7 +52,7 @@ export function registerResultRoutes(api: Api, context: Context): void {
         headers: idempotencyHeadersSchema,
         params: idParamsSchema,
         body: announcementSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

@@ -55,7 +55,7 @@ export function registerEventRoutes(api: Api, context: Context): void {
         headers: idempotencyHeadersSchema,
         params: idParamsSchema,
         body: entryInputSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

@@ -90,7 +90,7 @@ export function registerInquiryRoutes(api: Api, context: Context): void {
         headers: idempotencyHeadersSchema,
         params: idParamsSchema,
         body: inquiryPostInputSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -107,7 +107,7 @@ export function registerInquiryRoutes(api: Api, context: Context): void {
         operationId: 'deleteInquiry',
         summary: 'Delete an inquiry that has no answer',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

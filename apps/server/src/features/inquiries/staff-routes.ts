@@ -56,7 +56,7 @@ export function registerStaffInquiryRoutes(api: Api, context: Context): void {
         headers: idempotencyHeadersSchema,
         params: idParamsSchema,
         body: inquiryPostInputSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -74,7 +74,7 @@ export function registerStaffInquiryRoutes(api: Api, context: Context): void {
         summary: 'Hide a public question from other shoppers',
         params: idParamsSchema,
         body: reasonBodySchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

@@ -39,7 +39,7 @@ export function registerIngestRoutes(api: Api, context: Context): void {
         operationId: 'authorizePublisher',
         summary: "Check a publisher's stream key for MediaMTX",
         body: authorizationSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async ({ body }, reply) => {

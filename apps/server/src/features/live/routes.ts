@@ -89,7 +89,7 @@ export function registerLiveRoutes(api: Api, context: Context): void {
         operationId: 'setLiveAlarm',
         summary: 'Ask to be told when a stream goes live',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -106,7 +106,7 @@ export function registerLiveRoutes(api: Api, context: Context): void {
         operationId: 'removeLiveAlarm',
         summary: "Remove a stream's alarm",
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

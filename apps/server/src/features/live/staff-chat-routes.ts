@@ -14,7 +14,7 @@ export function registerStaffChatRoutes(api: Api, context: Context): void {
         operationId: 'deleteLiveMessage',
         summary: 'Delete a chat message',
         params: messageParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async ({ params }, reply) => {
@@ -31,7 +31,7 @@ export function registerStaffChatRoutes(api: Api, context: Context): void {
         operationId: 'muteLiveAuthor',
         summary: 'Delete a chat message and mute its author',
         params: messageParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async ({ params }, reply) => {
@@ -48,7 +48,7 @@ export function registerStaffChatRoutes(api: Api, context: Context): void {
         operationId: 'unmuteLiveMember',
         summary: 'Let a muted member chat again',
         params: muteParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async ({ params }, reply) => {

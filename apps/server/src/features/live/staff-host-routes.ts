@@ -19,7 +19,7 @@ export function registerStaffHostRoutes(api: Api, context: Context): void {
         operationId: 'startLiveStream',
         summary: 'Start a stream that has its own HLS address',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -36,7 +36,7 @@ export function registerStaffHostRoutes(api: Api, context: Context): void {
         operationId: 'endLiveStream',
         summary: 'End a stream now',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -53,7 +53,7 @@ export function registerStaffHostRoutes(api: Api, context: Context): void {
         operationId: 'rotateLiveStreamKey',
         summary: 'Replace the stream key',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -71,7 +71,7 @@ export function registerStaffHostRoutes(api: Api, context: Context): void {
         summary: 'Set the pinned product, the notice or slow mode',
         params: idParamsSchema,
         body: liveControlsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

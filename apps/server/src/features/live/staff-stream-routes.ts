@@ -81,7 +81,7 @@ export function registerStaffStreamRoutes(api: Api, context: Context): void {
         operationId: 'deleteLiveStream',
         summary: 'Delete a stream with its chat and recording',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

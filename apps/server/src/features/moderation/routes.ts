@@ -26,7 +26,7 @@ export function registerModerationRoutes(api: Api, context: Context): void {
         operationId: 'reportContent',
         summary: 'Report a review, post or comment',
         body: reportInputSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -72,7 +72,7 @@ export function registerModerationRoutes(api: Api, context: Context): void {
         summary: 'Hide content, with a reason for its author',
         params: idParamsSchema,
         body: reasonBodySchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -90,7 +90,7 @@ export function registerModerationRoutes(api: Api, context: Context): void {
         summary: 'Restore hidden content, with a reason for its author',
         params: idParamsSchema,
         body: reasonBodySchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -107,7 +107,7 @@ export function registerModerationRoutes(api: Api, context: Context): void {
         operationId: 'dismissReports',
         summary: 'Close the reports and leave the content as it is',
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

@@ -50,7 +50,7 @@ export function registerInboxRoutes(api: Api, context: Context): void {
         operationId: 'markNotificationsRead',
         summary: 'Mark a range of notifications as read',
         body: sequenceRangeSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -113,7 +113,7 @@ export function registerDeliveryRoutes(api: Api, context: Context): void {
       schema: {
         operationId: 'unregisterDevice',
         summary: 'Stop alerts to this device',
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

@@ -31,7 +31,7 @@ export function registerPrivacyRoutes(api: Api, context: Context): void {
         operationId: 'requestDeletion',
         summary: 'End every session and have the account deleted',
         body: deletionRequestSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

@@ -109,7 +109,7 @@ export function registerReviewMemberRoutes(api: Api, context: Context): void {
         operationId: 'deleteReview',
         summary: "Delete the member's review",
         params: idParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {

@@ -50,7 +50,7 @@ export function registerWishlistRoutes(api: Api, context: Context): void {
         operationId: 'saveProduct',
         summary: 'Add a product to the wishlist or the restock alerts',
         params: savedProductParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
@@ -67,7 +67,7 @@ export function registerWishlistRoutes(api: Api, context: Context): void {
         operationId: 'removeSavedProduct',
         summary: 'Remove a product from the wishlist or the restock alerts',
         params: savedProductParamsSchema,
-        response: { 204: z.void() },
+        response: { 204: z.undefined() },
       },
     },
     async (request, reply) => {
