@@ -1,8 +1,9 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { ApiError } from '../api-error.ts';
 import type { Context } from '../context.ts';
 import { computeKeyedHash } from '../secret-keys.ts';
+import { appendHook } from './append-hook.ts';
 import { getClientAddress } from './client-address.ts';
 
 /** Routes that share a name share the allowance. */
@@ -54,9 +55,11 @@ export async function resetRateLimit(context: Context, limit: RateLimit, subject
 }
 
 export function enforceRateLimits(app: FastifyInstance, context: Context): void {
-  app.addHook('onRequest', async (request) => {
-    const { rateLimit } = request.routeOptions.config;
-    if (rateLimit)
-      await consumeRateLimit(context, rateLimit, request.viewer?.id ?? getClientAddress(request));
+  app.addHook('onRoute', (route) => {
+    const rateLimit = route.config?.rateLimit;
+    if (!rateLimit) return;
+    route.onRequest = appendHook(route.onRequest, (request: FastifyRequest) =>
+      consumeRateLimit(context, rateLimit, request.viewer?.id ?? getClientAddress(request)),
+    );
   });
 }

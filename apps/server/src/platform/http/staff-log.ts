@@ -1,8 +1,9 @@
 import { idSchema } from '@mall/core/contract/fields';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifyRequest, RouteOptions } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context.ts';
 import { requireViewer } from './access.ts';
+import { appendHook } from './append-hook.ts';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -31,7 +32,7 @@ function redactText(key: string, value: unknown): unknown {
   return LOGGED_TEXT_FIELDS.has(key) ? value : undefined;
 }
 
-function isLogged({ method, routeOptions: { config } }: FastifyRequest): boolean {
+function isLogged({ method, config = {} }: RouteOptions): boolean {
   const isStaffRoute = config.access === 'staff' || config.access === 'merchandiser';
   return isStaffRoute && (config.revealsMemberDetails === true || (method !== 'GET' && method !== 'HEAD'));
 }
@@ -40,8 +41,7 @@ function isLogged({ method, routeOptions: { config } }: FastifyRequest): boolean
 export function recordStaffActions(app: FastifyInstance, { db, clock }: Context): void {
   const entryIds = new WeakMap<FastifyRequest, number>();
 
-  app.addHook('preHandler', async (request) => {
-    if (!isLogged(request)) return;
+  async function recordRequest(request: FastifyRequest): Promise<void> {
     const { params, query, body, routeOptions } = request;
     const entry = await db
       .insertInto('staffLogEntries')
@@ -55,9 +55,9 @@ export function recordStaffActions(app: FastifyInstance, { db, clock }: Context)
       .returning('id')
       .executeTakeFirstOrThrow();
     entryIds.set(request, entry.id);
-  });
+  }
 
-  app.addHook('onSend', async (request, reply) => {
+  async function recordStatus(request: FastifyRequest, reply: FastifyReply): Promise<void> {
     const entryId = entryIds.get(request);
     if (entryId === undefined) return;
     try {
@@ -70,5 +70,11 @@ export function recordStaffActions(app: FastifyInstance, { db, clock }: Context)
       // The action is already committed, so its response must not turn into a failure.
       request.log.error({ err: error, entryId }, 'Could not record the status of a staff action');
     }
+  }
+
+  app.addHook('onRoute', (route) => {
+    if (!isLogged(route)) return;
+    route.preHandler = appendHook(route.preHandler, recordRequest);
+    route.onSend = appendHook(route.onSend, recordStatus);
   });
 }
