@@ -16,7 +16,7 @@ export function registerBroadcastRoutes(api: Api, context: Context): void {
   api.get(
     '/broadcasts',
     {
-      config: { access: 'public' },
+      config: { access: 'public', isSharedByGuests: true },
       schema: {
         operationId: 'getSchedule',
         summary: 'List the broadcasts that overlap a period of up to 24 hours',
@@ -30,7 +30,7 @@ export function registerBroadcastRoutes(api: Api, context: Context): void {
   api.get(
     '/broadcasts/:id',
     {
-      config: { access: 'public' },
+      config: { access: 'public', isSharedByGuests: true },
       schema: {
         operationId: 'getBroadcast',
         summary: 'Get a broadcast with its products',

@@ -13,7 +13,7 @@ export function registerSearchRoutes(api: Api, context: Context): void {
   api.get(
     '/products',
     {
-      config: { access: 'public' },
+      config: { access: 'public', isSharedByGuests: true },
       schema: {
         operationId: 'listProducts',
         summary: 'List or search products',

@@ -10,7 +10,7 @@ export function registerStorefrontRoutes(api: Api, context: Context): void {
   api.get(
     '/home',
     {
-      config: { access: 'public' },
+      config: { access: 'public', isSharedByGuests: true },
       schema: { operationId: 'getHome', summary: 'Get every section of Home', response: { 200: homeSchema } },
     },
     (request) => getHome(context, request.viewer),
@@ -19,7 +19,7 @@ export function registerStorefrontRoutes(api: Api, context: Context): void {
   api.get(
     '/products/:id',
     {
-      config: { access: 'public' },
+      config: { access: 'public', isSharedByGuests: true },
       schema: {
         operationId: 'getProductDetail',
         summary: 'Get everything that Product Detail shows',

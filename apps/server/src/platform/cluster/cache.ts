@@ -17,6 +17,13 @@ interface CacheOptions<Value> {
   load: Loader<Value>;
 }
 
+const getInvalidations = defineServerState(() => ({ count: 0 }));
+
+/** Grows whenever any cache of this process is invalidated. What was computed from the caches before that is stale. */
+export function getInvalidationCount(context: Context): number {
+  return getInvalidations(context).count;
+}
+
 /**
  * An in-memory cache that all processes invalidate together. Concurrent misses share one load.
  * A transaction bypasses it, so nothing is charged from a cached value and nothing uncommitted is cached.
@@ -27,12 +34,14 @@ export function defineCache<Value>({ name, ttlMs, maxEntries, isBatched, load }:
 
   const getEntries = defineServerState((bus) => {
     const entries = new LRUCache<string, Promise<Value | undefined>>({ max: maxEntries, ttl: ttlMs });
-    bus.subscribe(channel, (keys) => {
+    function deleteEntries(keys: string[] | 'all') {
+      getInvalidations({ bus }).count += 1;
       if (keys === 'all') entries.clear();
       else for (const key of keys) entries.delete(key);
-    });
+    }
+    bus.subscribe(channel, deleteEntries);
     bus.onReconnect(() => {
-      entries.clear();
+      deleteEntries('all');
     });
     return entries;
   });
@@ -66,9 +75,9 @@ export function defineCache<Value>({ name, ttlMs, maxEntries, isBatched, load }:
     return values.filter((value) => value !== undefined);
   }
 
-  async function get(context: Context, key: string): Promise<Value | undefined> {
-    const [value] = await getMany(context, [key]);
-    return value;
+  function get(context: Context, key: string): Promise<Value | undefined> {
+    const entry = context.db.isTransaction ? undefined : getEntries(context).get(key);
+    return entry ?? getMany(context, [key]).then(([value]) => value);
   }
 
   /** Takes effect when the open transaction commits. */

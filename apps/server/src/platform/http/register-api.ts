@@ -6,6 +6,7 @@ import type { Feature } from '../feature.ts';
 import { registerSocketRoute } from '../realtime/socket-route.ts';
 import { enforceAccess } from './access.ts';
 import { API_PREFIX } from './api.ts';
+import { shareGuestResponses } from './guest-responses.ts';
 import { createLoadSheddingHook } from './load-shedding.ts';
 import { enforceRateLimits } from './rate-limit.ts';
 import { recordStaffActions } from './staff-log.ts';
@@ -30,6 +31,7 @@ export async function registerApi(
       scope.addHook('onRequest', shedLoad);
       enforceAccess(scope, context);
       enforceRateLimits(scope, context);
+      shareGuestResponses(scope, context);
       scope.addHook('preHandler', ({ params, query, body }, _reply, done) => {
         for (const input of [params, query, body]) assertStorable(input);
         done();
