@@ -42,6 +42,12 @@ describe('schedule', () => {
     expect(broadcast.products[0].deliveryDate).toBe('2027-01-15');
   });
 
+  test("an upcoming broadcast's own page counts delivery from its start", async () => {
+    const { id } = await createBroadcast(context, { productIds, startsInMinutes: 3 * 24 * 60 });
+    const { broadcast } = (await server.request('GET', `/api/broadcasts/${id}`)).json();
+    expect(broadcast.products[0].deliveryDate).toBe('2027-01-15');
+  });
+
   test('a broadcast that spans midnight is on both days', async () => {
     await createBroadcast(context, { productIds, startsInMinutes: 9.5 * 60 });
     expect((await requestSchedule('2027-01-11', '2027-01-12')).json().broadcasts).toHaveLength(1);

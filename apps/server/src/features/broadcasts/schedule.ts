@@ -6,7 +6,6 @@ import {
   type TimeSlot,
 } from '@mall/core/broadcasts/schedule';
 import type { Schedule, ScheduleQuery } from '@mall/core/contract/broadcasts';
-import { getDeliveryDate } from '@mall/core/delivery/delivery-date';
 import { addDuration, DAY_MS, MINUTE_MS } from '@mall/core/time/durations';
 import { addDays, countDaysBetween, getKstDay } from '@mall/core/time/kst';
 import { range, uniq, uniqBy } from 'es-toolkit';
@@ -15,9 +14,8 @@ import { defineCache } from '../../platform/cluster/cache.ts';
 import type { Context } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/expressions.ts';
 import type { Shopper } from '../coupons/viewer-coupons.ts';
-import { getHolidays } from '../delivery/holidays.ts';
-import { getProductCards } from '../offers/product-cards.ts';
-import { productSummariesCache } from '../offers/product-summaries.ts';
+import { buildProductCard, loadOfferTerms } from '../offers/product-cards.ts';
+import { getListedProducts } from '../offers/product-summaries.ts';
 import { listOverlappingBroadcasts, selectBroadcasts, type BroadcastRow } from './broadcast-queries.ts';
 import { streamUrlsCache } from './channels.ts';
 
@@ -56,30 +54,23 @@ async function listCachedBroadcasts(context: Context, period: TimeSlot<Date>): P
   return uniqBy(rows, (row) => row.id).filter((row) => hasOverlap(row, period));
 }
 
+/** Returns a function that adds the cards of its listed products to any of `rows`. */
+async function loadBroadcastBuilder(context: Context, viewer: Shopper, rows: BroadcastRow[]) {
+  const products = await getListedProducts(context, uniq(rows.flatMap((row) => row.productIds)));
+  const productsById = new Map(products.map((product) => [product.id, product]));
+  const terms = await loadOfferTerms(context, viewer, products);
+
+  return (row: BroadcastRow) => ({
+    ...row,
+    products: row.productIds
+      .flatMap((id) => productsById.get(id) ?? [])
+      .map((product) => buildProductCard(product, terms, row.startsAt)),
+  });
+}
+
 async function buildSchedule(context: Context, viewer: Shopper, rows: BroadcastRow[]): Promise<Schedule> {
-  const productIds = uniq(rows.flatMap((row) => row.productIds));
-  const cards = await getProductCards(context, viewer, productIds);
-  const cardsById = new Map(cards.map((card) => [card.id, card]));
-  const summaries = await productSummariesCache.getMany(context, productIds);
-  const summariesById = new Map(summaries.map((summary) => [summary.id, summary]));
-  const holidays = await getHolidays(context);
-  const now = context.clock.now();
-
-  function findCard(productId: string, startsAt: Date) {
-    const card = cardsById.get(productId);
-    const summary = summariesById.get(productId);
-    if (!card || !summary || startsAt <= now) return card;
-    // A pre-order's delivery counts from the broadcast's start.
-    return { ...card, deliveryDate: getDeliveryDate(summary, startsAt, holidays) };
-  }
-
-  return {
-    broadcasts: rows.map((row) => ({
-      ...row,
-      products: row.productIds.flatMap((id) => findCard(id, row.startsAt) ?? []),
-    })),
-    streamUrls: await streamUrlsCache.get(context),
-  };
+  const buildBroadcast = await loadBroadcastBuilder(context, viewer, rows);
+  return { broadcasts: rows.map(buildBroadcast), streamUrls: await streamUrlsCache.get(context) };
 }
 
 export async function getSchedule(
@@ -110,11 +101,11 @@ export async function getHomeSchedule(context: Context, viewer: Shopper): Promis
     })
     .sort((first, second) => first.startsAt.getTime() - second.startsAt.getTime());
 
-  const products = await productSummariesCache.getMany(
+  const products = await getListedProducts(
     context,
     nearestRows.flatMap((row) => row.productIds),
   );
-  const listedIds = new Set(products.filter((product) => product.isListed).map((product) => product.id));
+  const listedIds = new Set(products.map((product) => product.id));
   const trimmedRows = nearestRows.map((row) => ({
     ...row,
     productIds: row.productIds.filter((id) => listedIds.has(id)).slice(0, 1),
@@ -124,8 +115,9 @@ export async function getHomeSchedule(context: Context, viewer: Shopper): Promis
 
 export async function getBroadcastDetail(context: Context, viewer: Shopper, id: string) {
   const row = requireFound(await broadcastsByIdCache.get(context, id), 'Broadcast');
+  const buildBroadcast = await loadBroadcastBuilder(context, viewer, [row]);
   return {
-    broadcast: { ...row, products: await getProductCards(context, viewer, row.productIds) },
+    broadcast: buildBroadcast(row),
     streamUrl: (await streamUrlsCache.get(context))[row.channel],
   };
 }

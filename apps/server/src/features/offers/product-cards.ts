@@ -1,5 +1,5 @@
 import type { ProductCard } from '@mall/core/contract/offers';
-import { getDeliveryDate, type ShippingTerms } from '@mall/core/delivery/delivery-date';
+import { getShipmentDeliveryDate, type ScheduledLine } from '@mall/core/orders/shipment-date';
 import { getDiscountPercent } from '@mall/core/pricing/discounts';
 import { getMaxBenefit } from '@mall/core/pricing/max-benefit';
 import { memoize, minBy, sumBy, uniq } from 'es-toolkit';
@@ -8,7 +8,7 @@ import { productCouponsCache } from '../coupons/product-coupons.ts';
 import { loadViewerCoupons, type Shopper } from '../coupons/viewer-coupons.ts';
 import { getHolidays } from '../delivery/holidays.ts';
 import { cardBenefitsCache } from '../payments/card-benefits.ts';
-import { productSummariesCache, type ProductSummary } from './product-summaries.ts';
+import { getListedProducts, type ProductSummary } from './product-summaries.ts';
 import { getLowStock } from './stock-display.ts';
 
 /** Gathers what pricing `products` for `viewer` needs. All of it is cached, except a member's own coupons. */
@@ -30,8 +30,9 @@ export async function loadOfferTerms(context: Context, viewer: Shopper, products
       const coupons = listCoupons(productId);
       return viewerCoupons.filter(({ coupon }) => coupons.includes(coupon));
     },
-    getDeliveryDate: memoize((terms: ShippingTerms) => getDeliveryDate(terms, now, holidays), {
-      getCacheKey: ({ shippingType, leadDays }) => `${shippingType}:${leadDays}`,
+    getDeliveryDate: memoize((line: ScheduledLine) => getShipmentDeliveryDate([line], now, holidays), {
+      getCacheKey: (line) =>
+        `${line.shippingType}:${line.leadDays}:${line.preorderStartsAt?.getTime() ?? ''}`,
     }),
   };
 }
@@ -44,8 +45,13 @@ function getLowestExtraPrice({ skus }: ProductSummary): number {
   return minBy(skusInStock.length > 0 ? skusInStock : skus, (sku) => sku.extraPrice)?.extraPrice ?? 0;
 }
 
-export function buildProductCard(product: ProductSummary, terms: OfferTerms): ProductCard {
-  const { id, listPrice, salePrice, sellerId, shippingType } = product;
+/** `preorderStartsAt` is the start of the broadcast that the card is shown for. Delivery counts from it while it is ahead. */
+export function buildProductCard(
+  product: ProductSummary,
+  terms: OfferTerms,
+  preorderStartsAt: Date | null = null,
+): ProductCard {
+  const { id, listPrice, salePrice, sellerId, shippingType, leadDays } = product;
   const stock = sumBy(product.skus, (sku) => sku.stock);
   const extraPrice = getLowestExtraPrice(product);
   const coupons = terms
@@ -69,7 +75,7 @@ export function buildProductCard(product: ProductSummary, terms: OfferTerms): Pr
     discountPercent: getDiscountPercent(listPrice, salePrice),
     maxBenefit: { price, extraPrice, couponId, couponDiscount, paymentMethod, cardDiscount },
     shippingType,
-    deliveryDate: terms.getDeliveryDate(product),
+    deliveryDate: terms.getDeliveryDate({ shippingType, leadDays, preorderStartsAt }),
     shippingFee,
     isSoldOut: stock === 0,
     lowStock: getLowStock(stock),
@@ -79,14 +85,13 @@ export function buildProductCard(product: ProductSummary, terms: OfferTerms): Pr
   };
 }
 
-/** Returns cards in the order of `productIds`, leaving out products that are unknown, draft or hidden. */
+/** The cards of the listed products, in the order of `productIds`. */
 export async function getProductCards(
   context: Context,
   viewer: Shopper,
   productIds: string[],
 ): Promise<ProductCard[]> {
-  const summaries = await productSummariesCache.getMany(context, productIds);
-  const products = summaries.filter((product) => product.isListed);
+  const products = await getListedProducts(context, productIds);
   const terms = await loadOfferTerms(context, viewer, products);
   return products.map((product) => buildProductCard(product, terms));
 }

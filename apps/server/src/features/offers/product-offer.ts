@@ -1,10 +1,8 @@
 import type { ProductOffer } from '@mall/core/contract/offers';
-import { getDeliveryDate } from '@mall/core/delivery/delivery-date';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { findPreviewSummary, productSummariesCache, type ProductSummary } from './product-summaries.ts';
 import { toClaimableCoupon, type Shopper } from '../coupons/viewer-coupons.ts';
-import { getHolidays } from '../delivery/holidays.ts';
 import { loadPreorderStarts } from './preorders.ts';
 import { buildProductCard, loadOfferTerms } from './product-cards.ts';
 import { getLowStock, getMaxQty } from './stock-display.ts';
@@ -32,15 +30,11 @@ async function buildProductOffer(
 ): Promise<ProductOffer> {
   const productId = product.id;
   const terms = await loadOfferTerms(context, viewer, [product]);
-  const card = buildProductCard(product, terms);
   const findPreorderStart = await loadPreorderStarts(context, [{ productId, broadcastId }]);
   const preorderStart = findPreorderStart({ productId, broadcastId });
 
   return {
-    ...card,
-    deliveryDate: preorderStart
-      ? getDeliveryDate(product, preorderStart, await getHolidays(context))
-      : card.deliveryDate,
+    ...buildProductCard(product, terms, preorderStart),
     isPreorder: preorderStart !== null,
     options: listOptions(product),
     maxQty: Math.max(...product.skus.map((sku) => getMaxQty(product, sku))),

@@ -87,3 +87,9 @@ export const productSummariesCache = defineCache<ProductSummary>({
     return new Map(rows.map((row) => [row.id, toSummary(row)]));
   },
 });
+
+/** In the order of `productIds`, leaving out products that are unknown, draft or hidden. */
+export async function getListedProducts(context: Context, productIds: string[]): Promise<ProductSummary[]> {
+  const products = await productSummariesCache.getMany(context, productIds);
+  return products.filter((product) => product.isListed);
+}
