@@ -1,9 +1,11 @@
 import type { ClaimableCoupon } from '@mall/core/contract/coupons';
 import { getClaimState, getHolding, getUsableUntil, type ClaimState } from '@mall/core/pricing/coupon-claims';
 import type { PricingCoupon } from '@mall/core/pricing/types';
+import { sql } from 'kysely';
+import { batchLoads } from '../../platform/cluster/batch-loads.ts';
 import type { Context } from '../../platform/context.ts';
 import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
-import { anyOf, toOpaqueArray } from '../../platform/database/expressions.ts';
+import { toOpaqueArray } from '../../platform/database/expressions.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
 import { toCouponView, type Coupon } from './coupon-queries.ts';
 
@@ -18,20 +20,33 @@ export interface ViewerCoupon {
 }
 
 const copiesQuery = defineQuery(
-  ({ db }, { userId, couponIds }: Placeholders<{ userId: string; couponIds: string[] }>) =>
+  ({ db }, { userIds, couponIds }: Placeholders<{ userIds: string[]; couponIds: string[] }>) =>
     db
       .selectFrom('userCoupons')
-      .select(['id', 'couponId', 'expiresAt', 'usedOrderId'])
-      .where('userId', '=', userId)
-      .where('couponId', '=', anyOf(toOpaqueArray(couponIds, 'uuid'))),
+      .select(['id', 'userId', 'couponId', 'expiresAt', 'usedOrderId'])
+      .where(
+        sql<boolean>`(user_id, coupon_id) in (
+          select * from unnest(${toOpaqueArray(userIds, 'uuid')}, ${toOpaqueArray(couponIds, 'uuid')})
+        )`,
+      ),
 );
+
+const loadCopyBatch = batchLoads(async (context, lookups: { userId: string; coupons: Coupon[] }[]) => {
+  const copies = await copiesQuery.execute(context, {
+    userIds: lookups.flatMap(({ userId, coupons }) => coupons.map(() => userId)),
+    couponIds: lookups.flatMap(({ coupons }) => coupons.map((coupon) => coupon.id)),
+  });
+  const copiesByUser = Map.groupBy(copies, (copy) => copy.userId);
+  return new Map(lookups.map((lookup) => [lookup, copiesByUser.get(lookup.userId)]));
+});
 
 async function loadCopies(context: Context, viewer: Shopper, coupons: Coupon[]) {
   if (!viewer || coupons.length === 0) return [];
-  return copiesQuery.execute(context, { userId: viewer.id, couponIds: coupons.map((coupon) => coupon.id) });
+  const lookup = { userId: viewer.id, coupons };
+  return (await loadCopyBatch(context, [lookup])).get(lookup) ?? [];
 }
 
-/** Takes one query for a member and none for a guest, who is treated as a new member. */
+/** Concurrent members share one query. A guest needs none, and is treated as a new member. */
 export async function loadViewerCoupons(
   context: Context,
   viewer: Shopper,

@@ -66,6 +66,14 @@ describe('the maximum-benefit price', () => {
     expect((await getOffer(product, { as: member })).maxBenefit.price).toBe(42_000);
   });
 
+  test('members who browse at the same moment are each priced with their own coupons', async () => {
+    const { product, claimCoupon } = await createProductWithCoupon({ totalLimit: 10 });
+    await claimCoupon();
+    const viewers = [await createUser(context), member];
+    const cards = await Promise.all(viewers.map((viewer) => getProductCards(context, viewer, [product.id])));
+    expect(cards.flat().map((card) => card.maxBenefit.price)).toEqual([47_000, 42_000]);
+  });
+
   test('a coupon counts only for viewers of its level', async () => {
     const { product } = await createProductWithCoupon({ levelRequired: 'gold' });
     const goldMember = await createUser(context, { level: 'gold' });
