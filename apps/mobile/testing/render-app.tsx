@@ -1,4 +1,4 @@
-import { afterEach, jest } from '@jest/globals';
+import { afterAll, afterEach, jest } from '@jest/globals';
 import { cleanup, render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { setPreferences } from '../src/platform/preferences';
@@ -8,6 +8,10 @@ import { storage } from '../src/platform/storage';
 import { App } from '../src/shell/app';
 import { createTestServices } from './create-test-services';
 import { API_URL } from './mock-server';
+import { trackQueryTimeouts } from './track-query-timeouts';
+
+const cancelQueryTimeouts = trackQueryTimeouts();
+afterAll(cancelQueryTimeouts);
 
 afterEach(async () => {
   await cleanup();
