@@ -9,8 +9,9 @@ import {
   type ScrollViewInstance,
 } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BottomBar } from './bottom-bar';
 import { Header } from './header';
-import { Divider, Stack } from './layout';
+import { Stack } from './layout';
 import { useTheme } from './theme';
 import { COLUMN_WIDTH, GUTTER } from './tokens';
 import { useGoBack } from './use-go-back';
@@ -111,14 +112,7 @@ export function Screen({
             {children}
           </Stack>
         )}
-        {Boolean(bottomBar) && (
-          <>
-            <Divider />
-            <Stack paddingX={GUTTER} paddingY={12} gap={8}>
-              {bottomBar}
-            </Stack>
-          </>
-        )}
+        <BottomBar>{bottomBar}</BottomBar>
       </Stack>
     </KeyboardAvoidingView>
   );

@@ -1,9 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { createContext, use, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
+import { BottomBar } from '../../ui/bottom-bar';
 import { Header } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
-import { Divider, Row, Stack } from '../../ui/layout';
+import { Row, Stack } from '../../ui/layout';
 import { useUiStrings } from '../../ui/strings';
 import { GUTTER } from '../../ui/tokens';
 import { useGoBack } from '../../ui/use-go-back';
@@ -66,14 +67,7 @@ export function ConsolePage({
           {children}
         </Stack>
       )}
-      {Boolean(bottomBar) && (
-        <>
-          <Divider />
-          <Stack paddingX={GUTTER} paddingY={12} gap={8}>
-            {bottomBar}
-          </Stack>
-        </>
-      )}
+      <BottomBar>{bottomBar}</BottomBar>
     </Stack>
   );
 }
