@@ -1,6 +1,7 @@
 import type { Page, PageQuery } from '@mall/core/contract/pagination';
 import { sql, type Expression } from 'kysely';
 import type { Context } from '../../platform/context.ts';
+import { containsGrams } from '../../platform/database/gram-search.ts';
 import {
   fetchSortedPage,
   matchesSearch,
@@ -14,15 +15,14 @@ const SCANNED_ROWS_PER_RESULT = 50;
 
 /** A superset of the matches, from the indexes of codes, of listed titles and of unlisted titles. */
 function selectCandidateIds(search: string) {
-  const wordGrams = splitWords(search).map((word) => sql`list_search_grams(normalize_search_text(${word}))`);
-  const grams = sql`(${sql.join(wordGrams, sql` || `)})`;
+  const words = splitWords(search);
   return sql`
     select id from products where starts_with(upper(code), upper(${search}))
     union all
-    select product_id from product_listings where list_search_grams(search_text) @> ${grams}
+    select product_id from product_listings where ${containsGrams(sql`search_text`, words)}
     union all
     select id from products
-    where status in ('draft', 'hidden') and list_search_grams(build_search_text(title)) @> ${grams}`;
+    where status in ('draft', 'hidden') and ${containsGrams(sql`build_search_text(title)`, words)}`;
 }
 
 /**

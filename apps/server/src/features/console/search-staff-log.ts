@@ -5,6 +5,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { anyRowOf, containsText } from '../../platform/database/expressions.ts';
+import { containsIndexedText } from '../../platform/database/gram-search.ts';
 import { decodeCursor } from '../../platform/database/pagination.ts';
 
 const SCANNED_REASONS_PER_RESULT = 25;
@@ -78,9 +79,7 @@ async function listReasonMatches(context: Context, query: StaffLogQuery, search:
     .execute();
   if (scannedMatches.length > query.limit) return scannedMatches;
 
-  const isMatch = sql<SqlBool>`
-    list_search_grams(normalize_search_text(${reason})) @> list_search_grams(normalize_search_text(${search}))
-    and ${containsText(reason, search)}`;
+  const isMatch = containsIndexedText(reason, search);
   return selectPageIds(context, query).where(matchThroughIndex(isMatch)).execute();
 }
 

@@ -1,12 +1,13 @@
 import type { Page } from '@mall/core/contract/pagination';
 import type { ProductListQuery } from '@mall/core/contract/search';
 import { splitQueryWords } from '@mall/core/search/typed-query';
-import { sql, type SqlBool } from 'kysely';
+import { sql, type Expression, type SqlBool } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/expressions.ts';
+import { containsGrams } from '../../platform/database/gram-search.ts';
 import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
-import { containsGrams, listMatchTiers, type MatchTier } from './text-match.ts';
+import { listMatchTiers, type MatchTier } from './text-match.ts';
 
 /** A word counts as common when at least one in this many products has it. */
 const SCANNED_ROWS_PER_RESULT = 50;
@@ -30,72 +31,109 @@ const cursorSchema = z
   .transform(([tierIndex, sortValue, productId]) => ({ tierIndex, sortValue, productId }));
 type ListingKey = z.infer<typeof cursorSchema>;
 
-/** The listings that pass the filters and follow `lastKey`, whatever their text. */
-function selectCandidates(context: Context, query: ListingQuery, lastKey: ListingKey | undefined) {
-  const { column, direction } = sortOrders[query.sort];
-  let candidates = context.db
+/** A tier that the previous pages have not exhausted. */
+interface RemainingTier extends MatchTier {
+  index: number;
+  followsCursor: Expression<SqlBool>;
+}
+
+function followsKey({ sort }: ListingQuery, { sortValue, productId }: ListingKey): Expression<SqlBool> {
+  const { column, direction } = sortOrders[sort];
+  const operator = direction === 'asc' ? sql`>` : sql`<`;
+  return sql`(${sql.ref(column)}, product_id) ${operator} (${sortValue}::bigint, ${productId})`;
+}
+
+function listRemainingTiers(query: ListingQuery): RemainingTier[] {
+  const cursorKey = decodeCursor(cursorSchema, query.cursor);
+  return listMatchTiers(splitQueryWords(query.q), query.sort)
+    .map((tier, index) => ({
+      ...tier,
+      index,
+      followsCursor: index === cursorKey?.tierIndex ? followsKey(query, cursorKey) : sql.lit(true),
+    }))
+    .slice(cursorKey?.tierIndex);
+}
+
+/** The listings that pass the filters, whatever their text. */
+function selectCandidates({ db }: Context, query: ListingQuery) {
+  let candidates = db
     .selectFrom('productListings')
-    .select((eb) => ['productId', 'searchText', eb.ref(column).as('sortValue')]);
+    .select((eb) => ['productId', 'searchText', eb.ref(sortOrders[query.sort].column).as('sortValue')]);
   if (query.categoryId) candidates = candidates.where('categoryId', '=', query.categoryId);
   if (query.fastShip) candidates = candidates.where('shippingType', '=', 'fast');
   if (query.productIds) candidates = candidates.where('productId', '=', anyOf(query.productIds));
-  if (lastKey) {
-    const operator = direction === 'asc' ? sql`>` : sql`<`;
-    candidates = candidates.where(
-      sql<SqlBool>`(${sql.ref(column)}, product_id) ${operator} (${lastKey.sortValue}::bigint, ${lastKey.productId})`,
-    );
-  }
   return candidates;
 }
 
-/**
- * Scans a bounded prefix of the sort order's index, which fills the page when the words are common, and otherwise
- * sorts what the gram index finds. The planner cannot make this choice: it assumes that grams are independent.
- */
-async function findTierRows(
+/** Reads a bounded prefix of the sort order's index, which fills a page when the tier's words are common. */
+async function scanTier(context: Context, query: ListingQuery, tier: RemainingTier): Promise<ListingKey[]> {
+  const { direction } = sortOrders[query.sort];
+  const rowCount = query.limit + 1;
+  const nextCandidates = selectCandidates(context, query)
+    .where(tier.followsCursor)
+    .orderBy('sortValue', direction)
+    .orderBy('productId', direction)
+    .limit(tier.substrings.length > 0 ? Math.max(rowCount, 20) * SCANNED_ROWS_PER_RESULT : rowCount);
+  const rows = await context.db
+    .selectFrom(nextCandidates.as('candidates'))
+    .select(['productId', 'sortValue'])
+    .where(tier.condition)
+    .orderBy('sortValue', direction)
+    .orderBy('productId', direction)
+    .limit(rowCount)
+    .execute();
+  return rows.map((row) => ({ tierIndex: tier.index, ...row }));
+}
+
+/** Sorts what one lookup in the gram index finds for all of `tiers`. */
+async function lookUpTiers(
   context: Context,
   query: ListingQuery,
-  { tier, lastKey, rowCount }: { tier: MatchTier; lastKey: ListingKey | undefined; rowCount: number },
-) {
+  tiers: RemainingTier[],
+): Promise<ListingKey[]> {
+  const broadestTier = tiers.at(-1);
+  if (!broadestTier) return [];
+
   const { direction } = sortOrders[query.sort];
-  const candidates = selectCandidates(context, query, lastKey);
-  const findMatches = (source: typeof candidates) =>
-    context.db
-      .selectFrom(source.as('candidates'))
-      .select(['productId', 'sortValue'])
-      .where(tier.condition)
-      .orderBy('sortValue', direction)
-      .orderBy('productId', direction)
-      .limit(rowCount)
-      .execute();
-
-  if (tier.substrings.length === 0 || query.productIds) return findMatches(candidates);
-
-  const scannedRows = await findMatches(
-    candidates
-      .orderBy('sortValue', direction)
-      .orderBy('productId', direction)
-      .limit(Math.max(rowCount, 20) * SCANNED_ROWS_PER_RESULT),
+  const tierCases = tiers.map(
+    ({ condition, followsCursor, index }) =>
+      sql`when ${condition} and ${followsCursor} then ${sql.lit(index)}`,
   );
-  if (scannedRows.length === rowCount) return scannedRows;
-  // OFFSET 0 keeps the planner from merging the subquery and scanning the sort order's index again.
-  return findMatches(candidates.where(containsGrams(tier.substrings)).offset(sql.lit(0)));
+  const candidates = selectCandidates(context, query)
+    .select(sql<number | null>`case ${sql.join(tierCases, sql` `)} end`.as('tierIndex'))
+    .where(containsGrams(sql`search_text`, broadestTier.substrings))
+    // OFFSET 0 keeps the planner from merging the subquery and scanning the sort order's index again.
+    .offset(sql.lit(0));
+  return context.db
+    .selectFrom(candidates.as('candidates'))
+    .select(['tierIndex', 'sortValue', 'productId'])
+    .where('tierIndex', 'is not', null)
+    .$narrowType<{ tierIndex: number }>()
+    .orderBy('tierIndex')
+    .orderBy('sortValue', direction)
+    .orderBy('productId', direction)
+    .limit(query.limit + 1)
+    .execute();
+}
+
+/**
+ * Scans each tier until one fills a page, and looks up the rare ones that precede it. The planner cannot make this
+ * choice: it assumes that grams are independent.
+ */
+async function findListingKeys(context: Context, query: ListingQuery): Promise<ListingKey[]> {
+  const rareTiers: RemainingTier[] = [];
+  for (const tier of listRemainingTiers(query)) {
+    const scannedKeys = await scanTier(context, query, tier);
+    const isScanSufficient = scannedKeys.length > query.limit || tier.substrings.length === 0;
+    if (isScanSufficient) return [...(await lookUpTiers(context, query, rareTiers)), ...scannedKeys];
+    rareTiers.push(tier);
+  }
+  return lookUpTiers(context, query, rareTiers);
 }
 
 /** The query behind Home, category pages and search. */
 export async function findProductIds(context: Context, query: ListingQuery): Promise<Page<string>> {
-  const cursorKey = decodeCursor(cursorSchema, query.cursor);
-  const tiers = listMatchTiers(splitQueryWords(query.q), query.sort);
-
-  const keys: ListingKey[] = [];
-  for (const [tierIndex, tier] of tiers.entries().drop(cursorKey?.tierIndex ?? 0)) {
-    const rowCount = query.limit + 1 - keys.length;
-    if (rowCount === 0) break;
-    const lastKey = tierIndex === cursorKey?.tierIndex ? cursorKey : undefined;
-    const rows = await findTierRows(context, query, { tier, lastKey, rowCount });
-    keys.push(...rows.map((row) => ({ tierIndex, ...row })));
-  }
-
+  const keys = await findListingKeys(context, query);
   const page = buildPage(keys, query.limit, (key) => [key.tierIndex, key.sortValue, key.productId]);
   return { items: page.items.map((key) => key.productId), nextCursor: page.nextCursor };
 }

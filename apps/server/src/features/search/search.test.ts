@@ -54,6 +54,7 @@ describe('matching', () => {
     { q: '쌀', expected: ['이천 햅쌀 10kg'] },
     { q: '청소기 미르', expected: ['미르 무선청소기 Pro'] },
     { q: '청소기 햅쌀', expected: [] },
+    { q: '\u200b 햅쌀', expected: ['이천 햅쌀 10kg'] },
     { q: 'pRO', expected: ['미르 무선청소기 Pro'] },
     { q: 'ＰＲＯ', expected: ['미르 무선청소기 Pro'] },
     { q: '10㎏', expected: ['이천 햅쌀 10kg'] },
@@ -81,6 +82,19 @@ describe('matching', () => {
   test('relevance puts a word that ends with the query before one that only contains it', async () => {
     await createCategoryWith([{ title: '만두찜기' }, { title: '왕만두 6봉' }]);
     expect(await listTitles({ q: '만두', limit: '1' })).toEqual(['왕만두 6봉', '만두찜기']);
+  });
+
+  test.for(['1', '2', '3', '20'])('relevance keeps that order across pages of %s', async (limit) => {
+    const categoryId = await createCategoryWith(
+      ['호떡믹스', '꿀호떡', '호떡믹스', '꿀호떡', '호떡믹스'].map((title) => ({ title })),
+    );
+    expect(await listTitles({ q: '호떡', categoryId, limit })).toEqual([
+      '꿀호떡',
+      '꿀호떡',
+      '호떡믹스',
+      '호떡믹스',
+      '호떡믹스',
+    ]);
   });
 
   test('paging through any search gives exactly the titles that contain every word', async () => {

@@ -3,7 +3,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 /** A set of equally relevant listings. */
 export interface MatchTier {
-  /** Every listing of the tier has these in its search text. */
+  /** Every listing of this tier, and of the more relevant ones, has these in its search text. */
   substrings: string[];
   condition: Expression<SqlBool>;
 }
@@ -13,12 +13,6 @@ function containsAll(substrings: string[]): Expression<SqlBool> {
     (substring) => sql`strpos(search_text, normalize_search_text(${substring})) > 0`,
   );
   return sql`(${sql.join([sql`true`, ...tests], sql` and `)})`;
-}
-
-/** The gram index's test. It passes every listing that has `substrings`, and a few that have only their grams. */
-export function containsGrams(substrings: string[]): Expression<SqlBool> {
-  const grams = substrings.map((substring) => sql`list_search_grams(normalize_search_text(${substring}))`);
-  return sql`list_search_grams(search_text) @> (${sql.join(grams, sql` || `)})`;
 }
 
 /**
