@@ -42,7 +42,9 @@ async function listKnownDeposits({ db }: Context, source: DepositSource, account
 }
 
 async function loadTransfersByAccount(context: Context, accountNumbers: string[]) {
-  const transfers = await selectTransfers(context)
+  const transfers = await context.db
+    .selectFrom(selectTransfers(context).as('transfers'))
+    .select(['id', 'accountNumber', 'status', 'amountWon', 'issuedAt', 'dueAt', 'hasMatchedDeposit'])
     .where('accountNumber', '=', anyOf(accountNumbers))
     .orderBy('issuedAt')
     .execute();

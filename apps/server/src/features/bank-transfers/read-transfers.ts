@@ -5,19 +5,22 @@ import { sql, type SqlBool } from 'kysely';
 import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { fetchPage } from '../../platform/database/pagination.ts';
+import { selectUserName } from '../accounts/select-user-name.ts';
 
-/** The order is a left join because a failed one is deleted. */
+/** Of the joined payment attempt. Null once a failed order has been deleted. */
+export const orderNumber = sql<
+  string | null
+>`(select number from orders where id = payment_attempts.order_id)`;
+
 export function joinTransfers({ db }: Context) {
   return db
     .selectFrom('bankTransfers')
     .innerJoin('paymentAttempts', 'paymentAttempts.id', 'bankTransfers.attemptId')
-    .innerJoin('users', 'users.id', 'paymentAttempts.userId')
-    .leftJoin('orders', 'orders.id', 'paymentAttempts.orderId')
-    .select([
+    .select((eb) => [
       'paymentAttempts.orderId',
       'paymentAttempts.userId',
-      'orders.number as orderNumber',
-      'users.name as buyerName',
+      orderNumber.as('orderNumber'),
+      selectUserName(eb.ref('paymentAttempts.userId')).as('buyerName'),
     ]);
 }
 
@@ -47,9 +50,9 @@ export async function getTransfer(context: Context, attemptId: string) {
 /** Throws `notFound` unless the order is the member's and its latest attempt is a bank transfer. */
 export async function getOrderTransfer(context: Context, userId: string, orderId: string) {
   const transfer = await selectTransfers(context)
+    .innerJoin('orders', 'orders.attemptId', 'bankTransfers.attemptId')
     .where('orders.id', '=', orderId)
     .where('orders.userId', '=', userId)
-    .whereRef('orders.attemptId', '=', 'bankTransfers.attemptId')
     .executeTakeFirst();
   return requireFound(transfer, 'Bank transfer');
 }

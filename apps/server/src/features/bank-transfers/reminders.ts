@@ -11,6 +11,7 @@ export const sendDepositReminderJob = defineJob({
   schema: z.object({ attemptId: idSchema }),
   async run(context, { attemptId }) {
     const transfer = await selectTransfers(context)
+      .innerJoin('users', 'users.id', 'paymentAttempts.userId')
       .select('users.phone')
       .where('bankTransfers.attemptId', '=', attemptId)
       .where('paymentAttempts.status', '=', 'awaitingDeposit')

@@ -1,13 +1,16 @@
 import type { DepositResolution, UnmatchedDepositQuery } from '@mall/core/contract/bank-transfers';
 import { idSchema, instantSchema } from '@mall/core/contract/fields';
+import { sql } from 'kysely';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { fetchPage, mapPage } from '../../platform/database/pagination.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
+import { selectUserName } from '../accounts/select-user-name.ts';
 import { announceQueueChange } from '../console/queues.ts';
 import { getHolidays } from '../delivery/holidays.ts';
 import { notifyMember } from '../notifications/notify.ts';
 import { appendLedgerEntry } from '../payments/ledger.ts';
+import { orderNumber } from './read-transfers.ts';
 import { decryptRefundAccount } from './refund-accounts.ts';
 import { getPayoutDueDay } from './refund-queue.ts';
 
@@ -15,16 +18,14 @@ function selectUnmatchedDeposits({ db }: Context) {
   return db
     .selectFrom('deposits')
     .leftJoin('paymentAttempts', 'paymentAttempts.id', 'deposits.attemptId')
-    .leftJoin('users', 'users.id', 'paymentAttempts.userId')
-    .leftJoin('orders', 'orders.id', 'paymentAttempts.orderId')
     .selectAll('deposits')
-    .select([
+    .select((eb) => [
       'paymentAttempts.orderId',
       'paymentAttempts.userId',
-      'orders.number as orderNumber',
-      'users.name as buyerName',
+      orderNumber.as('orderNumber'),
+      selectUserName(eb.ref('paymentAttempts.userId')).as('buyerName'),
     ])
-    .where('outcome', '<>', 'matched');
+    .where('outcome', '<>', sql.lit('matched'));
 }
 
 export function selectOpenDeposits(context: Context) {

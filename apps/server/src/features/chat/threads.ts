@@ -7,14 +7,14 @@ import { z } from 'zod';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
 import { fetchPage, mapPage } from '../../platform/database/pagination.ts';
+import { selectUserName } from '../accounts/select-user-name.ts';
 import { getMemberOverview } from '../inquiries/subjects.ts';
 
 function selectThreads({ db }: Context) {
   return db
     .selectFrom('chatThreads as thread')
-    .leftJoin('users as consultant', 'consultant.id', 'thread.consultantId')
     .selectAll('thread')
-    .select('consultant.name as consultantName');
+    .select((eb) => selectUserName(eb.ref('thread.consultantId')).as('consultantName'));
 }
 
 /** With `ownerId`, another member's thread is not found. */
@@ -55,8 +55,7 @@ export async function listThreadQueue(
   { view, ...pageQuery }: ThreadQueueQuery,
 ) {
   const query = selectSummaries(context, 'consultant')
-    .innerJoin('users as member', 'member.id', 'thread.userId')
-    .select('member.name as memberName')
+    .select((eb) => selectUserName(eb.ref('thread.userId')).as('memberName'))
     .where((eb) =>
       view === 'inbox'
         ? eb.or([eb('status', '=', 'waiting'), eb.and({ status: 'active', consultantId: staffId })])

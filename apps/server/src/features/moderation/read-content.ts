@@ -7,6 +7,7 @@ import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { anyRowOf } from '../../platform/database/expressions.ts';
 import { fetchPage, mapPage } from '../../platform/database/pagination.ts';
+import { selectUserName } from '../accounts/select-user-name.ts';
 
 interface ContentRow {
   kind: ContentKind;
@@ -38,11 +39,10 @@ end`;
 function selectContent({ db }: Context) {
   return db
     .selectFrom(allContent.as('content'))
-    .innerJoin('users', 'users.id', 'content.userId')
     .selectAll('content')
     .select((eb) => [
-      'users.id as authorId',
-      'users.name as authorName',
+      'content.userId as authorId',
+      selectUserName(eb.ref('content.userId')).as('authorName'),
       subject.as('subject'),
       jsonArrayFrom(
         eb

@@ -10,11 +10,12 @@ export async function hasOpenOrders({ db }: Context, userId: string): Promise<bo
     select order_id from order_claims join orders on orders.id = order_id
     where user_id = ${userId} and order_claims.status in ('stopping', 'requested', 'received')
     union all
-    select order_id from refunds join payment_attempts on payment_attempts.id = attempt_id
-    where user_id = ${userId} and sent_at is null
-    union all
-    select order_id from deposits join payment_attempts on payment_attempts.id = attempt_id
-    where user_id = ${userId} and outcome <> 'matched' and resolution is null
+    select order_id from payment_attempts
+    where user_id = ${userId} and id = any(array(
+      select attempt_id from refunds where sent_at is null
+      union all
+      select attempt_id from deposits where outcome <> 'matched' and resolution is null
+    ))
     limit 1`.execute(db);
   return rows.length > 0;
 }
