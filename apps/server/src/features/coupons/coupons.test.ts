@@ -122,6 +122,16 @@ describe('claiming', () => {
 });
 
 describe('paying', () => {
+  test('a coupon for all products is usable during its postponed broadcast', async () => {
+    const product = await createProduct(context);
+    const broadcast = await createBroadcast(context, { productIds: [product.id], startsInMinutes: 3 * 60 });
+    const coupon = await createCoupon(context, { broadcastId: broadcast.id, validTo: context.clock.now() });
+
+    server.clock.set(broadcast.startsAt);
+    const usableCoupons = await loadUsableCoupons(context, await createUser(context), [product.id]);
+    expect(usableCoupons.map(({ id }) => id)).toContain(coupon.id);
+  });
+
   test('a hold claims a coupon that the member does not have yet', async () => {
     const member = await createUser(context);
     const usedOrderId = await spendCoupon(member, await createCoupon(context));

@@ -11,6 +11,9 @@ export interface UsableCoupon extends Coupon {
   holding: Holding;
 }
 
+// The key of the index coupons_for_all_products. It is never earlier than the end that hasNotEnded tests.
+const latestEnd = sql`coalesce(case when broadcast_id is null then valid_to end, 'infinity')`;
+
 const candidateCouponsQuery = defineQuery(
   (
     database,
@@ -20,7 +23,8 @@ const candidateCouponsQuery = defineQuery(
       select coupon_id from user_coupons where user_id = ${userId} and used_order_id is null
       union all
       select id from coupons
-      where source = 'product' and (product_scope is null or product_scope && ${productIds}) and ${hasNotEnded(now)}
+      where source = 'product' and ${hasNotEnded(now)}
+        and ((product_scope is null and ${latestEnd} > ${now}) or product_scope && ${productIds})
     ))`;
     return joinHoldings(selectCoupons(database).where(isCandidate), userId);
   },
