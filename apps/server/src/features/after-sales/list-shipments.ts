@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import { anyOf, containsText } from '../../platform/database/expressions.ts';
 import { fetchPage } from '../../platform/database/pagination.ts';
+import { selectSellerName } from '../catalog/sellers.ts';
 import { matchOrderId } from './order-search.ts';
 
 /** The title of the shipment's first line that is not cancelled. */
@@ -27,7 +28,7 @@ async function findSellerIds({ db }: Context, search: string): Promise<string[]>
   const sellers = await db
     .selectFrom('sellers')
     .select('id')
-    .where((eb) => containsText(eb.ref('name'), search))
+    .where((eb) => containsIndexedText(eb.ref('name'), search))
     .execute();
   return sellers.map((seller) => seller.id);
 }
@@ -36,11 +37,10 @@ async function findSellerIds({ db }: Context, search: string): Promise<string[]>
 export async function listShipments(context: Context, { status, search, ...pageQuery }: ShipmentQuery) {
   let query = selectAddressedShipments(context, status)
     .innerJoin('users', 'users.id', 'orders.userId')
-    .select([
+    .select((eb) => [
       'number as orderNumber',
       'users.name as buyerName',
-      // A join would be planned as a hash join, which loses the index's order and sorts the whole queue.
-      sql<string>`(select name from sellers where id = shipments.seller_id)`.as('sellerName'),
+      selectSellerName(eb.ref('shipments.sellerId')).as('sellerName'),
       shipmentTitle.as('title'),
       'shipments.status',
       'deliveryDate',

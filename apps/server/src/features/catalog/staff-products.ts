@@ -4,6 +4,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Context } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/expressions.ts';
 import { searchProducts } from '../console/search-products.ts';
+import { selectSellerName } from './sellers.ts';
 
 const totalStock = sql<number>`(select coalesce(sum(stock), 0) from current_skus where product_id = products.id)`;
 
@@ -18,13 +19,12 @@ export async function listStaffProducts(
 
   const items = await context.db
     .selectFrom('products')
-    .innerJoin('sellers', 'sellers.id', 'products.sellerId')
-    .select([
+    .select((eb) => [
       'products.id',
       'code',
       'title',
       sql<string | null>`images[1]`.as('image'),
-      'sellers.name as sellerName',
+      selectSellerName(eb.ref('products.sellerId')).as('sellerName'),
       'salePrice',
       'status',
       totalStock.as('stock'),

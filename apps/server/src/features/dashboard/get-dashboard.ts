@@ -1,7 +1,7 @@
 import type { Dashboard } from '@mall/core/contract/dashboard';
 import { addDays, getKstDay, getKstDayStart, type Day } from '@mall/core/time/kst';
 import { range, sumBy } from 'es-toolkit';
-import type { RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import { listLowStock } from './low-stock.ts';
 import { sumSales, type Bucket } from './metrics.ts';
@@ -22,18 +22,22 @@ async function loadBucketsByDay(
   return Map.groupBy(buckets, ({ bucketStart }) => getKstDay(bucketStart));
 }
 
+// A join would be planned as a scan of every coupon. Null for a deleted one.
+const couponName = sql<string | null>`(select name from coupons where id = subject_id)`;
+
 function listMostUsedCoupons({ db }: Context, source: RawBuilder<Bucket>, from: Date) {
   return db
     .selectFrom(source.as('buckets'))
-    .innerJoin('coupons', 'coupons.id', 'subjectId')
     .select((eb) => [
-      'id',
-      'name',
+      'subjectId as id',
+      couponName.as('name'),
       eb.fn.sum<number>('itemCount').as('useCount'),
       eb.fn.sum<number>('total').as('discountWon'),
     ])
     .where('bucketStart', '>=', from)
-    .groupBy('id')
+    .groupBy('subjectId')
+    .having(couponName, 'is not', null)
+    .$narrowType<{ id: string; name: string }>()
     .orderBy('useCount', 'desc')
     .orderBy('id')
     .limit(SHOWN_COUPON_COUNT)

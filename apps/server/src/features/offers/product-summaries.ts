@@ -5,11 +5,11 @@ import { defineCache } from '../../platform/cluster/cache.ts';
 import type { Context } from '../../platform/context.ts';
 import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
 import { anyOf, toOpaqueArray } from '../../platform/database/expressions.ts';
+import { selectSellerName } from '../catalog/sellers.ts';
 
 const summariesQuery = defineQuery(({ db }, { productIds }: Placeholders<{ productIds: string[] }>) =>
   db
     .selectFrom('products')
-    .innerJoin('sellers', 'sellers.id', 'products.sellerId')
     .leftJoin('productRatings', 'productRatings.productId', 'products.id')
     .leftJoin('stockLevels', 'stockLevels.skuId', 'products.id')
     .select((eb) => [
@@ -19,7 +19,7 @@ const summariesQuery = defineQuery(({ db }, { productIds }: Placeholders<{ produ
       'listPrice',
       'salePrice',
       'sellerId',
-      'sellers.name as sellerName',
+      selectSellerName(eb.ref('products.sellerId')).as('sellerName'),
       'shippingType',
       'leadDays',
       'status',

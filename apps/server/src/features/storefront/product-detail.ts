@@ -1,5 +1,6 @@
 import type { ProductDetail } from '@mall/core/contract/storefront';
 import { MINUTE_MS } from '@mall/core/time/durations';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { requireFound } from '../../platform/api-error.ts';
 import { defineCache } from '../../platform/cluster/cache.ts';
 import type { Context } from '../../platform/context.ts';
@@ -14,14 +15,16 @@ const contentQuery = defineQuery(({ db }, { productIds }: Placeholders<{ product
   db
     .selectFrom('products')
     .innerJoin('categories', 'categories.id', 'products.categoryId')
-    .innerJoin('sellers', 'sellers.id', 'products.sellerId')
     .select((eb) => [
       'products.id',
       'products.code',
       'products.description',
       'products.images',
       eb.fn.toJson('categories').as('category'),
-      eb.fn.toJson('sellers').as('seller'),
+      // A join would be planned as a hash join, which reads every seller.
+      jsonObjectFrom(eb.selectFrom('sellers').selectAll().whereRef('sellers.id', '=', 'products.sellerId'))
+        .$notNull()
+        .as('seller'),
     ])
     .where('products.id', '=', anyOf(toOpaqueArray(productIds, 'uuid'))),
 );
