@@ -1,18 +1,11 @@
+import { recordOptionsParamsSchema } from '@mall/core/contract/console';
 import { addDays, getKstDay } from '@mall/core/time/kst';
 import { applyImportJob } from '@mall/server/features/spreadsheets/apply-import';
 import { buildUploadForm } from '../fixtures/spreadsheets.ts';
 import { REASON_BODY, type Walk } from './walk.ts';
 
 async function walkRecordSearch({ product, asStaff }: Walk) {
-  for (const kind of [
-    'products',
-    'categories',
-    'sellers',
-    'coupons',
-    'broadcasts',
-    'liveStreams',
-    'events',
-  ] as const) {
+  for (const kind of recordOptionsParamsSchema.shape.kind.options) {
     await asStaff('GET /api/staff/record-options/{kind}', { variant: kind, params: { kind } });
   }
   const queries = {

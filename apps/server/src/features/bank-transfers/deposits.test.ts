@@ -1,62 +1,27 @@
 import { addDuration, DAY_MS, HOUR_MS, MINUTE_MS } from '@mall/core/time/durations';
-import {
-  buildDepositReport,
-  createTransferOrder,
-  makeDeposit,
-} from '@mall/dev-server/fixtures/bank-transfers';
-import { createUser } from '@mall/dev-server/fixtures/users';
+import { makeDeposit } from '@mall/dev-server/fixtures/bank-transfers';
 import { sendDepositNotice } from '@mall/dev-server/stand-ins/test-bank';
 import { createCheckoutClient } from '@mall/dev-server/testing/checkout-client';
 import { startTestServer, TEST_START_TIME } from '@mall/dev-server/testing/test-server';
-import type { DepositReport } from '@mall/core/contract/bank-transfers';
+import { createTransferScenario } from '@mall/dev-server/testing/transfer-scenario';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
-import { runTransaction } from '../../platform/database/transaction.ts';
-import { cancelWholeOrder } from '../order-claims/cancel-whole-order.ts';
 import { getOrderForStaff } from '../orders/read-orders.ts';
-import { importBankStatement, previewBankStatement } from './record-deposits.ts';
+import { previewBankStatement } from './record-deposits.ts';
 
 const server = await startTestServer();
 const { context, request, clock, db } = server;
+const { staff, arrangeTransfer, importRows, listStaffItems, getItemPath } =
+  await createTransferScenario(server);
 const checkout = createCheckoutClient(server);
-const staff = await createUser(context, { role: 'consultant' });
 afterAll(server.close);
 beforeEach(() => {
   clock.set(TEST_START_TIME);
 });
 
-const REFUND_ACCOUNT = { bankName: '국민은행', accountNumber: '123456-78-901234', holderName: '김온샵' };
-
-async function arrangeTransfer() {
-  const { member, lines } = await checkout.arrangePurchase();
-  const order = await createTransferOrder(context, member, lines);
-  return { member, order, report: await buildDepositReport(context, order.id) };
-}
-
 type Transfer = Awaited<ReturnType<typeof arrangeTransfer>>;
-
-function importRows(...reports: DepositReport[]) {
-  return runTransaction(context, (tx) =>
-    importBankStatement(
-      tx,
-      reports.map((report) => ({ ...report, transactionId: null })),
-    ),
-  );
-}
 
 function listDeposits({ report }: Transfer) {
   return db.selectFrom('deposits').selectAll().where('accountNumber', '=', report.accountNumber).execute();
-}
-
-async function listStaffItems(path: string, { order }: Transfer) {
-  const response = await request('GET', path, { as: staff, query: { limit: '100' } });
-  const { items } = response.json<{ items: { id: string; orderNumber: string }[] }>();
-  return items.filter(({ orderNumber }) => orderNumber === order.number);
-}
-
-async function getItemPath(listPath: string, transfer: Transfer) {
-  const [item] = await listStaffItems(listPath, transfer);
-  if (!item) throw new Error(`${listPath} has no item for order ${transfer.order.number}`);
-  return `${listPath}/${item.id}`;
 }
 
 describe('deposit notice', () => {
@@ -188,131 +153,6 @@ describe('unmatched deposits', () => {
       .execute();
     expect(entries).toEqual([{ kind: 'deposit' }, { kind: 'refund' }]);
     expect(await listStaffItems(QUEUE_PATH, transfer)).toEqual([]);
-  });
-});
-
-describe('refunds', () => {
-  const QUEUE_PATH = '/api/staff/refunds';
-
-  async function arrangeRefund() {
-    const transfer = await arrangeTransfer();
-    await makeDeposit(context, transfer.order.id);
-    await runTransaction(context, (tx) => cancelWholeOrder(tx, transfer.order.id));
-    await server.runQueuedJobs();
-    return transfer;
-  }
-
-  function enterAccount({ member, order }: Transfer) {
-    return request('PUT', `/api/orders/${order.id}/refund-account`, { as: member, body: REFUND_ACCOUNT });
-  }
-
-  test('the buyer is asked for an account', async () => {
-    const { member } = await arrangeRefund();
-    const notifications = await db
-      .selectFrom('notifications')
-      .select('message')
-      .where('userId', '=', member.id)
-      .execute();
-    expect(notifications).toContainEqual({ message: 'refundAccountNeeded' });
-  });
-
-  test('a refund without an account cannot be marked sent', async () => {
-    const path = await getItemPath(QUEUE_PATH, await arrangeRefund());
-    expect((await request('POST', `${path}/sent`, { as: staff })).json()).toMatchObject({
-      code: 'refundAccountMissing',
-    });
-  });
-
-  test('a refund is queued with its due date until it is marked sent', async () => {
-    const transfer = await arrangeRefund();
-    await enterAccount(transfer);
-    expect(await listStaffItems(QUEUE_PATH, transfer)).toMatchObject([
-      { amountWon: 50_000, dueOn: '2027-01-14' },
-    ]);
-    await request('POST', `${await getItemPath(QUEUE_PATH, transfer)}/sent`, { as: staff });
-    expect(await listStaffItems(QUEUE_PATH, transfer)).toEqual([]);
-  });
-
-  test('the account is stored encrypted and decrypted for staff', async () => {
-    const transfer = await arrangeRefund();
-    await enterAccount(transfer);
-    const rows = await db.selectFrom('bankTransfers').selectAll().execute();
-    expect(JSON.stringify(rows)).not.toContain('12345678901234');
-    const response = await request('GET', await getItemPath(QUEUE_PATH, transfer), { as: staff });
-    expect(response.json()).toMatchObject({ refundAccount: { accountNumber: '12345678901234' } });
-  });
-
-  test('another member cannot set the account', async () => {
-    const transfer = await arrangeRefund();
-    expect((await enterAccount({ ...transfer, member: await createUser(context) })).statusCode).toBe(404);
-  });
-
-  test('an order cancelled between an import and its job is refunded', async () => {
-    const transfer = await arrangeTransfer();
-    await importRows(transfer.report);
-    await request('POST', `/api/orders/${transfer.order.id}/cancel-unpaid`, { as: transfer.member });
-    await server.runQueuedJobs();
-    expect(await listStaffItems(QUEUE_PATH, transfer)).toMatchObject([{ amountWon: 50_000 }]);
-  });
-});
-
-describe('cash receipts', () => {
-  const LIST_PATH = '/api/staff/cash-receipts';
-
-  function requestReceipt({ member, order }: Transfer, purpose = 'incomeDeduction') {
-    return request('PUT', `/api/orders/${order.id}/cash-receipt`, {
-      as: member,
-      body: { purpose, identifier: '+82 10-1234-5678' },
-    });
-  }
-
-  test('staff see a request once its order is paid', async () => {
-    const transfer = await arrangeTransfer();
-    await requestReceipt(transfer);
-    expect(await listStaffItems(LIST_PATH, transfer)).toEqual([]);
-    await makeDeposit(context, transfer.order.id);
-    expect(await listStaffItems(LIST_PATH, transfer)).toMatchObject([
-      { identifier: '01012345678', amountWon: 50_000 },
-    ]);
-  });
-
-  async function readReceiptAfterJobs({ member, order }: Transfer) {
-    await server.runDueJobs();
-    const response = await request('GET', `/api/orders/${order.id}/bank-transfer`, { as: member });
-    return response.json().cashReceipt;
-  }
-
-  test('the request of an order that awaits its deposit is kept', async () => {
-    const transfer = await arrangeTransfer();
-    await requestReceipt(transfer);
-    expect(await readReceiptAfterJobs(transfer)).toMatchObject({ isIssued: false });
-  });
-
-  test('the request of an order cancelled before its deposit is deleted', async () => {
-    const transfer = await arrangeTransfer();
-    await requestReceipt(transfer);
-    await request('POST', `/api/orders/${transfer.order.id}/cancel-unpaid`, { as: transfer.member });
-    expect(await readReceiptAfterJobs(transfer)).toBeNull();
-  });
-
-  test('the request of a fully refunded order is deleted', async () => {
-    const transfer = await arrangeTransfer();
-    await requestReceipt(transfer);
-    await makeDeposit(context, transfer.order.id);
-    await runTransaction(context, (tx) => cancelWholeOrder(tx, transfer.order.id));
-    expect(await readReceiptAfterJobs(transfer)).toBeNull();
-  });
-
-  test('a mobile number is not a business number', async () => {
-    expect((await requestReceipt(await arrangeTransfer(), 'expenseProof')).statusCode).toBe(400);
-  });
-
-  test('an issued receipt cannot be changed', async () => {
-    const transfer = await arrangeTransfer();
-    await requestReceipt(transfer);
-    await makeDeposit(context, transfer.order.id);
-    await request('POST', `${LIST_PATH}/issued`, { as: staff, body: { ids: [transfer.order.attemptId] } });
-    expect((await requestReceipt(transfer)).json()).toMatchObject({ code: 'cashReceiptIssued' });
   });
 });
 
