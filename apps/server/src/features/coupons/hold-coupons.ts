@@ -1,6 +1,9 @@
 import { getCopyExpiry } from '@mall/core/pricing/coupon-claims';
+import { sql } from 'kysely';
 import type { TransactionContext } from '../../platform/context.ts';
-import { anyOf } from '../../platform/database/expressions.ts';
+import { defineRawQuery, type Placeholders } from '../../platform/database/define-query.ts';
+import { anyOf, toOpaqueArray } from '../../platform/database/expressions.ts';
+import { insertJsonRows, toJsonRows } from '../../platform/database/json-rows.ts';
 import { getNextClaimKey } from './claim-coupon.ts';
 import type { UsableCoupon } from './usable-coupons.ts';
 
@@ -10,28 +13,38 @@ interface CouponHold {
   coupons: readonly UsableCoupon[];
 }
 
-async function markCopiesUsed(
-  { db }: TransactionContext,
-  { orderId, coupons }: CouponHold,
-): Promise<boolean> {
-  const copyIds = coupons.flatMap(({ holding }) => holding.unusedCopy?.id ?? []);
-  if (copyIds.length === 0) return true;
+const NEW_COPY_COLUMNS = ['userId', 'couponId', 'issueKey', 'claimedAt', 'expiresAt', 'usedOrderId'] as const;
 
-  const { numUpdatedRows } = await db
-    .updateTable('userCoupons')
-    .set({ usedOrderId: orderId })
-    .where('id', '=', anyOf(copyIds))
-    .where('usedOrderId', 'is', null)
-    .executeTakeFirstOrThrow();
-  return Number(numUpdatedRows) === copyIds.length;
+interface HoldParams {
+  orderId: string;
+  heldCopyIds: number[];
+  newCopies: string;
 }
 
-async function insertUsedCopies(
-  { db, clock }: TransactionContext,
+const holdQuery = defineRawQuery(
+  ({ orderId, heldCopyIds, newCopies }: Placeholders<HoldParams>) => sql<{ id: number }>`
+    with used as (
+      update user_coupons set used_order_id = ${orderId}
+      where id = any(${toOpaqueArray(heldCopyIds, 'bigint')}) and used_order_id is null
+      returning id
+    ), claimed as (
+      ${insertJsonRows('userCoupons', NEW_COPY_COLUMNS, newCopies)} on conflict do nothing returning id
+    )
+    select id from used union all select id from claimed`,
+);
+
+/**
+ * Marks `coupons` as used by the order, claiming those that the member does not hold yet.
+ * Returns false if a concurrent request took or claimed one first; the caller must then roll back and quote again.
+ */
+export async function holdCoupons(
+  tx: TransactionContext,
   { userId, orderId, coupons }: CouponHold,
 ): Promise<boolean> {
-  const now = clock.now();
-  const copies = coupons
+  if (coupons.length === 0) return true;
+  const now = tx.clock.now();
+  const heldCopyIds = coupons.flatMap(({ holding }) => holding.unusedCopy?.id ?? []);
+  const newCopies = coupons
     .filter(({ holding }) => !holding.unusedCopy)
     .map((coupon) => ({
       userId,
@@ -41,22 +54,8 @@ async function insertUsedCopies(
       expiresAt: getCopyExpiry(coupon, now),
       usedOrderId: orderId,
     }));
-  if (copies.length === 0) return true;
-
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto('userCoupons')
-    .values(copies)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return Number(numInsertedOrUpdatedRows) === copies.length;
-}
-
-/**
- * Marks `coupons` as used by the order, claiming those that the member does not hold yet.
- * Returns false if a concurrent request took or claimed one first; the caller must then roll back and quote again.
- */
-export async function holdCoupons(tx: TransactionContext, hold: CouponHold): Promise<boolean> {
-  return (await markCopiesUsed(tx, hold)) && (await insertUsedCopies(tx, hold));
+  const usedCopies = await holdQuery.execute(tx, { orderId, heldCopyIds, newCopies: toJsonRows(newCopies) });
+  return usedCopies.length === coupons.length;
 }
 
 /** Returns the order's coupons, or only `couponIds`, to the wallet. Those no longer valid show there as expired. */

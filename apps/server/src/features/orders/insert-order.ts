@@ -10,7 +10,7 @@ import { getKstDay, type Day } from '@mall/core/time/kst';
 import { pick } from 'es-toolkit';
 import { sql, type Expression, type Insertable } from 'kysely';
 import type { TransactionContext } from '../../platform/context.ts';
-import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
+import { defineRawQuery, type Placeholders } from '../../platform/database/define-query.ts';
 import { insertJsonRows, toJsonRows } from '../../platform/database/json-rows.ts';
 import type {
   OrderDiscounts,
@@ -178,15 +178,17 @@ type OrderParams = Omit<Insertable<Orders>, 'number'> & { number: string | null;
     string
   >;
 
-const insertOrderQuery = defineQuery(({ db }, params: Placeholders<OrderParams>) => {
+const insertOrderQuery = defineRawQuery((params: Placeholders<OrderParams>, { db }) => {
   const { number, day, shipments, lines, units, discounts, ...order } = params;
-  return db
-    .with('newShipments', () => insertJsonRows('shipments', SHIPMENT_COLUMNS, shipments))
-    .with('newLines', () => insertJsonRows('orderLines', LINE_COLUMNS, lines))
-    .with('newUnits', () => insertJsonRows('orderUnits', UNIT_COLUMNS, units))
-    .with('newDiscounts', () => insertJsonRows('orderDiscounts', DISCOUNT_COLUMNS, discounts))
+  const orderInsert = db
     .insertInto('orders')
     .values({ ...order, number: sql`coalesce(${number}, ${generateOrderNumber(day)})` });
+  return sql`
+    with new_shipments as (${insertJsonRows('shipments', SHIPMENT_COLUMNS, shipments)}),
+      new_lines as (${insertJsonRows('orderLines', LINE_COLUMNS, lines)}),
+      new_units as (${insertJsonRows('orderUnits', UNIT_COLUMNS, units)}),
+      new_discounts as (${insertJsonRows('orderDiscounts', DISCOUNT_COLUMNS, discounts)})
+    ${orderInsert}`;
 });
 
 /** Writes a pending order with its shipments, lines, units and discounts, in one round trip. */

@@ -66,9 +66,9 @@ export function defineQuery<Params extends object, Row>(
 
 /** `defineQuery` for a statement that is written with the `sql` tag. */
 export function defineRawQuery<Params extends object, Row>(
-  buildStatement: (placeholders: Placeholders<Params>) => RawBuilder<Row>,
+  buildStatement: (placeholders: Placeholders<Params>, database: Database) => RawBuilder<Row>,
 ) {
   return defineQuery<Params, Row>(({ db }, placeholders) => ({
-    compile: () => buildStatement(placeholders).compile(db),
+    compile: () => buildStatement(placeholders, { db }).compile(db),
   }));
 }

@@ -14,7 +14,7 @@ export function anyOf<Value>(values: ArrayOperand<Value>): Expression<Value> {
  */
 export function toOpaqueArray<Value>(
   values: ArrayOperand<Value>,
-  elementType: 'uuid' | 'int',
+  elementType: 'uuid' | 'int' | 'bigint',
 ): Expression<Value[]> {
   const arrayType = sql.raw(`${elementType}[]`);
   return sql<Value[]>`(select ${values}::${arrayType})::${arrayType}`;

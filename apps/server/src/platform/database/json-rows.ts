@@ -7,7 +7,7 @@ export function toJsonRows(rows: readonly Record<string, unknown>[]): string {
   return JSON.stringify(rows.map((row) => mapKeys(row, (_value, key) => toSnakeCase(key))));
 }
 
-/** An insert of `toJsonRows(rows)`, for a `with` clause. Its SQL text is the same for any number of rows, even none. */
+/** An insert of `toJsonRows(rows)`. Its SQL text is the same for any number of rows, even none. */
 export function insertJsonRows<Table extends keyof DB>(
   tableName: Table,
   columnNames: readonly (keyof DB[Table] & string)[],
@@ -15,7 +15,5 @@ export function insertJsonRows<Table extends keyof DB>(
 ) {
   const table = sql.table(tableName);
   const columns = sql.join(columnNames.map((name) => sql.ref(name)));
-  return sql<
-    Record<string, never>
-  >`(insert into ${table} (${columns}) select ${columns} from json_populate_recordset(null::${table}, ${jsonRows}))`;
+  return sql`insert into ${table} (${columns}) select ${columns} from json_populate_recordset(null::${table}, ${jsonRows})`;
 }
