@@ -36,7 +36,7 @@ export function listExtremeValues({ schema }: Field): unknown[] {
   return EXTREME_VALUES_BY_FORMAT[format] ?? [' ', SPECIAL_CHARACTERS, '힣'.repeat(maxLength)];
 }
 
-/** A bad key in each shape of sort key that a list uses. */
+/** Keys that no page gave, valid or not, in each shape of sort key that a list uses. */
 export const FORGED_CURSORS = [
   [Number.MAX_SAFE_INTEGER],
   [Number.MIN_SAFE_INTEGER, UNKNOWN_ID],
@@ -46,6 +46,9 @@ export const FORGED_CURSORS = [
   ['\0', UNKNOWN_ID],
   ['0000-01-01T00:00:00.000Z', UNKNOWN_ID],
   ['2027-02-30', UNKNOWN_ID],
+  ['2027-01-11', UNKNOWN_ID],
+  [INSTANT, UNKNOWN_ID],
+  [UNKNOWN_ID],
 ].map((sortKey) => Buffer.from(JSON.stringify(sortKey)).toString('base64url'));
 
 /** Bodies that every route must refuse, whether or not it reads one. */
