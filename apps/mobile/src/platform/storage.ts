@@ -12,9 +12,7 @@ export function createStoreStorage<State>() {
 /** Keys with this prefix belong to the signed-in account and are removed at sign-out. */
 export const ACCOUNT_KEY_PREFIX = 'account:';
 
-export async function removeAccountKeys() {
+export async function getAccountKeys(): Promise<string[]> {
   const keys = await storage.getAllKeys();
-  await Promise.all(
-    keys.filter((key) => key.startsWith(ACCOUNT_KEY_PREFIX)).map((key) => storage.removeItem(key)),
-  );
+  return keys.filter((key) => key.startsWith(ACCOUNT_KEY_PREFIX));
 }

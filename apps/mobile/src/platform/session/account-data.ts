@@ -1,10 +1,16 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { createEmitter } from '../create-emitter';
 import { queryClient } from '../query/query-client';
-import { ACCOUNT_KEY_PREFIX, createStoreStorage, removeAccountKeys } from '../storage';
+import { ACCOUNT_KEY_PREFIX, createStoreStorage, getAccountKeys, storage } from '../storage';
 
-const resets = createEmitter();
+const LOCKED_DATA_KEY = 'locked-account-data';
+
+interface LockedAccountData {
+  userId: string;
+  entries: { key: string; value: string | null }[];
+}
+
+const accountStores: { reset: () => unknown; rehydrate: () => unknown }[] = [];
 
 /**
  * A persisted zustand store that sign-out resets. Its stored value is removed by key prefix, so it is
@@ -14,12 +20,15 @@ export function createAccountStore<State extends object>(name: string, initialSt
   const useStore = create<State>()(
     persist(() => initialState, { name: ACCOUNT_KEY_PREFIX + name, storage: createStoreStorage() }),
   );
-  resets.subscribe(() => useStore.setState(initialState, true));
+  accountStores.push({
+    reset: () => useStore.setState(initialState, true),
+    rehydrate: useStore.persist.rehydrate,
+  });
   return useStore;
 }
 
 export async function clearAccountData() {
-  resets.emit();
+  accountStores.forEach((store) => store.reset());
   queryClient.getMutationCache().clear();
   // Resetting alone would return a restored query to its stored data.
   queryClient
@@ -29,6 +38,33 @@ export async function clearAccountData() {
       query.reset();
       query.setState({ data: undefined, dataUpdatedAt: 0, status: 'pending' });
     });
-  await removeAccountKeys();
+  const keys = await getAccountKeys();
+  await Promise.all(keys.map((key) => storage.removeItem(key)));
   void queryClient.refetchQueries({ type: 'active' });
+}
+
+/** Copies the stored data of `userId` to a key that no store reads and that `clearAccountData` keeps. */
+export async function saveLockedAccountData(userId: string) {
+  const keys = await getAccountKeys();
+  const entries = await Promise.all(keys.map(async (key) => ({ key, value: await storage.getItem(key) })));
+  await storage.setItem(LOCKED_DATA_KEY, JSON.stringify({ userId, entries } satisfies LockedAccountData));
+}
+
+export function removeLockedAccountData() {
+  return storage.removeItem(LOCKED_DATA_KEY);
+}
+
+/** Moves the locked data back into the stores if it belongs to `userId`, and deletes it otherwise. */
+export async function restoreLockedAccountData(userId: string) {
+  const json = await storage.getItem(LOCKED_DATA_KEY);
+  if (json === null) return;
+
+  const lockedData = JSON.parse(json) as LockedAccountData;
+  if (lockedData.userId === userId) {
+    for (const { key, value } of lockedData.entries) {
+      if (value !== null) await storage.setItem(key, value);
+    }
+    await Promise.all(accountStores.map((store) => store.rehydrate()));
+  }
+  await removeLockedAccountData();
 }

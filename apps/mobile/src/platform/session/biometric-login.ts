@@ -1,6 +1,7 @@
 import { getBearerToken, setBearerToken } from '../api/connection';
 import { getDeviceServices } from '../device';
 import { defineStrings } from '../i18n';
+import { removeLockedAccountData } from './account-data';
 import { refreshSession } from './session';
 import { useSession } from './session-store';
 
@@ -47,5 +48,9 @@ export async function unlockSession(): Promise<UnlockOutcome> {
   if (user) return 'signedIn';
 
   setBearerToken(null);
-  return hasBiometricLogin ? 'unreachable' : 'expired';
+  if (hasBiometricLogin) return 'unreachable';
+
+  // The session may have been revoked from another device, or the account deleted.
+  await removeLockedAccountData();
+  return 'expired';
 }

@@ -2,7 +2,8 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { setBearerToken } from '../api/connection';
 import { onUnauthenticated } from '../api/send-request';
 import { getDeviceServices, type TokenStorage } from '../device';
-import { clearAccountData } from './account-data';
+import { reportError } from '../error-reports';
+import { clearAccountData, saveLockedAccountData } from './account-data';
 import { unlockToken } from './biometric-login';
 import { endSession, refreshSession } from './session';
 import { useSession } from './session-store';
@@ -23,12 +24,19 @@ async function lockSession() {
 export async function restoreSession() {
   await useSession.persist.rehydrate();
   const { tokenStorage } = getDeviceServices();
+  const { user } = useSession.getState();
 
   // The iOS keychain outlives an uninstall, so a token without a stored user is ignored.
-  if (tokenStorage && useSession.getState().user) {
+  if (tokenStorage && user) {
     const token = await readStoredToken(tokenStorage);
     setBearerToken(token);
-    if (token === null) await (useSession.getState().hasBiometricLogin ? lockSession() : endSession());
+    if (token === null) {
+      // The member did not sign out, so their drafts and queued messages are kept for their next sign-in.
+      await saveLockedAccountData(user.id).catch((error: unknown) =>
+        reportError({ error, source: 'StartUp' }),
+      );
+      await (useSession.getState().hasBiometricLogin ? lockSession() : endSession());
+    }
   }
   useSession.setState({ isRestoring: !tokenStorage && !useSession.getState().user });
 }

@@ -23,6 +23,12 @@ async function restartApp() {
   await restoreSession();
 }
 
+async function readAllStoredText() {
+  const keys = await storage.getAllKeys();
+  const values = await Promise.all(keys.map((key) => storage.getItem(key)));
+  return values.join();
+}
+
 beforeEach(async () => {
   setApiUrl(API_URL);
   setDeviceServices(createTestServices());
@@ -114,6 +120,61 @@ describe('biometric login', () => {
     await restartAndCancelPrompt();
     mockServer({ 'GET /api/session': () => createReply({ user: null }) });
     expect(await unlockSession()).toBe('expired');
+  });
+
+  describe('account data', () => {
+    const useDraft = createAccountStore('locked-draft', { text: '' });
+
+    beforeEach(async () => {
+      await useDraft.setState({ text: 'private' });
+    });
+
+    test('is hidden from the guest after a cancelled prompt', async () => {
+      await restartAndCancelPrompt();
+      await useDraft.persist.rehydrate();
+      expect(useDraft.getState()).toEqual({ text: '' });
+    });
+
+    test('is restored by a later unlock', async () => {
+      await restartAndCancelPrompt();
+      mockServer({ 'GET /api/session': () => createReply({ user: member }) });
+      await unlockSession();
+      expect(useDraft.getState()).toEqual({ text: 'private' });
+    });
+
+    test('is restored by a password sign-in after another restart', async () => {
+      await restartAndCancelPrompt();
+      await restartApp();
+      await startSession({ user: member, token: 'token-2' });
+      expect(useDraft.getState()).toEqual({ text: 'private' });
+    });
+
+    test('is restored by a password sign-in after the enrolled fingerprints change', async () => {
+      await getDeviceServices().biometrics.removeToken();
+      await restartApp();
+      await startSession({ user: member, token: 'token-2' });
+      expect(useDraft.getState()).toEqual({ text: 'private' });
+    });
+
+    test('is restored for features that were never loaded', async () => {
+      await storage.setItem('account:chat-queue', 'private');
+      await restartAndCancelPrompt();
+      await startSession({ user: member, token: 'token-2' });
+      expect(await storage.getItem('account:chat-queue')).toBe('private');
+    });
+
+    test('is deleted when another member signs in', async () => {
+      await restartAndCancelPrompt();
+      await startSession({ user: { ...member, id: 'other-member' }, token: 'token-2' });
+      expect(await readAllStoredText()).not.toContain('private');
+    });
+
+    test('is deleted when the server has revoked the locked session', async () => {
+      await restartAndCancelPrompt();
+      mockServer({ 'GET /api/session': () => createReply({ user: null }) });
+      await unlockSession();
+      expect(await readAllStoredText()).not.toContain('private');
+    });
   });
 
   test("runs sign-out's clean-up when the enrolled fingerprints change", async () => {

@@ -2,8 +2,9 @@ import { api, isTransientError } from '../api';
 import { getBearerToken, setBearerToken } from '../api/connection';
 import { createEmitter } from '../create-emitter';
 import { getDeviceServices } from '../device';
+import { reportError } from '../error-reports';
 import { queryClient } from '../query/query-client';
-import { clearAccountData } from './account-data';
+import { clearAccountData, restoreLockedAccountData } from './account-data';
 import { useSession, type SessionUser } from './session-store';
 
 const sessionEnds = createEmitter();
@@ -18,6 +19,12 @@ export function getSessionTransport(): 'bearer' | 'cookie' {
 
 async function setUser(user: SessionUser) {
   const previousUser = useSession.getState().user;
+  if (previousUser === null) {
+    // Before `user` is set, because a member's form reads its draft once, when it mounts.
+    await restoreLockedAccountData(user.id).catch((error: unknown) =>
+      reportError({ error, source: 'SignIn' }),
+    );
+  }
   useSession.setState({ user });
   if (previousUser === null) void queryClient.invalidateQueries();
   else if (previousUser.id !== user.id) await clearAccountData();
