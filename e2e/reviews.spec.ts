@@ -47,6 +47,11 @@ test('acceptance 11: a review with 2 photos of a delivered order shows on the pr
   await expect(openPhoto).toBeInViewport({ ratio: 0.9 });
   await expect(openPhoto).toHaveJSProperty('naturalWidth', 120);
   await expectAccessible(guestPage);
+
+  await guestPage.getByRole('button', { name: 'Zoom in' }).click();
+  await expect(openPhoto).toHaveCSS('width', '975px');
+  await guestPage.getByRole('button', { name: 'Zoom out' }).click();
+  await expect(openPhoto).toBeInViewport({ ratio: 0.9 });
 });
 
 test('a refused photo is explained, and the draft survives it and a restart', async ({ page, server }) => {

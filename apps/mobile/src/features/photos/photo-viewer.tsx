@@ -1,9 +1,12 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../ui/button';
 import { DarkTheme } from '../../ui/dark-theme';
 import { IconButton } from '../../ui/icon-button';
 import { Row, Stack } from '../../ui/layout';
@@ -14,8 +17,10 @@ import { Text } from '../../ui/text';
 import { TOUCH_TARGET } from '../../ui/tokens';
 import { getPhotoPath } from './photo-path';
 import { usePhotoStrings } from './strings';
+import { ZoomedPhoto } from './zoomed-photo';
 
-const MAX_ZOOM_SCALE = 3;
+/** ScrollView zooms by pinch on iOS only. */
+const MAX_PINCH_SCALE = 3;
 
 interface PhotoViewerProps {
   photoIds: readonly string[];
@@ -31,6 +36,8 @@ export function PhotoViewer({ photoIds, initialIndex, isPrivate, onClose }: Phot
   const { width, height } = useWindowDimensions();
   const pagerRef = useRef<ScrollViewInstance>(null);
   const [pageIndex, setPageIndex] = useState(initialIndex);
+  const [zoomedPhotoId, setZoomedPhotoId] = useState<string>();
+  const isZoomed = zoomedPhotoId !== undefined;
   const pageHeight = height - insets.top - insets.bottom - 2 * TOUCH_TARGET;
 
   function showPage(index: number) {
@@ -47,34 +54,51 @@ export function PhotoViewer({ photoIds, initialIndex, isPrivate, onClose }: Phot
           onAccessibilityEscape={onClose}
           style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
         >
-          <Row justify="flex-end" paddingX={4}>
+          <Row justify="space-between" paddingX={4}>
+            <Button
+              size="small"
+              variant="text"
+              icon={isZoomed ? ZoomOut : ZoomIn}
+              label={t(isZoomed ? 'zoomOut' : 'zoomIn')}
+              onPress={() => setZoomedPhotoId(isZoomed ? undefined : photoIds[pageIndex])}
+            />
             <IconButton icon={X} label={tUi('close')} onPress={onClose} />
           </Row>
-          <ScrollView
-            ref={pagerRef}
-            horizontal
-            pagingEnabled
-            tabIndex={0}
-            showsHorizontalScrollIndicator={false}
-            scrollEventThrottle={32}
-            onContentSizeChange={() => showPage(pageIndex)}
-            onScroll={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))}
-          >
-            {photoIds.map((photoId, index) => (
-              <ScrollView key={photoId} maximumZoomScale={MAX_ZOOM_SCALE} style={{ width }}>
-                <Picture
-                  path={getPhotoPath(photoId)}
-                  label={t('photo', { number: index + 1 })}
-                  width={width}
-                  aspectRatio={width / pageHeight}
-                  fit="contain"
-                  radius="none"
-                  isPrivate={isPrivate}
-                />
-              </ScrollView>
-            ))}
-          </ScrollView>
-          {photoIds.length > 1 && (
+          {isZoomed ? (
+            <ZoomedPhoto
+              path={getPhotoPath(zoomedPhotoId)}
+              label={t('photo', { number: pageIndex + 1 })}
+              isPrivate={isPrivate}
+              viewportWidth={width}
+              viewportHeight={pageHeight}
+            />
+          ) : (
+            <ScrollView
+              ref={pagerRef}
+              horizontal
+              pagingEnabled
+              tabIndex={0}
+              showsHorizontalScrollIndicator={false}
+              scrollEventThrottle={32}
+              onContentSizeChange={() => showPage(pageIndex)}
+              onScroll={({ nativeEvent }) => setPageIndex(Math.round(nativeEvent.contentOffset.x / width))}
+            >
+              {photoIds.map((photoId, index) => (
+                <ScrollView key={photoId} maximumZoomScale={MAX_PINCH_SCALE} style={{ width }}>
+                  <Picture
+                    path={getPhotoPath(photoId)}
+                    label={t('photo', { number: index + 1 })}
+                    width={width}
+                    aspectRatio={width / pageHeight}
+                    fit="contain"
+                    radius="none"
+                    isPrivate={isPrivate}
+                  />
+                </ScrollView>
+              ))}
+            </ScrollView>
+          )}
+          {photoIds.length > 1 && !isZoomed && (
             <Row justify="center" gap={8}>
               <IconButton
                 icon={ChevronLeft}

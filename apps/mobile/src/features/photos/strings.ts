@@ -15,6 +15,8 @@ export const usePhotoStrings = defineStrings('photos', {
     unreadable: '사진을 읽을 수 없어요. 5MB 이하의 사진 파일을 다시 선택해 주세요.',
     notReady: '아직 올라가지 않은 사진이 있어요. 다시 보내거나 삭제해 주세요.',
     viewer: '사진 보기',
+    zoomIn: '확대',
+    zoomOut: '축소',
     denied: {
       camera: '카메라 접근이 꺼져 있어요.',
       photoLibrary: '사진 접근이 꺼져 있어요.',
@@ -35,6 +37,8 @@ export const usePhotoStrings = defineStrings('photos', {
     unreadable: "That file can't be read as a photo. Choose a picture of up to 5 MB.",
     notReady: 'A photo was not sent. Resend it or remove it.',
     viewer: 'Photo viewer',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
     denied: {
       camera: 'Camera access is off.',
       photoLibrary: 'Photo access is off.',
