@@ -36,7 +36,7 @@ export const useFormatStrings = defineStrings('format', {
     yesterday: 'yesterday ({{weekday}})',
     today: 'today ({{weekday}})',
     tomorrow: 'tomorrow ({{weekday}})',
-    justNow: 'just now',
+    justNow: 'Just now',
     minutesAgo: '{{count}} min ago',
     hoursAgo: '{{count}} hours ago',
     hoursAgo_one: '1 hour ago',

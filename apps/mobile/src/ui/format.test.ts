@@ -41,8 +41,13 @@ test('tomorrow becomes today at midnight KST', async () => {
   expect(format.relativeDay('2027-01-12', new Date('2027-01-12T00:00:00+09:00'))).toBe('오늘(화)');
 });
 
+test('relativeDayLabel starts with a capital in English', async () => {
+  const format = await createFormat('en');
+  expect(format.relativeDayLabel('2027-01-12', new Date('2027-01-11T14:00:00+09:00'))).toBe('Tomorrow (Tue)');
+});
+
 test.each([
-  ['2027-01-11T14:00:30+09:00', 'just now'],
+  ['2027-01-11T14:00:30+09:00', 'Just now'],
   ['2027-01-11T13:01:00+09:00', '59 min ago'],
   ['2027-01-11T13:00:00+09:00', '1 hour ago'],
   ['2027-01-05T14:00:00+09:00', '6 days ago'],

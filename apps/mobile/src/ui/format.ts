@@ -36,6 +36,10 @@ function formatCompactNumber(value: number, language: Language): string {
   return formatNumber(Math.trunc((value * 10) / size) / 10) + suffix;
 }
 
+function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
@@ -98,7 +102,10 @@ function createFormatters(t: ReturnType<typeof useFormatStrings>, language: Lang
     time: (input: DateInput) => t('time', getDateValues(input)),
     time24: (input: DateInput) => t('time24', getDateValues(input)),
     dateTime: (input: DateInput) => t('dateTime', getDateValues(input)),
+    /** For use inside a sentence. */
     relativeDay: formatRelativeDay,
+    /** For use on its own or at the start of a label. */
+    relativeDayLabel: (input: DateInput, now?: Date) => capitalizeText(formatRelativeDay(input, now)),
     relativeTime: formatRelativeTime,
   };
 }

@@ -2,6 +2,7 @@ import { getBroadcastStatus } from '@mall/core/broadcasts/schedule';
 import Tv from 'lucide-react-native/icons/tv';
 import { useAppNavigation } from '../../platform/navigation';
 import { Badge } from '../../ui/badge';
+import { useFormat } from '../../ui/format';
 import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/layout';
 import { Pressable } from '../../ui/pressable';
@@ -10,7 +11,6 @@ import { TOUCH_TARGET } from '../../ui/tokens';
 import { AlarmButton } from './broadcast-buttons';
 import type { Airing } from './queries';
 import { useBroadcastStrings } from './strings';
-import { useAiringTime } from './use-airing-time';
 import { useScheduleClock } from './use-schedule-clock';
 
 /** The alarm button moves to a second line rather than leave less than this. */
@@ -20,7 +20,7 @@ const MIN_NOTICE_WIDTH = 190;
 export function AiringNotice({ airing, refetch }: { airing: Airing; refetch: () => unknown }) {
   const t = useBroadcastStrings();
   const navigation = useAppNavigation();
-  const formatAiringTime = useAiringTime();
+  const format = useFormat();
   const now = useScheduleClock([airing], refetch);
   const status = getBroadcastStatus(airing, now);
   return (
@@ -43,7 +43,8 @@ export function AiringNotice({ airing, refetch }: { airing: Airing; refetch: () 
         )}
         <Text flex variant="caption">
           {t(`airing.${status}`, {
-            time: formatAiringTime(airing.startsAt, now),
+            day: format.relativeDay(airing.startsAt, now),
+            time: format.time24(airing.startsAt),
             channel: t(`channels.${airing.channel}`),
           })}
         </Text>

@@ -3,6 +3,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import { useServerNow } from '../../platform/api';
 import { openTab, useAppNavigation } from '../../platform/navigation';
 import { EmptyState } from '../../ui/empty-state';
+import { useFormat } from '../../ui/format';
 import { IconButton } from '../../ui/icon-button';
 import { Row, Stack } from '../../ui/layout';
 import { Picture } from '../../ui/picture';
@@ -13,12 +14,11 @@ import { Text } from '../../ui/text';
 import { PermissionNotice } from '../notifications/permission-notice';
 import { useAlarms, useSetAlarm, type Airing } from './queries';
 import { useBroadcastStrings } from './strings';
-import { useAiringTime } from './use-airing-time';
 
 function AlarmRow({ alarm, now }: { alarm: Airing & { image: string | null }; now: Date }) {
   const t = useBroadcastStrings();
   const navigation = useAppNavigation();
-  const formatAiringTime = useAiringTime();
+  const format = useFormat();
   const setAlarm = useSetAlarm(alarm.id);
   return (
     <Row gap={4}>
@@ -33,7 +33,7 @@ function AlarmRow({ alarm, now }: { alarm: Airing & { image: string | null }; no
         <Stack flex gap={2}>
           <Text bold>{alarm.title}</Text>
           <Text variant="caption" color="textMuted">
-            {`${t(`channels.${alarm.channel}`)} · ${formatAiringTime(alarm.startsAt, now)}`}
+            {`${t(`channels.${alarm.channel}`)} · ${format.relativeDayLabel(alarm.startsAt, now)} ${format.time24(alarm.startsAt)}`}
           </Text>
         </Stack>
       </Pressable>

@@ -38,7 +38,7 @@ export function BroadcastItem({ broadcast, now, streamUrl, showsChannelAndDay }:
         </Row>
         <Text variant="caption" color="textMuted">
           {showsChannelAndDay
-            ? `${t(`channels.${channel}`)} · ${format.relativeDay(startsAt, now)} · ${title}`
+            ? `${t(`channels.${channel}`)} · ${format.relativeDayLabel(startsAt, now)} · ${title}`
             : title}
         </Text>
       </Stack>

@@ -20,9 +20,9 @@ export const useBroadcastStrings = defineStrings('broadcasts', {
     cancelled: '편성에서 빠진 방송이에요',
     home: { onAir: '지금 방송 중', justAired: '방금 방송한 상품', comingUp: '곧 방송해요' },
     airing: {
-      upcoming: '{{time}} {{channel}} 방송 예정',
+      upcoming: '{{day}} {{time}} {{channel}} 방송 예정',
       onAir: '지금 {{channel}}에서 방송 중이에요',
-      ended: '{{time}} {{channel}} 방송 상품',
+      ended: '{{day}} {{time}} {{channel}} 방송 상품',
     },
     alarm: {
       set: '방송 알림',
@@ -63,9 +63,9 @@ export const useBroadcastStrings = defineStrings('broadcasts', {
     cancelled: 'This broadcast is no longer scheduled',
     home: { onAir: 'On air now', justAired: 'Just aired', comingUp: 'Coming up' },
     airing: {
-      upcoming: 'Airs {{time}} on {{channel}}',
+      upcoming: 'Airs {{day}} at {{time}} on {{channel}}',
       onAir: 'On air now on {{channel}}',
-      ended: 'Aired {{time}} on {{channel}}',
+      ended: 'Aired {{day}} at {{time}} on {{channel}}',
     },
     alarm: {
       set: 'Set alarm',

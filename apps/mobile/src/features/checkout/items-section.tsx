@@ -66,7 +66,7 @@ function DeliveryGroup({
             <Text variant="caption" color="brand">
               {t('preorder', {
                 day: format.relativeDay(line.preorderStartsAt),
-                time: format.time(line.preorderStartsAt),
+                time: format.time24(line.preorderStartsAt),
               })}
             </Text>
           )}

@@ -2,5 +2,5 @@ import { useFormat } from '../../ui/format';
 
 export function useStartTime(startsAt: string): string {
   const format = useFormat();
-  return `${format.relativeDay(startsAt)} ${format.time(startsAt)}`;
+  return `${format.relativeDayLabel(startsAt)} ${format.time24(startsAt)}`;
 }
