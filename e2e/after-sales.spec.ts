@@ -23,7 +23,7 @@ test('a member sees the refund before cancelling part of an order', async ({ pag
 
   await page.getByRole('button', { name: 'Cancel order' }).click();
   await page.getByRole('checkbox', { name: 'Lid' }).click();
-  await expect(page.getByText('Shipping deducted')).toBeVisible();
+  await expect(page.getByText('Free shipping deducted')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Cancel items · 7,000 won back' }).click();
 
@@ -94,4 +94,21 @@ test('staff ship an order, the member returns it, and staff refund it', async ({
   await getStaffButton('Refund').click();
   await confirmAction('Refund');
   await expect(page.getByRole('heading', { name: 'Return complete' })).toBeVisible();
+});
+
+test("the console shows the selected shipment before the order's others", async ({ page, server }) => {
+  const { context } = server;
+  const pan = await createProduct(context, { title: 'Pan' });
+  const lid = await createProduct(context, { title: 'Lid' });
+  const order = await createOrder(context, await createUser(context), [
+    { productId: pan.id },
+    { productId: lid.id },
+  ]);
+  const secondShipment = order.shipments[1];
+  await signIn(page, await createUser(context, { role: 'merchandiser' }));
+
+  await page.goto(`/staff/shipments/${secondShipment.id}`);
+
+  const lineTitles = page.getByText(/^(Pan|Lid)$/).filter({ visible: true });
+  await expect(lineTitles).toHaveText([secondShipment.lines[0].title, order.shipments[0].lines[0].title]);
 });

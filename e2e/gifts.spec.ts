@@ -1,4 +1,5 @@
 import { encodeCheckoutLines } from '@mall/core/orders/checkout-params';
+import { DAY_MS } from '@mall/core/time/durations';
 import { createProduct } from '@mall/dev-server/fixtures/catalog';
 import { createGiftOrder } from '@mall/dev-server/fixtures/gifts';
 import { createUser } from '@mall/dev-server/fixtures/users';
@@ -83,4 +84,21 @@ test('a member declines a received gift', async ({ page, server }) => {
   await page.getByRole('button', { name: 'Decline' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Decline' }).click();
   await expect(page.getByRole('heading', { name: 'This gift was declined' })).toBeVisible();
+});
+
+test("an expired gift's order gives the expiry as the reason for its cancellation", async ({
+  page,
+  server,
+}) => {
+  const { context } = server;
+  const sender = await createUser(context);
+  const product = await createProduct(context);
+  const order = await createGiftOrder(context, sender, [{ productId: product.id }]);
+  server.clock.advance(7 * DAY_MS);
+  await server.runDueJobs();
+  await signIn(page, sender);
+  await page.goto(`/orders/${order.id}`);
+
+  await expect(page.getByText("They didn't enter an address in time")).toBeVisible();
+  await expect(page.getByText('Change of mind')).toBeHidden();
 });

@@ -12,31 +12,43 @@ import { useAfterSalesStrings } from './strings';
 import { TrackingRow } from './tracking-row';
 import { useClaimTitle } from './use-claim-title';
 
-function StatusNotice({ claim: { status, dueOn, rejectionReason } }: { claim: Claim }) {
+interface ClaimSectionProps {
+  claim: Claim;
+  /** Words the next step for staff instead of the member. */
+  isStaff?: boolean;
+  /** The actions on the claim. */
+  children?: ReactNode;
+}
+
+function StatusNotice({ claim, isStaff }: ClaimSectionProps) {
   const t = useAfterSalesStrings();
   const format = useFormat();
+  const { status, dueOn, rejectionReason } = claim;
+  const keyPrefix = isStaff ? 'staffNextSteps' : 'nextSteps';
   if (status === 'stopping' || status === 'requested')
-    return <Notice tone="brand" message={t(`nextSteps.${status}`)} />;
+    return <Notice tone="brand" message={t(`${keyPrefix}.${status}`)} />;
   if (status === 'received' && dueOn) {
-    return <Notice tone="brand" message={t('nextSteps.received', { day: format.day(dueOn) })} />;
+    return <Notice tone="brand" message={t(`${keyPrefix}.received`, { day: format.day(dueOn) })} />;
   }
   return rejectionReason === null ? null : <Notice message={rejectionReason} />;
 }
 
-/** `children` are the actions on the claim. */
-export function ClaimSection({ claim, children }: { claim: Claim; children?: ReactNode }) {
+export function ClaimSection({ claim, isStaff, children }: ClaimSectionProps) {
   const t = useAfterSalesStrings();
   const format = useFormat();
   const getClaimTitle = useClaimTitle();
+  const createdAt = format.dateTime(claim.createdAt);
+  // `changeOfMind` is a cancellation's default cause, also that of an expired gift or an unpaid transfer.
+  const isDefaultCause = claim.kind === 'cancellation' && claim.cause === 'changeOfMind';
   return (
     <>
       <Divider band />
       <Section
         gap={16}
         title={getClaimTitle(claim)}
-        description={`${format.dateTime(claim.createdAt)} · ${t(`causes.${claim.cause}`)}`}
+        description={isDefaultCause ? createdAt : `${createdAt} · ${t(`causes.${claim.cause}`)}`}
       >
-        <StatusNotice claim={claim} />
+        <StatusNotice claim={claim} isStaff={isStaff} />
         {claim.lines.map((line, index) => (
           <LineRow key={index} line={line}>
             {line.replacementLabel !== null && (

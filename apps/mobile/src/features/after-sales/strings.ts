@@ -34,6 +34,11 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
       requested: '상품을 포장해 두시면 기사님이 배송지로 방문해요.',
       received: '{{day}}까지 처리해 드려요.',
     },
+    staffNextSteps: {
+      stopping: '판매자에게 출고 중지를 확인한 뒤 환불해 주세요.',
+      requested: '상품이 돌아오면 회수 완료를 눌러 주세요.',
+      received: '{{day}}까지 처리해야 해요.',
+    },
     replacement: '교환 옵션: {{label}}',
     withdraw: {
       action: '신청 철회',
@@ -55,7 +60,7 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
         lineCoupon: '상품 쿠폰 할인',
         cartCoupon: '장바구니 쿠폰 할인',
         cardBenefit: '결제 수단 할인',
-        freeShipping: '배송비',
+        freeShipping: '무료배송 혜택',
         shippingFee: '배송비',
         returnShipping: '반품 배송비',
       },
@@ -120,6 +125,11 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
       requested: 'Pack the items, and a courier will collect them from the delivery address.',
       received: 'We will finish this by {{day}}.',
     },
+    staffNextSteps: {
+      stopping: 'Confirm with the seller that the shipment has stopped, then refund.',
+      requested: 'Mark the items received when they are back.',
+      received: 'Due by {{day}}.',
+    },
     replacement: 'Replacement: {{label}}',
     withdraw: {
       action: 'Withdraw request',
@@ -142,7 +152,7 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
         lineCoupon: 'Item coupon',
         cartCoupon: 'Cart coupon',
         cardBenefit: 'Card benefit',
-        freeShipping: 'Shipping',
+        freeShipping: 'Free shipping',
         shippingFee: 'Shipping',
         returnShipping: 'Return fee',
       },

@@ -41,7 +41,7 @@ function GiftDetails({ gift }: { gift: SentGift }) {
         <GiftStatusBadge status={status} />
       </Row>
       <GiftMessage message={gift.message} />
-      {(status === 'unpaid' || status === 'addressed') && (
+      {status !== 'sent' && status !== 'cancelled' && (
         <Text variant="caption" color="textMuted">
           {t(`order.${status}`)}
         </Text>

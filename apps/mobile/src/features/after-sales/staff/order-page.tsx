@@ -18,12 +18,30 @@ import { CallerActions } from './caller-actions';
 import { ClaimActions } from './claim-actions';
 import { ShipmentActions } from './shipment-actions';
 
-function LoadedOrderPage({ order }: { order: ApiResponse<'/api/staff/orders/{id}'> }) {
+interface LoadedOrderPageProps {
+  order: ApiResponse<'/api/staff/orders/{id}'>;
+  /** The claim or shipment with this id comes first, so that the first actions on the page are its own. */
+  selectedId: string;
+}
+
+function LoadedOrderPage({ order, selectedId }: LoadedOrderPageProps) {
   const format = useFormat();
   const { user } = useSession();
   const { openSection } = useConsole();
   const { buyer, address } = order;
   const canShip = user?.role === 'merchandiser' && address !== null;
+  const sections = [
+    ...order.claims.map((claim) => (
+      <ClaimSection key={claim.id} claim={claim} isStaff>
+        <ClaimActions claim={claim} />
+      </ClaimSection>
+    )),
+    ...order.shipments.map((shipment) => (
+      <ShipmentSection key={shipment.id} order={order} shipment={shipment}>
+        {canShip && <ShipmentActions shipments={[{ ...shipment, orderNumber: order.number }]} />}
+      </ShipmentSection>
+    )),
+  ];
   return (
     <ConsolePage title={order.number} padded={false}>
       <Section>
@@ -41,16 +59,8 @@ function LoadedOrderPage({ order }: { order: ApiResponse<'/api/staff/orders/{id}
         />
         <CallerActions order={order} />
       </Section>
-      {order.claims.map((claim) => (
-        <ClaimSection key={claim.id} claim={claim}>
-          <ClaimActions claim={claim} />
-        </ClaimSection>
-      ))}
-      {order.shipments.map((shipment) => (
-        <ShipmentSection key={shipment.id} order={order} shipment={shipment}>
-          {canShip && <ShipmentActions shipments={[{ ...shipment, orderNumber: order.number }]} />}
-        </ShipmentSection>
-      ))}
+      {sections.filter(({ key }) => key === selectedId)}
+      {sections.filter(({ key }) => key !== selectedId)}
       {address && <AddressSection address={address} />}
       <PaymentSection order={order}>
         <RefundTotal order={order} />
@@ -67,7 +77,7 @@ export function OrderPage({ id }: { id: string }) {
       queryKey={['staff', 'orders']}
       load={() => api.get('/api/staff/orders/{id}', { params: { path: { id } } })}
     >
-      {(order) => <LoadedOrderPage order={order} />}
+      {(order) => <LoadedOrderPage order={order} selectedId={id} />}
     </RecordDetail>
   );
 }
