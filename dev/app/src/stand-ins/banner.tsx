@@ -40,7 +40,8 @@ export function Banner() {
     <Stack paddingX={8} style={[styles.frame, { top: insets.top + 8 }]}>
       <Pressable
         testID="notification-banner"
-        background="text"
+        background="surface"
+        border="outline"
         radius="large"
         paddingX={16}
         paddingY={12}
@@ -49,10 +50,10 @@ export function Banner() {
           banner.onPress();
         }}
       >
-        <Text variant="caption" color="background" bold>
+        <Text variant="caption" bold>
           {banner.title}
         </Text>
-        <Text variant="caption" color="background" numberOfLines={3}>
+        <Text variant="caption" numberOfLines={3}>
           {banner.body}
         </Text>
       </Pressable>

@@ -113,7 +113,7 @@ export const useAccountStrings = defineStrings('accounts', {
       offer: '다음부터 지문이나 얼굴로 로그인할까요?',
       offerDescription: '설정에서 언제든지 바꿀 수 있어요.',
       accept: '사용하기',
-      decline: '괜찮아요',
+      decline: '다음에 할게요',
       enabled: '생체 인증 로그인을 켰어요.',
       signIn: '지문·얼굴로 로그인',
       invalidated: '기기의 지문이나 얼굴 정보가 바뀌었어요. 비밀번호로 로그인해 주세요.',

@@ -26,7 +26,7 @@ function DepositInstructions({ transfer }: { transfer: BankTransfer }) {
       <Section title={t('instructions.title')}>
         <AccountCard account={transfer} amountWon={transfer.amountWon} />
         <KeyValue label={t('deadline')} value={format.dateTime(transfer.dueAt)} />
-        <KeyValue label={t('instructions.timeLeft')} value={format.countdown(remainingMs)} color="sale" />
+        <KeyValue label={t('instructions.timeLeft')} value={format.countdown(remainingMs)} color="warning" />
         <Notice icon={Clock} message={t('instructions.terms')} />
       </Section>
     </>

@@ -26,7 +26,7 @@ function GroupShipping({ group }: { group: Group }) {
           {describeShippingFee(shippingFee)}
         </Text>
         <Text variant="caption" color="textMuted" tabular>
-          {t('groupTotal', { amount: format.won(subtotal + shippingFee) })}
+          {t('groupSubtotal', { amount: format.won(subtotal) })}
         </Text>
       </Row>
       {amountToFreeShipping > 0 && (

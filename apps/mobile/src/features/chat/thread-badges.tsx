@@ -10,7 +10,7 @@ export function ThreadBadges({ thread }: { thread: ApiResponse<'/api/chat/thread
   return (
     <Row gap={6} wrap>
       <Badge label={t(`status.${thread.status}`)} tone={statusTones[thread.status]} />
-      {thread.unreadCount > 0 && <Badge label={t('unread', { count: thread.unreadCount })} tone="sale" />}
+      {thread.unreadCount > 0 && <Badge label={t('unread', { count: thread.unreadCount })} tone="brand" />}
     </Row>
   );
 }

@@ -23,9 +23,9 @@ export function LowStockPanel({ lowStock }: Pick<Dashboard, 'lowStock'>) {
             trailing={
               <Stack>
                 {stock === 0 ? (
-                  <Badge tone="sale" label={t('lowStock.soldOut')} />
+                  <Badge tone="warning" label={t('lowStock.soldOut')} />
                 ) : (
-                  <Badge tone="warning" label={t('lowStock.left', { count: stock })} />
+                  <Badge label={t('lowStock.left', { count: stock })} />
                 )}
               </Stack>
             }

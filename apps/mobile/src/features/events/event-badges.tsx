@@ -1,3 +1,4 @@
+import Trophy from 'lucide-react-native/icons/trophy';
 import { Badge } from '../../ui/badge';
 import { Row } from '../../ui/layout';
 import type { EventSummary } from './queries';
@@ -11,7 +12,8 @@ export function EventBadges({ event: { type, phase, entryStatus } }: { event: Ev
       {phase !== 'open' && <Badge label={t(`phases.${phase}`)} />}
       {entryStatus && (
         <Badge
-          tone={entryStatus === 'selected' ? 'sale' : 'neutral'}
+          tone={entryStatus === 'selected' ? 'brand' : 'neutral'}
+          icon={entryStatus === 'selected' ? Trophy : undefined}
           label={t(`entryStatuses.${entryStatus}`)}
         />
       )}

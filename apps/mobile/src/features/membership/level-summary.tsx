@@ -1,4 +1,5 @@
 import type { Level } from '@mall/core/contract/fields';
+import { LEVEL_MINIMUMS_WON } from '@mall/core/membership/levels';
 import Award from 'lucide-react-native/icons/award';
 import Crown from 'lucide-react-native/icons/crown';
 import Sprout from 'lucide-react-native/icons/sprout';
@@ -26,6 +27,7 @@ export function LevelSummary({ membership, trailing }: { membership: Membership;
   const getLevelName = useLevelName();
   const format = useFormat();
   const { level, paidWon, expectedLevel, nextGoal } = membership;
+  const isPromotionEarned = LEVEL_MINIMUMS_WON[expectedLevel] > LEVEL_MINIMUMS_WON[level];
 
   function describeGoal(): string {
     if (!nextGoal) return t('highest', { level: getLevelName(expectedLevel) });
@@ -45,7 +47,14 @@ export function LevelSummary({ membership, trailing }: { membership: Membership;
         {trailing}
       </Row>
       <ProgressBar label={t('progress')} value={nextGoal ? paidWon / (paidWon + nextGoal.remainingWon) : 1} />
-      <Text variant="caption">{describeGoal()}</Text>
+      <Stack gap={2}>
+        {isPromotionEarned && nextGoal && (
+          <Text variant="caption" bold>
+            {t('promoted', { level: getLevelName(expectedLevel) })}
+          </Text>
+        )}
+        <Text variant="caption">{describeGoal()}</Text>
+      </Stack>
     </Stack>
   );
 }

@@ -9,7 +9,7 @@ export const useMyStrings = defineStrings('my', {
     signUp: '회원가입',
     greeting: '{{name}}님',
     myAccount: '내 정보',
-    console: '직원 콘솔',
+    console: '운영 콘솔',
     orders: '주문·배송',
     coupons: '쿠폰함',
     couponCount: '쿠폰 {{count}}장',

@@ -21,7 +21,7 @@ export const notificationTargets: Record<NotificationType, NotificationTarget> =
   },
   orderStatus: {
     open: (orderId) => navigationRef.navigate('OrderDetail', { orderId }),
-    queryKeys: [['orders']],
+    queryKeys: [['orders'], ['coupons'], ['membership']],
   },
   chatReply: {
     open: (threadId) => navigationRef.navigate('Chat', { threadId }),
@@ -39,7 +39,7 @@ export const notificationTargets: Record<NotificationType, NotificationTarget> =
   },
   review: { open: () => navigationRef.navigate('MyReviews', { tab: 'written' }), queryKeys: [['reviews']] },
   post: { open: (postId) => navigationRef.navigate('Post', { postId }), queryKeys: [['community']] },
-  coupon: { open: () => navigationRef.navigate('CouponWallet'), queryKeys: [['coupons']] },
+  coupon: { open: () => navigationRef.navigate('CouponWallet'), queryKeys: [['coupons'], ['membership']] },
   restock: {
     open: (productId) => navigationRef.navigate('Product', { productId }),
     queryKeys: [['products'], ['offers'], ['saved-products']],

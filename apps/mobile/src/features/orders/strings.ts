@@ -22,7 +22,7 @@ export const useOrderStrings = defineStrings('orders', {
     gift: '선물',
     openClaim: { cancellation: '취소 진행 중', return: '반품 진행 중', exchange: '교환 진행 중' },
     quantity: '{{count}}개',
-    moreLines: '외 {{count}}건',
+    moreLines: '함께 주문한 상품 {{count}}건',
     arrives: '{{day}} 도착 예정',
     address: '배송지',
     payment: '결제 정보',

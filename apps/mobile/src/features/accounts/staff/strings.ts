@@ -6,7 +6,7 @@ export const useMemberStrings = defineStrings('members', {
     role: '권한',
     roles: { member: '회원', consultant: '상담원', merchandiser: 'MD' },
     roleDescriptions: {
-      member: '직원 콘솔을 쓸 수 없어요.',
+      member: '운영 콘솔을 쓸 수 없어요.',
       consultant: '상담과 문의에 답하고 회원과 주문을 조회해요.',
       merchandiser: '상품, 방송, 쿠폰, 배송과 직원 권한까지 관리해요.',
     },
