@@ -20,6 +20,25 @@ async function walkRecordSearch({ product, asStaff }: Walk) {
   await asStaff('GET /api/staff/coupons', { variant: 'source', query: { source: 'monthly' } });
 }
 
+async function walkEditorSearch({ asStaff }: Walk) {
+  const searches = [
+    { kind: 'sellers', commonWord: '상회', listRoute: 'GET /api/staff/sellers' },
+    { kind: 'coupons', commonWord: '쿠폰', listRoute: 'GET /api/staff/coupons' },
+    { kind: 'liveStreams', commonWord: '라이브', listRoute: 'GET /api/staff/live-streams' },
+    { kind: 'broadcasts', commonWord: '청소기', listRoute: null },
+  ] as const;
+  for (const { kind, commonWord, listRoute } of searches) {
+    for (const [variant, search] of Object.entries({ 'common word': commonWord, 'no match': '없는이름' })) {
+      await asStaff('GET /api/staff/record-options/{kind}', {
+        variant: `${kind}, ${variant}`,
+        params: { kind },
+        query: { search },
+      });
+      if (listRoute) await asStaff(listRoute, { variant, query: { search } });
+    }
+  }
+}
+
 async function walkStaffLog({ context, member, merchandiser, asStaff }: Walk) {
   const earlierDay = addDays(getKstDay(context.clock.now()), -200);
   const queries = {
@@ -30,6 +49,7 @@ async function walkStaffLog({ context, member, merchandiser, asStaff }: Walk) {
     action: { action: 'getMember' },
     day: { from: earlierDay, to: earlierDay },
     'until a day': { to: earlierDay },
+    'many authors until a day': { search: '상담원', to: earlierDay },
   };
   for (const [variant, query] of Object.entries(queries))
     await asStaff('GET /api/staff/log', { variant, query });
@@ -74,6 +94,7 @@ export async function walkConsole(walk: Walk): Promise<void> {
     query: { day: addDays(getKstDay(context.clock.now()), -1) },
   });
   await walkRecordSearch(walk);
+  await walkEditorSearch(walk);
   await walkStaffLog(walk);
   await walkSpreadsheets(walk);
   await walkDiagnostics(walk);

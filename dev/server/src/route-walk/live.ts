@@ -32,7 +32,6 @@ async function walkStreamLists({ asMember, asStaff }: Walk) {
     await asMember('GET /api/live-streams', { variant: status, query: { status } });
   }
   await asStaff('GET /api/staff/live-streams');
-  await asStaff('GET /api/staff/live-streams', { variant: 'common word', query: { search: '라이브' } });
   await asStaff('PUT /api/staff/live-word-list', { body: await asStaff('GET /api/staff/live-word-list') });
 }
 

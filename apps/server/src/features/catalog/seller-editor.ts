@@ -1,7 +1,8 @@
 import { sellerInputSchema, staffSellerSchema } from '@mall/core/contract/catalog-staff';
 import { staffListQuerySchema } from '@mall/core/contract/console';
 import { defineEditorRoutes } from '../console/editor-routes.ts';
-import { fetchSortedPage, matchesSearch } from '../console/sorted-page.ts';
+import { searchRecords } from '../console/search-records.ts';
+import { matchesSearch } from '../console/sorted-page.ts';
 import { announceCatalogChange } from './catalog-changes.ts';
 import { getSeller } from './sellers.ts';
 
@@ -14,12 +15,9 @@ export const registerSellerEditor = defineEditorRoutes({
   rowSchema: staffSellerSchema,
   constraintFields: { sellers_name_key: 'name' },
   list(context, query) {
-    const sellers = context.db
-      .selectFrom('sellers')
-      .selectAll()
-      .select('name as sortKey')
-      .where(matchesSearch(['name', 'representative', 'businessNumber'], query.search));
-    return fetchSortedPage(context, sellers, 'byText', query);
+    const sellers = context.db.selectFrom('sellers').selectAll().select('name as sortKey');
+    const isMatch = matchesSearch(['name', 'representative', 'businessNumber'], query.search);
+    return searchRecords(context, { table: 'sellers', source: sellers, order: 'byText', isMatch }, query);
   },
   find: getSeller,
   insert: ({ db }, id, input) =>

@@ -4,16 +4,19 @@ import { sql, type AliasableExpression } from 'kysely';
 import type { Context } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/expressions.ts';
 import { searchProducts } from './search-products.ts';
+import { searchRecords, type GramIndexedTable } from './search-records.ts';
 import { fetchSortedPage, matchesSearch, type SortedRow } from './sorted-page.ts';
 
 interface RecordSource {
   select: (db: Context['db']) => AliasableExpression<RecordOption & SortedRow>;
   /** `sortKey` is an instant and the latest comes first. Otherwise it is text, in ascending order. */
   isChronological?: boolean;
+  /** Left out for a table that stays small enough to scan. */
+  indexedTable?: GramIndexedTable;
 }
 
 const nullText = sql<null>`null::text`;
-const kstStartText = sql<string>`to_char(starts_at at time zone 'Asia/Seoul', 'YYYY-MM-DD HH24:MI')`;
+const kstStartText = sql<string>`format_kst_minute(starts_at)`;
 
 const sources: Record<Exclude<RecordKind, 'products'>, RecordSource> = {
   categories: {
@@ -23,6 +26,7 @@ const sources: Record<Exclude<RecordKind, 'products'>, RecordSource> = {
         .select(['id', 'name as label', 'englishName as description', 'image', 'name as sortKey']),
   },
   sellers: {
+    indexedTable: 'sellers',
     select: (db) =>
       db
         .selectFrom('sellers')
@@ -35,6 +39,7 @@ const sources: Record<Exclude<RecordKind, 'products'>, RecordSource> = {
         ]),
   },
   coupons: {
+    indexedTable: 'coupons',
     isChronological: true,
     select: (db) =>
       db
@@ -48,6 +53,7 @@ const sources: Record<Exclude<RecordKind, 'products'>, RecordSource> = {
         ]),
   },
   broadcasts: {
+    indexedTable: 'broadcasts',
     isChronological: true,
     select: (db) =>
       db
@@ -74,6 +80,7 @@ const sources: Record<Exclude<RecordKind, 'products'>, RecordSource> = {
         ]),
   },
   liveStreams: {
+    indexedTable: 'liveStreams',
     isChronological: true,
     select: (db) =>
       db
@@ -105,11 +112,12 @@ export function listRecordOptions(
 ): Promise<Page<RecordOption>> {
   if (kind === 'products') return listProductOptions(context, query);
 
-  const { select, isChronological } = sources[kind];
-  let options = context.db
-    .selectFrom(select(context.db).as('options'))
-    .selectAll()
-    .where(matchesSearch(['label', 'description'], query.search));
+  const { select, isChronological, indexedTable } = sources[kind];
+  const order = isChronological ? 'latestFirst' : 'byText';
+  const isMatch = matchesSearch(['label', 'description'], query.search);
+  let options = context.db.selectFrom(select(context.db).as('options')).selectAll();
   if (query.ids) options = options.where('id', '=', anyOf(query.ids));
-  return fetchSortedPage(context, options, isChronological ? 'latestFirst' : 'byText', query);
+  return indexedTable
+    ? searchRecords(context, { table: indexedTable, source: options, order, isMatch }, query)
+    : fetchSortedPage(context, options.where(isMatch), order, query);
 }

@@ -7,6 +7,7 @@ import type { Context } from '../../platform/context.ts';
 import { anyRowOf, containsText } from '../../platform/database/expressions.ts';
 import { containsIndexedText } from '../../platform/database/gram-search.ts';
 import { decodeCursor } from '../../platform/database/pagination.ts';
+import { countRows } from './search-records.ts';
 
 const SCANNED_REASONS_PER_RESULT = 25;
 
@@ -66,7 +67,8 @@ function listExactMatches(context: Context, query: StaffLogQuery, text: string) 
 
 /** A common word fills the page from the next few reasons. A rare one is looked up by its grams. */
 async function listReasonMatches(context: Context, query: StaffLogQuery, search: string) {
-  const nextReasons = selectPageIds(context, { ...query, limit: query.limit * SCANNED_REASONS_PER_RESULT })
+  const scanLimit = query.limit * SCANNED_REASONS_PER_RESULT;
+  const nextReasons = selectPageIds(context, { ...query, limit: scanLimit })
     .select(['createdAt', 'input'])
     .where(reason, 'is not', null);
   const scannedMatches = await context.db
@@ -78,6 +80,8 @@ async function listReasonMatches(context: Context, query: StaffLogQuery, search:
     .limit(query.limit + 1)
     .execute();
   if (scannedMatches.length > query.limit) return scannedMatches;
+  const isLogExhausted = (await countRows(context, nextReasons)) < scanLimit;
+  if (isLogExhausted) return scannedMatches;
 
   const isMatch = containsIndexedText(reason, search);
   return selectPageIds(context, query).where(matchThroughIndex(isMatch)).execute();

@@ -15,7 +15,7 @@ const sortOrders = {
   byDay: { keySchema: daySchema, ...ascending },
   latestFirst: { keySchema: z.iso.datetime().startsWith('2'), ...descending },
 };
-type SortOrder = keyof typeof sortOrders;
+export type SortOrder = keyof typeof sortOrders;
 
 export interface SortedRow {
   id: string;

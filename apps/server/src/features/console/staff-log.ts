@@ -1,7 +1,7 @@
 import type { StaffLogQuery } from '@mall/core/contract/console';
 import { ApiError } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
-import { anyOf } from '../../platform/database/expressions.ts';
+import { anyOf, toOpaqueArray } from '../../platform/database/expressions.ts';
 import { buildPage } from '../../platform/database/pagination.ts';
 import type { JsonObject } from '../../platform/database/tables.generated.ts';
 import { listCandidateIds, reason } from './search-staff-log.ts';
@@ -26,8 +26,10 @@ function selectEntries({ db }: Context) {
 
 /** Newest first. `search` matches part of an author or a reason, or a whole id, title or code in the request. */
 export async function listStaffLog(context: Context, query: StaffLogQuery) {
+  const candidateIds = await listCandidateIds(context, query);
+  // For a few hundred visible ids, the planner would walk the log by time until it met a page of them.
   const entries = await selectEntries(context)
-    .where('entry.id', '=', anyOf(await listCandidateIds(context, query)))
+    .where('entry.id', '=', anyOf(toOpaqueArray(candidateIds, 'bigint')))
     .orderBy('entry.createdAt', 'desc')
     .orderBy('entry.id', 'desc')
     .limit(query.limit + 1)

@@ -4,7 +4,8 @@ import {
   staffCouponSchema,
 } from '@mall/core/contract/coupons-staff';
 import { defineEditorRoutes } from '../console/editor-routes.ts';
-import { fetchSortedPage, matchesSearch } from '../console/sorted-page.ts';
+import { searchRecords } from '../console/search-records.ts';
+import { matchesSearch } from '../console/sorted-page.ts';
 import { productCouponsCache } from './product-coupons.ts';
 import { insertCoupon, selectStaffCoupons, updateCoupon } from './save-coupon.ts';
 
@@ -15,10 +16,15 @@ export const registerCouponEditor = defineEditorRoutes({
   recordSchema: staffCouponSchema,
   querySchema: staffCouponQuerySchema,
   rowSchema: staffCouponSchema.omit({ productScope: true }),
-  list(context, { source, search, ...pageQuery }) {
-    let coupons = selectStaffCoupons(context).where(matchesSearch(['name'], search));
-    if (source) coupons = coupons.where('source', '=', source);
-    return fetchSortedPage(context, coupons, 'latestFirst', pageQuery);
+  list(context, query) {
+    let coupons = selectStaffCoupons(context);
+    if (query.source) coupons = coupons.where('source', '=', query.source);
+    const isMatch = matchesSearch(['name'], query.search);
+    return searchRecords(
+      context,
+      { table: 'coupons', source: coupons, order: 'latestFirst', isMatch },
+      query,
+    );
   },
   find: (context, id) => selectStaffCoupons(context).where('coupons.id', '=', id).executeTakeFirst(),
   insert: insertCoupon,

@@ -3,10 +3,12 @@ import { liveStatusSchema, type LiveListQuery, type LiveSummary } from '@mall/co
 import type { StaffLiveListQuery } from '@mall/core/contract/live-staff';
 import type { PageQuery } from '@mall/core/contract/pagination';
 import { addDuration, HOUR_MS, MINUTE_MS } from '@mall/core/time/durations';
+import { sql } from 'kysely';
 import { defineCachedValue } from '../../platform/cluster/cache.ts';
 import type { Context } from '../../platform/context.ts';
 import { containsText } from '../../platform/database/expressions.ts';
 import { fetchPage } from '../../platform/database/pagination.ts';
+import { searchRecords } from '../console/search-records.ts';
 import { getProductCards } from '../offers/product-cards.ts';
 import { hasReplay, selectStreams, type Stream } from './stream-queries.ts';
 
@@ -68,13 +70,16 @@ export async function listHomeStreams(context: Context): Promise<LiveSummary[]> 
   return buildSummaries(context, await homeStreamsCache.get(context));
 }
 
-export function listStaffStreams(context: Context, { status, search, ...page }: StaffLiveListQuery) {
-  let query = selectStreams(context);
-  if (status) query = query.where('status', '=', status);
-  if (search) {
-    query = query.where((eb) =>
-      eb.or([containsText(eb.ref('title'), search), containsText(eb.ref('hostName'), search)]),
-    );
-  }
-  return fetchStreamPage(query, 'desc', page);
+export function listStaffStreams(context: Context, query: StaffLiveListQuery) {
+  const { status, search = '' } = query;
+  let streams = context.db.selectFrom('liveStreams').selectAll().select('startsAt as sortKey');
+  if (status) streams = streams.where('status', '=', status);
+  const isMatch = sql<boolean>`(
+    ${containsText(sql.ref('title'), search)} or ${containsText(sql.ref('hostName'), search)}
+  )`;
+  return searchRecords(
+    context,
+    { table: 'liveStreams', source: streams, order: 'latestFirst', isMatch },
+    query,
+  );
 }

@@ -102,6 +102,7 @@ async function lookUpTiers(
   const candidates = selectCandidates(context, query)
     .select(sql<number | null>`case ${sql.join(tierCases, sql` `)} end`.as('tierIndex'))
     .where(containsGrams(sql`search_text`, broadestTier.substrings))
+    .where((eb) => eb.or(tiers.map((tier) => tier.followsCursor)))
     // OFFSET 0 keeps the planner from merging the subquery and scanning the sort order's index again.
     .offset(sql.lit(0));
   return context.db

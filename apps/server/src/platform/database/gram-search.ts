@@ -7,7 +7,8 @@ import { containsText } from './expressions.ts';
  */
 export function containsGrams(indexedText: Expression<string>, substrings: string[]): Expression<SqlBool> {
   const grams = substrings.map((substring) => sql`list_query_grams(${substring})`);
-  return sql`list_search_grams(${indexedText}) @> (${sql.join(grams, sql` || `)})`;
+  // The subquery hides the grams. For ones that most rows have, the planner would compute every row's grams instead.
+  return sql`list_search_grams(${indexedText}) @> (select ${sql.join(grams, sql` || `)})`;
 }
 
 /** `containsText` for a `column` that has a GIN index on `list_search_grams(normalize_search_text(column))`. */
