@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@mall/core/time/durations';
 import { Kysely } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
 import type { Logger } from 'pino';
@@ -21,6 +22,8 @@ export function createPool(
     connectionString: settings.DATABASE_URL,
     max: settings.DATABASE_POOL_SIZE,
     keepAlive: true,
+    // A connection that closes takes its prepared statements along, and the default closes one after 10 seconds.
+    idleTimeoutMillis: 10 * MINUTE_MS,
     types: typeParsers,
   });
   // Without listeners, a cut connection would end the process. The pool discards the client by itself.
