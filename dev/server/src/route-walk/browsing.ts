@@ -31,6 +31,10 @@ async function walkSearch({ asMember, product }: Walk) {
   };
   for (const [variant, q] of Object.entries(searches)) {
     await asMember('GET /api/products', { variant, query: { q } });
+    await asMember('GET /api/products', {
+      variant: `${variant}, in a category`,
+      query: { q, categoryId: product.categoryId, fastShip: 'true' },
+    });
     await asMember('GET /api/search/suggestions', { variant, query: { q } });
   }
 }

@@ -11,6 +11,8 @@ import { listMatchTiers, type MatchTier } from './text-match.ts';
 
 /** A word counts as common when at least one in this many products has it. */
 const SCANNED_ROWS_PER_RESULT = 50;
+/** Lower, because a category has fewer matches to sort, and the planner would sort all its rows for a longer scan. */
+const SCANNED_CATEGORY_ROWS_PER_RESULT = 10;
 
 const sortOrders = {
   relevance: { column: 'popularity', direction: 'desc' },
@@ -54,12 +56,19 @@ function listRemainingTiers(query: ListingQuery): RemainingTier[] {
     .slice(cursorKey?.tierIndex);
 }
 
+/** The same test twice, in the forms that the sort orders' indexes and the gram index can answer. */
+const categoryTests = {
+  // With `=`, the planner drops the category from the sort keys, and may then filter the index of all listings.
+  sortIndex: (categoryId: string) => sql<SqlBool>`category_id = ${anyOf([categoryId])}`,
+  gramIndex: (categoryId: string) => sql<SqlBool>`array[category_id] @> array[${categoryId}::uuid]`,
+};
+
 /** The listings that pass the filters, whatever their text. */
-function selectCandidates({ db }: Context, query: ListingQuery) {
+function selectCandidates({ db }: Context, query: ListingQuery, index: keyof typeof categoryTests) {
   let candidates = db
     .selectFrom('productListings')
     .select((eb) => ['productId', 'searchText', eb.ref(sortOrders[query.sort].column).as('sortValue')]);
-  if (query.categoryId) candidates = candidates.where('categoryId', '=', query.categoryId);
+  if (query.categoryId) candidates = candidates.where(categoryTests[index](query.categoryId));
   if (query.fastShip) candidates = candidates.where('shippingType', '=', 'fast');
   if (query.productIds) candidates = candidates.where('productId', '=', anyOf(query.productIds));
   return candidates;
@@ -69,11 +78,13 @@ function selectCandidates({ db }: Context, query: ListingQuery) {
 async function scanTier(context: Context, query: ListingQuery, tier: RemainingTier): Promise<ListingKey[]> {
   const { direction } = sortOrders[query.sort];
   const rowCount = query.limit + 1;
-  const nextCandidates = selectCandidates(context, query)
+  const rowsPerResult = query.categoryId ? SCANNED_CATEGORY_ROWS_PER_RESULT : SCANNED_ROWS_PER_RESULT;
+  const nextCandidates = selectCandidates(context, query, 'sortIndex')
     .where(tier.followsCursor)
+    .$if(query.categoryId !== undefined, (candidates) => candidates.orderBy('categoryId', direction))
     .orderBy('sortValue', direction)
     .orderBy('productId', direction)
-    .limit(tier.substrings.length > 0 ? Math.max(rowCount, 20) * SCANNED_ROWS_PER_RESULT : rowCount);
+    .limit(tier.substrings.length > 0 ? Math.max(rowCount, 20) * rowsPerResult : rowCount);
   const rows = await context.db
     .selectFrom(nextCandidates.as('candidates'))
     .select(['productId', 'sortValue'])
@@ -99,7 +110,7 @@ async function lookUpTiers(
     ({ condition, followsCursor, index }) =>
       sql`when ${condition} and ${followsCursor} then ${sql.lit(index)}`,
   );
-  const candidates = selectCandidates(context, query)
+  const candidates = selectCandidates(context, query, 'gramIndex')
     .select(sql<number | null>`case ${sql.join(tierCases, sql` `)} end`.as('tierIndex'))
     .where(containsGrams(sql`search_text`, broadestTier.substrings))
     .where((eb) => eb.or(tiers.map((tier) => tier.followsCursor)))
