@@ -1,12 +1,10 @@
-// Hermes has no Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { usePreferences, type Preferences } from '../preferences';
+import { deviceLanguageTag } from './device-locale';
 
 export type Language = 'ko' | 'en';
 
-const deviceLanguage: Language = getLocales()[0].languageCode === 'ko' ? 'ko' : 'en';
+const deviceLanguage: Language = deviceLanguageTag.split('-')[0] === 'ko' ? 'ko' : 'en';
 
 function selectLanguage({ language }: Preferences): Language {
   return language === 'system' ? deviceLanguage : language;
