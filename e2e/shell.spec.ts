@@ -35,6 +35,20 @@ test('the dev panel shows the outbox and moves the clock', async ({ page, server
   await expect(page.getByRole('dialog')).toContainText(/Jan\w* 12/);
 });
 
+test('Home is requested once at start-up, and not under a link to another screen', async ({ page }) => {
+  const requestingPaths: string[] = [];
+  page.on('request', (request) => {
+    if (request.url().endsWith('/api/home')) requestingPaths.push(new URL(page.url()).pathname);
+  });
+
+  await page.goto('/no/such/page');
+  await expect(page.getByRole('main').getByText('Page not found')).toBeVisible();
+  await page.goto('/');
+  await expect(page.getByText('Products are on their way')).toBeVisible();
+
+  expect(requestingPaths).toEqual(['/']);
+});
+
 test("Home's products do not wait for the session", async ({ page, server }) => {
   await createProduct(server.context, { title: '햅쌀' });
   // A handler that does nothing leaves the request unanswered.

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { DeviceServices } from '../platform/device';
 import { StringsProvider, useLanguage } from '../platform/i18n';
 import { queryClient } from '../platform/query/query-client';
+import { useAreFontsLoaded } from '../ui/fonts';
 import { UiProvider } from '../ui/ui-provider';
 import { ConnectionBanner } from './connection-banner';
 import { Navigation } from './navigation';
@@ -29,6 +30,8 @@ export function App({ services, apiUrl, children }: AppProps) {
     void ready.then(() => setIsReady(true));
     return stop;
   }, [services, apiUrl]);
+  // Loads while stored state is read, so that the first screen is usually laid out once, in its own font.
+  const areFontsLoaded = useAreFontsLoaded();
 
   useEffect(() => {
     if (Platform.OS === 'web') document.documentElement.lang = language;
@@ -39,7 +42,7 @@ export function App({ services, apiUrl, children }: AppProps) {
     <QueryClientProvider client={queryClient}>
       <SafeAreaProvider onLayout={SplashScreen.hide}>
         <StringsProvider>
-          <UiProvider>
+          <UiProvider areFontsLoaded={areFontsLoaded}>
             <ConnectionBanner />
             {/* Measures again below the banner, so that screens do not add the top inset twice. */}
             <SafeAreaProvider>

@@ -1,6 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { AppState } from 'react-native';
+import { prefetchHome } from '../features/storefront/home/queries';
 import { setApiUrl } from '../platform/api/connection';
 import { registerErrorStrings } from '../platform/api/error-messages';
 import { watchOnlineState } from '../platform/api/online-state';
@@ -13,6 +14,7 @@ import { persistQueries } from '../platform/query/persistence';
 import { onSessionEnd, refreshSession } from '../platform/session';
 import { restoreSession, watchSession } from '../platform/session/restore-session';
 import { features } from './features';
+import { startsOnHome } from './linking';
 
 function watchAppFocus() {
   // iOS reports "inactive" under system prompts, which should not cause a refetch.
@@ -31,6 +33,11 @@ async function clearDeviceData({ notifications, documents }: DeviceServices) {
   }
 }
 
+/** The reply arrives while the navigators render. Call once the session's token is restored. */
+async function prefetchFirstScreen() {
+  if (await startsOnHome()) prefetchHome();
+}
+
 /** Unreadable storage is reported but does not stop the app from starting. */
 async function restoreState(restoredQueries: Promise<void>) {
   const reportFailure = (error: unknown) => reportError({ error, source: 'StartUp' });
@@ -42,6 +49,7 @@ async function restoreState(restoredQueries: Promise<void>) {
   // Last, because the biometric prompt needs the language, and cancelling it clears the restored queries.
   await restoreSession().catch(reportFailure);
   void refreshSession();
+  prefetchFirstScreen().catch(reportFailure);
 }
 
 /** `ready` resolves when stored state is loaded and the first screen can render. */

@@ -13,6 +13,6 @@ export function useAreFontsLoaded(): boolean {
 
 // The subset omits rare syllables, which the system font draws. keep-all wraps Hangul between words.
 export const fontStyles = {
-  regular: { fontFamily: 'Pretendard-Regular, System', wordBreak: 'keep-all' },
-  bold: { fontFamily: 'Pretendard-Bold, System', fontWeight: '700', wordBreak: 'keep-all' },
+  regular: { fontFamily: 'Pretendard-Regular, system-ui, sans-serif', wordBreak: 'keep-all' },
+  bold: { fontFamily: 'Pretendard-Bold, system-ui, sans-serif', fontWeight: '700', wordBreak: 'keep-all' },
 };

@@ -2,7 +2,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, useColorScheme } from 'react-native';
 import { usePreferences } from '../platform/preferences';
-import { useAreFontsLoaded } from './fonts';
 import { Stack } from './layout';
 import { OverlayHost } from './overlay-host';
 import { palettes, ThemeContext, type Theme } from './theme';
@@ -18,12 +17,11 @@ function useIsMotionReduced(): boolean {
   return isMotionReduced;
 }
 
-export function UiProvider({ children }: { children: ReactNode }) {
+export function UiProvider({ areFontsLoaded, children }: { areFontsLoaded: boolean; children: ReactNode }) {
   const themePreference = usePreferences((preferences) => preferences.theme);
   const isLargeText = usePreferences((preferences) => preferences.largeText);
   const systemScheme = useColorScheme();
   const isMotionReduced = useIsMotionReduced();
-  const areFontsLoaded = useAreFontsLoaded();
   const isDark = (themePreference === 'system' ? systemScheme : themePreference) === 'dark';
 
   // Browsers draw scroll bars and autofilled fields by this property.

@@ -1,8 +1,12 @@
 import type { Page } from '@mall/core/contract/pagination';
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
 import { api, type ApiResponse } from '../../../platform/api';
 import { cursorPaging, persistedQuery } from '../../../platform/query';
+import { queryClient } from '../../../platform/query/query-client';
 import type { ProductCardData } from '../../offers/queries';
+
+/** Keeps Home from repeating, when it mounts, the request that `prefetchHome` has just made. */
+const PREFETCH_STALE_TIME_MS = 3000;
 
 export type HomeSectionData = Omit<ApiResponse<'/api/home'>, 'deals'>;
 
@@ -17,11 +21,17 @@ async function fetchHomePage(cursor: string | undefined, signal: AbortSignal): P
   return { ...deals, sections };
 }
 
+const homeQuery = infiniteQueryOptions({
+  queryKey: ['home'],
+  queryFn: ({ pageParam, signal }) => fetchHomePage(pageParam, signal),
+  ...cursorPaging,
+  ...persistedQuery,
+});
+
+export function prefetchHome() {
+  void queryClient.prefetchInfiniteQuery(homeQuery);
+}
+
 export function useHome() {
-  return useInfiniteQuery({
-    queryKey: ['home'],
-    queryFn: ({ pageParam, signal }) => fetchHomePage(pageParam, signal),
-    ...cursorPaging,
-    ...persistedQuery,
-  });
+  return useInfiniteQuery({ ...homeQuery, staleTime: PREFETCH_STALE_TIME_MS });
 }
