@@ -1,9 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type CSSProperties, type FocusEvent, type ReactNode } from 'react';
-import { enableScreens } from 'react-native-screens';
-
-// Takes inactive tabs out of the layout, as is the default on phones.
-enableScreens();
 
 const SCOPE_STYLE: CSSProperties = {
   display: 'flex',

@@ -4,11 +4,12 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { useEffect, useMemo, useState } from 'react';
+import { memo, useEffect, useMemo, useState } from 'react';
 import { navigationRef } from '../platform/navigation';
 import { useSession } from '../platform/session';
 import { useTheme } from '../ui/theme';
 import { createLinking } from './linking';
+import { stackNavigatorProps, tabNavigatorProps } from './navigator-props';
 import { Overlays } from './overlays';
 import { stackRoutes, tabRoutes } from './routes';
 import { useShellStrings } from './strings';
@@ -27,13 +28,30 @@ const transparentModalOptions: NativeStackNavigationOptions = {
 
 function TabNavigator() {
   return (
-    <BottomTabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+    <BottomTabs.Navigator {...tabNavigatorProps} tabBar={(props) => <TabBar {...props} />}>
       {tabRoutes.map(({ name, component }) => (
         <BottomTabs.Screen key={name} name={name} component={component} />
       ))}
     </BottomTabs.Navigator>
   );
 }
+
+/** Memoised, because each render reads the configuration of every screen. */
+const RootNavigator = memo(function RootNavigator() {
+  return (
+    <RootStack.Navigator {...stackNavigatorProps}>
+      <RootStack.Screen name="Tabs" component={TabNavigator} />
+      {stackRoutes.map(({ name, component, presentation }) => (
+        <RootStack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={presentation && transparentModalOptions}
+        />
+      ))}
+    </RootStack.Navigator>
+  );
+});
 
 function useNavigationTheme() {
   const { colors, isDark } = useTheme();
@@ -78,17 +96,7 @@ export function Navigation() {
       documentTitle={{ formatter: formatDocumentTitle }}
       onReady={() => setIsReady(true)}
     >
-      <RootStack.Navigator screenOptions={{ headerShown: false }}>
-        <RootStack.Screen name="Tabs" component={TabNavigator} />
-        {stackRoutes.map(({ name, component, presentation }) => (
-          <RootStack.Screen
-            key={name}
-            name={name}
-            component={component}
-            options={presentation && transparentModalOptions}
-          />
-        ))}
-      </RootStack.Navigator>
+      <RootNavigator />
       {isReady && <Overlays />}
     </NavigationContainer>
   );
