@@ -36,6 +36,7 @@ interface ButtonProps extends Action {
   requiresNetwork?: boolean;
   /** Shares the width of a Row equally with its `flex` siblings. */
   flex?: boolean;
+  opensView?: boolean;
   'aria-label'?: string;
 }
 

@@ -22,7 +22,7 @@ export function Header({ title, truncateTitle, actions, onBack, children }: Head
   return (
     <Row wrap={canWrap} justify="flex-end" paddingX={4}>
       <Row shrink style={{ flexGrow: 1, minHeight: HEADER_HEIGHT }}>
-        {onBack && <IconButton icon={ChevronLeft} size={28} label={t('back')} onPress={onBack} />}
+        {onBack && <IconButton icon={ChevronLeft} size={28} label={t('back')} opensView onPress={onBack} />}
         <Stack shrink style={{ flexGrow: 1, paddingLeft: onBack ? 0 : 12, paddingRight: actions ? 4 : 12 }}>
           {children ?? (
             <Text variant={onBack ? 'subtitle' : 'title'} heading={1} numberOfLines={1}>

@@ -14,6 +14,7 @@ interface IconButtonProps extends Action {
   background?: ColorName;
   filled?: boolean;
   disabled?: boolean;
+  opensView?: boolean;
 }
 
 export function IconButton({
@@ -22,6 +23,7 @@ export function IconButton({
   count = 0,
   background,
   disabled,
+  opensView,
   ...iconProps
 }: IconButtonProps) {
   return (
@@ -29,6 +31,7 @@ export function IconButton({
       aria-label={count > 0 ? `${label}, ${count}` : label}
       onPress={onPress}
       disabled={disabled}
+      opensView={opensView}
       background={background}
       radius="full"
       align="center"

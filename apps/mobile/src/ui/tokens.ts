@@ -2,6 +2,7 @@ export type Space = 0 | 2 | 4 | 6 | 8 | 12 | 16 | 20 | 24 | 32 | 40 | 48;
 
 export const GUTTER = 16;
 export const TOUCH_TARGET = 48;
+export const PRESSED_OPACITY = 0.6;
 export const HEADER_HEIGHT = 56;
 /** Width of the centred column that holds a shopper's screen in a wide window. */
 export const COLUMN_WIDTH = 560;

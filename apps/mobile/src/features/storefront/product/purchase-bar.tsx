@@ -39,19 +39,27 @@ export function PurchaseBar({ product, linkSource }: { product: ProductDetail; l
   return (
     <>
       <Row align="stretch" gap={8}>
-        <Button variant="outline" label={t('gift')} requiresNetwork onPress={() => handleAction('gift')} />
+        <Button
+          variant="outline"
+          label={t('gift')}
+          requiresNetwork
+          opensView
+          onPress={() => handleAction('gift')}
+        />
         <Button
           flex
           variant="secondary"
           label={t('addToCart')}
           loading={isAddingToCart}
           requiresNetwork
+          opensView
           onPress={() => handleAction('cart')}
         />
         <Button
           flex
           label={t(offer.isPreorder ? 'preorder' : 'buyNow')}
           requiresNetwork
+          opensView
           onPress={() => handleAction('buy')}
         />
       </Row>
