@@ -4,6 +4,7 @@ import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { useIsOnline, useServerNow } from '../../platform/api';
 import { usePlayback, Video } from '../../platform/video';
 import { Badge } from '../../ui/badge';
+import { Deferred } from '../../ui/deferred';
 import { useFormat } from '../../ui/format';
 import { Row, Stack } from '../../ui/layout';
 import { Picture } from '../../ui/picture';
@@ -55,7 +56,7 @@ export function ChannelPlayer({
   return (
     <Stack radius="medium" style={styles.frame}>
       <Picture path={broadcast.products[0]?.image} aspectRatio={16 / 9} />
-      {streamUrl !== undefined && isOnline && <LiveVideo url={streamUrl} />}
+      <Deferred>{streamUrl !== undefined && isOnline && <LiveVideo url={streamUrl} />}</Deferred>
       <Row wrap gap={4} padding={12} style={styles.badges}>
         <Badge tone="sale" label={t('status.onAir')} />
         <TimeLeftBadge endsAt={broadcast.endsAt} />

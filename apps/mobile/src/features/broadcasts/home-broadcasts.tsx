@@ -1,11 +1,14 @@
 import { groupByStatus, type Channel } from '@mall/core/broadcasts/schedule';
 import History from 'lucide-react-native/icons/history';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { openTab, useAppNavigation } from '../../platform/navigation';
+import { Deferred } from '../../ui/deferred';
 import { useFormat } from '../../ui/format';
 import { Divider, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
+import { SkeletonList } from '../../ui/skeleton';
 import { Strip } from '../../ui/strip';
 import { Text } from '../../ui/text';
 import { GUTTER } from '../../ui/tokens';
@@ -64,8 +67,25 @@ function BroadcastCard({ broadcast, status }: { broadcast: Broadcast; status: 'e
   );
 }
 
+/** As tall as the window, so that what follows it starts off screen and is not seen to move. */
+function SectionsSkeleton() {
+  const { height } = useWindowDimensions();
+  return (
+    <Stack style={{ height }}>
+      <SkeletonList rows={1} columns={2} />
+    </Stack>
+  );
+}
+
+interface HomeBroadcastsProps {
+  schedule: Schedule;
+  refetch: () => unknown;
+  /** The sections that follow. A hero fills the first screen, so it is painted before they render. */
+  children: ReactNode;
+}
+
 /** Home's on-air hero, just aired and coming up. A broadcast moves between them on the minute. */
-export function HomeBroadcasts({ schedule, refetch }: { schedule: Schedule; refetch: () => unknown }) {
+export function HomeBroadcasts({ schedule, refetch, children }: HomeBroadcastsProps) {
   const t = useBroadcastStrings();
   const navigation = useAppNavigation();
   const now = useScheduleClock(schedule.broadcasts, refetch);
@@ -74,36 +94,39 @@ export function HomeBroadcasts({ schedule, refetch }: { schedule: Schedule; refe
   return (
     <>
       <OnAirHero broadcasts={onAir} streamUrls={schedule.streamUrls} />
-      {ended.length > 0 && (
-        <Section bleed title={t('home.justAired')}>
-          <Strip gap={12}>
-            {ended.map((broadcast) => (
-              <BroadcastCard key={broadcast.id} broadcast={broadcast} status="ended" />
-            ))}
-          </Strip>
-          <Stack paddingX={12} radius="medium" background="surface" style={{ marginHorizontal: GUTTER }}>
-            <ListRow
-              icon={History}
-              title={t('seen.title')}
-              description={t('seen.hint')}
-              onPress={() => navigation.navigate('SeenOnTv')}
-            />
-          </Stack>
-        </Section>
-      )}
-      {upcoming.length > 0 && (
-        <Section
-          bleed
-          title={t('home.comingUp')}
-          action={{ label: t('openSchedule'), onPress: () => openTab('Tv') }}
-        >
-          <Strip gap={12}>
-            {upcoming.map((broadcast) => (
-              <BroadcastCard key={broadcast.id} broadcast={broadcast} status="upcoming" />
-            ))}
-          </Strip>
-        </Section>
-      )}
+      <Deferred enabled={onAir.length > 0} placeholder={<SectionsSkeleton />}>
+        {ended.length > 0 && (
+          <Section bleed title={t('home.justAired')}>
+            <Strip gap={12}>
+              {ended.map((broadcast) => (
+                <BroadcastCard key={broadcast.id} broadcast={broadcast} status="ended" />
+              ))}
+            </Strip>
+            <Stack paddingX={12} radius="medium" background="surface" style={{ marginHorizontal: GUTTER }}>
+              <ListRow
+                icon={History}
+                title={t('seen.title')}
+                description={t('seen.hint')}
+                onPress={() => navigation.navigate('SeenOnTv')}
+              />
+            </Stack>
+          </Section>
+        )}
+        {upcoming.length > 0 && (
+          <Section
+            bleed
+            title={t('home.comingUp')}
+            action={{ label: t('openSchedule'), onPress: () => openTab('Tv') }}
+          >
+            <Strip gap={12}>
+              {upcoming.map((broadcast) => (
+                <BroadcastCard key={broadcast.id} broadcast={broadcast} status="upcoming" />
+              ))}
+            </Strip>
+          </Section>
+        )}
+        {children}
+      </Deferred>
     </>
   );
 }

@@ -20,14 +20,15 @@ export const HomeSections = memo(function HomeSections({ sections, refetch }: Ho
   return (
     <>
       <FirstRunNotice />
-      <HomeBroadcasts schedule={sections.schedule} refetch={refetch} />
-      <BannerCarousel banners={sections.banners} />
-      <HomeLiveStrip streams={sections.liveStreams} />
-      <Section bleed>
-        <CategoryShortcuts categories={sections.categories} />
-      </Section>
-      <Divider band />
-      <Section title={t('deals')} description={t('dealsDescription')} />
+      <HomeBroadcasts schedule={sections.schedule} refetch={refetch}>
+        <BannerCarousel banners={sections.banners} />
+        <HomeLiveStrip streams={sections.liveStreams} />
+        <Section bleed>
+          <CategoryShortcuts categories={sections.categories} />
+        </Section>
+        <Divider band />
+        <Section title={t('deals')} description={t('dealsDescription')} />
+      </HomeBroadcasts>
     </>
   );
 });

@@ -1,4 +1,5 @@
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
+import { Deferred } from '../../../ui/deferred';
 import { Divider } from '../../../ui/layout';
 import { Section } from '../../../ui/section';
 import { AiringNotice } from '../../broadcasts/airing-notice';
@@ -42,8 +43,6 @@ const LowerSections = memo(function LowerSections({ product }: { product: Produc
 });
 
 export function ProductSections({ product, refetch }: ProductSectionsProps) {
-  // The lower sections start off screen, so they render in the background after the first paint.
-  const showsLowerSections = useDeferredValue(true, false);
   const { offer } = product;
 
   return (
@@ -59,7 +58,9 @@ export function ProductSections({ product, refetch }: ProductSectionsProps) {
           <ClaimTicket key={coupon.id} coupon={coupon} onClaimed={refetch} />
         ))}
       </Section>
-      {showsLowerSections && <LowerSections product={product} />}
+      <Deferred>
+        <LowerSections product={product} />
+      </Deferred>
     </>
   );
 }
