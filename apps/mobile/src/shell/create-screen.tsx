@@ -1,8 +1,8 @@
 import { useIsFocused, type Route } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import type { ScreenDefinition } from '../platform/navigation/feature';
+import { createLazyComponent } from '../ui/create-lazy-component';
 import { AccessGate } from './access-gate';
-import { createLazyComponent } from './create-lazy-component';
 import { ErrorBoundary } from './error-boundary';
 import { FailedScreen, LoadingScreen } from './fallback-screens';
 import { FocusScope } from './focus-scope';

@@ -1,4 +1,4 @@
-import { createLazyComponent } from './create-lazy-component';
+import { createLazyComponent } from '../ui/create-lazy-component';
 import { ErrorBoundary } from './error-boundary';
 import { features } from './features';
 

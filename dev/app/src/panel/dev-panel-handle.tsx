@@ -1,5 +1,5 @@
-import { createLazyComponent } from '@mall/mobile/src/shell/create-lazy-component';
 import { ErrorBoundary } from '@mall/mobile/src/shell/error-boundary';
+import { createLazyComponent } from '@mall/mobile/src/ui/create-lazy-component';
 import { Icon } from '@mall/mobile/src/ui/icon';
 import { Pressable } from '@mall/mobile/src/ui/pressable';
 import { GUTTER, TOUCH_TARGET } from '@mall/mobile/src/ui/tokens';

@@ -1,10 +1,11 @@
 import { useNavigationState } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { lazy, Suspense, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useLanguage } from '../../platform/i18n';
 import type { ScreenProps } from '../../platform/navigation';
 import { useSession } from '../../platform/session';
+import { createLazyComponent } from '../../ui/create-lazy-component';
 import { EmptyState } from '../../ui/empty-state';
 import { confirmDiscard } from '../../ui/form/use-unsaved-changes-guard';
 import { Divider, Row, Stack } from '../../ui/layout';
@@ -21,6 +22,14 @@ import { useConsoleLocation } from './use-console-location';
 const WIDE_MIN_WINDOW_WIDTH = 1024;
 
 type LazySection = ConsoleSection & { Content: ComponentType };
+
+function SectionSkeleton() {
+  return (
+    <ConsolePage padded={false}>
+      <SkeletonList />
+    </ConsolePage>
+  );
+}
 
 function ConsoleScreen({
   sections,
@@ -79,25 +88,17 @@ function ConsoleScreen({
 
   const content = (
     <ConsoleContext value={state}>
-      <Suspense
-        fallback={
-          <ConsolePage padded={false}>
-            <SkeletonList />
-          </ConsolePage>
-        }
-      >
-        {section ? (
-          <section.Content key={location.initialSearch} />
-        ) : (
-          <ConsolePage>
-            <EmptyState
-              icon={SearchX}
-              title={t('unknownSection')}
-              action={{ label: t('openMenu'), onPress: () => navigation.replace('Console') }}
-            />
-          </ConsolePage>
-        )}
-      </Suspense>
+      {section ? (
+        <section.Content key={location.initialSearch} />
+      ) : (
+        <ConsolePage>
+          <EmptyState
+            icon={SearchX}
+            title={t('unknownSection')}
+            action={{ label: t('openMenu'), onPress: () => navigation.replace('Console') }}
+          />
+        </ConsolePage>
+      )}
     </ConsoleContext>
   );
 
@@ -125,7 +126,7 @@ function ConsoleScreen({
 export function createConsoleScreen(sections: ConsoleSection[]) {
   const lazySections = sectionGroups
     .flatMap((group) => sections.filter((section) => section.group === group))
-    .map((section) => ({ ...section, Content: lazy(section.load) }));
+    .map((section) => ({ ...section, Content: createLazyComponent(section.load, <SectionSkeleton />) }));
 
   return function ConsoleRoute(props: ScreenProps<'Console'>) {
     return <ConsoleScreen {...props} sections={lazySections} />;

@@ -1,9 +1,10 @@
-import { lazy, Suspense, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { navigationRef } from '../../../platform/navigation';
+import { createLazyComponent } from '../../../ui/create-lazy-component';
 import { useMiniPlayerStore } from './mini-player-store';
 
 // Overlays load at start-up, and most visits never open the mini-player.
-const MiniPlayer = lazy(() => import('./mini-player'));
+const MiniPlayer = createLazyComponent(() => import('./mini-player'));
 
 function subscribeToNavigation(onChange: () => void) {
   return navigationRef.addListener('state', onChange);
@@ -15,5 +16,5 @@ export default function MiniPlayerOverlay() {
     subscribeToNavigation,
     () => navigationRef.getCurrentRoute()?.name === 'Product',
   );
-  return <Suspense>{session && <MiniPlayer session={session} isVisible={isOnProduct} />}</Suspense>;
+  return session && <MiniPlayer session={session} isVisible={isOnProduct} />;
 }
