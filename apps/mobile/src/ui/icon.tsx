@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorName } from './theme';
 
@@ -15,7 +16,7 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 24,
   color = 'text',
@@ -34,4 +35,4 @@ export function Icon({
       />
     </View>
   );
-}
+});

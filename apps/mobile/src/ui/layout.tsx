@@ -1,4 +1,5 @@
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { internStyle } from './intern-style';
 import { useTheme, type ColorName } from './theme';
 import { radii, type Radius, type Space } from './tokens';
 
@@ -53,7 +54,7 @@ export function useBoxStyle<Props extends BoxStyleProps>(props: Props) {
     ...(border && { borderWidth: 1, borderColor: colors[border] }),
     ...(radius && { borderRadius: radii[radius] }),
   };
-  return [boxStyle, otherProps] as const;
+  return [internStyle(boxStyle), otherProps] as const;
 }
 
 type BoxProps = BoxStyleProps & ViewProps;

@@ -46,6 +46,11 @@ function splitIntoRows<Item>(items: Item[], columns: number): Item[][] {
   );
 }
 
+/** Each new page splits the items into new arrays. */
+function areRowsEqual<Item>(previousRow: Item[], row: Item[]): boolean {
+  return previousRow.length === row.length && previousRow.every((item, index) => item === row[index]);
+}
+
 function NextPageStatus({ query }: { query: PagedQuery<unknown> }) {
   const t = useUiStrings();
   const { colors } = useTheme();
@@ -116,6 +121,7 @@ export function PagedList<Item>({
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.map(getKey).join()}
+      itemsAreEqual={areRowsEqual}
       // Rows are memoised, so state that `renderItem` closes over must invalidate them.
       extraData={renderItem}
       recycleItems={recycleItems}

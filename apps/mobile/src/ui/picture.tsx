@@ -1,12 +1,11 @@
-import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState } from 'react';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { PixelRatio } from 'react-native';
 import { IMAGE_SIZES_PX, MAX_IMAGE_SIZE_PX, type ImageSizePx } from '@mall/core/contract/images';
 import { getImageSource } from '../platform/api';
 import { Icon } from './icon';
 import { Stack } from './layout';
-import { useTheme } from './theme';
+import { RemoteImage } from './remote-image';
 import type { Radius } from './tokens';
 
 const PHONE_WIDTH = 400;
@@ -44,7 +43,6 @@ export function Picture({
   fit = 'cover',
   isPrivate = false,
 }: PictureProps) {
-  const { isMotionReduced } = useTheme();
   const [failedPath, setFailedPath] = useState<string | null>(null);
   const sizePx = selectImageSize((width ?? PHONE_WIDTH) / Math.min(aspectRatio, 1));
 
@@ -57,16 +55,12 @@ export function Picture({
       style={{ width: fluid ? '100%' : width, aspectRatio, overflow: 'hidden' }}
     >
       {path && path !== failedPath ? (
-        <Image
+        <RemoteImage
           source={getImageSource(path, sizePx, { isPrivate })}
-          accessible={label !== ''}
-          accessibilityLabel={label}
-          contentFit={fit}
-          cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
-          recyclingKey={path}
-          transition={isMotionReduced ? 0 : 120}
+          label={label}
+          fit={fit}
+          isPrivate={isPrivate}
           onError={() => setFailedPath(path)}
-          style={StyleSheet.absoluteFill}
         />
       ) : (
         <Icon icon={ImageIcon} color="outline" label={label} />

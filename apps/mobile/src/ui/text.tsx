@@ -1,5 +1,7 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { fontStyles } from './fonts';
+import { internStyle } from './intern-style';
 import { useTheme, type ColorName } from './theme';
 import { MAX_TEXT_SCALE, typography, type TextVariant } from './tokens';
 
@@ -31,7 +33,7 @@ interface TextProps extends NativeTextProps {
   flex?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   bold,
@@ -63,7 +65,7 @@ export function Text({
       maxFontSizeMultiplier={MAX_TEXT_SCALE / textScale}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...props}
-      style={[textStyle, style]}
+      style={[internStyle(textStyle), style]}
     />
   );
-}
+});

@@ -23,6 +23,13 @@ test('an interpolated value stays plain text', () => {
   expect(useStrings.translate('greeting', { name })).toBe(`Hi ${name}`);
 });
 
+test('a hook translates one key afresh for each set of values', async () => {
+  setPreferences({ language: 'en' });
+  const { result } = await renderHook(useStrings, { wrapper: StringsProvider });
+  const greetings = ['Kim', 'Lee', 'Kim'].map((name) => result.current('greeting', { name }));
+  expect(greetings).toEqual(['Hi Kim', 'Hi Lee', 'Hi Kim']);
+});
+
 test('a mounted component follows the language preference', async () => {
   setPreferences({ language: 'en' });
   const { result } = await renderHook(() => useStrings()('cart.itemCount', { count: 1 }), {

@@ -1,6 +1,8 @@
-import { useContext, useMemo } from 'react';
-import { i18n } from './instance';
-import { TranslateContext, translateInCurrentLanguage, type TranslateWithOptions } from './strings-provider';
+import { useContext } from 'react';
+import { getLanguage, i18n } from './instance';
+import { TranslateContext, type TranslateWithOptions } from './strings-provider';
+
+const MAX_CACHED_TEXTS = 500;
 
 interface StringTable {
   [key: string]: string | StringTable;
@@ -26,6 +28,18 @@ function createTranslator(namespace: string, translateKey: TranslateWithOptions)
   return (key, values) => translateKey(key, { ...toOptions(values), ns: namespace });
 }
 
+/** Most of a list's texts repeat from row to row, and i18next resolves each call afresh. */
+function cacheTexts(translate: Translate<string>): Translate<string> {
+  const texts = new Map<string, string>();
+  return (key, values) => {
+    const cacheKey = values ? key + JSON.stringify(values) : key;
+    const text = texts.get(cacheKey) ?? translate(key, values);
+    if (texts.size >= MAX_CACHED_TEXTS) texts.clear();
+    texts.set(cacheKey, text);
+    return text;
+  };
+}
+
 /**
  * Registers a namespace and returns its hook: `const t = useCartStrings()`.
  * Outside React, call `useCartStrings.translate(key, values)`.
@@ -37,12 +51,18 @@ export function defineStrings<Table extends StringTable>(
   i18n.addResourceBundle('ko', namespace, tables.ko);
   i18n.addResourceBundle('en', namespace, tables.en);
 
+  const translate: Translate<StringKey<Table>> = createTranslator(namespace, (key, options) =>
+    i18n.t(key, { ...options, lng: getLanguage() }),
+  );
+  const translators = new WeakMap<TranslateWithOptions, Translate<string>>();
+
   function useStrings(): Translate<StringKey<Table>> {
     const translateKey = useContext(TranslateContext);
-    return useMemo(() => createTranslator(namespace, translateKey), [translateKey]);
+    if (!translateKey) return translate;
+    const translator = translators.get(translateKey) ?? cacheTexts(createTranslator(namespace, translateKey));
+    translators.set(translateKey, translator);
+    return translator;
   }
-
-  const translate: Translate<StringKey<Table>> = createTranslator(namespace, translateInCurrentLanguage);
 
   return Object.assign(useStrings, { translate });
 }

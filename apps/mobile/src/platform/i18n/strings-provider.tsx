@@ -1,14 +1,12 @@
 import type { TOptions } from 'i18next';
 import { createContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getLanguage, i18n, useLanguage } from './instance';
+import { i18n, useLanguage } from './instance';
 
 export type TranslateWithOptions = (key: string, options: TOptions) => string;
 
-export const translateInCurrentLanguage: TranslateWithOptions = (key, options) =>
-  i18n.t(key, { ...options, lng: getLanguage() });
-
-export const TranslateContext = createContext(translateInCurrentLanguage);
+/** Translates into one language: a change of language replaces the function. */
+export const TranslateContext = createContext<TranslateWithOptions | null>(null);
 
 /** One `useTranslation` serves the whole app, because a product card alone calls about 20 strings hooks. */
 export function StringsProvider({ children }: { children: ReactNode }) {

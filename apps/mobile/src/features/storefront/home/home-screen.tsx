@@ -21,11 +21,30 @@ function HomeSkeleton() {
   );
 }
 
-export default function HomeScreen() {
+/** Separate from the screen, so that loading a page does not render the header again. */
+function HomeContent() {
   const t = useHomeStrings();
   const homeQuery = useHome();
   const sections = homeQuery.data?.pages[0]?.sections;
 
+  return (
+    <ProductGrid
+      query={homeQuery}
+      header={sections && <HomeSections sections={sections} refetch={homeQuery.refetch} />}
+      skeleton={<HomeSkeleton />}
+      empty={
+        <EmptyState
+          icon={Store}
+          title={t('empty')}
+          action={{ label: t('refresh'), onPress: homeQuery.refetch }}
+        />
+      }
+    />
+  );
+}
+
+export default function HomeScreen() {
+  const t = useHomeStrings();
   return (
     <Screen
       title={t('mallName')}
@@ -43,18 +62,7 @@ export default function HomeScreen() {
         </>
       }
     >
-      <ProductGrid
-        query={homeQuery}
-        header={sections && <HomeSections sections={sections} refetch={homeQuery.refetch} />}
-        skeleton={<HomeSkeleton />}
-        empty={
-          <EmptyState
-            icon={Store}
-            title={t('empty')}
-            action={{ label: t('refresh'), onPress: homeQuery.refetch }}
-          />
-        }
-      />
+      <HomeContent />
     </Screen>
   );
 }
