@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { LEVELS } from '../membership/levels.ts';
 
 export const idSchema = z.uuid().toLowerCase();
 
@@ -32,7 +33,7 @@ export const roleSchema = z.enum(['member', 'consultant', 'merchandiser']);
 export type Role = z.infer<typeof roleSchema>;
 
 /** In ascending order. */
-export const levelSchema = z.enum(['welcome', 'silver', 'gold', 'vip']);
+export const levelSchema = z.enum(LEVELS);
 export type Level = z.infer<typeof levelSchema>;
 
 export const paymentMethodSchema = z.enum(['applePay', 'card', 'bankTransfer']);

@@ -1,7 +1,10 @@
-import { levelSchema, type Level } from '../contract/fields.ts';
 import { getKstMonthStart } from '../time/kst.ts';
 
 const REVIEWED_MONTH_COUNT = 6;
+
+/** In ascending order. */
+export const LEVELS = ['welcome', 'silver', 'gold', 'vip'] as const;
+type Level = (typeof LEVELS)[number];
 
 export const LEVEL_MINIMUMS_WON: Record<Level, number> = {
   welcome: 0,
@@ -17,12 +20,12 @@ export interface ReviewPeriod {
 }
 
 export function getEarnedLevel(paidWon: number): Level {
-  return levelSchema.options.findLast((level) => paidWon >= LEVEL_MINIMUMS_WON[level]) ?? 'welcome';
+  return LEVELS.findLast((level) => paidWon >= LEVEL_MINIMUMS_WON[level]) ?? 'welcome';
 }
 
 /** Null once `paidWon` earns the highest level. */
 export function getNextGoal(paidWon: number): { level: Level; remainingWon: number } | null {
-  const level = levelSchema.options.find((candidate) => paidWon < LEVEL_MINIMUMS_WON[candidate]);
+  const level = LEVELS.find((candidate) => paidWon < LEVEL_MINIMUMS_WON[candidate]);
   return level ? { level, remainingWon: LEVEL_MINIMUMS_WON[level] - paidWon } : null;
 }
 
