@@ -1,3 +1,4 @@
+import { createUserWithPassword, TEST_PASSWORD } from '@mall/dev-server/fixtures/accounts';
 import { createAddress } from '@mall/dev-server/fixtures/addresses';
 import { createBroadcast } from '@mall/dev-server/fixtures/broadcasts';
 import { createProduct } from '@mall/dev-server/fixtures/catalog';
@@ -132,4 +133,30 @@ test('a merchandiser fills a free slot without an overlap, then extends it', asy
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: '김치 방송' })).toContainText('16:10');
   await expectAccessible(page);
+});
+
+test('a guest who pre-orders far down the schedule signs in, reaches Checkout and returns to that row', async ({
+  page,
+  server,
+}) => {
+  for (let hour = 1; hour <= 9; hour++) await scheduleProduct(server, `상품 ${hour}`, hour * 60);
+  const member = await createUserWithPassword(server.context);
+  await page.goto('/tv');
+  const preorderButton = page.getByRole('button', { name: 'Pre-order, 상품 9' });
+  await page.getByRole('article').first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(preorderButton).toBeInViewport({ timeout: 500 });
+  }).toPass();
+
+  await preorderButton.click();
+  // The schedule that sign-in refetches must differ, or the covered list does not update.
+  await scheduleProduct(server, '추가 상품', 9 * 60 + 30);
+  await page.getByRole('textbox', { name: 'Email' }).fill(member.email);
+  await page.getByRole('textbox', { name: 'Password' }).fill(TEST_PASSWORD);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Pay 50,000 won' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(preorderButton).toBeInViewport();
 });

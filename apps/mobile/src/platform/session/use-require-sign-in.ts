@@ -1,4 +1,3 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useAppNavigation } from '../navigation';
 import { useSession } from './session-store';
@@ -9,24 +8,19 @@ import { useSession } from './session-store';
  */
 export function useRequireSignIn() {
   const navigation = useAppNavigation();
-  const pendingAction = useRef<(() => void) | null>(null);
-
-  useFocusEffect(
-    useCallback(() => {
-      const action = pendingAction.current;
-      pendingAction.current = null;
-      if (useSession.getState().user) action?.();
-    }, []),
-  );
+  const removeListenerRef = useRef<() => void>(null);
 
   return useCallback(
     (action: () => void) => {
-      if (useSession.getState().user) {
-        action();
-      } else {
-        pendingAction.current = action;
-        navigation.navigate('SignIn');
-      }
+      if (useSession.getState().user) return action();
+
+      removeListenerRef.current?.();
+      // Not an effect: the caller may be a row that its virtualised list unmounts during sign-in.
+      removeListenerRef.current = navigation.addListener('focus', () => {
+        removeListenerRef.current?.();
+        if (useSession.getState().user) action();
+      });
+      navigation.navigate('SignIn');
     },
     [navigation],
   );
