@@ -47,10 +47,21 @@ test('acceptance 11: a review with 2 photos of a delivered order shows on the pr
   await expect(openPhoto).toBeInViewport({ ratio: 0.9 });
   await expect(openPhoto).toHaveJSProperty('naturalWidth', 120);
   await expectAccessible(guestPage);
+});
 
-  await guestPage.getByRole('button', { name: 'Zoom in' }).click();
-  await expect(openPhoto).toHaveCSS('width', '975px');
-  await guestPage.getByRole('button', { name: 'Zoom out' }).click();
+test('the photo viewer zooms in on the open photo and back out to it', async ({ page, server }) => {
+  const { context } = server;
+  const member = await createUser(context);
+  const product = await createProduct(context);
+  const photoIds = [await createPhoto(context, member), await createPhoto(context, member)];
+  await writeReview(context, member, product.id, { photoIds });
+  await page.goto(`/products/${product.id}/reviews`);
+  await page.getByRole('article').getByRole('button', { name: 'View photo 2' }).click();
+  const openPhoto = page.getByRole('dialog').getByRole('img', { name: 'Photo 2' });
+
+  await page.getByRole('button', { name: 'Zoom in' }).click();
+  await expect(openPhoto).toHaveCSS('width', `${2.5 * page.viewportSize().width}px`);
+  await page.getByRole('button', { name: 'Zoom out' }).click();
   await expect(openPhoto).toBeInViewport({ ratio: 0.9 });
 });
 

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useRef, useState } from 'react';
-import { ScrollView, useWindowDimensions, type ScrollViewInstance } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../ui/button';
 import { DarkTheme } from '../../ui/dark-theme';
@@ -45,6 +45,11 @@ export function PhotoViewer({ photoIds, initialIndex, isPrivate, onClose }: Phot
     pagerRef.current?.scrollTo({ x: wrappedIndex * width, animated: false });
   }
 
+  function turnPage(step: 1 | -1) {
+    setZoomedPhotoId(undefined);
+    showPage(pageIndex + step);
+  }
+
   return (
     <ModalLayer label={t('viewer')} onClose={onClose}>
       <DarkTheme>
@@ -64,20 +69,13 @@ export function PhotoViewer({ photoIds, initialIndex, isPrivate, onClose }: Phot
             />
             <IconButton icon={X} label={tUi('close')} onPress={onClose} />
           </Row>
-          {isZoomed ? (
-            <ZoomedPhoto
-              path={getPhotoPath(zoomedPhotoId)}
-              label={t('photo', { number: pageIndex + 1 })}
-              isPrivate={isPrivate}
-              viewportWidth={width}
-              viewportHeight={pageHeight}
-            />
-          ) : (
+          <Stack flex>
             <ScrollView
               ref={pagerRef}
               horizontal
               pagingEnabled
-              tabIndex={0}
+              aria-hidden={isZoomed}
+              tabIndex={isZoomed ? -1 : 0}
               showsHorizontalScrollIndicator={false}
               scrollEventThrottle={32}
               onContentSizeChange={() => showPage(pageIndex)}
@@ -97,18 +95,25 @@ export function PhotoViewer({ photoIds, initialIndex, isPrivate, onClose }: Phot
                 </ScrollView>
               ))}
             </ScrollView>
-          )}
-          {photoIds.length > 1 && !isZoomed && (
+            {isZoomed && (
+              <Stack background="background" style={StyleSheet.absoluteFill}>
+                <ZoomedPhoto
+                  path={getPhotoPath(zoomedPhotoId)}
+                  label={t('photo', { number: pageIndex + 1 })}
+                  isPrivate={isPrivate}
+                  viewportWidth={width}
+                  viewportHeight={pageHeight}
+                />
+              </Stack>
+            )}
+          </Stack>
+          {photoIds.length > 1 && (
             <Row justify="center" gap={8}>
-              <IconButton
-                icon={ChevronLeft}
-                label={tUi('previous')}
-                onPress={() => showPage(pageIndex - 1)}
-              />
+              <IconButton icon={ChevronLeft} label={tUi('previous')} onPress={() => turnPage(-1)} />
               <Text bold tabular aria-live="polite">
                 {pageIndex + 1} / {photoIds.length}
               </Text>
-              <IconButton icon={ChevronRight} label={tUi('next')} onPress={() => showPage(pageIndex + 1)} />
+              <IconButton icon={ChevronRight} label={tUi('next')} onPress={() => turnPage(1)} />
             </Row>
           )}
         </Stack>
