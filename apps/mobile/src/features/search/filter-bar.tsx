@@ -30,13 +30,13 @@ export function FilterBar({ options, onChange, defaultSort, children }: FilterBa
           value={options.sort}
           onChange={(sort) => onChange({ ...options, sort })}
         />
-        {children}
         <Chip
           label={t('fastShip')}
           selected={fastShip}
           onPress={() => onChange({ ...options, fastShip: !fastShip })}
         />
         <Chip label={t('onAir')} selected={onAir} onPress={() => onChange({ ...options, onAir: !onAir })} />
+        {children}
       </Strip>
     </Stack>
   );

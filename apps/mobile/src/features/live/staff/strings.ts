@@ -36,7 +36,8 @@ export const useHostStrings = defineStrings('liveHost', {
     },
     pin: '고정',
     unpin: '고정 해제',
-    pinHint: '처음 고정한 순간이 다시보기의 상품별 장면이 돼요. 판매 전이거나 숨긴 상품은 보이지 않아요.',
+    pinHint:
+      '처음 고정한 순간이 다시보기의 상품별 장면이 돼요. 임시 저장이나 숨김 상태인 상품은 보이지 않아요.',
     notice: { label: '공지', edit: '공지 쓰기', hint: '비워 두면 공지를 내려요.' },
     slowMode: { label: '저속 모드', off: '제한 없음', seconds: '{{count}}초' },
     drop: {
