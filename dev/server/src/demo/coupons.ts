@@ -1,5 +1,5 @@
 import { getKstDayStart, getKstMonthStart } from '@mall/core/time/kst';
-import { issueWelcomeCoupons } from '@mall/server/features/coupons/issue-coupons';
+import { welcomeMember } from '@mall/server/features/accounts/sign-up';
 import type { Context } from '@mall/server/platform/context';
 import { runTransaction } from '@mall/server/platform/database/transaction';
 import { createCoupon, createHeldCoupon, type CouponOverrides } from '../fixtures/coupons.ts';
@@ -84,7 +84,7 @@ async function seedDemoWallet(context: Context): Promise<void> {
     .where('email', '=', demoAccounts[0].email)
     .executeTakeFirstOrThrow();
 
-  await runTransaction(context, (tx) => issueWelcomeCoupons(tx, member.id));
+  await runTransaction(context, (tx) => welcomeMember(tx, member.id, demoAccounts[0].phone));
   await createHeldCoupon(context, member.id, {
     name: '출석 이벤트 쿠폰',
     value: 1000,

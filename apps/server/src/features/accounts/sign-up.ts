@@ -24,7 +24,7 @@ async function recordWelcomedPhone(tx: TransactionContext, phone: string): Promi
 }
 
 /** Returns the number of coupons issued. */
-async function welcomeMember(tx: TransactionContext, userId: string, phone: string): Promise<number> {
+export async function welcomeMember(tx: TransactionContext, userId: string, phone: string): Promise<number> {
   if (!(await recordWelcomedPhone(tx, phone))) return 0;
   const coupons = await issueWelcomeCoupons(tx, userId);
   if (coupons[0])
