@@ -12,7 +12,10 @@ export function useRequireSignIn() {
 
   return useCallback(
     (action: () => void) => {
-      if (useSession.getState().user) return action();
+      if (useSession.getState().user) {
+        action();
+        return;
+      }
 
       removeListenerRef.current?.();
       // Not an effect: the caller may be a row that its virtualised list unmounts during sign-in.
