@@ -5,6 +5,7 @@ import { Button } from './button';
 import { Divider, Row, Stack } from './layout';
 import { listKeyboardProps } from './list-keyboard-props';
 import { QueryView, type QueryState } from './query-view';
+import { RecycledRow } from './recycled-row';
 import { SkeletonList } from './skeleton';
 import { useUiStrings } from './strings';
 import { useTheme } from './theme';
@@ -94,6 +95,11 @@ export function PagedList<Item>({
     [pages, columns],
   );
 
+  // Every new page reads the keys of all rows, so this builds no string.
+  function getRowKey([firstItem]: Item[]) {
+    return firstItem === undefined ? '' : getKey(firstItem);
+  }
+
   function renderRow({ item: row, index: rowIndex }: { item: Item[]; index: number }) {
     return (
       <Stack paddingX={bleed ? 0 : GUTTER} gap={gap} style={{ paddingBottom: gap }}>
@@ -102,13 +108,21 @@ export function PagedList<Item>({
           {Array.from({ length: columns }, (_, columnIndex) => {
             const item = row[columnIndex];
             return (
-              <Stack key={columnIndex} flex>
+              <Stack key={recycleItems || item === undefined ? columnIndex : getKey(item)} flex>
                 {item !== undefined && renderItem(item)}
               </Stack>
             );
           })}
         </Row>
       </Stack>
+    );
+  }
+
+  function renderRecycledRow(info: { item: Item[]; index: number }) {
+    return (
+      <RecycledRow rowKey={getRowKey(info.item)} rowIndex={info.index} estimatedHeight={estimatedRowHeight}>
+        {renderRow(info)}
+      </RecycledRow>
     );
   }
 
@@ -119,8 +133,8 @@ export function PagedList<Item>({
   return (
     <LegendList
       data={rows}
-      renderItem={renderRow}
-      keyExtractor={(row) => row.map(getKey).join()}
+      renderItem={recycleItems ? renderRecycledRow : renderRow}
+      keyExtractor={getRowKey}
       itemsAreEqual={areRowsEqual}
       // Rows are memoised, so state that `renderItem` closes over must invalidate them.
       extraData={renderItem}
