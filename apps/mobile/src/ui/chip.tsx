@@ -13,6 +13,7 @@ interface ChipProps {
   icon?: IconComponent;
   trailingIcon?: IconComponent;
   disabled?: boolean;
+  opensView?: boolean;
   role?: 'button' | 'checkbox' | 'radio';
   'aria-label'?: string;
 }

@@ -20,6 +20,7 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Must not be interactive when the row has `onPress`. */
   trailing?: ReactNode;
+  opensView?: boolean;
   onPress?: () => unknown;
 }
 
@@ -32,6 +33,7 @@ export function ListRow({
   color,
   leading,
   trailing,
+  opensView,
   onPress,
 }: ListRowProps) {
   const content = (
@@ -59,7 +61,7 @@ export function ListRow({
   );
   if (!onPress) return <Stack {...rowLayout}>{content}</Stack>;
   return (
-    <Pressable {...rowLayout} onPress={onPress}>
+    <Pressable {...rowLayout} opensView={opensView} onPress={onPress}>
       {content}
       <Icon icon={ChevronRight} size={20} color="outline" />
     </Pressable>

@@ -36,6 +36,7 @@ export function Section({ title, description, action, gap = 12, bleed, children 
           {action && (
             <Pressable
               direction="row"
+              opensView
               onPress={action.onPress}
               style={{ minHeight: TOUCH_TARGET, maxWidth: '50%', marginVertical: -10 }}
             >

@@ -17,6 +17,7 @@ export function SelectChip<const Value>(props: SingleChoiceProps<Value>) {
         aria-label={shownLabel && `${props.label}, ${shownLabel}`}
         selected={selectedIndex > 0}
         trailingIcon={ChevronDown}
+        opensView
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet {...props} visible={isOpen} onClose={() => setIsOpen(false)} />

@@ -52,6 +52,7 @@ export function OrderButton({ product, broadcastId, status, size = 'small', flex
         aria-label={`${label}, ${product.title}`}
         disabled={product.isSoldOut}
         requiresNetwork
+        opensView
         onPress={() => startPurchase('buy', product, { broadcastId })}
       />
       {purchaseSheet}

@@ -14,6 +14,7 @@ export function CartButton() {
       icon={ShoppingCart}
       label={t('title')}
       count={count}
+      opensView
       onPress={() => navigation.navigate('Cart')}
     />
   );

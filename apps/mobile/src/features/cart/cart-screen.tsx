@@ -76,6 +76,7 @@ export default function CartScreen({ navigation }: ScreenProps<'Cart'>) {
       }
       disabled={selectedLines.length === 0}
       requiresNetwork
+      opensView
       onPress={openCheckout}
     />
   );

@@ -25,6 +25,7 @@ export function MenuGroup({ name, children }: { name: keyof typeof menuGroups; c
           key={row.route}
           icon={row.icon}
           title={row[language]}
+          opensView
           onPress={() => navigation.dispatch(CommonActions.navigate(row.route))}
         />
       ))}

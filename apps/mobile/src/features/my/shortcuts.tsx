@@ -19,6 +19,7 @@ function Shortcut({ icon, label, onPress }: { icon: IconComponent; label: string
       paddingY={16}
       radius="medium"
       background="surface"
+      opensView
       onPress={onPress}
     >
       <Icon icon={icon} size={26} color="brand" />

@@ -13,6 +13,7 @@ export function InboxButton() {
       icon={Bell}
       label={t('inbox')}
       count={unreadCount}
+      opensView
       onPress={() => navigation.navigate('Inbox')}
     />
   );

@@ -9,6 +9,7 @@ export function SearchButton() {
     <IconButton
       icon={Search}
       label={t('searchProducts')}
+      opensView
       onPress={() => openTab('Search', { focusField: true })}
     />
   );

@@ -48,7 +48,7 @@ export default function ProductScreen({ route }: ScreenProps<'Product'>) {
       onRefresh={productQuery.refetch}
       actions={
         <>
-          <IconButton icon={House} label={t('home')} onPress={() => openTab('Home')} />
+          <IconButton icon={House} label={t('home')} opensView onPress={() => openTab('Home')} />
           <CartButton />
         </>
       }
