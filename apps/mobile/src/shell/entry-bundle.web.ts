@@ -1,5 +1,5 @@
 /**
- * The bundler makes one file for each set of lazy screens that share a module. Naming these here puts them in the
+ * The bundler makes one file for each set of lazy screens that share a module. Requiring these here puts them in the
  * entry bundle instead, so browsing needs no further script and works offline. None may import zod.
  * Nothing calls this function, so each module is still evaluated only when it is first used.
  */

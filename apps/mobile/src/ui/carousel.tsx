@@ -34,7 +34,7 @@ export function Carousel<Item>({ label, items, getKey, renderItem }: CarouselPro
       role="group"
       aria-label={label}
       onLayout={({ nativeEvent: { layout } }) => {
-        // A browser reports width 0 while another screen covers this one.
+        // An older browser reports width 0 while another screen covers this one.
         if (layout.width > 0) setWidth(layout.width);
       }}
     >

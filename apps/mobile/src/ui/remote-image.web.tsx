@@ -1,6 +1,6 @@
 import type { RemoteImageProps } from './remote-image-props';
 
-/** A plain element, because expo-image's web view renders three times and adds a layer for each image. */
+/** A plain element, because expo-image's web view renders again as each image loads and fades in. */
 export function RemoteImage({ source, label, fit, onError }: RemoteImageProps) {
   return (
     <img
