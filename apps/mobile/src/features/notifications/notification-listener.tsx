@@ -5,7 +5,7 @@ import { getDeviceServices } from '../../platform/device';
 import { useSession } from '../../platform/session';
 import { useTopic } from '../../platform/socket';
 import { INBOX_KEY } from './queries';
-import { notificationTargets } from './targets';
+import { findNotificationTarget, notificationTargets } from './targets';
 import { useAlerts } from './use-alerts';
 import { useOpenNotification } from './use-open-notification';
 
@@ -25,12 +25,7 @@ function MemberListener({ userId }: { userId: string }) {
       refreshQueries(hasSubscribedRef.current ? Object.values(notificationTargets) : []);
       hasSubscribedRef.current = true;
     },
-    onEvents: (events) =>
-      refreshQueries(
-        Object.entries(notificationTargets)
-          .filter(([type]) => events.some((event) => event.type === type))
-          .map(([, target]) => target),
-      ),
+    onEvents: (events) => refreshQueries(events.flatMap(({ type }) => findNotificationTarget(type) ?? [])),
   });
   useAlerts(topic);
   return null;

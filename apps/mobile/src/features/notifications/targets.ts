@@ -1,4 +1,4 @@
-import type { NotificationType } from '@mall/core/notifications/types';
+import { notificationTypes, type NotificationType } from '@mall/core/notifications/types';
 import type { QueryKey } from '@tanstack/react-query';
 import { navigationRef } from '../../platform/navigation';
 
@@ -6,8 +6,14 @@ interface NotificationTarget {
   open: (id: string) => void;
   /** What an arriving notification has made out of date. */
   queryKeys: QueryKey[];
-  /** A screen that shows the news as it arrives, so that no alert is needed while it is in front. */
-  liveRouteName?: string;
+  /** Whether the current screen shows changes of the record `id` as they arrive, so that no alert is needed. */
+  isOnScreen?: (id: string) => boolean;
+}
+
+function isThreadOnScreen(threadId: string): boolean {
+  const route = navigationRef.getCurrentRoute();
+  // Without a `threadId` param the screen follows the latest thread, the only one that can get a reply.
+  return route?.name === 'Chat' && (route.params?.threadId ?? threadId) === threadId;
 }
 
 export const notificationTargets: Record<NotificationType, NotificationTarget> = {
@@ -26,7 +32,7 @@ export const notificationTargets: Record<NotificationType, NotificationTarget> =
   chatReply: {
     open: (threadId) => navigationRef.navigate('Chat', { threadId }),
     queryKeys: [['chat']],
-    liveRouteName: 'Chat',
+    isOnScreen: isThreadOnScreen,
   },
   chatWaiting: { open: (id) => navigationRef.navigate('Console', { section: 'chats', id }), queryKeys: [] },
   inquiryAnswer: {
@@ -45,3 +51,9 @@ export const notificationTargets: Record<NotificationType, NotificationTarget> =
     queryKeys: [['products'], ['offers'], ['saved-products']],
   },
 };
+
+/** Undefined for a `type` that only a newer server knows. */
+export function findNotificationTarget(type: unknown): NotificationTarget | undefined {
+  const knownType = notificationTypes.find((candidate) => candidate === type);
+  return knownType && notificationTargets[knownType];
+}

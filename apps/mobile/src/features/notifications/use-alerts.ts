@@ -5,20 +5,10 @@ import { useEffect, useRef } from 'react';
 import { api } from '../../platform/api';
 import { usePermission } from '../../platform/device';
 import { reportError } from '../../platform/error-reports';
-import { navigationRef } from '../../platform/navigation';
 import { sendSignal, useTopic } from '../../platform/socket';
 import { getLocalNotificationId, showOnce } from './device-alarms';
-import { notificationTargets } from './targets';
+import { findNotificationTarget } from './targets';
 import { useMessageText } from './use-message-text';
-
-function isAlreadyOnScreen({ type }: NotificationPayload): boolean {
-  const { liveRouteName } = notificationTargets[type];
-  return (
-    liveRouteName !== undefined &&
-    focusManager.isFocused() &&
-    navigationRef.getCurrentRoute()?.name === liveRouteName
-  );
-}
 
 /** Shows and acknowledges the notifications of `topic`, and keeps this device registered while it permits them. */
 export function useAlerts(topic: Topic): void {
@@ -32,7 +22,7 @@ export function useAlerts(topic: Topic): void {
     const { type, id, sequence, isRead, isMuted } = notification;
     if (isRead || isMuted || alertedSequencesRef.current.has(sequence)) return;
     alertedSequencesRef.current.add(sequence);
-    if (isAlreadyOnScreen(notification)) return;
+    if (focusManager.isFocused() && findNotificationTarget(type)?.isOnScreen?.(id)) return;
     showOnce({
       ...getMessageText(notification),
       id: getLocalNotificationId(notification),

@@ -1,7 +1,6 @@
-import { notificationTypes } from '@mall/core/notifications/types';
 import { navigationRef } from '../../platform/navigation';
 import { useMarkRead } from './queries';
-import { notificationTargets } from './targets';
+import { findNotificationTarget } from './targets';
 
 /** Returns the handler of a tap. Its payload is unchecked: another version of the app or server may have written it. */
 export function useOpenNotification() {
@@ -11,8 +10,8 @@ export function useOpenNotification() {
     const { id, sequence } = payload;
     if (typeof sequence === 'number') markRead.mutate({ firstSequence: sequence, lastSequence: sequence });
 
-    const type = notificationTypes.find((candidate) => candidate === payload.type);
-    if (type && typeof id === 'string') notificationTargets[type].open(id);
+    const target = findNotificationTarget(payload.type);
+    if (target && typeof id === 'string') target.open(id);
     else navigationRef.navigate('Inbox');
   };
 }
