@@ -54,17 +54,14 @@ export function removeLockedAccountData() {
   return storage.removeItem(LOCKED_DATA_KEY);
 }
 
-/** Moves the locked data back into the stores if it belongs to `userId`, and deletes it otherwise. */
-export async function restoreLockedAccountData(userId: string) {
+export async function readLockedAccountData(): Promise<LockedAccountData | null> {
   const json = await storage.getItem(LOCKED_DATA_KEY);
-  if (json === null) return;
+  return json === null ? null : (JSON.parse(json) as LockedAccountData);
+}
 
-  const lockedData = JSON.parse(json) as LockedAccountData;
-  if (lockedData.userId === userId) {
-    for (const { key, value } of lockedData.entries) {
-      if (value !== null) await storage.setItem(key, value);
-    }
-    await Promise.all(accountStores.map((store) => store.rehydrate()));
+export async function restoreAccountData({ entries }: LockedAccountData) {
+  for (const { key, value } of entries) {
+    if (value !== null) await storage.setItem(key, value);
   }
-  await removeLockedAccountData();
+  await Promise.all(accountStores.map((store) => store.rehydrate()));
 }

@@ -169,12 +169,28 @@ describe('biometric login', () => {
       expect(await readAllStoredText()).not.toContain('private');
     });
 
+    test('is deleted for another member even if the app was killed before it was hidden', async () => {
+      await restartAndCancelPrompt();
+      await storage.setItem('account:chat-queue', 'private');
+      await startSession({ user: { ...member, id: 'other-member' }, token: 'token-2' });
+      expect(await readAllStoredText()).not.toContain('private');
+    });
+
     test('is deleted when the server has revoked the locked session', async () => {
       await restartAndCancelPrompt();
       mockServer({ 'GET /api/session': () => createReply({ user: null }) });
       await unlockSession();
       expect(await readAllStoredText()).not.toContain('private');
     });
+  });
+
+  test("runs sign-out's clean-up when another member signs in after a cancelled prompt", async () => {
+    await restartAndCancelPrompt();
+    const cleanUp = jest.fn();
+    const unsubscribe = onSessionEnd(cleanUp);
+    await startSession({ user: { ...member, id: 'other-member' }, token: 'token-2' });
+    unsubscribe();
+    expect(cleanUp).toHaveBeenCalledTimes(1);
   });
 
   test("runs sign-out's clean-up when the enrolled fingerprints change", async () => {

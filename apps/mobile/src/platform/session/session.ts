@@ -4,7 +4,12 @@ import { createEmitter } from '../create-emitter';
 import { getDeviceServices } from '../device';
 import { reportError } from '../error-reports';
 import { queryClient } from '../query/query-client';
-import { clearAccountData, restoreLockedAccountData } from './account-data';
+import {
+  clearAccountData,
+  readLockedAccountData,
+  removeLockedAccountData,
+  restoreAccountData,
+} from './account-data';
 import { useSession, type SessionUser } from './session-store';
 
 const sessionEnds = createEmitter();
@@ -17,13 +22,25 @@ export function getSessionTransport(): 'bearer' | 'cookie' {
   return getDeviceServices().tokenStorage ? 'bearer' : 'cookie';
 }
 
+/** Returns the locked data to its owner. For any other `userId`, the owner is signed out of this device. */
+async function resolveLockedSession(userId: string) {
+  const lockedData = await readLockedAccountData();
+  if (lockedData === null) return;
+
+  if (lockedData.userId === userId) {
+    await restoreAccountData(lockedData);
+  } else {
+    sessionEnds.emit();
+    await clearAccountData();
+  }
+  await removeLockedAccountData();
+}
+
 async function setUser(user: SessionUser) {
   const previousUser = useSession.getState().user;
   if (previousUser === null) {
     // Before `user` is set, because a member's form reads its draft once, when it mounts.
-    await restoreLockedAccountData(user.id).catch((error: unknown) =>
-      reportError({ error, source: 'SignIn' }),
-    );
+    await resolveLockedSession(user.id).catch((error: unknown) => reportError({ error, source: 'SignIn' }));
   }
   useSession.setState({ user });
   if (previousUser === null) void queryClient.invalidateQueries();
