@@ -8,10 +8,15 @@ import { explainDatabaseError } from './startup/database-errors.ts';
 const SOCKET_DIRECTORY = '/var/run/postgresql';
 const CONNECT_TIMEOUT_MS = 15_000;
 
-function getLocalServerUrl(): string {
-  const { PGHOST, PGPORT = '5432', PGUSER = userInfo().username } = process.env;
+/** Fills in the host, port and user that `databaseUrl` leaves out, as psql does. */
+export function addLoginDefaults(databaseUrl: string): string {
+  const { PGHOST, PGPORT = '5432', PGUSER } = process.env;
+  const url = new URL(databaseUrl);
   const defaultHost = existsSync(`${SOCKET_DIRECTORY}/.s.PGSQL.${PGPORT}`) ? SOCKET_DIRECTORY : '127.0.0.1';
-  return `postgres://${encodeURIComponent(PGUSER)}@${encodeURIComponent(PGHOST ?? defaultHost)}:${PGPORT}`;
+  url.hostname ||= encodeURIComponent(PGHOST ?? defaultHost);
+  url.port ||= PGPORT;
+  url.username ||= encodeURIComponent(PGUSER ?? userInfo().username);
+  return url.href;
 }
 
 function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
@@ -26,7 +31,7 @@ export function getDatabaseName(databaseUrl: string): string {
 
 /** The address of `databaseName` on the server of DATABASE_URL, or else on the local one, as psql would log in. */
 export function resolveDatabaseUrl(databaseName: string): string {
-  return replaceDatabaseName(process.env.DATABASE_URL ?? getLocalServerUrl(), databaseName);
+  return replaceDatabaseName(addLoginDefaults(process.env.DATABASE_URL ?? 'postgres://'), databaseName);
 }
 
 export async function runWithClient(

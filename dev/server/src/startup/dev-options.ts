@@ -1,7 +1,7 @@
 import os from 'node:os';
 import path from 'node:path';
 import { z } from 'zod';
-import { getDatabaseName, resolveDatabaseUrl } from '../databases.ts';
+import { addLoginDefaults, getDatabaseName } from '../databases.ts';
 import { StartupError } from './startup-error.ts';
 
 const portSchema = z.coerce
@@ -16,7 +16,8 @@ const environmentSchema = z.object({
   DATABASE_URL: z
     .url({ protocol: /^postgres(ql)?$/, error: DATABASE_URL_MESSAGE, abort: true })
     .refine((url) => getDatabaseName(url) !== '', DATABASE_URL_MESSAGE)
-    .optional(),
+    .default('postgres:///onshop_dev')
+    .transform(addLoginDefaults),
   PORT: portSchema.default(3000),
   APP_PORT: portSchema.default(8081),
 });
@@ -41,7 +42,7 @@ export function readDevOptions(environment: Record<string, string | undefined>, 
       result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}.`).join('\n'),
     );
   }
-  const { DATABASE_URL = resolveDatabaseUrl('onshop_dev'), PORT: apiPort, APP_PORT: appPort } = result.data;
+  const { DATABASE_URL, PORT: apiPort, APP_PORT: appPort } = result.data;
   const appUrl = `http://localhost:${appPort}`;
   const lanAppUrls = isLan ? listLanAddresses().map((address) => `http://${address}:${appPort}`) : [];
 
