@@ -12,7 +12,8 @@ export function CallRow() {
   const { phone, serviceHours } = mall;
 
   async function callCustomerService() {
-    if (!(await getDeviceServices().system.dialNumber(phone))) showToast(t('cannotCall', { phone }));
+    if (!(await getDeviceServices().system.dialNumber(phone)))
+      showToast(t('cannotCall', { phone }), { isError: true });
   }
 
   return (

@@ -8,7 +8,8 @@ export function useSettingsAction(): Action {
   const t = usePermissionStrings();
 
   async function openSettings() {
-    if (!(await getDeviceServices().system.openSettings())) showToast(t('browserSettings'));
+    if (!(await getDeviceServices().system.openSettings()))
+      showToast(t('browserSettings'), { isError: true });
   }
 
   return { label: t('openSettings'), onPress: openSettings };

@@ -15,7 +15,7 @@ export function PhotoButton({ draft, showsLabel = false }: { draft: PhotoDraft; 
 
   function openSheet() {
     if (draft.remainingCount > 0) setIsSheetOpen(true);
-    else showToast(t('limit', { count: MAX_PHOTO_COUNT }));
+    else showToast(t('limit', { count: MAX_PHOTO_COUNT }), { isError: true });
   }
 
   return (

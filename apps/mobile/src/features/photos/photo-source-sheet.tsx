@@ -41,7 +41,7 @@ function SourceRow({ source, maxCount, onPick, onClose }: PickProps & { source: 
       const photos = await pickPhotos(source, maxCount);
       onPick(photos.map((photo) => photo.uri));
     } catch {
-      showToast(t('unreadable'));
+      showToast(t('unreadable'), { isError: true });
     }
     onClose();
   }

@@ -34,7 +34,7 @@ async function sendPhoto(draftKey: string, uri: string) {
     if (isUnreadable || hasErrorCode(error, 'invalidImage', 'photoTooLarge')) {
       updateDraft(draftKey, (photos) => photos.filter((photo) => photo.uri !== uri));
     }
-    if (isUnreadable) showToast(usePhotoStrings.translate('unreadable'));
+    if (isUnreadable) showToast(usePhotoStrings.translate('unreadable'), { isError: true });
     else if (!isTransientError(error)) showErrorToast(error);
   } finally {
     setProgress(undefined);

@@ -14,7 +14,8 @@ export function ShareButton({ offer }: { offer: ProductOffer }) {
     const url = resolveServerUrl(`/products/${offer.id}`);
     const hasShareSheet = await getDeviceServices().system.shareLink({ message: offer.title, url });
     if (hasShareSheet) return;
-    showToast(t((await copyText(url)) ? 'linkCopied' : 'linkNotCopied'));
+    const isCopied = await copyText(url);
+    showToast(t(isCopied ? 'linkCopied' : 'linkNotCopied'), { isError: !isCopied });
   }
 
   return <IconButton icon={Share2} size={22} label={t('share')} onPress={shareProduct} />;
