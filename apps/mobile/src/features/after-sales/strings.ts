@@ -53,6 +53,8 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
       sent: '환불 완료',
       total: '환불 합계',
       benefitLost: '남은 상품이 혜택의 최소 주문 금액에 못 미쳐 그 혜택을 차감해요.',
+      benefitAtRisk:
+        '먼저 신청한 반품의 결과에 따라 혜택의 최소 주문 금액에 못 미칠 수 있어 그 혜택을 우선 차감해요.',
       provisional: '최소 환불 금액이에요. 먼저 신청한 반품이 끝나면 다시 계산해 차액이 있으면 더 돌려드려요.',
       deducted: '{{name}} 차감',
       restored: '{{name}} 환불',
@@ -144,6 +146,8 @@ export const useAfterSalesStrings = defineStrings('afterSales', {
       sent: 'Refunded',
       total: 'Total refunds',
       benefitLost: "The rest of the order falls below a benefit's minimum, so that benefit is deducted.",
+      benefitAtRisk:
+        "Depending on your earlier return, the order may fall below a benefit's minimum, so that benefit is deducted for now.",
       provisional:
         'You get at least this much. Once your earlier return is settled, we recalculate and refund any extra.',
       deducted: '{{name}} deducted',

@@ -17,7 +17,7 @@ export function RefundPreview({ claimForm: { selection, refundQuery } }: { claim
       <RefundBreakdown refund={refundQuery.data} />
       {isBenefitLost && (
         <Text variant="caption" color="textMuted">
-          {t('refund.benefitLost')}
+          {t(refundQuery.data.isProvisional ? 'refund.benefitAtRisk' : 'refund.benefitLost')}
         </Text>
       )}
     </>
