@@ -32,7 +32,7 @@ export function CategoryShortcuts({ categories }: { categories: Category[] }) {
           <Stack background="surface" radius="large" padding={12}>
             <Picture path={category.image} width={34} fit="contain" radius="small" />
           </Stack>
-          <Text variant="small" align="center">
+          <Text variant="small" align="center" style={{ maxWidth: '100%' }}>
             {getCategoryName(category)}
           </Text>
         </Pressable>

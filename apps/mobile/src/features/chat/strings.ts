@@ -11,7 +11,7 @@ export const useChatStrings = defineStrings('chat', {
     message: '메시지',
     attachment: '첨부',
     attachOrder: '주문 첨부',
-    newChatPlaceholder: '새 상담 시작하기',
+    newChatPlaceholder: '새 상담',
     queuePosition: '상담원을 기다리고 있어요. 대기 순서는 {{position}}번째예요.',
     closedNow: '지금은 상담 시간이 아니에요',
     afterHours: '지금은 상담 시간이 아니에요. 상담이 시작되면 순서대로 답해 드리고 알림으로 알려 드릴게요.',
