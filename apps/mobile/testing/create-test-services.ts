@@ -44,7 +44,6 @@ export function createTestServices(): DeviceServices {
       openUrl: jest.fn<SystemService['openUrl']>(),
       openSettings: jest.fn<SystemService['openSettings']>(),
       shareLink: jest.fn<SystemService['shareLink']>(),
-      copyText: jest.fn<SystemService['copyText']>(),
     },
     deviceInfo: { platform: 'ios', osVersion: '26.0', model: 'Test phone', appVersion: '1.0.0' },
     paymentStep: bankTransferPaymentStep,

@@ -1,4 +1,4 @@
-import { getDeviceServices } from '@mall/mobile/src/platform/device';
+import { copyText } from '@mall/mobile/src/platform/clipboard';
 import { showToast } from '@mall/mobile/src/ui/toast';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
@@ -39,7 +39,7 @@ export function findLink(message: OutboxMessage): string | undefined {
 }
 
 export async function copyCodeOrText(message: OutboxMessage) {
-  await getDeviceServices().system.copyText(findCode(message) ?? message.text);
+  await copyText(findCode(message) ?? message.text);
   showToast(useDevStrings.translate('outbox.copied'));
 }
 

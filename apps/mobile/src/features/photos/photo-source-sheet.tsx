@@ -1,6 +1,6 @@
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
-import { getDeviceServices, usePermission, type Photo } from '../../platform/device';
+import { getDeviceServices, usePermission } from '../../platform/device';
 import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
 import { Sheet } from '../../ui/sheet';
@@ -10,11 +10,11 @@ import { usePhotoStrings } from './strings';
 
 type PhotoSource = 'camera' | 'photoLibrary';
 
-async function pickPhotos(source: PhotoSource, maxCount: number): Promise<Photo[]> {
+async function pickPhotos(source: PhotoSource, maxCount: number): Promise<string[]> {
   const { camera, photoLibrary } = getDeviceServices();
   if (source === 'photoLibrary') return photoLibrary.pickPhotos(maxCount);
-  const photo = await camera.takePhoto();
-  return photo ? [photo] : [];
+  const uri = await camera.takePhoto();
+  return uri ? [uri] : [];
 }
 
 export function AccessOffNotice({ source }: { source: PhotoSource | 'all' }) {
@@ -38,8 +38,7 @@ function SourceRow({ source, maxCount, onPick, onClose }: PickProps & { source: 
   async function openPicker() {
     if ((await permission.request()) !== 'granted') return;
     try {
-      const photos = await pickPhotos(source, maxCount);
-      onPick(photos.map((photo) => photo.uri));
+      onPick(await pickPhotos(source, maxCount));
     } catch {
       showToast(t('unreadable'), { isError: true });
     }

@@ -38,7 +38,7 @@ test.each(permissionCases)(
 );
 
 test('a photo is converted to a JPEG of at most 1,600 px', async () => {
-  expect(await camera.takePhoto()).toMatchObject({ uri: 'a.heic.jpeg' });
+  expect(await camera.takePhoto()).toBe('a.heic.jpeg');
   expect(jest.mocked(ImageManipulator).manipulate.mock.calls).toEqual([
     ['a.heic', { maxWidth: 1600, maxHeight: 1600 }],
   ]);

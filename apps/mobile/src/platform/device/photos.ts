@@ -2,7 +2,7 @@ import { MAX_IMAGE_BYTES, MAX_IMAGE_SIZE_PX } from '@mall/core/contract/images';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { createFixedPermission, toPermissionState, toPromptResult } from './permission-state';
-import type { CameraService, Photo, PhotoLibraryService } from './services';
+import type { CameraService, PhotoLibraryService } from './services';
 
 const JPEG_QUALITY = 0.8;
 
@@ -24,13 +24,13 @@ async function convertToJpeg(sourceUri: string) {
   }
 }
 
-async function preparePhoto(sourceUri: string, readBlob: ReadBlob): Promise<Photo> {
-  const { uri, width, height } = await convertToJpeg(sourceUri);
+async function preparePhoto(sourceUri: string, readBlob: ReadBlob): Promise<string> {
+  const { uri } = await convertToJpeg(sourceUri);
   const blob = await readBlob(uri);
   if (blob.size > MAX_IMAGE_BYTES) {
     throw new Error(`The converted photo has ${blob.size} bytes; the limit is ${MAX_IMAGE_BYTES}`);
   }
-  return { uri, width, height, blob, name: 'photo.jpg' };
+  return uri;
 }
 
 export function createCamera(readBlob: ReadBlob): CameraService {
@@ -55,10 +55,10 @@ export function createPhotoLibrary(readBlob: ReadBlob): PhotoLibraryService {
         selectionLimit: maxCount,
       });
       // Browsers ignore selectionLimit. Converting in sequence keeps one bitmap in memory at a time.
-      const photos: Photo[] = [];
+      const uris: string[] = [];
       for (const asset of (assets ?? []).slice(0, maxCount))
-        photos.push(await preparePhoto(asset.uri, readBlob));
-      return photos;
+        uris.push(await preparePhoto(asset.uri, readBlob));
+      return uris;
     },
   };
 }

@@ -12,7 +12,6 @@ import { tokenStorage } from './phone/token-storage';
 import { createCamera, createPhotoLibrary } from './photos';
 import type { DeviceServices } from './services';
 
-// Expo's fetch uploads a File, and rejects React Native's { uri, name, type } form part.
 const readBlob = (uri: string) => new File(uri);
 
 export const realServices: DeviceServices = {

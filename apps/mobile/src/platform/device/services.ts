@@ -19,21 +19,14 @@ export interface LocalFile {
   blob: Blob;
 }
 
-/** A JPEG within the contract's size limits. `uri` displays it before it is uploaded. */
-export interface Photo extends LocalFile {
-  uri: string;
-  width: number;
-  height: number;
-}
-
 export interface CameraService extends PermissionedService {
-  /** Null if the user cancels. */
-  takePhoto: () => Promise<Photo | null>;
+  /** The local URI of a JPEG within the contract's size limits. Null if the user cancels. */
+  takePhoto: () => Promise<string | null>;
 }
 
 export interface PhotoLibraryService extends PermissionedService {
-  /** Empty if the user cancels. */
-  pickPhotos: (maxCount: number) => Promise<Photo[]>;
+  /** The local URIs of JPEGs within the contract's size limits. Empty if the user cancels. */
+  pickPhotos: (maxCount: number) => Promise<string[]>;
 }
 
 export interface PickedContact {
@@ -105,9 +98,8 @@ export interface SystemService {
   openUrl: (url: string) => Promise<void>;
   /** Opens this app's page in the system settings. False in a browser. */
   openSettings: () => Promise<boolean>;
-  /** False if there is no share sheet; offer `copyText` instead. */
+  /** False if there is no share sheet, in which case the caller copies the link. */
   shareLink: (link: { message: string; url: string }) => Promise<boolean>;
-  copyText: (text: string) => Promise<void>;
 }
 
 export interface DeviceInfo {

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
 import type { SystemService } from '../services';
 
@@ -18,8 +17,5 @@ export const system: SystemService = {
       // AbortError means that the user closed the share sheet.
       return error instanceof DOMException && error.name === 'AbortError';
     }
-  },
-  copyText: async (text) => {
-    await setStringAsync(text);
   },
 };

@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Linking, Share } from 'react-native';
 import type { SystemService } from '../services';
 
@@ -20,8 +19,5 @@ export const system: SystemService = {
     // Android ignores Share's `url` field.
     await Share.share({ message: `${message}\n${url}` });
     return true;
-  },
-  copyText: async (text) => {
-    await setStringAsync(text);
   },
 };
