@@ -1,11 +1,9 @@
 import type { Channel, TimeSlot } from '@mall/core/broadcasts/schedule';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { api, type ApiResponse } from '../../platform/api';
 import { persistedQuery } from '../../platform/query';
 import { useSession } from '../../platform/session';
-import { showErrorToast, showToast } from '../../ui/toast';
-import { useConfirmAlert } from '../notifications/use-confirm-alert';
-import { useBroadcastStrings } from './strings';
+import { useAlarmMutation } from '../notifications/use-alarm-mutation';
 
 export type Schedule = ApiResponse<'/api/broadcasts'>;
 export type Broadcast = Schedule['broadcasts'][number];
@@ -42,20 +40,5 @@ export function useAlarms() {
 }
 
 export function useSetAlarm(id: string) {
-  const t = useBroadcastStrings();
-  const queryClient = useQueryClient();
-  const confirmAlert = useConfirmAlert();
-  const options = { params: { path: { id } } };
-  return useMutation({
-    mutationFn: (isSet: boolean) =>
-      isSet
-        ? api.put('/api/broadcasts/{id}/alarm', options)
-        : api.delete('/api/broadcasts/{id}/alarm', options),
-    onSuccess: (_result, isSet) => {
-      if (isSet) void confirmAlert(t('alarm.added'));
-      else showToast(t('alarm.removed'));
-      return queryClient.invalidateQueries({ queryKey: ALARMS_KEY });
-    },
-    onError: showErrorToast,
-  });
+  return useAlarmMutation('/api/broadcasts/{id}/alarm', id, ALARMS_KEY);
 }

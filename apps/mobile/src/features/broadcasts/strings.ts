@@ -27,8 +27,6 @@ export const useBroadcastStrings = defineStrings('broadcasts', {
     alarm: {
       set: '방송 알림',
       isSet: '알림 신청됨',
-      added: '방송이 시작되면 알려 드릴게요.',
-      removed: '방송 알림을 해제했어요.',
       remove: '{{title}} 알림 해제',
       list: '신청한 방송 알림',
       empty: '신청한 방송 알림이 없어요',
@@ -70,8 +68,6 @@ export const useBroadcastStrings = defineStrings('broadcasts', {
     alarm: {
       set: 'Set alarm',
       isSet: 'Alarm set',
-      added: 'We will tell you when it starts.',
-      removed: 'Alarm removed.',
       remove: 'Remove the alarm for {{title}}',
       list: 'Broadcast alarms',
       empty: 'No broadcast alarms',

@@ -4,12 +4,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Button } from '../../ui/button';
 import { FieldError } from '../../ui/form/field';
-import { FormError } from '../../ui/form/form-error';
+import { FormSheet } from '../../ui/form/form-sheet';
 import { SelectField } from '../../ui/form/select-field';
 import { TextField } from '../../ui/form/text-field';
 import { useForm } from '../../ui/form/use-form';
-import { confirmDiscard } from '../../ui/form/use-unsaved-changes-guard';
-import { Sheet } from '../../ui/sheet';
 import { AddressEditorSheet } from '../addresses/address-editor-sheet';
 import { formatAddressLine } from '../addresses/address-summary';
 import { useAddressStrings } from '../addresses/strings';
@@ -51,22 +49,8 @@ export function EntrySheet({ event, addresses, onClose }: EntrySheetProps) {
     description: address.recipientName,
   }));
 
-  async function confirmAndClose() {
-    if (form.values.comment === '' || (await confirmDiscard())) onClose();
-  }
-
   return (
-    <Sheet
-      visible
-      title={t('apply')}
-      onClose={() => void confirmAndClose()}
-      footer={
-        <>
-          <FormError form={form} />
-          <Button label={t('submit')} loading={form.isSubmitting} requiresNetwork onPress={form.submit} />
-        </>
-      }
-    >
+    <FormSheet title={t('apply')} form={form} submitLabel={t('submit')} onClose={onClose}>
       {hasOptions && (
         <SelectField
           label={t('option')}
@@ -99,6 +83,6 @@ export function EntrySheet({ event, addresses, onClose }: EntrySheetProps) {
           onClose={() => setIsAddingAddress(false)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,15 +1,13 @@
 import Share2 from 'lucide-react-native/icons/share-2';
-import { copyText } from '../../platform/clipboard';
 import { getDeviceServices } from '../../platform/device';
 import { Button } from '../../ui/button';
+import { copyWithToast } from '../../ui/copy-with-toast';
 import { useFormat } from '../../ui/format';
 import { Divider, Row } from '../../ui/layout';
 import { QueryView } from '../../ui/query-view';
 import { Section } from '../../ui/section';
 import { SkeletonList } from '../../ui/skeleton';
-import { useUiStrings } from '../../ui/strings';
 import { Text } from '../../ui/text';
-import { showToast } from '../../ui/toast';
 import type { Order } from '../orders/queries';
 import { GiftMessage, GiftStatusBadge } from './gift-parts';
 import { useSentGift, type SentGift } from './queries';
@@ -17,14 +15,11 @@ import { useGiftStrings } from './strings';
 
 function ShareGiftButton({ gift: { url, recipientName } }: { gift: SentGift }) {
   const t = useGiftStrings();
-  const tUi = useUiStrings();
 
   async function shareGift() {
     const message = t('order.shareMessage', { name: recipientName });
     const hasShareSheet = await getDeviceServices().system.shareLink({ message, url });
-    if (hasShareSheet) return;
-    const isCopied = await copyText(`${message}\n${url}`);
-    showToast(tUi(isCopied ? 'copied' : 'copyFailed'), { isError: !isCopied });
+    if (!hasShareSheet) await copyWithToast(`${message}\n${url}`);
   }
 
   return <Button variant="secondary" icon={Share2} label={t('order.share')} onPress={shareGift} />;

@@ -12,8 +12,6 @@ export const useLiveStrings = defineStrings('live', {
     alarm: {
       set: '알림 받기',
       isSet: '알림 신청됨',
-      added: '방송이 시작되면 알려 드릴게요.',
-      removed: '알림을 껐어요.',
     },
     moment: { live: '지금 라이브에서 판매 중', replay: '라이브에서 소개한 장면 보기 ({{time}})' },
     viewers: '{{amount}}명 시청',
@@ -56,8 +54,6 @@ export const useLiveStrings = defineStrings('live', {
     alarm: {
       set: 'Notify me',
       isSet: 'Alarm set',
-      added: 'We will tell you when it starts.',
-      removed: 'Alarm removed.',
     },
     moment: { live: 'On sale in a live stream now', replay: 'See it in the live replay ({{time}})' },
     viewers: '{{amount}} watching',

@@ -19,6 +19,8 @@ export const useNotificationStrings = defineStrings('notifications', {
       allow: '알림 켜기',
     },
     exactAlarms: { message: '이 기기에서는 방송 알림이 늦게 울릴 수 있어요.', allow: '정시 알림 허용' },
+    alarmAdded: '방송이 시작되면 알려 드릴게요.',
+    alarmRemoved: '방송 알림을 해제했어요.',
     inboxOnly: '신청했어요. 기기 알림이 꺼져 있어 알림함으로 알려 드려요.',
     kinds: {
       orders: { label: '주문·배송', description: '결제, 배송, 취소와 선물 소식' },
@@ -48,6 +50,8 @@ export const useNotificationStrings = defineStrings('notifications', {
       allow: 'Turn on notifications',
     },
     exactAlarms: { message: 'Broadcast alarms may ring late on this device.', allow: 'Ring on time' },
+    alarmAdded: 'We will tell you when it starts.',
+    alarmRemoved: 'Alarm removed.',
     inboxOnly: 'Done. Notifications are off on this device, so look in your inbox.',
     kinds: {
       orders: { label: 'Orders and delivery', description: 'Payments, deliveries, cancellations and gifts' },
