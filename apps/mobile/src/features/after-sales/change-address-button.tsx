@@ -4,7 +4,7 @@ import { api } from '../../platform/api';
 import { Button } from '../../ui/button';
 import { showToast } from '../../ui/toast';
 import { AddressFormSheet } from '../addresses/address-form-sheet';
-import { refreshOrders } from './refresh-orders';
+import { refreshOrders } from '../payments/refresh-orders';
 import { useAfterSalesStrings } from './strings';
 
 export function ChangeAddressButton({ orderId, address }: { orderId: string; address: Address }) {

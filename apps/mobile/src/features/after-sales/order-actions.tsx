@@ -9,7 +9,7 @@ import { showErrorToast } from '../../ui/toast';
 import type { Order } from '../orders/queries';
 import { useOrderStrings } from '../orders/strings';
 import { hasClaimableLines } from './order-lines';
-import { refreshOrders } from './refresh-orders';
+import { refreshOrders } from '../payments/refresh-orders';
 import { useAfterSalesStrings } from './strings';
 import { useBuyAgain } from './use-buy-again';
 

@@ -3,7 +3,7 @@ import { api, useIdempotencyKey } from '../../platform/api';
 import { Button } from '../../ui/button';
 import { askConfirmation } from '../../ui/confirm';
 import { showErrorToast, showToast } from '../../ui/toast';
-import { refreshOrders } from './refresh-orders';
+import { refreshOrders } from '../payments/refresh-orders';
 import { useAfterSalesStrings } from './strings';
 
 export function WithdrawButton({ claimId }: { claimId: string }) {

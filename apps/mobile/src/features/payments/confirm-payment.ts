@@ -1,24 +1,9 @@
 import type { AttemptResult } from '@mall/core/contract/checkout';
 import { api } from '../../platform/api';
-import { queryClient } from '../../platform/query/query-client';
-
-/** The queries with product cards, whose maximum-benefit prices may count a coupon that a payment has used. */
-const PRODUCT_QUERIES = [
-  'home',
-  'offers',
-  'products',
-  'product-lists',
-  'saved-products',
-  'broadcasts',
-  'live-streams',
-];
-
-/** The first key element of every query that a payment's outcome changes. */
-const AFFECTED_QUERIES = ['orders', 'cart', 'coupons', 'addresses', 'membership', ...PRODUCT_QUERIES];
+import { refreshOrders } from './refresh-orders';
 
 export function invalidateAfterAttempt({ status }: AttemptResult): void {
-  if (status === 'unknown') return;
-  for (const name of AFFECTED_QUERIES) void queryClient.invalidateQueries({ queryKey: [name] });
+  if (status !== 'unknown') refreshOrders();
 }
 
 /** A null `authorization` cancels, unless the gateway has already charged. Safe to repeat. */

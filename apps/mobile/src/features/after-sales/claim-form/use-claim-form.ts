@@ -8,7 +8,7 @@ import { useForm } from '../../../ui/form/use-form';
 import { showToast } from '../../../ui/toast';
 import type { Order } from '../../orders/queries';
 import { listClaimableLines, type ClaimableLine } from '../order-lines';
-import { refreshOrders } from '../refresh-orders';
+import { refreshOrders } from '../../payments/refresh-orders';
 import { useAfterSalesStrings } from '../strings';
 
 /** The return form also offers an exchange. */
