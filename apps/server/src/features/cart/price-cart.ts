@@ -50,7 +50,7 @@ function toCartLine(priced: PricedLine, deliveryDate: string, isPreorder: boolea
     optionLabel: sku?.label ?? null,
     listSubtotal: getListSubtotal(priced),
     subtotal: getLineSubtotal(priced),
-    maxQty: sku ? getMaxQty(product, sku) : 0,
+    maxQty: sku ? getMaxQty(sku.stock, product.perMemberLimit) : 0,
     perMemberLimit: product.perMemberLimit,
     deliveryDate,
     isPreorder,

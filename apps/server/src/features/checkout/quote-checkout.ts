@@ -1,4 +1,3 @@
-import { MAX_LINE_QTY } from '@mall/core/cart/cart-lines';
 import type { CheckoutQuote, QuoteInput } from '@mall/core/contract/checkout';
 import type { PaymentMethod } from '@mall/core/contract/fields';
 import { getShipmentDeliveryDate } from '@mall/core/orders/shipment-date';
@@ -11,6 +10,7 @@ import type { Context } from '../../platform/context.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
 import { loadUsableCoupons } from '../coupons/usable-coupons.ts';
 import { getHolidays } from '../delivery/holidays.ts';
+import { getMaxQty } from '../offers/stock-display.ts';
 import { cardBenefitsCache } from '../payments/card-benefits.ts';
 import { listOfferedMethods } from '../payments/offered-methods.ts';
 import { findLinesOverLimit, loadCheckoutLines, type CheckoutLine } from './checkout-lines.ts';
@@ -89,7 +89,7 @@ export async function quoteCheckout(
       ...group,
       lines: group.lines.map((line) => ({
         ...line,
-        maxQty: Math.min(line.stock, line.perMemberLimit ?? MAX_LINE_QTY, MAX_LINE_QTY),
+        maxQty: getMaxQty(line.stock, line.perMemberLimit),
       })),
       sellerName: group.lines[0].sellerName,
       deliveryDate: getShipmentDeliveryDate(group.lines, now, holidays),

@@ -1,21 +1,19 @@
+import { idSchema } from '@mall/core/contract/fields';
 import type { ProductCard } from '@mall/core/contract/offers';
 import type { Page, PageQuery } from '@mall/core/contract/pagination';
-import { z } from 'zod';
 import { requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/expressions.ts';
-import { buildPage, decodeCursor } from '../../platform/database/pagination.ts';
+import { fetchPage } from '../../platform/database/pagination.ts';
 import type { Viewer } from '../../platform/sessions/sessions.ts';
 import { getProductCards } from './product-cards.ts';
-
-const cursorSchema = z.tuple([z.uuid()]);
 
 /** Lists the products in the scope of a coupon in the viewer's wallet. A coupon for all products lists none. */
 export async function listCouponProducts(
   context: Context,
   viewer: Viewer,
   couponId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<ProductCard>> {
   const coupon = await context.db
     .selectFrom('coupons')
@@ -26,17 +24,12 @@ export async function listCouponProducts(
     .limit(1)
     .executeTakeFirst();
 
-  let query = context.db
+  const query = context.db
     .selectFrom('products')
     .select('id')
     .where('id', '=', anyOf(requireFound(coupon, 'Coupon').productScope ?? []))
-    .where('status', 'in', ['onSale', 'soldOut'])
-    .orderBy('id')
-    .limit(limit + 1);
-  const lastKey = decodeCursor(cursorSchema, cursor);
-  if (lastKey) query = query.where('id', '>', lastKey[0]);
-
-  const page = buildPage(await query.execute(), limit, (row) => [row.id]);
+    .where('status', 'in', ['onSale', 'soldOut']);
+  const page = await fetchPage(query, { id: idSchema }, 'asc', pageQuery);
   const productIds = page.items.map((row) => row.id);
   return { ...page, items: await getProductCards(context, viewer, productIds) };
 }

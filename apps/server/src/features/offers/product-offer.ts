@@ -17,7 +17,7 @@ function listOptions(product: ProductSummary): ProductOffer['options'] {
       extraPrice,
       isSoldOut: stock === 0,
       lowStock: getLowStock(stock),
-      maxQty: getMaxQty(product, sku),
+      maxQty: getMaxQty(sku.stock, product.perMemberLimit),
     };
   });
 }
@@ -37,7 +37,7 @@ async function buildProductOffer(
     ...buildProductCard(product, terms, preorderStart),
     isPreorder: preorderStart !== null,
     options: listOptions(product),
-    maxQty: Math.max(...product.skus.map((sku) => getMaxQty(product, sku))),
+    maxQty: Math.max(...product.skus.map((sku) => getMaxQty(sku.stock, product.perMemberLimit))),
     perMemberLimit: product.perMemberLimit,
     coupons: terms
       .listViewerCoupons(productId)

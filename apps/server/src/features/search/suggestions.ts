@@ -2,7 +2,7 @@ import type { Suggestions } from '@mall/core/contract/search';
 import { removeLastKeystroke, retypeInHangul, splitQueryWords } from '@mall/core/search/typed-query';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
-import { productSummariesCache } from '../offers/product-summaries.ts';
+import { getListedProducts } from '../offers/product-summaries.ts';
 import { getProductIdPage } from './listing-cache.ts';
 
 const SAMPLED_PRODUCT_COUNT = 20;
@@ -28,8 +28,7 @@ export async function getSuggestions(context: Context, typedText: string): Promi
   for (const q of [typedText, removeLastKeystroke(typedText), retypeInHangul(typedText)]) {
     if (!q) continue;
     const page = await getProductIdPage(context, { q, sort: 'relevance', limit: SAMPLED_PRODUCT_COUNT });
-    const summaries = await productSummariesCache.getMany(context, page.items);
-    const products = summaries.filter((product) => product.isListed);
+    const products = await getListedProducts(context, page.items);
     if (products.length === 0) continue;
 
     const titles = products.map((product) => product.title);
