@@ -29,7 +29,7 @@ export async function seedAccounts({ db, clock }: Context): Promise<void> {
 export function findDemoAccount({ db }: Context, role: Role) {
   return db
     .selectFrom('users')
-    .select(['id', 'name'])
+    .select(['id', 'name', 'level'])
     .where('email', '=', `${role}@example.com`)
     .executeTakeFirstOrThrow();
 }

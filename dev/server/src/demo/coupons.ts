@@ -3,7 +3,7 @@ import { welcomeMember } from '@mall/server/features/accounts/sign-up';
 import type { Context } from '@mall/server/platform/context';
 import { runTransaction } from '@mall/server/platform/database/transaction';
 import { createCoupon, createHeldCoupon, type CouponOverrides } from '../fixtures/coupons.ts';
-import { demoAccounts } from './accounts.ts';
+import { demoAccounts, findDemoAccount } from './accounts.ts';
 import { listDemoProducts } from './catalog.ts';
 
 const welcomeCoupons: CouponOverrides[] = [
@@ -78,11 +78,7 @@ async function seedProductCoupons(context: Context): Promise<void> {
 
 async function seedDemoWallet(context: Context): Promise<void> {
   const now = context.clock.now();
-  const member = await context.db
-    .selectFrom('users')
-    .select('id')
-    .where('email', '=', demoAccounts[0].email)
-    .executeTakeFirstOrThrow();
+  const member = await findDemoAccount(context, 'member');
 
   await runTransaction(context, (tx) => welcomeMember(tx, member.id, demoAccounts[0].phone));
   await createHeldCoupon(context, member.id, {

@@ -1,17 +1,13 @@
 import type { Context } from '@mall/server/platform/context';
 import { createGiftOrder } from '../fixtures/gifts.ts';
 import { createUser } from '../fixtures/users.ts';
-import { demoAccounts } from './accounts.ts';
+import { demoAccounts, findDemoAccount } from './accounts.ts';
 import { listPurchasableLines, rewindClock } from './orders.ts';
 
 /** The demo member and a made-up friend have each sent the other a gift that awaits its address. */
 export async function seedGifts(context: Context): Promise<void> {
-  const [{ email, name, phone }] = demoAccounts;
-  const member = await context.db
-    .selectFrom('users')
-    .select(['id', 'level'])
-    .where('email', '=', email)
-    .executeTakeFirstOrThrow();
+  const [{ name, phone }] = demoAccounts;
+  const member = await findDemoAccount(context, 'member');
   const friend = { name: '정다은', email: 'friend@example.com', phone: '01000000041' };
   const lines = await listPurchasableLines(context);
 

@@ -7,7 +7,7 @@ import { runTransaction } from '@mall/server/platform/database/transaction';
 import { createAddress } from '../fixtures/addresses.ts';
 import { createClaim } from '../fixtures/order-claims.ts';
 import { createOrder } from '../fixtures/orders.ts';
-import { demoAccounts } from './accounts.ts';
+import { demoAccounts, findDemoAccount } from './accounts.ts';
 
 const STEP_DURATION_DAYS = 0.6;
 
@@ -60,12 +60,8 @@ export function listPurchasableLines({ db }: Context) {
 
 /** Gives the demo member two made-up addresses and orders at several stages. */
 export async function seedOrders(context: Context): Promise<void> {
-  const [{ email, name, phone }] = demoAccounts;
-  const member = await context.db
-    .selectFrom('users')
-    .select(['id', 'level'])
-    .where('email', '=', email)
-    .executeTakeFirstOrThrow();
+  const [{ name, phone }] = demoAccounts;
+  const member = await findDemoAccount(context, 'member');
   await createAddress(context, member, {
     recipientName: '박순자',
     address: '부산 해운대구 보기길 45',
