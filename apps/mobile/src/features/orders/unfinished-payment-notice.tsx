@@ -19,7 +19,8 @@ export function UnfinishedPaymentNotice({
     mutationFn: () => confirmPayment(attemptId, null),
     onError: showErrorToast,
     onSuccess({ status, orderId }) {
-      if (status === 'paid' || status === 'unknown') showToast(t(`unfinished.${status}`));
+      if (status === 'paid' || status === 'unknown')
+        showToast(t(`unfinished.${status}`), { isError: status === 'unknown' });
       if (status === 'paid') navigation.navigate('OrderDetail', { orderId });
       if (status !== 'unknown') onResolved?.();
     },
