@@ -1,5 +1,5 @@
 import type { Page } from '@mall/core/contract/pagination';
-import { infiniteQueryOptions, useInfiniteQuery } from '@tanstack/react-query';
+import { infiniteQueryOptions, noop, useInfiniteQuery } from '@tanstack/react-query';
 import { api, type ApiResponse } from '../../../platform/api';
 import { cursorPaging, persistedQuery } from '../../../platform/query';
 import { queryClient } from '../../../platform/query/query-client';
@@ -29,7 +29,8 @@ const homeQuery = infiniteQueryOptions({
 });
 
 export function prefetchHome() {
-  void queryClient.prefetchInfiniteQuery(homeQuery);
+  // Home shows the query's error itself.
+  queryClient.infiniteQuery(homeQuery).catch(noop);
 }
 
 export function useHome() {
