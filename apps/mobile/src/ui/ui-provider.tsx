@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, useColorScheme } from 'react-native';
 import { usePreferences } from '../platform/preferences';
 import { Stack } from './layout';
@@ -18,8 +18,9 @@ function useIsMotionReduced(): boolean {
 }
 
 export function UiProvider({ areFontsLoaded, children }: { areFontsLoaded: boolean; children: ReactNode }) {
-  const themePreference = usePreferences((preferences) => preferences.theme);
-  const isLargeText = usePreferences((preferences) => preferences.largeText);
+  // Either change renders every mounted screen again, so the control that made it is painted first.
+  const themePreference = useDeferredValue(usePreferences((preferences) => preferences.theme));
+  const isLargeText = useDeferredValue(usePreferences((preferences) => preferences.largeText));
   const systemScheme = useColorScheme();
   const isMotionReduced = useIsMotionReduced();
   const isDark = (themePreference === 'system' ? systemScheme : themePreference) === 'dark';
