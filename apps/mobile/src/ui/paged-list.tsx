@@ -139,6 +139,8 @@ export function PagedList<Item>({
       // Rows are memoised, so state that `renderItem` closes over must invalidate them.
       extraData={renderItem}
       recycleItems={recycleItems}
+      // A recycled row needs time to render before it scrolls into view.
+      drawDistance={recycleItems ? estimatedRowHeight : undefined}
       estimatedItemSize={estimatedRowHeight}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}

@@ -1,16 +1,33 @@
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import type { RecycledRowProps } from './recycled-row-props';
+
+const NEAR_VIEWPORT_OPTIONS = { rootMargin: '280px', scrollMargin: '280px' };
 
 /**
  * Spreads the recycling of a row over several frames: the row stays blank while its new content renders in the
- * background. A row that moves up renders at once, because correcting its height would move the visible rows.
+ * background, unless it comes near the viewport first. A row that moves up renders at once, because correcting its
+ * height would move the visible rows.
  */
 export function RecycledRow(props: RecycledRowProps) {
+  const { rowKey, rowIndex, estimatedHeight, children } = props;
   const deferredProps = useDeferredValue(props);
-  const isPending = props.rowKey !== deferredProps.rowKey && props.rowIndex > deferredProps.rowIndex;
+  const rowRef = useRef<HTMLDivElement>(null);
+  const [urgentRowKey, setUrgentRowKey] = useState<string>();
+  const hasMovedDown = rowKey !== deferredProps.rowKey && rowIndex > deferredProps.rowIndex;
+  const isBlank = hasMovedDown && rowKey !== urgentRowKey;
+
+  useEffect(() => {
+    if (!isBlank || !rowRef.current) return;
+    const observer = new IntersectionObserver((entries) => {
+      if (entries.some((entry) => entry.isIntersecting)) setUrgentRowKey(rowKey);
+    }, NEAR_VIEWPORT_OPTIONS);
+    observer.observe(rowRef.current);
+    return () => observer.disconnect();
+  }, [isBlank, rowKey]);
+
   return (
-    <div style={{ height: isPending ? props.estimatedHeight : undefined }}>
-      <div hidden={isPending}>{isPending ? deferredProps.children : props.children}</div>
+    <div ref={rowRef} style={{ height: isBlank ? estimatedHeight : undefined }}>
+      <div hidden={isBlank}>{isBlank ? deferredProps.children : children}</div>
     </div>
   );
 }
