@@ -1,7 +1,7 @@
 // In a browser the navigators hide a screen with `display: none`, so going back lays it out again.
 // These props make them keep every screen displayed, and hide it with `content-visibility`, which keeps its layout.
 import { useIsFocused, useNavigationState, type NavigationState, type Route } from '@react-navigation/native';
-import type { CSSProperties, ReactElement } from 'react';
+import { useEffect, useRef, type CSSProperties, type ReactElement } from 'react';
 import { stackRoutes } from './routes';
 
 const SHOWN_STYLE: CSSProperties = {
@@ -40,7 +40,21 @@ function ScreenContainer({ route, shouldHide, children }: ScreenContainerProps) 
   const isCovered = useNavigationState((state) => shouldHide(state, route.key));
   // The state arrives one render after the focus, too late for FocusScope to focus a control in this screen.
   const isFocused = useIsFocused();
-  return <div style={isCovered && !isFocused ? HIDDEN_STYLE : SHOWN_STYLE}>{children}</div>;
+  const isHidden = isCovered && !isFocused;
+  const containerRef = useRef<HTMLDivElement>(null);
+
+  // A tap on text leaves a caret. While that is hidden, Chromium searches every hidden screen for it on each frame.
+  useEffect(() => {
+    const selection = getSelection();
+    if (isHidden && selection && containerRef.current?.contains(selection.anchorNode))
+      selection.removeAllRanges();
+  }, [isHidden]);
+
+  return (
+    <div ref={containerRef} style={isHidden ? HIDDEN_STYLE : SHOWN_STYLE}>
+      {children}
+    </div>
+  );
 }
 
 export const stackNavigatorProps = {
