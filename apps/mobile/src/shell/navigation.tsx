@@ -7,6 +7,7 @@ import {
 import { memo, useEffect, useMemo, useState } from 'react';
 import { navigationRef } from '../platform/navigation';
 import { useSession } from '../platform/session';
+import { Deferred } from '../ui/deferred';
 import { useTheme } from '../ui/theme';
 import { createLinking } from './linking';
 import { stackNavigatorProps, tabNavigatorProps } from './navigator-props';
@@ -97,7 +98,11 @@ export function Navigation() {
       onReady={() => setIsReady(true)}
     >
       <RootNavigator />
-      {isReady && <Overlays />}
+      {isReady && (
+        <Deferred>
+          <Overlays />
+        </Deferred>
+      )}
     </NavigationContainer>
   );
 }
