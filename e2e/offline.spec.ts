@@ -9,6 +9,7 @@ import { createUser } from '@mall/dev-server/fixtures/users';
 import { addServiceWorker } from '../scripts/add-service-worker.ts';
 import { DEV_WEB_DIRECTORY } from './support/export-dev-app.ts';
 import { expect, expectAccessible, signIn, test } from './support/index.ts';
+import { selectTab } from './support/select-tab.ts';
 
 const BANNER_TEXT = "You're offline. Showing saved content.";
 const OFFLINE_REASON = 'Needs a connection';
@@ -93,7 +94,7 @@ test('a cold start with no network shows the stored schedule and catalogue read-
   const productLink = page.getByRole('link', { name: 'Maximum-benefit price' }).last();
   await page.goto('/tv');
   await expect(page.getByRole('button', { name: 'Pre-order' })).toBeEnabled();
-  await page.getByRole('tab', { name: 'Home', exact: true }).click();
+  await selectTab(page, 'Home');
   await waitUntilStored(page, ['home']);
   await productLink.click();
   await waitUntilStored(page, ['products']);
@@ -103,7 +104,7 @@ test('a cold start with no network shows the stored schedule and catalogue read-
 
   await expect(page.getByText(BANNER_TEXT)).toBeVisible();
   await expectBlockedOffline(page.getByRole('button', { name: 'Pre-order' }));
-  await page.getByRole('tab', { name: 'Home', exact: true }).click();
+  await selectTab(page, 'Home');
   await productLink.click();
   for (const name of ['Get coupon', 'Add to cart', 'Buy now'])
     await expectBlockedOffline(page.getByRole('button', { name }));

@@ -6,6 +6,7 @@ import type { TestServer } from '@mall/dev-server/testing/test-server';
 import { createFirstMerchandiser } from '@mall/server/features/accounts/create-first-merchandiser';
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, getButton, saveForm, signIn, test } from './support/index.ts';
+import { selectTab } from './support/select-tab.ts';
 
 async function fillFields(page: Page, valuesByLabel: Record<string, string>) {
   for (const [label, value] of Object.entries(valuesByLabel)) {
@@ -37,7 +38,7 @@ async function applyImport(page: Page, server: TestServer) {
 
 async function importCsv(page: Page, server: TestServer, kind: string, text: string) {
   await page.goto('/staff/imports/new');
-  await page.getByRole('tab', { name: kind }).click();
+  await selectTab(page, kind);
   await uploadCsv(page, Buffer.from(text));
   await applyImport(page, server);
 }
@@ -174,7 +175,7 @@ test('on a phone, a mismatched encoding is named and the corrected choice is rem
 test('a tracking number that Excel shortened is named by row and column', async ({ page, server }) => {
   await signIn(page, await createUser(server.context, { role: 'merchandiser' }));
   await page.goto('/staff/imports/new');
-  await page.getByRole('tab', { name: 'Tracking' }).click();
+  await selectTab(page, 'Tracking');
   await uploadCsv(page, Buffer.from('출고 목록\n주문번호,택배사,송장번호\n20270111-61803399,CJ,6.12E+11'));
 
   await expect(page.getByText('Row 3 · 송장번호 (column C)')).toBeVisible();
