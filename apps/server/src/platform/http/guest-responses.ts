@@ -13,7 +13,7 @@ declare module 'fastify' {
   }
   interface FastifyRequest {
     /** Where a guest's response is to be stored. Null for a member, and for a response that came from there. */
-    guestBodies: Map<string, Buffer> | null;
+    guestBodies: Map<string, string> | null;
   }
 }
 
@@ -22,10 +22,10 @@ declare module 'fastify' {
  * Any cache invalidation ends that second early. Register it after `enforceAccess`, which finds the viewer.
  */
 export function shareGuestResponses(app: FastifyInstance, context: Context): void {
-  let current = { second: 0, invalidationCount: 0, bodiesByUrl: new Map<string, Buffer>() };
+  let current = { second: 0, invalidationCount: 0, bodiesByUrl: new Map<string, string>() };
 
   // The map is replaced, not cleared, so a request that began before the change stores its body in the discarded one.
-  function getCurrentBodies(): Map<string, Buffer> {
+  function getCurrentBodies(): Map<string, string> {
     const second = Math.floor(context.clock.now().getTime() / SECOND_MS);
     const invalidationCount = getInvalidationCount(context);
     if (second !== current.second || invalidationCount !== current.invalidationCount)
@@ -45,14 +45,9 @@ export function shareGuestResponses(app: FastifyInstance, context: Context): voi
   };
 
   const storeBody: onSendHookHandler = ({ guestBodies, url }, reply, payload, done) => {
-    const hasRoom = guestBodies !== null && guestBodies.size < MAX_BODY_COUNT;
-    if (!hasRoom || reply.statusCode !== 200 || typeof payload !== 'string') {
-      done(null, payload);
-      return;
-    }
-    const body = Buffer.from(payload);
-    guestBodies.set(url, body);
-    done(null, body);
+    const isStorable = reply.statusCode === 200 && typeof payload === 'string';
+    if (isStorable && guestBodies && guestBodies.size < MAX_BODY_COUNT) guestBodies.set(url, payload);
+    done();
   };
 
   app.decorateRequest('guestBodies', null);
