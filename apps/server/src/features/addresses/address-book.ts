@@ -3,9 +3,8 @@ import { sql } from 'kysely';
 import { ApiError, requireFound } from '../../platform/api-error.ts';
 import type { Context } from '../../platform/context.ts';
 import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
-import { lockMember } from '../../platform/database/lock-member.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
-import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
+import { lockMemberAndClaimIntent, type Intent } from '../../platform/http/idempotency.ts';
 
 const ADDRESS_COLUMNS = [
   'recipientName',
@@ -29,8 +28,7 @@ export function listAddresses({ db }: Context, userId: string): Promise<SavedAdd
 export function addAddress(context: Context, intent: Intent, address: Address): Promise<SavedAddress> {
   const { userId } = intent;
   return runTransaction(context, async (tx) => {
-    await lockMember(tx, userId);
-    const { id, isNew } = await claimIntent(tx, intent);
+    const { id, isNew } = await lockMemberAndClaimIntent(tx, intent);
     if (!isNew) return { id, ...address };
 
     if ((await listAddresses(tx, userId)).length >= MAX_ADDRESS_COUNT) {

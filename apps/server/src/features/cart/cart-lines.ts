@@ -1,6 +1,7 @@
 import type { StoredCartLine } from '@mall/core/contract/cart';
 import { sql } from 'kysely';
 import { requireFound } from '../../platform/api-error.ts';
+import { batchLoads } from '../../platform/cluster/batch-loads.ts';
 import type { Context } from '../../platform/context.ts';
 import { defineQuery, type Database, type Placeholders } from '../../platform/database/define-query.ts';
 import { anyOf, toOpaqueArray, toOpaqueId } from '../../platform/database/expressions.ts';
@@ -11,17 +12,22 @@ export const sourceColumnUpdates = {
   liveStreamId: sql<string | null>`coalesce(excluded.live_stream_id, cart_lines.live_stream_id)`,
 };
 
-const cartLinesQuery = defineQuery(({ db }, { userId }: Placeholders<{ userId: string }>) =>
+const cartLinesQuery = defineQuery(({ db }, { userIds }: Placeholders<{ userIds: string[] }>) =>
   db
     .selectFrom('cartLines')
-    .select(['productId', 'optionId', 'qty', 'isSelected', 'broadcastId', 'liveStreamId'])
-    .where('userId', '=', userId)
+    .select(['userId', 'productId', 'optionId', 'qty', 'isSelected', 'broadcastId', 'liveStreamId'])
+    .where('userId', '=', anyOf(toOpaqueArray(userIds, 'uuid')))
     .orderBy('position', 'desc'),
 );
 
+const loadCartBatch = batchLoads(async (context, userIds) =>
+  Map.groupBy(await cartLinesQuery.execute(context, { userIds }), (line) => line.userId),
+);
+
 /** Newest first. */
-export function loadCartLines(context: Context, userId: string): Promise<StoredCartLine[]> {
-  return cartLinesQuery.execute(context, { userId });
+export async function loadCartLines(context: Context, userId: string): Promise<StoredCartLine[]> {
+  const linesByUser = await loadCartBatch(context, [userId]);
+  return linesByUser.get(userId) ?? [];
 }
 
 export type MemberCartLine = StoredCartLine & { userId: string };

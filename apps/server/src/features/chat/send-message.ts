@@ -2,9 +2,8 @@ import type { ChatMessage, ChatMessageInput, ChatSide } from '@mall/core/contrac
 import { addDuration, HOUR_MS } from '@mall/core/time/durations';
 import { ApiError } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
-import { lockMember } from '../../platform/database/lock-member.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
-import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
+import { claimIntent, lockMemberAndClaimIntent, type Intent } from '../../platform/http/idempotency.ts';
 import { assertSubjectVisible } from '../inquiries/subjects.ts';
 import { notifyMember } from '../notifications/notify.ts';
 import { attachPhotos } from '../photos/attach-photos.ts';
@@ -69,8 +68,7 @@ export function sendMemberMessage(
   input: ChatMessageInput,
 ): Promise<ChatMessage> {
   return runTransaction(context, async (tx) => {
-    await lockMember(tx, intent.userId);
-    const { id, isNew } = await claimIntent(tx, intent);
+    const { id, isNew } = await lockMemberAndClaimIntent(tx, intent);
     if (!isNew) return getMessage(tx, id);
 
     const existingThread = await tx.db

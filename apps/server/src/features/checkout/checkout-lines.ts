@@ -56,7 +56,6 @@ const linesQuery = defineRawQuery(
     )`,
 );
 
-/** A batch's query starts after its last caller has asked, so no caller gets an older price than a query of its own. */
 const loadLineBatch = batchLoads(async (context, inputs: CartLineInput[]) => {
   const rows = await linesQuery.execute(context, {
     productIds: inputs.map((input) => input.productId),

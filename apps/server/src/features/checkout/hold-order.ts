@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { PlaceOrderInput } from '@mall/core/contract/checkout';
 import type { Level } from '@mall/core/contract/fields';
 import { quoteOrder } from '@mall/core/pricing/quote';
+import type { CardBenefit } from '@mall/core/pricing/types';
 import type { Day } from '@mall/core/time/kst';
 import { ApiError } from '../../platform/api-error.ts';
 import type { TransactionContext } from '../../platform/context.ts';
@@ -13,7 +14,6 @@ import { insertGift } from '../gifts/send-gift.ts';
 import { insertOrder } from '../orders/insert-order.ts';
 import { deleteOrderForRetry } from '../orders/pending-orders.ts';
 import { openAttempt, type Attempt } from '../payments/attempts.ts';
-import { cardBenefitsCache } from '../payments/card-benefits.ts';
 import { reservePayment } from '../payments/gateway-calls.ts';
 import { findLinesOverLimit, type CheckoutLine } from './checkout-lines.ts';
 import { assertOrderSize } from './order-size.ts';
@@ -24,6 +24,7 @@ interface OrderRequest extends Omit<PlaceOrderInput, 'lines'> {
   level: Level;
   attemptId: string;
   lines: CheckoutLine[];
+  benefits: CardBenefit[];
   holidays: ReadonlySet<Day>;
 }
 
@@ -38,13 +39,12 @@ async function assertWithinMemberLimits(tx: TransactionContext, { userId, lines 
 
 /** Prices exactly the coupons that were sent, and refuses unless the result is what the shopper saw. */
 async function priceOrder(tx: TransactionContext, request: OrderRequest) {
-  const { userId, level, lines, paymentMethod: method, expectedTotal } = request;
+  const { userId, level, lines, benefits, paymentMethod: method, expectedTotal } = request;
   const now = tx.clock.now();
   const productIds = lines.map((line) => line.productId);
   const usableCoupons =
     request.coupons.length > 0 ? await loadUsableCoupons(tx, { id: userId, level }, productIds) : [];
   const coupons = usableCoupons.filter(({ id }) => request.coupons.some((choice) => choice.couponId === id));
-  const benefits = await cardBenefitsCache.get(tx);
 
   const quote = quoteOrder({ lines, coupons, benefits, method, now }, request.coupons);
   assertOrderSize(quote);

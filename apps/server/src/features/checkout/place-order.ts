@@ -5,12 +5,16 @@ import { ApiError } from '../../platform/api-error.ts';
 import { createKeyedSemaphore } from '../../platform/cluster/keyed-semaphore.ts';
 import { defineServerState } from '../../platform/cluster/server-state.ts';
 import type { Context } from '../../platform/context.ts';
-import { lockMember } from '../../platform/database/lock-member.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
-import { claimIntent, findIntentResultId, type Intent } from '../../platform/http/idempotency.ts';
+import {
+  findIntentResultId,
+  lockMemberAndClaimIntent,
+  type Intent,
+} from '../../platform/http/idempotency.ts';
 import { createSoldOutError } from '../catalog/move-stock.ts';
 import { getHolidays } from '../delivery/holidays.ts';
 import { getAttempt, type Attempt } from '../payments/attempts.ts';
+import { loadCurrentBenefits } from '../payments/card-benefits.ts';
 import { createPaymentSession } from '../payments/gateway-calls.ts';
 import { loadCheckoutLines } from './checkout-lines.ts';
 import { holdOrder } from './hold-order.ts';
@@ -27,7 +31,10 @@ async function findOrOpenAttempt(context: Context, intent: Intent, input: PlaceO
   const { userId } = intent;
 
   // In a rush most buyers are too late. This plain read turns them away before any lock or write.
-  const lines = await loadCheckoutLines(context, input.lines);
+  const [lines, benefits] = await Promise.all([
+    loadCheckoutLines(context, input.lines),
+    loadCurrentBenefits(context),
+  ]);
   const soldOutSkuIds = difference(
     input.lines.map(getSkuId),
     lines.filter((line) => line.stock >= line.qty).map((line) => line.skuId),
@@ -41,11 +48,10 @@ async function findOrOpenAttempt(context: Context, intent: Intent, input: PlaceO
 
   const holidays = await getHolidays(context);
   return runTransaction(context, async (tx) => {
-    const { level, deletionRequestedAt } = await lockMember(tx, userId);
-    if (deletionRequestedAt) throw new ApiError('unauthenticated', 'The account is being deleted');
-    const { id: attemptId, isNew } = await claimIntent(tx, intent);
+    const { member, id: attemptId, isNew } = await lockMemberAndClaimIntent(tx, intent);
+    if (member.deletionRequestedAt) throw new ApiError('unauthenticated', 'The account is being deleted');
     return isNew
-      ? holdOrder(tx, { ...input, userId, level, attemptId, lines, holidays })
+      ? holdOrder(tx, { ...input, userId, level: member.level, attemptId, lines, benefits, holidays })
       : getAttempt(tx, attemptId);
   });
 }

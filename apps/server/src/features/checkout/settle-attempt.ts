@@ -1,5 +1,4 @@
 import type { Context, TransactionContext } from '../../platform/context.ts';
-import { lockMember } from '../../platform/database/lock-member.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import type { LookupOutcome } from '../../platform/payment-gateway.ts';
 import { removeCartLines } from '../cart/cart-lines.ts';
@@ -18,7 +17,6 @@ import {
 import { rescheduleDelivery } from '../orders/reschedule-delivery.ts';
 import { getNextAttemptState } from '../payments/attempt-state.ts';
 import { getAttempt, updateAttemptState, type Attempt } from '../payments/attempts.ts';
-import { recordPayment } from '../payments/ledger.ts';
 import { requestRefund } from '../payments/refunds.ts';
 
 function getOrderTitle(order: OrderContents): string {
@@ -38,7 +36,6 @@ async function removeOrderFromCart(tx: TransactionContext, userId: string, order
 async function completeOrder(tx: TransactionContext, attempt: Attempt) {
   const { userId, orderId, amountWon } = attempt;
   const order = await markOrderPaid(tx, orderId);
-  await recordPayment(tx, attempt);
   if (attempt.status === 'awaitingDeposit') await rescheduleDelivery(tx, orderId);
   else await removeOrderFromCart(tx, userId, order);
   if (order.giftId !== null) await sendGift(tx, order.giftId);
@@ -75,14 +72,13 @@ async function releaseOrder(tx: TransactionContext, attempt: Attempt) {
 /** The order is left alone: by now its stock may be sold, and the order paid by another attempt or deleted. */
 async function refundLateApproval(tx: TransactionContext, attempt: Attempt) {
   const { id: attemptId, userId, orderId, amountWon } = attempt;
-  await recordPayment(tx, attempt);
   await requestRefund(tx, { causeKey: `lateApproval:${attemptId}`, orderId, attemptId, amountWon });
   await notifyMember(tx, userId, { message: 'paymentReversed', id: orderId, params: { amountWon } });
 }
 
 /**
  * Moves `attempt` and its order as `outcome` requires, and returns the attempt as it then is.
- * The caller holds the member's lock; `attempt` may have been read before that.
+ * It locks the member first; `attempt` may have been read before that.
  */
 export async function applyOutcome(
   tx: TransactionContext,
@@ -117,8 +113,5 @@ export async function applyOutcome(
 
 /** `applyOutcome` in a transaction of its own. */
 export function settleAttempt(context: Context, attempt: Attempt, outcome: LookupOutcome): Promise<Attempt> {
-  return runTransaction(context, async (tx) => {
-    await lockMember(tx, attempt.userId);
-    return applyOutcome(tx, attempt, outcome);
-  });
+  return runTransaction(context, (tx) => applyOutcome(tx, attempt, outcome));
 }

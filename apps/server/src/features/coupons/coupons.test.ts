@@ -5,9 +5,9 @@ import { createBroadcast } from '@mall/dev-server/fixtures/broadcasts';
 import { createProduct } from '@mall/dev-server/fixtures/catalog';
 import { createCoupon, createHeldCoupon } from '@mall/dev-server/fixtures/coupons';
 import { createUser } from '@mall/dev-server/fixtures/users';
+import { countLockWaiters } from '@mall/dev-server/testing/count-lock-waiters';
 import { startTestServer, TEST_START_TIME } from '@mall/dev-server/testing/test-server';
 import { countBy, range } from 'es-toolkit';
-import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { runTransaction } from '../../platform/database/transaction.ts';
 import { advanceVersion } from '../console/advance-version.ts';
@@ -226,14 +226,6 @@ test('the wallet pages from the newest coupon', async () => {
 });
 
 describe('a totalLimit that is being added', () => {
-  async function countLockWaiters() {
-    const { rows } = await sql`
-      select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`.execute(
-      db,
-    );
-    return rows.length;
-  }
-
   test.for([
     { name: 'claim', issueCopy: claimCoupon },
     {
@@ -250,7 +242,7 @@ describe('a totalLimit that is being added', () => {
       await advanceVersion(tx, 'coupons', coupon.id, coupon.version);
       await updateCoupon(tx, coupon.id, { ...coupon, totalLimit: 5 });
       const blockedIssue = issueCopy(member, coupon);
-      await expect.poll(countLockWaiters, { timeout: 10_000 }).toBe(1);
+      await expect.poll(() => countLockWaiters(context), { timeout: 10_000 }).toBe(1);
       return { pendingCopy: blockedIssue };
     });
     await pendingCopy;

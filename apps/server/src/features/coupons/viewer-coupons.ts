@@ -36,14 +36,13 @@ const loadCopyBatch = batchLoads(async (context, lookups: { userId: string; coup
     userIds: lookups.flatMap(({ userId, coupons }) => coupons.map(() => userId)),
     couponIds: lookups.flatMap(({ coupons }) => coupons.map((coupon) => coupon.id)),
   });
-  const copiesByUser = Map.groupBy(copies, (copy) => copy.userId);
-  return new Map(lookups.map((lookup) => [lookup, copiesByUser.get(lookup.userId)]));
+  return Map.groupBy(copies, (copy) => copy.userId);
 });
 
 async function loadCopies(context: Context, viewer: Shopper, coupons: Coupon[]) {
   if (!viewer || coupons.length === 0) return [];
-  const lookup = { userId: viewer.id, coupons };
-  return (await loadCopyBatch(context, [lookup])).get(lookup) ?? [];
+  const copiesByUser = await loadCopyBatch(context, [{ userId: viewer.id, coupons }]);
+  return copiesByUser.get(viewer.id) ?? [];
 }
 
 /** Concurrent members share one query. A guest needs none, and is treated as a new member. */

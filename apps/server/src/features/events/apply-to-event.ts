@@ -2,9 +2,8 @@ import type { EntryInput } from '@mall/core/contract/events';
 import { findEntryRefusal } from '@mall/core/events/eligibility';
 import { ApiError, createFieldError, requireFound } from '../../platform/api-error.ts';
 import type { Context, TransactionContext } from '../../platform/context.ts';
-import { lockMember } from '../../platform/database/lock-member.ts';
 import { runTransaction } from '../../platform/database/transaction.ts';
-import { claimIntent, type Intent } from '../../platform/http/idempotency.ts';
+import { lockMemberAndClaimIntent, type Intent } from '../../platform/http/idempotency.ts';
 import { markAddressUsed } from '../addresses/address-book.ts';
 import { issueEventCoupon } from '../coupons/issue-coupons.ts';
 import { listProductOptions } from './read-events.ts';
@@ -33,8 +32,7 @@ export function applyToEvent(
       await tx.db.selectFrom('events').selectAll().where('id', '=', eventId).forShare().executeTakeFirst(),
       'Event',
     );
-    const { level } = await lockMember(tx, userId);
-    const { id, isNew } = await claimIntent(tx, intent);
+    const { member, id, isNew } = await lockMemberAndClaimIntent(tx, intent);
     if (!isNew) return;
 
     const earlierEntry = await tx.db
@@ -44,7 +42,11 @@ export function applyToEvent(
       .where('userId', '=', userId)
       .executeTakeFirst();
     const appliedAt = tx.clock.now();
-    const refusal = findEntryRefusal(event, { level, hasApplied: earlierEntry !== undefined }, appliedAt);
+    const refusal = findEntryRefusal(
+      event,
+      { level: member.level, hasApplied: earlierEntry !== undefined },
+      appliedAt,
+    );
     if (refusal) throw new ApiError(refusal, `The member cannot apply to event ${eventId}`);
 
     const delivery = event.productId ? await resolveDelivery(tx, userId, event.productId, input) : {};

@@ -2,7 +2,6 @@ import { sql, type Insertable } from 'kysely';
 import type { TransactionContext } from '../../platform/context.ts';
 import { defineQuery, type Placeholders } from '../../platform/database/define-query.ts';
 import type { LedgerEntries } from '../../platform/database/tables.generated.ts';
-import type { Attempt } from './attempts.ts';
 
 const insertEntryQuery = defineQuery(({ db }, entry: Placeholders<Insertable<LedgerEntries>>) =>
   db
@@ -31,16 +30,4 @@ export async function recordUnmatchedDeposits(
     select 'deposit:' || id, 'deposit', amount_won, ${tx.clock.now()}
     from unnest(${deposits.map(({ id }) => id)}::uuid[], ${deposits.map(({ amountWon }) => amountWon)}::int[])
       as given (id, amount_won)`.execute(tx.db);
-}
-
-/** Records the money that `attempt` brought in. */
-export async function recordPayment(tx: TransactionContext, attempt: Attempt): Promise<void> {
-  if (attempt.amountWon === 0) return;
-  await appendLedgerEntry(tx, {
-    causeKey: `payment:${attempt.id}`,
-    kind: attempt.method === 'bankTransfer' ? 'deposit' : 'charge',
-    amountWon: attempt.amountWon,
-    orderId: attempt.orderId,
-    attemptId: attempt.id,
-  });
 }

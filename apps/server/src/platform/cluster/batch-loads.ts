@@ -2,11 +2,21 @@ import { setImmediate } from 'node:timers/promises';
 import type { Context } from '../context.ts';
 import { defineServerState } from './server-state.ts';
 
-export type Loader<Value, Key = string> = (context: Context, keys: Key[]) => Promise<Map<Key, Value>>;
+export type Loader<Result, Key = string> = (context: Context, keys: Key[]) => Promise<Result>;
 
-/** Merges the calls of one event-loop turn into one call of `load`. A transaction's call runs alone. */
-export function batchLoads<Value, Key = string>(load: Loader<Value, Key>): Loader<Value, Key> {
-  const getBatch = defineServerState<{ keys: Key[]; values?: Promise<Map<Key, Value>> }>(() => ({
+/** An idle process passes these turns in microseconds. The busier it is, the more calls they collect. */
+const TURNS_PER_BATCH = 4;
+
+async function waitForCalls(): Promise<void> {
+  for (let turnIndex = 0; turnIndex < TURNS_PER_BATCH; turnIndex += 1) await setImmediate();
+}
+
+/**
+ * Merges the calls of a few event-loop turns into one call of `load`, whose result they share. It starts after the last
+ * of them, so none gets older data than a query of its own would. A transaction's call runs alone.
+ */
+export function batchLoads<Result, Key = string>(load: Loader<Result, Key>): Loader<Result, Key> {
+  const getBatch = defineServerState<{ keys: Key[]; result?: Promise<Result> }>(() => ({
     keys: [],
   }));
 
@@ -14,10 +24,10 @@ export function batchLoads<Value, Key = string>(load: Loader<Value, Key>): Loade
     if (context.db.isTransaction) return load(context, keys);
     const batch = getBatch(context);
     batch.keys.push(...keys);
-    batch.values ??= setImmediate().then(() => {
-      batch.values = undefined;
+    batch.result ??= waitForCalls().then(() => {
+      batch.result = undefined;
       return load(context, batch.keys.splice(0));
     });
-    return batch.values;
+    return batch.result;
   };
 }

@@ -14,7 +14,7 @@ interface CacheOptions<Value> {
   maxEntries: number;
   /** Loads the misses of concurrent requests together. Set it only where one key cannot make `load` throw. */
   isBatched?: boolean;
-  load: Loader<Value>;
+  load: Loader<Map<string, Value>>;
 }
 
 const getInvalidations = defineServerState(() => ({ count: 0 }));

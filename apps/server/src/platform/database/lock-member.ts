@@ -1,12 +1,18 @@
+import type { Expression } from 'kysely';
 import type { TransactionContext } from '../context.ts';
-import { defineQuery, type Placeholders } from './define-query.ts';
+import { defineQuery, type Database, type Placeholders } from './define-query.ts';
 
-const lockedMemberQuery = defineQuery(({ db }, { userId }: Placeholders<{ userId: string }>) =>
-  db
+/** `lockMember` as a subquery, for a statement that saves its round trip. */
+export function selectLockedMember({ db }: Database, userId: Expression<string>) {
+  return db
     .selectFrom('users')
     .select(['id', 'level', 'deletionRequestedAt'])
     .where('id', '=', userId)
-    .forNoKeyUpdate(),
+    .forNoKeyUpdate();
+}
+
+const lockedMemberQuery = defineQuery((database, { userId }: Placeholders<{ userId: string }>) =>
+  selectLockedMember(database, userId),
 );
 
 /**

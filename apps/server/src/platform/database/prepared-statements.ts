@@ -48,7 +48,7 @@ export function createPreparingPool(pool: Pool): PostgresPool {
     async function runStatement(text: string, values: unknown[]) {
       const name = values.length > 0 ? getName(text) : undefined;
       try {
-        return await client.query({ text, values, name });
+        return await client.query(name === undefined ? text : { name, text }, values);
       } catch (error) {
         if (error instanceof DatabaseError && error.code === STALE_STATEMENT_CODE) clearNames();
         throw error;

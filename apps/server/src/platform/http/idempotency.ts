@@ -1,10 +1,12 @@
 import { hash, randomUUID } from 'node:crypto';
 import { idSchema } from '@mall/core/contract/fields';
 import type { FastifyRequest } from 'fastify';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { ApiError } from '../api-error.ts';
 import type { Context, TransactionContext } from '../context.ts';
-import { defineQuery, type Placeholders } from '../database/define-query.ts';
+import { defineQuery, type Database, type Placeholders } from '../database/define-query.ts';
+import { selectLockedMember } from '../database/lock-member.ts';
 import { requireViewer } from './access.ts';
 
 export const idempotencyHeadersSchema = z.looseObject({ 'idempotency-key': idSchema });
@@ -42,32 +44,55 @@ export async function findIntentResultId({ db }: Context, intent: Intent): Promi
   return stored?.resultId;
 }
 
-const insertKeyQuery = defineQuery(
-  ({ db }, row: Placeholders<Intent & { resultId: string; createdAt: Date }>) =>
-    db
-      .insertInto('idempotencyKeys')
-      .values(row)
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('resultId'),
+type KeyRow = Intent & { resultId: string; createdAt: Date };
+
+function buildKeyRow({ clock }: Context, intent: Intent): KeyRow {
+  return { ...intent, resultId: randomUUID(), createdAt: clock.now() };
+}
+
+function insertKey({ db }: Database, row: Placeholders<KeyRow>) {
+  return db
+    .insertInto('idempotencyKeys')
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('resultId');
+}
+
+const insertKeyQuery = defineQuery(insertKey);
+
+// The key takes its user id from the locked row, so the lock precedes the insert.
+const lockAndInsertKeyQuery = defineQuery(({ db }, row: Placeholders<KeyRow>) =>
+  db
+    .with('member', () => selectLockedMember({ db }, row.userId))
+    .with('newKey', () => insertKey({ db }, { ...row, userId: sql`(select id from member)` }))
+    .selectFrom('member')
+    .leftJoin('newKey', (join) => join.onTrue())
+    .selectAll(),
 );
 
-/**
- * Reserves the id of the record that the intent creates; create it only when `isNew`.
- * A concurrent repeat waits here for the first transaction and then gets the same id.
- */
-export async function claimIntent(
-  tx: TransactionContext,
-  intent: Intent,
-): Promise<{ id: string; isNew: boolean }> {
-  const claimed = await insertKeyQuery.executeTakeFirst(tx, {
-    ...intent,
-    resultId: randomUUID(),
-    createdAt: tx.clock.now(),
-  });
-  if (claimed) return { id: claimed.resultId, isNew: true };
+async function resolveClaim(tx: TransactionContext, intent: Intent, insertedId: string | null) {
+  if (insertedId !== null) return { id: insertedId, isNew: true };
 
   const id = await findIntentResultId(tx, intent);
   if (id === undefined)
     throw new Error(`idempotency-key ${intent.key} was purged while it was being claimed`);
   return { id, isNew: false };
+}
+
+/**
+ * Reserves the id of the record that the intent creates; create it only when `isNew`.
+ * A concurrent repeat waits here for the first transaction and then gets the same id.
+ */
+export async function claimIntent(tx: TransactionContext, intent: Intent) {
+  const key = await insertKeyQuery.executeTakeFirst(tx, buildKeyRow(tx, intent));
+  return resolveClaim(tx, intent, key?.resultId ?? null);
+}
+
+/** `lockMember` and then `claimIntent`, in one round trip. */
+export async function lockMemberAndClaimIntent(tx: TransactionContext, intent: Intent) {
+  const { resultId, ...member } = await lockAndInsertKeyQuery.executeTakeFirstOrThrow(
+    tx,
+    buildKeyRow(tx, intent),
+  );
+  return { member, ...(await resolveClaim(tx, intent, resultId)) };
 }
