@@ -4,7 +4,8 @@ import { getInvalidationCount } from '../cluster/cache.ts';
 import type { Context } from '../context.ts';
 import { appendHook } from './append-hook.ts';
 
-const MAX_BODY_COUNT = 1000;
+/** A second outlasts V8's young generation, so each stored body grows the heap. A popular page is among the first. */
+const MAX_BODY_COUNT = 200;
 
 declare module 'fastify' {
   interface FastifyContextConfig {
