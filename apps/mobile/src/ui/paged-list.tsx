@@ -143,7 +143,8 @@ export function PagedList<Item>({
       drawDistance={recycleItems ? estimatedRowHeight : undefined}
       estimatedItemSize={estimatedRowHeight}
       onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
+      // A page that arrives inside `drawDistance` would render its first rows in the same frame.
+      onEndReachedThreshold={recycleItems ? 3 : 1}
       {...listKeyboardProps}
       style={{ flex: 1 }}
       {...refreshProps}

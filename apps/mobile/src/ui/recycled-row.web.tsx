@@ -1,7 +1,17 @@
-import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type CSSProperties } from 'react';
 import type { RecycledRowProps } from './recycled-row-props';
 
 const NEAR_VIEWPORT_OPTIONS = { rootMargin: '280px', scrollMargin: '280px' };
+const SUPPORTS_CONTENT_VISIBILITY = CSS.supports('content-visibility', 'hidden');
+
+/** With `auto`, a blank row keeps its previous height. That is often the next height too, which saves a layout. */
+function getRowStyle(isBlank: boolean, estimatedHeight: number): CSSProperties {
+  if (!SUPPORTS_CONTENT_VISIBILITY) return { height: isBlank ? estimatedHeight : undefined };
+  return {
+    containIntrinsicHeight: `auto ${estimatedHeight}px`,
+    contentVisibility: isBlank ? 'hidden' : undefined,
+  };
+}
 
 /**
  * Spreads the recycling of a row over several frames: the row stays blank while its new content renders in the
@@ -26,7 +36,7 @@ export function RecycledRow(props: RecycledRowProps) {
   }, [isBlank, rowKey]);
 
   return (
-    <div ref={rowRef} style={{ height: isBlank ? estimatedHeight : undefined }}>
+    <div ref={rowRef} style={getRowStyle(isBlank, estimatedHeight)}>
       <div hidden={isBlank}>{isBlank ? deferredProps.children : children}</div>
     </div>
   );
