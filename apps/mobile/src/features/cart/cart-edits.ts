@@ -1,5 +1,6 @@
 import { getSkuId } from '@mall/core/cart/cart-lines';
 import type { Cart, CartLineInput, StoredCartLine } from '@mall/core/contract/cart';
+import { replaceEqualDeep } from '@tanstack/react-query';
 
 export type CartEdit =
   | { type: 'quantity'; lineId: string; qty: number }
@@ -27,7 +28,9 @@ export function applyEdit<Line extends StoredCartLine>(lines: Line[], edit: Cart
 }
 
 /** Shows edits that the server has not answered yet. Amounts stay as they are until it prices them. */
-export function previewEdits(cart: Cart, edits: CartEdit[]): Cart {
-  const groups = cart.groups.map((group) => ({ ...group, lines: edits.reduce(applyEdit, group.lines) }));
-  return { ...cart, groups: groups.filter((group) => group.lines.length > 0) };
+export function previewEdits(groups: Cart['groups'], edits: CartEdit[]): Cart['groups'] {
+  // An unchanged group keeps its identity, so that it does not render again.
+  return groups
+    .map((group) => replaceEqualDeep(group, { ...group, lines: edits.reduce(applyEdit, group.lines) }))
+    .filter((group) => group.lines.length > 0);
 }

@@ -1,4 +1,5 @@
 import type { Cart } from '@mall/core/contract/cart';
+import { memo } from 'react';
 import { Badge } from '../../ui/badge';
 import { useFormat } from '../../ui/format';
 import { Card, Divider, Row, Stack } from '../../ui/layout';
@@ -41,7 +42,7 @@ function GroupShipping({ group }: { group: Group }) {
   );
 }
 
-export function CartGroup({ group, ...actions }: CartActions & { group: Group }) {
+export const CartGroup = memo(function CartGroup({ group, ...actions }: CartActions & { group: Group }) {
   const t = useCartStrings();
   const hasQuote = group.subtotal + group.shippingFee > 0;
 
@@ -74,4 +75,4 @@ export function CartGroup({ group, ...actions }: CartActions & { group: Group })
       </Stack>
     </Stack>
   );
-}
+});

@@ -1,5 +1,6 @@
 import type { CartLine } from '@mall/core/contract/cart';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../platform/api';
 import { useAppNavigation } from '../../platform/navigation';
@@ -86,7 +87,12 @@ export interface CartActions {
   onRemove: (line: CartLine) => void;
 }
 
-export function CartLineRow({ line, onEdit, onRemove }: CartActions & { line: CartLine }) {
+/** Memoised, because an edit renders the cart several times and changes one line. */
+export const CartLineRow = memo(function CartLineRow({
+  line,
+  onEdit,
+  onRemove,
+}: CartActions & { line: CartLine }) {
   const t = useCartStrings();
   const isOffline = !useIsOnline();
   const name = line.optionLabel === null ? line.title : `${line.title}, ${line.optionLabel}`;
@@ -127,7 +133,7 @@ export function CartLineRow({ line, onEdit, onRemove }: CartActions & { line: Ca
       )}
     </Stack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   quantityRow: { paddingLeft: TOUCH_TARGET, paddingRight: 12, paddingBottom: 12 },

@@ -1,6 +1,7 @@
 import type { CartLine } from '@mall/core/contract/cart';
 import { encodeCheckoutLines } from '@mall/core/orders/checkout-params';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
+import { useCallback } from 'react';
 import { useIsOnline } from '../../platform/api';
 import { openTab, type ScreenProps } from '../../platform/navigation';
 import { useRequireSignIn } from '../../platform/session';
@@ -39,22 +40,25 @@ export default function CartScreen({ navigation }: ScreenProps<'Cart'>) {
   const isOnline = useIsOnline();
   const requireSignIn = useRequireSignIn();
   const cartQuery = useCart();
-  const addToCart = useAddToCart();
+  const { mutate: addToCart } = useAddToCart();
   const { editCart, pendingEdits } = useCartEdits();
 
-  const cart = cartQuery.data && previewEdits(cartQuery.data, pendingEdits);
-  const lines = cart?.groups.flatMap((group) => group.lines) ?? [];
+  const cart = cartQuery.data;
+  const groups = previewEdits(cart?.groups ?? [], pendingEdits);
+  const lines = groups.flatMap((group) => group.lines);
   const orderableLines = lines.filter((line) => line.problem === null);
   const selectedLines = orderableLines.filter((line) => line.isSelected);
 
-  function removeLine(line: CartLine) {
-    const undo =
-      line.problem === null ? { label: t('undo'), onPress: () => addToCart.mutate(line) } : undefined;
-    editCart(
-      { type: 'removal', lineIds: [line.id] },
-      { onSuccess: () => showToast(t('removed'), { action: undo }) },
-    );
-  }
+  const removeLine = useCallback(
+    (line: CartLine) => {
+      const undo = line.problem === null ? { label: t('undo'), onPress: () => addToCart(line) } : undefined;
+      editCart(
+        { type: 'removal', lineIds: [line.id] },
+        { onSuccess: () => showToast(t('removed'), { action: undo }) },
+      );
+    },
+    [addToCart, editCart, t],
+  );
 
   async function removeSelectedLines() {
     const title = t('confirmRemoval', { count: selectedLines.length });
@@ -84,9 +88,9 @@ export default function CartScreen({ navigation }: ScreenProps<'Cart'>) {
   return (
     <Screen title={t('title')} onRefresh={cartQuery.refetch} bottomBar={checkoutButton}>
       <QueryView
-        query={{ data: cart, error: cartQuery.error, refetch: cartQuery.refetch }}
+        query={cartQuery}
         skeleton={<CartSkeleton />}
-        isEmpty={({ groups }) => groups.length === 0}
+        isEmpty={() => groups.length === 0}
         empty={
           <EmptyState
             icon={ShoppingCart}
@@ -96,7 +100,7 @@ export default function CartScreen({ navigation }: ScreenProps<'Cart'>) {
           />
         }
       >
-        {(loadedCart) => (
+        {(pricedCart) => (
           <>
             <Row wrap justify="space-between" style={{ paddingLeft: GUTTER, paddingRight: 8 }}>
               <SelectAllCheckbox
@@ -115,11 +119,11 @@ export default function CartScreen({ navigation }: ScreenProps<'Cart'>) {
                 onPress={removeSelectedLines}
               />
             </Row>
-            {loadedCart.groups.map((group) => (
+            {groups.map((group) => (
               <CartGroup key={group.key} group={group} onEdit={editCart} onRemove={removeLine} />
             ))}
             <Divider band />
-            <CartSummary cart={loadedCart} />
+            <CartSummary cart={pricedCart} />
           </>
         )}
       </QueryView>

@@ -1,4 +1,5 @@
 import type { Cart } from '@mall/core/contract/cart';
+import { memo } from 'react';
 import { useFormat } from '../../ui/format';
 import { KeyValue } from '../../ui/key-value';
 import { Divider } from '../../ui/layout';
@@ -6,7 +7,7 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { useCartStrings } from './strings';
 
-export function CartSummary({ cart }: { cart: Cart }) {
+export const CartSummary = memo(function CartSummary({ cart }: { cart: Cart }) {
   const t = useCartStrings();
   const format = useFormat();
   const discount = cart.listSubtotal - cart.subtotal;
@@ -23,4 +24,4 @@ export function CartSummary({ cart }: { cart: Cart }) {
       </Text>
     </Section>
   );
-}
+});
