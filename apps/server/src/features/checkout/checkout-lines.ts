@@ -4,6 +4,7 @@ import { batchLoads } from '../../platform/cluster/batch-loads.ts';
 import type { Context } from '../../platform/context.ts';
 import { defineRawQuery, type Placeholders } from '../../platform/database/define-query.ts';
 import { toOpaqueArray } from '../../platform/database/expressions.ts';
+import { selectSellerName } from '../catalog/sellers.ts';
 import { countPurchasedUnits } from '../orders/count-purchased-units.ts';
 import type { OrderLineDraft } from '../orders/insert-order.ts';
 
@@ -32,7 +33,7 @@ const linesQuery = defineRawQuery(
       product.title, option.label as option_label, product.images[1] as image,
       product.sale_price + coalesce(option.extra_price, 0) as unit_price,
       product.shipping_type, product.lead_days, product.per_member_limit, product.seller_id,
-      (select name from sellers where id = product.seller_id) as seller_name,
+      ${selectSellerName(sql`product.seller_id`)} as seller_name,
       coalesce((
         select stock from stock_levels
         where sku_id = coalesce(option.id, product.id) and product.status = 'onSale' and option.is_removed is not true
